@@ -1,0 +1,3 @@
+import type { RefusalTable } from '../core';
+
+export const gradesRefusals = {} satisfies RefusalTable;

@@ -1,0 +1,3 @@
+import type { RefusalTable } from '../core';
+
+export const messagesRefusals = {} satisfies RefusalTable;

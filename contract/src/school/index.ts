@@ -1,0 +1,4 @@
+export * from './filters';
+export * from './refusals';
+export * from './types';
+export * from './years';

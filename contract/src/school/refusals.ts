@@ -1,0 +1,3 @@
+import type { RefusalTable } from '../core';
+
+export const schoolRefusals = {} satisfies RefusalTable;

@@ -1,0 +1,58 @@
+import type { IsoDate } from '../core';
+
+export type SchoolYear = {
+    id: string;
+    schoolId: string;
+    label: string;
+    startDate: IsoDate;
+    endDate: IsoDate;
+    /** The first day of term 2. */
+    termSplit: IsoDate;
+    /** False once the year has ended or was closed; its records are then read-only. */
+    isOpen: boolean;
+};
+
+export type SchoolClass = {
+    id: string;
+    schoolId: string;
+    yearId: string;
+    name: string;
+    classTeacherId: string | null;
+    classTeacherName: string | null;
+};
+
+export type Subject = {
+    id: string;
+    schoolId: string;
+    yearId: string;
+    classId: string;
+    className: string;
+    name: string;
+    teacherId: string | null;
+    teacherName: string | null;
+    /** False for a subject with its own roster, such as a language group. */
+    wholeClass: boolean;
+};
+
+export type Staff = {
+    id: string;
+    schoolId: string;
+    fullName: string;
+    role: 'teacher' | 'admin';
+    profileId: string | null;
+    retired: boolean;
+};
+
+export type Student = {
+    id: string;
+    schoolId: string;
+    /** Null for a student who has left or graduated. */
+    classId: string | null;
+    className: string | null;
+    fullName: string;
+    surname: string;
+    birthDate: IsoDate;
+    studentNo: string;
+    programme: string;
+    profileId: string | null;
+};

@@ -1,0 +1,57 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+const APP_DIRECTORIES = ['./app', './components', './hooks', './src'];
+
+// Imports run one way: app → hooks → state → services → contract ← server.
+const IMPORT_ZONES = [
+    {
+        target: ['./index.ts', ...APP_DIRECTORIES, './contract', './server'],
+        from: ['./dev', './test', './bench', './scripts'],
+    },
+    { target: APP_DIRECTORIES, from: './server' },
+    { target: './server', from: APP_DIRECTORIES },
+    { target: './contract', from: [...APP_DIRECTORIES, './server'] },
+    { target: ['./components', './hooks', './src'], from: './app' },
+    { target: ['./components', './src'], from: './hooks' },
+    { target: ['./hooks', './src'], from: './components' },
+    { target: ['./components', './src/services'], from: './src/state' },
+    { target: './components', from: './src/services', except: ['./apiError.ts'] },
+];
+
+module.exports = defineConfig([
+    { ignores: ['**/dist', '**/.expo', 'dev/.data', 'test-results', 'playwright-report'] },
+    expoConfig,
+    {
+        rules: {
+            'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
+            // The type checker covers these, and they parse every imported package.
+            'import/namespace': 'off',
+            'import/default': 'off',
+            'import/no-named-as-default': 'off',
+            'import/no-named-as-default-member': 'off',
+        },
+    },
+    {
+        files: ['**/*.ts', '**/*.tsx'],
+        rules: {
+            '@typescript-eslint/no-explicit-any': 'error',
+            '@typescript-eslint/no-unused-vars': [
+                'error',
+                { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+            ],
+        },
+    },
+    {
+        files: ['**/*.ts', '**/*.tsx'],
+        ignores: ['test/**'],
+        rules: {
+            '@typescript-eslint/explicit-function-return-type': [
+                'error',
+                { allowExpressions: true },
+            ],
+        },
+    },
+    { files: ['**/*.config.{js,cjs}'], languageOptions: { globals: globals.node } },
+]);
