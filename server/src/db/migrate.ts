@@ -1,0 +1,51 @@
+import { createHash } from 'node:crypto';
+import { Logger as WorkerLogger, runMigrations as migrateJobQueue } from 'graphile-worker';
+import { runner as runMigrations } from 'node-pg-migrate';
+import pg from 'pg';
+import { MIGRATIONS_DIRECTORY } from '../paths';
+
+const MIGRATION_LOCK_KEY = 7_900_001;
+
+/** Roles are cluster-wide, so the name is derived from the database to keep installations apart. */
+export function getRequestRoleName(databaseName: string): string {
+    return `zvono_request_${createHash('sha256').update(databaseName).digest('hex').slice(0, 12)}`;
+}
+
+async function createRequestRole(client: pg.Client): Promise<string> {
+    const { rows } = await client.query<{ name: string }>('select current_database() as name');
+    const role = getRequestRoleName(rows[0].name);
+    const existing = await client.query('select from pg_roles where rolname = $1', [role]);
+    if (existing.rowCount === 0) await client.query(`create role ${role} nologin`);
+    await client.query(`grant ${role} to current_user`);
+    await client.query(`grant usage on schema zvono to ${role}`);
+    return role;
+}
+
+/** Applies pending migrations, one server at a time, and returns the role that requests run as. */
+export async function migrateDatabase(databaseUrl: string): Promise<string> {
+    const client = new pg.Client(databaseUrl);
+    await client.connect();
+    try {
+        await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_KEY]);
+        await migrateJobQueue({
+            connectionString: databaseUrl,
+            logger: new WorkerLogger(() => () => {}),
+        });
+        await runMigrations({
+            dbClient: client,
+            dir: MIGRATIONS_DIRECTORY,
+            direction: 'up',
+            schema: 'zvono',
+            createSchema: true,
+            migrationsSchema: 'zvono_migrations',
+            createMigrationsSchema: true,
+            migrationsTable: 'applied',
+            singleTransaction: true,
+            noLock: true,
+            log: () => {},
+        });
+        return await createRequestRole(client);
+    } finally {
+        await client.end();
+    }
+}

@@ -1,0 +1,65 @@
+import { Refusal } from '@zvono/contract';
+import pg from 'pg';
+import type { SqlParam } from './statement';
+import type { Transaction } from './transaction';
+
+/** Values by camelCase field name, as parsed by a contract schema. Undefined fields are skipped. */
+export type RowValues = Record<string, SqlParam>;
+
+function splitValues(values: RowValues): { columns: string[]; params: SqlParam[] } {
+    const entries = Object.entries(values).filter(([, value]) => value !== undefined);
+    return {
+        columns: entries.map(([field]) =>
+            pg.escapeIdentifier(field.replace(/[A-Z]/g, '_$&').toLowerCase()),
+        ),
+        params: entries.map(([, value]) => value),
+    };
+}
+
+/** A policy filters a write silently, so this tells a visible row (403) from a hidden one (404). */
+async function refuseWrite(transaction: Transaction, table: string, id: string): Promise<never> {
+    await transaction.queryRow(`select id from ${table} where id = $1`, [id]);
+    throw new Refusal('forbidden');
+}
+
+/** Returns the id of the new row. */
+export async function insertRow(
+    transaction: Transaction,
+    table: string,
+    values: RowValues,
+): Promise<string> {
+    const { columns, params } = splitValues(values);
+    const placeholders = params.map((_param, index) => `$${index + 1}`);
+    const row = await transaction.queryRow<{ id: string }>(
+        `insert into ${table} (${columns.join(', ')}) values (${placeholders.join(', ')}) returning id`,
+        params,
+    );
+    return row.id;
+}
+
+export async function updateRow(
+    transaction: Transaction,
+    table: string,
+    id: string,
+    values: RowValues,
+): Promise<void> {
+    const { columns, params } = splitValues(values);
+    if (columns.length === 0) throw new Refusal('malformed_request');
+    const assignments = columns.map((column, index) => `${column} = $${index + 2}`);
+    const updated = await transaction.queryRows(
+        `update ${table} set ${assignments.join(', ')} where id = $1 returning id`,
+        [id, ...params],
+    );
+    if (updated.length === 0) await refuseWrite(transaction, table, id);
+}
+
+export async function deleteRow(
+    transaction: Transaction,
+    table: string,
+    id: string,
+): Promise<void> {
+    const deleted = await transaction.queryRows(`delete from ${table} where id = $1 returning id`, [
+        id,
+    ]);
+    if (deleted.length === 0) await refuseWrite(transaction, table, id);
+}

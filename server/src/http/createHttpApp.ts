@@ -1,0 +1,71 @@
+import { Refusal } from '@zvono/contract';
+import cors from 'cors';
+import express, { type Express, type RequestHandler } from 'express';
+import helmet from 'helmet';
+import type { ServerContext } from '../context';
+import { registerRoutes } from '../routes';
+import type { Settings } from '../settings';
+import { createErrorHandler } from './errorMapping';
+import { getBearerToken } from './tokens';
+import { createWebAppRouter } from './webApp';
+
+const MAX_JSON_BODY_SIZE = '512kb';
+const PUBLIC_PATH = /^\/(auth\/|health$|info$)/;
+
+function createSecurityHeaders(settings: Settings): RequestHandler {
+    const { origin, protocol } = new URL(settings.PUBLIC_URL);
+    const isHttps = protocol === 'https:';
+    const sentryOrigins = settings.EXPO_PUBLIC_SENTRY_DSN
+        ? [new URL(settings.EXPO_PUBLIC_SENTRY_DSN).origin]
+        : [];
+    return helmet({
+        strictTransportSecurity: isHttps,
+        contentSecurityPolicy: {
+            directives: {
+                imgSrc: ["'self'", 'data:', 'blob:'],
+                connectSrc: [
+                    "'self'",
+                    'data:',
+                    'blob:',
+                    origin.replace(/^http/, 'ws'),
+                    ...sentryOrigins,
+                ],
+                upgradeInsecureRequests: isHttps ? [] : null,
+            },
+        },
+    });
+}
+
+export function createHttpApp(context: ServerContext): Express {
+    const { settings, logger } = context;
+    const app = express();
+    app.set('trust proxy', settings.TRUST_PROXY_HOPS);
+    app.set('etag', false);
+    app.use(createSecurityHeaders(settings));
+    if (settings.CORS_ORIGINS.length > 0) {
+        app.use(
+            cors({
+                origin: settings.CORS_ORIGINS,
+                exposedHeaders: ['Content-Disposition'],
+                maxAge: 600,
+            }),
+        );
+    }
+
+    app.get('/', (_request, response) => response.redirect('/app/'));
+    app.use('/app', createWebAppRouter());
+
+    app.use((request, response, next) => {
+        response.setHeader('Cache-Control', 'no-store');
+        // Refuses a request without a token before its body is read. The database verifies the token.
+        if (!PUBLIC_PATH.test(request.path)) getBearerToken(request);
+        next();
+    });
+    app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
+    registerRoutes(app, context);
+    app.use(() => {
+        throw new Refusal('not_found');
+    });
+    app.use(createErrorHandler(logger));
+    return app;
+}

@@ -1,0 +1,3 @@
+import type { JobTable } from './job';
+
+export const notificationsJobs: JobTable = {};

@@ -1,0 +1,4 @@
+import type { Router } from 'express';
+import type { ServerContext } from '../../context';
+
+export function registerCalendarRoutes(_router: Router, _context: ServerContext): void {}

@@ -1,0 +1,4 @@
+import type { Router } from 'express';
+import type { ServerContext } from '../../context';
+
+export function registerImportsRoutes(_router: Router, _context: ServerContext): void {}

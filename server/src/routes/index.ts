@@ -1,0 +1,47 @@
+import type { Router } from 'express';
+import type { ServerContext } from '../context';
+import { registerAbsencesRoutes } from './absences';
+import { registerAccountsRoutes } from './accounts';
+import { registerActivitiesRoutes } from './activities';
+import { registerCalendarRoutes } from './calendar';
+import { registerConductRoutes } from './conduct';
+import { registerExportsRoutes } from './exports';
+import { registerFilesRoutes } from './files';
+import { registerGradesRoutes } from './grades';
+import { registerImportsRoutes } from './imports';
+import { registerInvitesRoutes } from './invites';
+import { registerLinksRoutes } from './links';
+import { registerMessagesRoutes } from './messages';
+import { registerNewsRoutes } from './news';
+import { registerNotificationsRoutes } from './notifications';
+import { registerReadingRoutes } from './reading';
+import { registerRecordBookRoutes } from './recordBook';
+import { registerRolloverRoutes } from './rollover';
+import { registerSchoolRoutes } from './school';
+import { registerStatusRoutes } from './status';
+import { registerTestsRoutes } from './tests';
+import { registerTimetableRoutes } from './timetable';
+
+export function registerRoutes(router: Router, context: ServerContext): void {
+    registerStatusRoutes(router, context);
+    registerAbsencesRoutes(router, context);
+    registerAccountsRoutes(router, context);
+    registerActivitiesRoutes(router, context);
+    registerCalendarRoutes(router, context);
+    registerConductRoutes(router, context);
+    registerExportsRoutes(router, context);
+    registerFilesRoutes(router, context);
+    registerGradesRoutes(router, context);
+    registerImportsRoutes(router, context);
+    registerInvitesRoutes(router, context);
+    registerLinksRoutes(router, context);
+    registerMessagesRoutes(router, context);
+    registerNewsRoutes(router, context);
+    registerNotificationsRoutes(router, context);
+    registerReadingRoutes(router, context);
+    registerRecordBookRoutes(router, context);
+    registerRolloverRoutes(router, context);
+    registerSchoolRoutes(router, context);
+    registerTestsRoutes(router, context);
+    registerTimetableRoutes(router, context);
+}
