@@ -1,0 +1,65 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Row from '@/components/layout/Row';
+import SideRail from '@/components/layout/SideRail';
+import TabBar from '@/components/layout/TabBar';
+import TabButton from '@/components/layout/TabButton';
+import AppText from '@/components/ui/AppText';
+import RoundButton from '@/components/ui/RoundButton';
+import { useUnreadMessageCount } from '@/hooks/use-conversations';
+import { useMembership } from '@/hooks/use-session';
+import { openScreen } from '@/src/navigation/navigate';
+import type { ScreenName } from '@/src/navigation/types';
+import { invalidateQueries } from '@/src/state/queryClient';
+import { useIsWide } from '@/src/theme';
+import { SCREENS } from '../routes';
+import { listTabs } from './screen-registry';
+
+function MessagesTabButton(props: ComponentProps<typeof TabButton>): ReactNode {
+    return <TabButton {...props} badgeCount={useUnreadMessageCount()} />;
+}
+
+/** The tab bar on a phone and the side rail on a wide screen. */
+export default function MainNavigation({ state, navigation }: BottomTabBarProps): ReactNode {
+    const { t } = useTranslation();
+    const { role, schoolName } = useMembership();
+    const isWide = useIsWide();
+
+    const buttons = listTabs(role).map(({ screen, label, icon }, index) => {
+        const Button = screen === 'Messages' ? MessagesTabButton : TabButton;
+        const isSelected = index === state.index;
+        return (
+            <Button
+                key={screen}
+                label={t(label)}
+                icon={icon}
+                selected={isSelected}
+                onPress={() =>
+                    isSelected ? openScreen(screen) : navigation.navigate(state.routes[index].name)
+                }
+            />
+        );
+    });
+
+    if (isWide) {
+        const footer = (
+            <Row spread>
+                <AppText variant="caption" color="heroMuted">
+                    {schoolName}
+                </AppText>
+                <RoundButton
+                    variant="hero"
+                    icon="refresh"
+                    label={t('common.refresh')}
+                    onPress={invalidateQueries}
+                />
+            </Row>
+        );
+        return <SideRail footer={footer}>{buttons}</SideRail>;
+    }
+    const focusedScreen = getFocusedRouteNameFromRoute(state.routes[state.index]) as
+        ScreenName | undefined;
+    return focusedScreen && SCREENS[focusedScreen].hidesTabBar ? null : <TabBar>{buttons}</TabBar>;
+}

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMembership } from '@/hooks/use-session';
+import { NAVIGATION_BY_AUDIENCE } from '@/src/navigation/roleNavigation';
+import Page from './page';
+import ScreenMenu from './screen-menu';
+
+export default function MoreScreen(): ReactNode {
+    const { t } = useTranslation();
+    const { role } = useMembership();
+    return (
+        <Page title={t('tabs.more')}>
+            <ScreenMenu screens={NAVIGATION_BY_AUDIENCE[role].menu} />
+        </Page>
+    );
+}

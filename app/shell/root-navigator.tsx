@@ -1,0 +1,87 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SessionContext } from '@/hooks/use-session';
+import { navigationRef } from '@/src/navigation/navigate';
+import { getTabRouteName } from '@/src/navigation/roleNavigation';
+import type { Audience, ScreenName } from '@/src/navigation/types';
+import { getActiveMembership, useSession } from '@/src/state/session';
+import { useColors, useIsDark, useIsWide } from '@/src/theme';
+import { createNavigationTheme } from '@/src/theme/libraryThemes';
+import { joinDetails } from '@/src/utils/text';
+import MainNavigation from './main-navigation';
+import ScreenHost from './screen-host';
+import { preloadScreens } from './screen-loader';
+import { createLinking, listScreens, listStackScreens, listTabs } from './screen-registry';
+import SessionEffects from './session-effects';
+
+const Tabs = createBottomTabNavigator();
+const Stack = createNativeStackNavigator();
+
+type TabStackProps = { audience: Audience; rootScreen: ScreenName; membershipId?: string };
+
+function TabStack({ audience, rootScreen, membershipId }: TabStackProps): ReactNode {
+    return (
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name={rootScreen} component={ScreenHost} />
+            {/* Pushed screens hold ids of one membership's records, so a switch closes them. */}
+            <Stack.Group navigationKey={membershipId}>
+                {listStackScreens(audience).map((screen) => (
+                    <Stack.Screen key={screen} name={screen} component={ScreenHost} />
+                ))}
+            </Stack.Group>
+        </Stack.Navigator>
+    );
+}
+
+export default function RootNavigator(): ReactNode {
+    const { t } = useTranslation();
+    const theme = createNavigationTheme(useColors(), useIsDark());
+    const isWide = useIsWide();
+    const account = useSession((session) => session.account);
+    const membership = useSession(getActiveMembership);
+    const audience: Audience = membership?.role ?? (account ? 'unlinked' : 'guest');
+
+    useEffect(() => {
+        const firstScreen = listTabs(audience)[0].screen;
+        void preloadScreens([firstScreen]).then(() => preloadScreens(listScreens(audience)));
+    }, [audience]);
+
+    return (
+        <SessionContext value={{ account, membership }}>
+            <NavigationContainer
+                key={audience}
+                ref={navigationRef}
+                theme={theme}
+                linking={createLinking(audience)}
+                documentTitle={{
+                    formatter: (options) => joinDetails(options?.title, t('common.appName')),
+                }}
+            >
+                <Tabs.Navigator
+                    backBehavior="history"
+                    screenOptions={{
+                        headerShown: false,
+                        tabBarPosition: isWide ? 'left' : 'bottom',
+                    }}
+                    tabBar={(props) => (membership ? <MainNavigation {...props} /> : null)}
+                >
+                    {listTabs(audience).map(({ screen }) => (
+                        <Tabs.Screen key={screen} name={getTabRouteName(screen)}>
+                            {() => (
+                                <TabStack
+                                    audience={audience}
+                                    rootScreen={screen}
+                                    membershipId={membership?.id}
+                                />
+                            )}
+                        </Tabs.Screen>
+                    ))}
+                </Tabs.Navigator>
+            </NavigationContainer>
+            {account ? <SessionEffects key={account.id} /> : null}
+        </SessionContext>
+    );
+}

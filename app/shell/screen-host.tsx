@@ -1,0 +1,31 @@
+import { useRoute } from '@react-navigation/native';
+import { use, type ReactNode } from 'react';
+import CrashBoundary from '@/components/layout/CrashBoundary';
+import { AboveTabBarContext } from '@/components/layout/ScreenLayout';
+import { SessionContext } from '@/hooks/use-session';
+import type { ScreenName } from '@/src/navigation/types';
+import { reportError } from '@/src/services/crashReports';
+import { useIsWide } from '@/src/theme';
+import { SCREENS } from '../routes';
+import { useScreenModule } from './screen-loader';
+
+function ScreenContent({ screen }: { screen: ScreenName }): ReactNode {
+    const module = useScreenModule(screen);
+    return module ? <module.default /> : null;
+}
+
+/** Renders the current route's screen. Switching membership remounts it, which resets its state. */
+export default function ScreenHost(): ReactNode {
+    const screen = useRoute().name as ScreenName;
+    const { membership } = use(SessionContext);
+    const isWide = useIsWide();
+    return (
+        <AboveTabBarContext
+            value={membership !== undefined && !isWide && !SCREENS[screen].hidesTabBar}
+        >
+            <CrashBoundary key={membership?.id} onError={reportError}>
+                <ScreenContent screen={screen} />
+            </CrashBoundary>
+        </AboveTabBarContext>
+    );
+}

@@ -1,0 +1,54 @@
+import type { SchoolClass } from '@zvono/contract';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import SelectChip from '@/components/forms/SelectChip';
+import QueryView from '@/components/layout/QueryView';
+import EmptyState from '@/components/ui/EmptyState';
+import { useManagedClasses } from '@/hooks/use-school';
+import { useScreenParams, useSetScreenParams } from '@/src/navigation/navigate';
+import Page from '../shell/page';
+
+export type ManagedClassProps = {
+    schoolClass: SchoolClass;
+    /** A chip for the page's toolbar; null when there is only one class. */
+    classPicker: ReactNode;
+};
+
+type Props = { title: string; children: (props: ManagedClassProps) => ReactNode };
+
+/** Resolves the `classId` parameter of a class teacher's or an admin's screen. `children` renders the Page. */
+export default function ManagedClassPage({ title, children }: Props): ReactNode {
+    const { t } = useTranslation();
+    const { classId } = useScreenParams<'ClassAbsences'>();
+    const setParams = useSetScreenParams<'ClassAbsences'>();
+    const query = useManagedClasses();
+    const classes = query.data ?? [];
+    const schoolClass = classes.find(({ id }) => id === classId) ?? classes.at(0);
+
+    if (!schoolClass) {
+        return (
+            <Page title={title}>
+                <QueryView query={query}>
+                    {() => (
+                        <EmptyState
+                            icon="account-group-outline"
+                            title={t('common.noClasses')}
+                            message={t('common.noClassesHint')}
+                        />
+                    )}
+                </QueryView>
+            </Page>
+        );
+    }
+    const options = classes.map(({ id, name }) => ({ value: id, label: name }));
+    const classPicker =
+        classes.length > 1 ? (
+            <SelectChip
+                label={t('common.class')}
+                options={options}
+                value={schoolClass.id}
+                onChange={(id) => setParams({ classId: id })}
+            />
+        ) : null;
+    return <Fragment key={schoolClass.id}>{children({ schoolClass, classPicker })}</Fragment>;
+}

@@ -1,0 +1,81 @@
+import { useState, type ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import DiscardDialog from '@/components/layout/DiscardDialog';
+import Sheet, { type SheetProps } from '@/components/layout/Sheet';
+import { showSuccess } from '@/src/utils/toast';
+import ConfirmButton from './ConfirmButton';
+import FormError from './FormError';
+import SaveButton from './SaveButton';
+import { submitForm } from './submitForm';
+
+type Props<Values extends FieldValues, Output> = Omit<SheetProps, 'footer'> & {
+    form: UseFormReturn<Values, unknown, Output>;
+    /** The sheet closes when this resolves, and shows the refusal when it rejects. */
+    onSubmit: (values: Output) => unknown;
+    submitLabel?: string;
+    successMessage?: string;
+    /** Adds a Delete button that asks first. */
+    onDelete?: () => Promise<unknown>;
+    deleteMessage?: string;
+};
+
+export default function FormSheet<Values extends FieldValues, Output>({
+    form,
+    onSubmit,
+    submitLabel,
+    successMessage,
+    onDelete,
+    deleteMessage,
+    onClose,
+    children,
+    ...titles
+}: Props<Values, Output>): ReactNode {
+    const { t } = useTranslation();
+    const { isDirty } = useFormState({ control: form.control });
+    const [isDiscardOpen, setIsDiscardOpen] = useState(false);
+
+    async function saveValues(values: Output): Promise<void> {
+        await onSubmit(values);
+        onClose();
+        showSuccess(successMessage ?? t('common.saved'));
+    }
+
+    async function deleteRecord(): Promise<void> {
+        await onDelete?.();
+        onClose();
+        showSuccess(t('common.deleted'));
+    }
+
+    const footer = (
+        <>
+            <FormError control={form.control} />
+            <SaveButton
+                label={submitLabel ?? t('common.save')}
+                onPress={() => submitForm(form, saveValues)}
+            />
+        </>
+    );
+    return (
+        <Sheet
+            {...titles}
+            footer={footer}
+            onClose={isDirty ? () => setIsDiscardOpen(true) : onClose}
+        >
+            {children}
+            {onDelete ? (
+                <ConfirmButton
+                    compact
+                    icon="trash-can-outline"
+                    label={t('common.delete')}
+                    title={t('common.deleteTitle')}
+                    message={deleteMessage ?? t('common.deleteMessage')}
+                    onConfirm={deleteRecord}
+                />
+            ) : null}
+            {isDiscardOpen ? (
+                <DiscardDialog onDiscard={onClose} onClose={() => setIsDiscardOpen(false)} />
+            ) : null}
+        </Sheet>
+    );
+}

@@ -1,0 +1,2 @@
+// The browser handles gestures and the keyboard itself.
+export { Fragment as default } from 'react';

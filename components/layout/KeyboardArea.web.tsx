@@ -1,0 +1,2 @@
+// The browser resizes the viewport for its keyboard.
+export { View as default } from 'react-native';

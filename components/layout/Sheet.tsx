@@ -1,0 +1,129 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AppText from '@/components/ui/AppText';
+import RoundButton from '@/components/ui/RoundButton';
+import { radii, spacing, useColors, useIsWide } from '@/src/theme';
+import KeyboardArea from './KeyboardArea';
+
+const ENTRY_OFFSET = 40;
+const ENTRY_DURATION_MS = 160;
+
+export type SheetProps = {
+    title: string;
+    eyebrow?: string;
+    onClose: () => void;
+    children: ReactNode;
+    footer?: ReactNode;
+};
+
+/** A bottom sheet on a phone and a dialog on a wide screen. It is open while it is mounted. */
+export default function Sheet({
+    title,
+    eyebrow,
+    onClose,
+    children,
+    footer,
+}: SheetProps): ReactNode {
+    const { t } = useTranslation();
+    const colors = useColors();
+    const insets = useSafeAreaInsets();
+    const isWide = useIsWide();
+    const [translateY] = useState(() => new Animated.Value(ENTRY_OFFSET));
+
+    useEffect(() => {
+        Animated.timing(translateY, {
+            toValue: 0,
+            duration: ENTRY_DURATION_MS,
+            useNativeDriver: Platform.OS !== 'web',
+        }).start();
+    }, [translateY]);
+
+    const panelStyle = {
+        backgroundColor: colors.card,
+        borderColor: colors.border,
+        marginTop: insets.top + spacing.xl,
+        paddingBottom: Math.max(insets.bottom, spacing.md),
+        transform: [{ translateY }],
+    };
+    return (
+        <Modal
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            supportedOrientations={['portrait', 'landscape']}
+            aria-label={title}
+            onRequestClose={onClose}
+        >
+            <KeyboardArea
+                style={[
+                    styles.overlay,
+                    isWide && styles.centered,
+                    { backgroundColor: colors.scrim },
+                ]}
+            >
+                <View
+                    style={StyleSheet.absoluteFill}
+                    onStartShouldSetResponder={() => true}
+                    onResponderRelease={() => onClose()}
+                />
+                <Animated.View style={[styles.panel, isWide && styles.dialog, panelStyle]}>
+                    <View style={styles.header}>
+                        <View style={styles.titles}>
+                            {eyebrow ? (
+                                <AppText variant="label" color="accent">
+                                    {eyebrow}
+                                </AppText>
+                            ) : null}
+                            <AppText
+                                variant="title"
+                                role="heading"
+                                aria-level={2}
+                                maxFontSizeMultiplier={1.3}
+                            >
+                                {title}
+                            </AppText>
+                        </View>
+                        <RoundButton
+                            icon="close"
+                            variant="well"
+                            label={t('common.close')}
+                            onPress={onClose}
+                        />
+                    </View>
+                    <ScrollView
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={styles.content}
+                    >
+                        {children}
+                    </ScrollView>
+                    {footer ? <View style={styles.footer}>{footer}</View> : null}
+                </Animated.View>
+            </KeyboardArea>
+        </Modal>
+    );
+}
+
+const styles = StyleSheet.create({
+    overlay: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', overflow: 'hidden' },
+    centered: { justifyContent: 'center' },
+    panel: {
+        flexShrink: 1,
+        width: '100%',
+        maxWidth: 560,
+        borderTopLeftRadius: radii.sheet,
+        borderTopRightRadius: radii.sheet,
+    },
+    dialog: { marginBottom: spacing.xl, borderRadius: radii.sheet, borderWidth: 1 },
+    header: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.sm,
+        padding: spacing.lg,
+        paddingBottom: spacing.xs,
+    },
+    titles: { flex: 1 },
+    content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xxs },
+    footer: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});

@@ -1,0 +1,34 @@
+import { ISO_DATE_FORMAT } from '@zvono/contract';
+import dayjs from 'dayjs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Banner from '@/components/ui/Banner';
+import { useFormat } from '@/src/i18n/useFormat';
+import type { QueryState } from '@/src/utils/queryState';
+import { joinDetails } from '@/src/utils/text';
+import { useIsOffline } from '@/src/utils/useIsOffline';
+
+type Props = { query: QueryState<unknown> };
+
+/** Says when the data on screen was fetched, if it could not be refreshed. */
+export default function StaleBanner({ query }: Props): ReactNode {
+    const { t } = useTranslation();
+    const { formatDate } = useFormat();
+    const isOffline = useIsOffline();
+    if (query.data === undefined || (!isOffline && !query.error)) return null;
+
+    const updatedAt = dayjs(query.dataUpdatedAt);
+    const clockTime = updatedAt.format('HH:mm');
+    const time = updatedAt.isSame(dayjs(), 'day')
+        ? clockTime
+        : `${formatDate(updatedAt.format(ISO_DATE_FORMAT))} ${clockTime}`;
+    return (
+        <Banner
+            icon="cloud-off-outline"
+            message={joinDetails(
+                isOffline && t('common.offline'),
+                t('common.lastUpdated', { time }),
+            )}
+        />
+    );
+}

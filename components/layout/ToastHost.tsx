@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import Card from '@/components/ui/Card';
+import IconWell from '@/components/ui/IconWell';
+import ListRow from '@/components/ui/ListRow';
+import { spacing, type IconName, type Tone } from '@/src/theme';
+
+const VISIBILITY_MS = 2500;
+
+function renderToast(
+    { text1, text2, isVisible, onPress, hide }: ToastConfigParams<unknown>,
+    icon: IconName,
+    tone: Tone,
+): ReactNode {
+    if (!isVisible || !text1) return null;
+
+    function handlePress(): void {
+        hide();
+        onPress();
+    }
+
+    return (
+        <View role="alert" style={styles.toast}>
+            <Card highlighted onPress={handlePress} style={styles.card}>
+                <ListRow
+                    title={text1}
+                    subtitle={text2}
+                    leading={<IconWell icon={icon} tone={tone} />}
+                />
+            </Card>
+        </View>
+    );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+    success: (params) => renderToast(params, 'check', 'success'),
+    error: (params) => renderToast(params, 'alert-circle-outline', 'danger'),
+    info: (params) => renderToast(params, 'bell-ring-outline', 'gold'),
+};
+
+export default function ToastHost(): ReactNode {
+    return (
+        <Toast
+            config={TOAST_CONFIG}
+            topOffset={useSafeAreaInsets().top + spacing.xs}
+            visibilityTime={VISIBILITY_MS}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    toast: { width: '92%', maxWidth: 420 },
+    card: { paddingVertical: 0 },
+});

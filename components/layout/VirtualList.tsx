@@ -1,0 +1,73 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { radii, spacing, useColors } from '@/src/theme';
+import RefreshArea from './RefreshArea';
+
+type Props<Item> = {
+    items: readonly Item[];
+    /** Rows are recycled, so a row must keep no state of its own. */
+    renderRow: (item: Item, index: number) => ReactNode;
+    /** Scrolls with the list, above the card. */
+    header?: ReactNode;
+    /** The card's first line, such as a TableHeader. */
+    firstRow?: ReactNode;
+    footer?: ReactNode;
+    empty?: ReactElement;
+    onEndReached?: () => void;
+};
+
+/** Looks like a ListCard but mounts only the visible rows. Its screen needs `scroll={false}`. */
+export default function VirtualList<Item extends { id: string }>({
+    items,
+    renderRow,
+    header,
+    firstRow,
+    footer,
+    empty,
+    onEndReached,
+}: Props<Item>): ReactNode {
+    const colors = useColors();
+    const cardColors = { backgroundColor: colors.card, borderColor: colors.border };
+    return (
+        <FlashList
+            data={items}
+            keyExtractor={(item) => item.id}
+            renderItem={({ item, index }) => (
+                <View
+                    style={[
+                        styles.row,
+                        cardColors,
+                        index === 0 && styles.first,
+                        index === items.length - 1 && styles.last,
+                    ]}
+                >
+                    {index === 0 ? firstRow : null}
+                    {index > 0 || firstRow ? <Divider bold /> : null}
+                    {renderRow(item, index)}
+                </View>
+            )}
+            ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+            ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+            ListEmptyComponent={empty}
+            onEndReached={onEndReached}
+            // By default a row inserted at the top would stay hidden above the viewport.
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={<RefreshArea />}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { paddingHorizontal: spacing.md, borderLeftWidth: 1, borderRightWidth: 1 },
+    first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+    last: {
+        borderBottomWidth: 1,
+        borderBottomLeftRadius: radii.card,
+        borderBottomRightRadius: radii.card,
+    },
+    header: { gap: spacing.sm, paddingBottom: spacing.sm },
+    footer: { gap: spacing.sm, paddingVertical: spacing.sm },
+});

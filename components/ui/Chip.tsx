@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { radii, spacing, TOUCH_TARGET, useColors, type IconName } from '@/src/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+type Props = {
+    label: string;
+    onPress: () => void;
+    /** Set it, to true or false, when the chip is one choice of a group. */
+    selected?: boolean;
+    icon?: IconName;
+    opensPicker?: boolean;
+    accessibilityLabel?: string;
+};
+
+export default function Chip({
+    label,
+    onPress,
+    selected,
+    icon,
+    opensPicker,
+    accessibilityLabel,
+}: Props): ReactNode {
+    const colors = useColors();
+    const color = selected ? 'onSelected' : 'accent';
+    return (
+        <Touchable
+            role={selected === undefined ? 'button' : 'radio'}
+            aria-checked={selected}
+            aria-label={accessibilityLabel}
+            onPress={onPress}
+            style={[styles.chip, { backgroundColor: selected ? colors.selected : colors.well }]}
+        >
+            {icon ? <Icon name={icon} size={16} color={color} /> : null}
+            <AppText variant="strong" color={color} style={styles.label}>
+                {label}
+            </AppText>
+            {opensPicker ? <Icon name="chevron-down" size={16} color={color} /> : null}
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    chip: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: spacing.xxs,
+        minHeight: TOUCH_TARGET,
+        minWidth: TOUCH_TARGET,
+        maxWidth: '100%',
+        paddingHorizontal: spacing.md,
+        borderRadius: radii.card,
+    },
+    label: { fontSize: 14 },
+});

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '@/src/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+type Props = {
+    title: string;
+    subtitle?: string | null;
+    leading?: ReactNode;
+    /** Replaces the chevron of a pressable row. Must not be a control; use `action` for one. */
+    trailing?: ReactNode;
+    /** A control beside the row, outside its pressable area. */
+    action?: ReactNode;
+    /** Shown below the subtitle. */
+    children?: ReactNode;
+    onPress?: () => void;
+};
+
+export default function ListRow({
+    title,
+    subtitle,
+    leading,
+    trailing,
+    action,
+    children,
+    onPress,
+}: Props): ReactNode {
+    const content = (
+        <>
+            {leading}
+            <View style={styles.body}>
+                <View style={styles.texts}>
+                    <AppText variant="strong">{title}</AppText>
+                    {subtitle ? (
+                        <AppText variant="caption" color="muted">
+                            {subtitle}
+                        </AppText>
+                    ) : null}
+                    {children}
+                </View>
+                {trailing}
+            </View>
+            {onPress && !trailing && !action ? <Icon name="chevron-right" /> : null}
+        </>
+    );
+    return (
+        <View style={styles.row}>
+            {onPress ? (
+                <Touchable onPress={onPress} style={styles.content}>
+                    {content}
+                </Touchable>
+            ) : (
+                <View style={styles.content}>{content}</View>
+            )}
+            {action}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+    content: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.sm,
+        minHeight: 56,
+        paddingVertical: 11,
+    },
+    // With large text the trailing element wraps below the texts instead of squeezing them.
+    body: {
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: spacing.xs,
+        rowGap: spacing.xxs,
+    },
+    texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 1 },
+});

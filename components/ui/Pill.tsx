@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing, useColors, type IconName, type Tone } from '@/src/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+
+type Props = { label: string; tone?: Tone; icon?: IconName };
+
+export default function Pill({ label, tone = 'gold', icon }: Props): ReactNode {
+    const backgroundColor = useColors().tones[tone].background;
+    return (
+        <View style={[styles.pill, { backgroundColor }]}>
+            {icon ? <Icon name={icon} size={14} tone={tone} /> : null}
+            <AppText variant="small" tone={tone} maxFontSizeMultiplier={1.5}>
+                {label}
+            </AppText>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    pill: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.xxs,
+        maxWidth: '100%',
+        paddingHorizontal: 11,
+        paddingVertical: 6,
+        borderRadius: radii.pill,
+    },
+});

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { spacing, type Tone } from '@/src/theme';
+import AppText from './AppText';
+import Card from './Card';
+
+const MIN_WIDTH = 100;
+
+type Props = {
+    label: string;
+    value: string | number;
+    tone?: Tone;
+    onPress?: () => void;
+    /** Set it, to true or false, when the tile is a filter. */
+    selected?: boolean;
+};
+
+/** Goes in a `<Row wrap fill>`. */
+export default function StatTile({ label, value, tone, onPress, selected }: Props): ReactNode {
+    const { fontScale } = useWindowDimensions();
+    const filterProps =
+        selected === undefined ? {} : ({ role: 'checkbox', 'aria-checked': selected } as const);
+    return (
+        <Card
+            {...filterProps}
+            aria-label={onPress && `${label}: ${value}`}
+            onPress={onPress}
+            highlighted={selected}
+            style={[styles.tile, { flexBasis: MIN_WIDTH * fontScale }]}
+        >
+            <AppText variant="display" tone={tone}>
+                {value}
+            </AppText>
+            <AppText variant="caption" color="muted">
+                {label}
+            </AppText>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    tile: {
+        flexGrow: 1,
+
+        gap: 0,
+        paddingVertical: spacing.sm,
+        paddingLeft: spacing.sm,
+        paddingRight: spacing.xs,
+    },
+});

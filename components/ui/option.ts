@@ -1,0 +1,1 @@
+export type Option<Value> = { value: Value; label: string; description?: string };

@@ -1,0 +1,40 @@
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import type { RequestOptions } from '@/src/services/http';
+import { useAccount } from './use-session';
+
+/** A cached read. `name` and the parameters form its cache key. */
+export type ApiQuery<Params, Data> = {
+    name: string;
+    /** The resources whose changes make it refetch, as named in track_changes(). */
+    resources: string[];
+    fetch: (params: Params, options: RequestOptions) => Promise<Data>;
+};
+
+export function defineQuery<Params, Data>(
+    name: string,
+    fetch: ApiQuery<Params, Data>['fetch'],
+    resources: string[] = [name],
+): ApiQuery<Params, Data> {
+    return { name, fetch, resources };
+}
+
+export function buildQueryOptions<Params, Data>(
+    profileId: string,
+    query: ApiQuery<Params, Data>,
+    params: Params | null,
+): UseQueryOptions<Data> {
+    return {
+        queryKey: [profileId, query.name, params],
+        queryFn: ({ signal }) => query.fetch(params as Params, { signal }),
+        enabled: params !== null,
+        meta: { resources: query.resources },
+    };
+}
+
+/** Does not fetch while `params` is null. */
+export function useApiQuery<Params, Data>(
+    query: ApiQuery<Params, Data>,
+    params: NoInfer<Params> | null,
+): UseQueryResult<Data> {
+    return useQuery(buildQueryOptions(useAccount().id, query, params));
+}

@@ -1,0 +1,14 @@
+import { registerRootComponent } from 'expo';
+import { createApp } from '@/app/create-app';
+import { getApiUrl } from '@/src/services/apiUrl';
+import { startCrashReports } from '@/src/services/crashReports';
+
+startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
+
+registerRootComponent(
+    createApp({
+        apiUrl: getApiUrl(),
+        httpAdapter: 'xhr',
+        openSocket: (url) => new WebSocket(url),
+    }),
+);

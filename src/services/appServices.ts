@@ -1,0 +1,23 @@
+import type { AxiosAdapter } from 'axios';
+
+export type SocketTransport = Pick<
+    WebSocket,
+    'send' | 'close' | 'onopen' | 'onmessage' | 'onclose'
+>;
+
+/** What an entry point supplies to createApp. */
+export type AppServices = {
+    apiUrl: string;
+    httpAdapter: AxiosAdapter | 'xhr';
+    openSocket: (url: string) => SocketTransport;
+};
+
+let appServices: AppServices;
+
+export function setAppServices(services: AppServices): void {
+    appServices = services;
+}
+
+export function getAppServices(): AppServices {
+    return appServices;
+}

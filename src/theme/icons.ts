@@ -1,0 +1,4 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+
+export const IconFont = MaterialCommunityIcons;
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
