@@ -1,0 +1,4 @@
+import 'tsx/cjs';
+import { createExpoConfig } from '../app.config';
+
+export default createExpoConfig('..');

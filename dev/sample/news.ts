@@ -1,0 +1,3 @@
+import type { SampleContext } from './types';
+
+export async function seedNews(_context: SampleContext): Promise<void> {}

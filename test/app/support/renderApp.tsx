@@ -1,0 +1,55 @@
+import { act, cleanup, configure, render, waitFor } from '@testing-library/react-native';
+import { createApp } from '@/app/create-app';
+import { navigationRef, openScreen } from '@/src/navigation/navigate';
+import { accountStorage } from '@/src/services/accountStorage';
+import { endSession } from '@/src/state/session';
+import { buildAccount, setSchoolRows } from './accounts';
+import { createFakeApi } from './fakeApi';
+import { createFakeSocketServer } from './fakeSocketServer';
+
+// The first render compiles most of React Native when Jest's cache is empty.
+configure({ asyncUtilTimeout: 30_000 });
+
+// The whole app updates from timers and promises, as on a device, so updates are not wrapped in act().
+beforeEach(() => {
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+afterEach(async () => {
+    cleanup();
+    await endSession();
+});
+
+export function createFakeBackend() {
+    const api = createFakeApi();
+    setSchoolRows(api);
+    api.setHandler('GET /info', () => ({ ministryName: 'Ministry of Education' }));
+    return { api, socketServer: createFakeSocketServer() };
+}
+
+/** Renders the whole app, signed in with `role` or, for null, signed out. */
+export async function renderApp({ api, socketServer }, role, services = {}) {
+    if (role) {
+        const account = buildAccount(role);
+        api.setHandler('GET /account', () => account);
+        api.setHandler('PATCH /account', ({ body }) =>
+            Object.assign(account, body, {
+                pushEnabled: { ...account.pushEnabled, ...body.pushEnabled },
+            }),
+        );
+        await accountStorage.writeToken('token', true);
+        await accountStorage.setItem('session', JSON.stringify({ account, membershipId: null }));
+    }
+    const App = createApp({
+        apiUrl: 'http://localhost',
+        httpAdapter: api.httpAdapter,
+        openSocket: socketServer.openSocket,
+        ...services,
+    });
+    render(<App />);
+    await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+}
+
+export async function navigateTo(screen, params?) {
+    await act(async () => openScreen(screen, params));
+}

@@ -1,0 +1,34 @@
+jest.mock('@react-native-async-storage/async-storage', () =>
+    jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+    jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+    'react-native-safe-area-context',
+    () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+    __esModule: true,
+    default: 'DateTimePicker',
+    DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+jest.mock('expo-secure-store', () => {
+    const items = new Map();
+    return {
+        AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+        getItemAsync: jest.fn(async (key) => items.get(key) ?? null),
+        setItemAsync: jest.fn(async (key, value) => void items.set(key, value)),
+        deleteItemAsync: jest.fn(async (key) => void items.delete(key)),
+    };
+});
+
+// FlashList renders rows only after it has measured a native view.
+jest.mock('@shopify/flash-list', () => ({
+    FlashList: jest.requireActual('react-native').FlatList,
+}));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));

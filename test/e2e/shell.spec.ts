@@ -1,0 +1,26 @@
+import { addGuardianship, createSchool, createStudent } from '../support/school';
+import { findText, switchMembership } from './support/actions';
+import { expect, test } from './support/fixtures';
+
+test('the chosen child stays active after a reload', async ({ backend, openApp }) => {
+    const { parent, otherClassId } = await createSchool(backend);
+    await addGuardianship(backend, parent, await createStudent(backend, otherClassId, 'Vuk Kovač'));
+    const page = await openApp(parent, '/more');
+
+    await switchMembership(page, 'Vuk Kovač');
+    await page.reload();
+
+    await expect(findText(page, 'Vuk · II-4')).toBeVisible();
+});
+
+test('a revoked session leaves no account data in the browser', async ({ backend, openApp }) => {
+    const { parent } = await createSchool(backend);
+    const page = await openApp(parent, '/more');
+    await expect(findText(page, 'Ana · II-3')).toBeVisible();
+
+    await parent.post('/auth/sign-out');
+
+    const listAccountKeys = () =>
+        page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('account')));
+    await expect.poll(listAccountKeys).toEqual([]);
+});

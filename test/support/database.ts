@@ -1,0 +1,32 @@
+import { randomBytes } from 'node:crypto';
+import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../../scripts/databases';
+import { createPool } from '../../server/src/db/pool';
+import { insertRow, type RowValues } from '../../server/src/db/rows';
+import { runTransaction } from '../../server/src/db/transaction';
+import { createLogger } from '../../server/src/logger';
+
+/** A throwaway database. Its helpers run as the owner, outside row-level security. */
+export async function createTestDatabase(template = process.env.TEMPLATE_DATABASE) {
+    const name = `zvono_test_${randomBytes(6).toString('hex')}`;
+    await createDatabaseIfMissing(name, template);
+    const url = getDatabaseUrl(name);
+    const pool = createPool({ databaseUrl: url, size: 2, logger: createLogger('silent') });
+    return {
+        name,
+        url,
+        pool,
+        queryRows: async (sql: string, params: unknown[] = []) =>
+            (await pool.query(sql, params)).rows,
+        insertRow: (table: string, values: RowValues) =>
+            runTransaction(pool, (transaction) => insertRow(transaction, table, values)),
+        async drop() {
+            await pool.end();
+            await dropDatabase(name);
+        },
+    };
+}
+
+export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
+
+/** A running server and its database. */
+export type Backend = { url: string; database: TestDatabase };
