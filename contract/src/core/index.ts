@@ -1,3 +1,4 @@
+export * from './alerts';
 export * from './collections';
 export * from './dateFormats';
 export * from './dates';

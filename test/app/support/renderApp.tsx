@@ -4,6 +4,7 @@ import { navigationRef, openScreen } from '@/src/navigation/navigate';
 import { accountStorage } from '@/src/services/accountStorage';
 import { endSession } from '@/src/state/session';
 import { buildAccount, setSchoolRows } from './accounts';
+import { setDefaultHandlers } from './defaults';
 import { createFakeApi } from './fakeApi';
 import { createFakeSocketServer } from './fakeSocketServer';
 
@@ -23,6 +24,7 @@ afterEach(async () => {
 export function createFakeBackend() {
     const api = createFakeApi();
     setSchoolRows(api);
+    setDefaultHandlers(api);
     api.setHandler('GET /info', () => ({ ministryName: 'Ministry of Education' }));
     return { api, socketServer: createFakeSocketServer() };
 }

@@ -1,0 +1,3 @@
+import type { AlertTable } from '../core';
+
+export const newsAlerts: AlertTable = {};
