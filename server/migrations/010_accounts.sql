@@ -36,3 +36,48 @@ begin
         from profiles where id = caller_id
     );
 end $$;
+
+-- Null after the owner of the mailbox claimed an address that this login never confirmed.
+alter table profiles alter email drop not null;
+
+-- Mailed codes that prove access to a mailbox. Only the owner role reads or writes them.
+create table email_codes (
+    code_hash bytea not null,
+    purpose text not null check (purpose in ('confirm_email', 'reset_password', 'claim_email')),
+    email text not null,
+    profile_id uuid references profiles on delete cascade,
+    expires_at timestamptz not null,
+    primary key (code_hash, email)
+);
+create index on email_codes (profile_id);
+alter table email_codes enable row level security;
+
+-- The store of rate-limiter-flexible, which requires these columns in this order.
+create table attempt_counters (
+    key varchar(255) primary key,
+    points integer not null default 0,
+    expire bigint
+);
+alter table attempt_counters enable row level security;
+
+create function require_remaining_admin() returns trigger
+language plpgsql security definer set search_path = zvono, pg_temp as $$
+begin
+    -- Without the lock, two admins who leave concurrently would each still see the other.
+    perform pg_advisory_xact_lock(hashtextextended('admins:' || old.school_id, 0));
+    if not exists (
+        select from staff
+        where school_id = old.school_id and role = 'admin'
+            and profile_id is not null and retired_at is null
+    ) then
+        perform raise_refusal('last_admin', params => jsonb_build_object(
+            'schoolName', (select name from schools where id = old.school_id)
+        ));
+    end if;
+    return null;
+end $$;
+
+-- Also fires when a deleted profile sets staff.profile_id to null.
+create trigger require_remaining_admin after update of profile_id, role, retired_at or delete on staff
+    for each row when (old.role = 'admin' and old.profile_id is not null and old.retired_at is null)
+    execute function require_remaining_admin();

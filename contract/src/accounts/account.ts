@@ -7,8 +7,6 @@ export type AlertCategory = (typeof ALERT_CATEGORIES)[number];
 export const SCHOOL_TYPES = ['secondary', 'art'] as const;
 export type SchoolType = (typeof SCHOOL_TYPES)[number];
 
-export const MAX_PASSWORD_LENGTH = 200;
-
 type MembershipBase = {
     /** The id of the Guardianship, Student or Staff row that grants the role. */
     id: string;
@@ -38,7 +36,8 @@ export type Role = Membership['role'];
 export type Account = {
     id: string;
     fullName: string;
-    email: string;
+    /** Null after the owner of the mailbox claimed an address that this login never confirmed. */
+    email: string | null;
     emailConfirmed: boolean;
     language: Language;
     pushEnabled: Record<AlertCategory, boolean>;
@@ -46,19 +45,13 @@ export type Account = {
 };
 
 export type SignInResult = { token: string; account: Account };
+/** The account after a code was redeemed, and the membership that the code added. */
+export type LinkResult = { account: Account; membershipId: string };
 export type ServerInfo = { ministryName: string };
 
 export function isFamilyMembership(membership: Membership): membership is FamilyMembership {
     return membership.role === 'parent' || membership.role === 'student';
 }
-
-export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email('invalid_email'));
-
-export const signInSchema = z.object({
-    email: emailSchema,
-    password: z.string().min(1, 'required').max(MAX_PASSWORD_LENGTH),
-});
-export type SignInInput = z.infer<typeof signInSchema>;
 
 export const accountPatchSchema = z
     .object({

@@ -1,2 +1,4 @@
 export * from './account';
+export * from './codes';
+export * from './credentials';
 export * from './refusals';

@@ -1,1 +1,3 @@
+export * from './inviteCodes';
+export * from './invitees';
 export * from './refusals';

@@ -1,0 +1,19 @@
+import { normalizeCode } from '@zvono/contract';
+import type { Audience } from '@/src/navigation/types';
+
+const INVITE_PATH = /sign-in\/?\?code=([\w-]+)/;
+
+// The navigator reads the opening address again after a sign-in, when its code may be used up.
+const redeemedCodes = new Set<string>();
+
+export function markCodeRedeemed(code: string): void {
+    redeemedCodes.add(code);
+}
+
+/** Sends a signed-in user from an invite's address to "Add a code". Other paths are unchanged. */
+export function redirectInvitePath(path: string, audience: Audience): string {
+    const code = INVITE_PATH.exec(path)?.[1];
+    if (!code || audience === 'guest' || redeemedCodes.has(normalizeCode(code))) return path;
+    const screenPath = audience === 'unlinked' ? 'welcome' : 'more/settings';
+    return path.replace(INVITE_PATH, `${screenPath}?code=${code}`);
+}
