@@ -1,19 +1,50 @@
 import type {
     ClassFilter,
+    ClassInput,
+    List,
     SchoolClass,
     SchoolYear,
+    SchoolYearInput,
     Staff,
+    StaffInput,
+    StaffPatch,
     Student,
+    StudentDetails,
     StudentFilter,
+    StudentInput,
+    StudentLeavingInput,
     Subject,
+    SubjectCopyInput,
     SubjectFilter,
+    SubjectInput,
 } from '@zvono/contract';
+import { sendRequest, type RequestOptions } from './http';
 import { createResourceClient } from './resourceClient';
 
 type SchoolFilter = { schoolId: string };
 
-export const yearsApi = createResourceClient<SchoolYear, never, SchoolFilter>('/school-years');
-export const staffApi = createResourceClient<Staff, never, SchoolFilter>('/staff');
-export const classesApi = createResourceClient<SchoolClass, never, ClassFilter>('/classes');
-export const subjectsApi = createResourceClient<Subject, never, SubjectFilter>('/subjects');
-export const studentsApi = createResourceClient<Student, never, StudentFilter>('/students');
+export const yearsApi = createResourceClient<SchoolYear, SchoolYearInput, SchoolFilter>(
+    '/school-years',
+);
+export const staffApi = createResourceClient<Staff, StaffInput, SchoolFilter, StaffPatch>('/staff');
+export const classesApi = createResourceClient<SchoolClass, ClassInput, ClassFilter>('/classes');
+export const subjectsApi = createResourceClient<Subject, SubjectInput, SubjectFilter>('/subjects');
+export const studentsApi = createResourceClient<Student, StudentInput, StudentFilter>('/students');
+
+export function copySubjects(
+    data: SubjectCopyInput,
+    options?: RequestOptions,
+): Promise<List<Subject>> {
+    return sendRequest({ ...options, method: 'POST', url: '/subjects/copy', data });
+}
+
+export function fetchStudentDetails(id: string, options?: RequestOptions): Promise<StudentDetails> {
+    return sendRequest({ ...options, url: `/students/${encodeURIComponent(id)}` });
+}
+
+export function recordStudentLeaving(
+    { id, ...data }: StudentLeavingInput & { id: string },
+    options?: RequestOptions,
+): Promise<Student> {
+    return sendRequest({ ...options, method: 'POST', url: `/students/${id}/leave`, data });
+}

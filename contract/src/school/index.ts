@@ -1,4 +1,5 @@
 export * from './filters';
 export * from './refusals';
+export * from './schemas';
 export * from './types';
 export * from './years';

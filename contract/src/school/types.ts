@@ -32,13 +32,18 @@ export type Subject = {
     teacherName: string | null;
     /** False for a subject with its own roster, such as a language group. */
     wholeClass: boolean;
+    /** The roster when `wholeClass` is false; otherwise empty. */
+    studentIds: string[];
 };
+
+export const STAFF_ROLES = ['teacher', 'admin'] as const;
+export type StaffRole = (typeof STAFF_ROLES)[number];
 
 export type Staff = {
     id: string;
     schoolId: string;
     fullName: string;
-    role: 'teacher' | 'admin';
+    role: StaffRole;
     profileId: string | null;
     retired: boolean;
 };
@@ -56,3 +61,18 @@ export type Student = {
     programme: string;
     profileId: string | null;
 };
+
+/** A student's time in one class. */
+export type StudentEnrolment = {
+    id: string;
+    classId: string;
+    className: string;
+    yearId: string;
+    yearLabel: string;
+    startDate: IsoDate;
+    endDate: IsoDate | null;
+    endReason: 'moved' | 'left' | 'promoted' | 'repeated' | 'graduated' | null;
+};
+
+/** `enrolments` is newest first. */
+export type StudentDetails = Student & { enrolments: StudentEnrolment[] };

@@ -1,13 +1,27 @@
-import { schoolQuerySchema, parseInput } from '@zvono/contract';
+import { parseInput, schoolQuerySchema, staffPatchSchema, staffSchema } from '@zvono/contract';
 import type { Router } from 'express';
 import type { ServerContext } from '../../context';
 import { buildFilter } from '../../db/filter';
 import { sendJson } from '../../http/response';
+import {
+    createDeleteHandler,
+    createInsertHandler,
+    createUpdateHandler,
+    type RowResource,
+} from '../../http/rowHandlers';
 
 const SELECT_STAFF = `
     select t.id, t.school_id as "schoolId", t.full_name as "fullName", t.role,
         t.profile_id as "profileId", t.retired_at is not null as retired
     from staff t`;
+
+const STAFF: RowResource = { table: 'staff', selectById: `${SELECT_STAFF} where t.id = $1` };
+
+const staffColumnsSchema = staffPatchSchema.transform(({ retired, ...values }) =>
+    retired === undefined
+        ? values
+        : { ...values, retiredAt: retired ? new Date().toISOString() : null },
+);
 
 export function registerStaffRoutes(router: Router, { db }: ServerContext): void {
     router.get('/staff', async (request, response) => {
@@ -16,4 +30,8 @@ export function registerStaffRoutes(router: Router, { db }: ServerContext): void
         const sql = `${SELECT_STAFF} where ${filter.condition} order by t.sort_key`;
         sendJson(response, await db.readList(request, sql, filter.params));
     });
+
+    router.post('/staff', createInsertHandler(db, STAFF, staffSchema));
+    router.patch('/staff/:id', createUpdateHandler(db, STAFF, staffColumnsSchema));
+    router.delete('/staff/:id', createDeleteHandler(db, STAFF.table));
 }

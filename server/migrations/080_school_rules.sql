@@ -1,0 +1,103 @@
+-- Rules for editing years, staff, classes and subjects. Triggers with a WHEN clause on
+-- get_profile_id() skip the database owner, who may load earlier years.
+
+-- GiST cannot compare uuids without an extension, but it can compare ranges of them.
+create type uuid_range as range (subtype = uuid);
+alter table school_years add constraint school_years_overlap_excl exclude using gist (
+    uuid_range(school_id, school_id, '[]') with &&, daterange(start_date, end_date, '[]') with &&
+);
+
+-- The latest year stays editable after its end date until it is closed, so that a mistyped end
+-- date can be corrected.
+create function check_year_is_editable() returns trigger language plpgsql as $$
+begin
+    if old.closed_at is not null or (not is_year_open(old) and exists (
+        select from school_years where school_id = old.school_id and start_date > old.start_date
+    )) then
+        perform raise_refusal('year_closed');
+    end if;
+    return new;
+end $$;
+create trigger check_year_is_editable before update on school_years for each row
+    when (get_profile_id() is not null and (
+        (old.label, old.start_date, old.end_date, old.term_split)
+            <> (new.label, new.start_date, new.end_date, new.term_split)
+        or (old.closed_at is not null and new.closed_at is null)
+    ))
+    execute function check_year_is_editable();
+
+-- Argument: the column that holds the class id. Runs after an insert so that the policy goes first.
+create function check_class_year_is_open() returns trigger language plpgsql as $$
+begin
+    perform require_open_year((to_jsonb(coalesce(new, old)) ->> tg_argv[0])::uuid);
+    return coalesce(new, old);
+end $$;
+create trigger check_year_on_insert after insert on classes
+    for each row execute function check_class_year_is_open('id');
+create trigger check_year_on_change before update or delete on classes
+    for each row execute function check_class_year_is_open('id');
+create trigger check_year_on_insert after insert on subjects
+    for each row execute function check_class_year_is_open('class_id');
+create trigger check_year_on_change before update or delete on subjects
+    for each row execute function check_class_year_is_open('class_id');
+
+-- Arguments: the column that holds the staff id, and its field name in the API.
+create function check_teacher_is_active() returns trigger language plpgsql as $$
+declare
+    staff_id constant uuid := to_jsonb(new) ->> tg_argv[0];
+    previous_staff_id constant uuid := to_jsonb(old) ->> tg_argv[0];
+begin
+    -- FOR SHARE waits for a concurrent retirement.
+    if staff_id is distinct from previous_staff_id
+        and (select retired_at is not null from staff where id = staff_id for share)
+    then
+        perform raise_refusal('teacher_retired', tg_argv[1]);
+    end if;
+    return null;
+end $$;
+create trigger check_teacher_is_active after insert or update of class_teacher_id on classes
+    for each row when (get_profile_id() is not null)
+    execute function check_teacher_is_active('class_teacher_id', 'classTeacherId');
+create trigger check_teacher_is_active after insert or update of teacher_id on subjects
+    for each row when (get_profile_id() is not null)
+    execute function check_teacher_is_active('teacher_id', 'teacherId');
+
+-- Finished years keep the teacher's name.
+create function unassign_retired_teacher() returns trigger language plpgsql as $$
+declare
+    open_year_ids constant uuid[] := get_open_year_ids();
+begin
+    update classes set class_teacher_id = null
+    where class_teacher_id = new.id and year_id = any(open_year_ids);
+    update subjects s set teacher_id = null from classes c
+    where s.teacher_id = new.id and c.id = s.class_id and c.year_id = any(open_year_ids);
+    return null;
+end $$;
+create trigger unassign_retired_teacher after update of retired_at on staff for each row
+    when (get_profile_id() is not null and old.retired_at is null and new.retired_at is not null)
+    execute function unassign_retired_teacher();
+
+-- The caller must remain an admin, so a school always keeps one. The lock covers two admins who
+-- remove each other concurrently.
+create function check_caller_remains_admin() returns trigger language plpgsql as $$
+begin
+    perform pg_advisory_xact_lock(uuid_hash_extended(old.school_id, 0));
+    if old.school_id <> all(get_admin_school_ids()) then
+        perform raise_refusal('own_admin_record');
+    end if;
+    return null;
+end $$;
+create trigger check_caller_remains_admin after update of role, retired_at or delete on staff
+    for each row when (get_profile_id() is not null and old.role = 'admin')
+    execute function check_caller_remains_admin();
+
+create function check_birth_date() returns trigger language plpgsql as $$
+begin
+    if new.birth_date > get_school_today(new.school_id) then
+        perform raise_refusal('birth_date_in_future');
+    end if;
+    return null;
+end $$;
+-- The WHEN clause keeps the trigger from firing for each row of an import.
+create trigger check_birth_date after insert or update of birth_date on students
+    for each row when (new.birth_date >= current_date) execute function check_birth_date();
