@@ -1,1 +1,3 @@
+export * from './links';
 export * from './refusals';
+export * from './url';
