@@ -1,1 +1,3 @@
+export * from './behaviour';
+export * from './entries';
 export * from './refusals';

@@ -1,1 +1,3 @@
+export * from './announcements';
+export * from './limits';
 export * from './refusals';

@@ -1,0 +1,66 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { isFamilyMembership, type NewsInput, type NewsItem } from '@zvono/contract';
+import { fetchNewsItem, fetchNewsPage, markNewsRead, newsApi } from '@/src/services/newsApi';
+import { invalidateResources } from '@/src/state/queryClient';
+import { mapQuery, type QueryState } from '@/src/utils/queryState';
+import { defineQuery, useApiQuery } from './use-api-query';
+import { useSave, type SaveFunction } from './use-save';
+import { useAccount, useMembership } from './use-session';
+
+const RESOURCE = 'news';
+
+const newsItemQuery = defineQuery('news-item', fetchNewsItem, [RESOURCE]);
+
+export type NewsFeed = QueryState<NewsItem[]> & { loadOlder: () => void };
+
+/** The news of the active membership's school and classes, newest first. */
+export function useNews(): NewsFeed {
+    const membership = useMembership();
+    const filter = {
+        schoolId: membership.schoolId,
+        classId: isFamilyMembership(membership) ? membership.classId : undefined,
+    };
+    const query = useInfiniteQuery({
+        queryKey: [useAccount().id, RESOURCE, filter],
+        queryFn: ({ pageParam, signal }) =>
+            fetchNewsPage({ ...filter, cursor: pageParam ?? undefined }, { signal }),
+        initialPageParam: null as string | null,
+        getNextPageParam: (page) => page.next,
+        meta: { resources: [RESOURCE] },
+    });
+    return {
+        ...mapQuery(query, ({ pages }) => pages.flatMap((page) => page.items)),
+        loadOlder() {
+            if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+        },
+    };
+}
+
+/** Reads the item from the stored feed, and fetches it only when the feed does not hold it. */
+export function useNewsItem(newsId: string): QueryState<NewsItem> {
+    const feed = useNews();
+    const feedItem = feed.data?.find(({ id }) => id === newsId);
+    const fetched = useApiQuery(newsItemQuery, feedItem ? null : newsId);
+    return feedItem ? mapQuery(feed, () => feedItem) : fetched;
+}
+
+async function markRead(newsIds: string[]): Promise<void> {
+    await markNewsRead(newsIds);
+    await invalidateResources([RESOURCE, 'notifications']);
+}
+
+type NewsActions = {
+    createNews: SaveFunction<NewsInput, NewsItem>;
+    updateNews: SaveFunction<NewsInput & { id: string }, NewsItem>;
+    deleteNews: SaveFunction<string, void>;
+    markRead: SaveFunction<string[], void>;
+};
+
+export function useNewsActions(): NewsActions {
+    return {
+        createNews: useSave(newsApi.create, [RESOURCE]),
+        updateNews: useSave(newsApi.update, [RESOURCE]),
+        deleteNews: useSave(newsApi.remove, [RESOURCE]),
+        markRead,
+    };
+}

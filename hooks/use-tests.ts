@@ -1,0 +1,35 @@
+import type { TestAnnouncement, TestAnnouncementInput, TestFilter } from '@zvono/contract';
+import { testsApi } from '@/src/services/testsApi';
+import type { QueryState } from '@/src/utils/queryState';
+import { defineQuery, useApiQuery } from './use-api-query';
+import { useSave, type SaveFunction } from './use-save';
+import { useActiveStudent } from './use-session';
+
+const RESOURCE = 'test-announcements';
+
+const testsQuery = defineQuery(RESOURCE, testsApi.list, [RESOURCE, 'subjects']);
+
+/** Oldest first. */
+export function useTests(filter: TestFilter | null): QueryState<TestAnnouncement[]> {
+    return useApiQuery(testsQuery, filter);
+}
+
+/** The whole year's tests in the subjects that the active student takes, oldest first. */
+export function useStudentTests(): QueryState<TestAnnouncement[]> {
+    const { studentId, classId } = useActiveStudent();
+    return useTests({ studentId, classId });
+}
+
+type TestActions = {
+    createTest: SaveFunction<TestAnnouncementInput, TestAnnouncement>;
+    updateTest: SaveFunction<TestAnnouncementInput & { id: string }, TestAnnouncement>;
+    deleteTest: SaveFunction<string, void>;
+};
+
+export function useTestActions(): TestActions {
+    return {
+        createTest: useSave(testsApi.create, [RESOURCE]),
+        updateTest: useSave(testsApi.update, [RESOURCE]),
+        deleteTest: useSave(testsApi.remove, [RESOURCE]),
+    };
+}
