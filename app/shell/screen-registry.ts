@@ -1,10 +1,15 @@
-import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import {
+    getStateFromPath,
+    type LinkingOptions,
+    type ParamListBase,
+} from '@react-navigation/native';
 import {
     NAVIGATION_BY_AUDIENCE,
     getTabRouteName,
     type TabDefinition,
 } from '@/src/navigation/roleNavigation';
 import type { Audience, ScreenName } from '@/src/navigation/types';
+import { redirectInvitePath } from '../account/invite-link';
 import { SCREENS } from '../routes';
 
 export function listScreens(audience: Audience): ScreenName[] {
@@ -38,6 +43,8 @@ export function createLinking(audience: Audience): LinkingOptions<ParamListBase>
     ]);
     return {
         prefixes: ['zvono://'],
+        getStateFromPath: (path, options) =>
+            getStateFromPath(redirectInvitePath(path, audience), options),
         config: { path: 'app', screens: Object.fromEntries(tabEntries) },
     };
 }
