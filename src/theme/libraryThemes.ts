@@ -1,18 +1,25 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import {
+    configureFonts,
+    DefaultTheme as PaperDefaultTheme,
+    type MD3Theme,
+} from 'react-native-paper';
 import type { Colors } from './colors';
 import { fonts } from './typography';
 
+/** Builds on DefaultTheme in both modes: importing MD3DarkTheme would bundle all of Paper. */
 export function createPaperTheme(colors: Colors, isDark: boolean): MD3Theme {
-    const base = isDark ? MD3DarkTheme : MD3LightTheme;
     return {
-        ...base,
+        ...PaperDefaultTheme,
+        dark: isDark,
         // Each weight is its own family; a fontWeight would make Android fall back to Roboto.
         fonts: configureFonts({
             config: { fontFamily: fonts.medium, fontWeight: 'normal', letterSpacing: 0 },
         }),
         colors: {
-            ...base.colors,
+            ...PaperDefaultTheme.colors,
+            onSurfaceDisabled: colors.muted,
+            surfaceDisabled: colors.border,
             primary: colors.selected,
             onPrimary: colors.onSelected,
             background: colors.card,

@@ -13,6 +13,7 @@ const RECORD_LABELS: Record<string, LocalizedText> = {
     conversations: { en: 'conversations', sr: 'разговори' },
     enrolments: { en: 'students', sr: 'ученици' },
     final_grades: { en: 'final grades', sr: 'закључне оцјене' },
+    grade_changes: { en: 'corrected or deleted grades', sr: 'исправљене или обрисане оцјене' },
     grades: { en: 'grades', sr: 'оцјене' },
     guardianships: { en: 'linked guardians', sr: 'повезани родитељи' },
     news: { en: 'news', sr: 'вијести' },
