@@ -2,8 +2,8 @@ import type { ScreenTable } from '@/src/navigation/types';
 
 declare global {
     interface ScreenParams {
-        Grades: undefined;
-        SubjectGrades: { subjectId: string };
+        Grades: { yearId?: string; period?: '1' | '2' | 'year' } | undefined;
+        SubjectGrades: { subjectId: string; yearId?: string; period?: '1' | '2' | 'year' };
         ClassBook: undefined;
         SubjectBook: {
             subjectId: string;
@@ -11,6 +11,7 @@ declare global {
             date?: string;
             lessonNo?: string;
         };
+        FinalGrades: { subjectId: string };
         ClassOverview: { classId?: string } | undefined;
     }
 }

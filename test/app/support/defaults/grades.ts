@@ -1,1 +1,40 @@
-export function setGradesDefaults(_api) {}
+import { IDS } from '../accounts';
+
+const NO_RECORDS = { grades: [], finalGrades: [], changes: [] };
+const STAFF_NAMES = { [IDS.staff]: 'Jelena Ilić' };
+const SUBJECT = { id: IDS.subject, name: 'Mathematics', teacherId: IDS.staff };
+
+export function buildStudentGrades(records = {}) {
+    return {
+        ...NO_RECORDS,
+        yearIds: [IDS.year],
+        subjects: [{ ...SUBJECT, key: 'mathematics', isTaken: true }],
+        staffNames: STAFF_NAMES,
+        seenUntil: {},
+        ...records,
+    };
+}
+
+export function buildGradeBook(records = {}) {
+    return {
+        ...NO_RECORDS,
+        subject: {
+            ...SUBJECT,
+            schoolId: IDS.school,
+            yearId: IDS.year,
+            classId: IDS.class,
+            className: 'II-3',
+            teacherName: 'Jelena Ilić',
+            wholeClass: true,
+        },
+        students: [{ id: IDS.student, fullName: 'Ana Kovač', surname: 'Kovač' }],
+        staffNames: STAFF_NAMES,
+        ...records,
+    };
+}
+
+export function setGradesDefaults(api) {
+    api.setHandler('GET /student-grades', () => buildStudentGrades());
+    api.setHandler('GET /grade-book', () => buildGradeBook());
+    api.setHandler('PUT /grade-views', () => null);
+}

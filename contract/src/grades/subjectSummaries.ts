@@ -1,0 +1,130 @@
+import { compareNames, groupBy, type IsoDate, type Timestamp } from '../core';
+import { getTerm, type Period, type SchoolYear } from '../school';
+import { calculateAverage, calculateOverallAverage, type Hundredths } from './averages';
+import type {
+    FinalPeriod,
+    GradeBook,
+    GradedSubject,
+    GradeEntry,
+    GradeRecords,
+    GradeSnapshot,
+    StudentGrades,
+} from './types';
+
+type TermSplit = Pick<SchoolYear, 'termSplit'>;
+
+/** A student's subjects of one name, under the id of the one taken now, with their records. */
+export type MergedSubject = GradedSubject &
+    GradeRecords & {
+        subjectIds: string[];
+        /** The grades that were entered or corrected since the caller last opened the subject. */
+        newGradeIds: string[];
+        /** The time of the newest entry or change; null without any. */
+        lastEntryAt: Timestamp | null;
+    };
+
+export type PeriodSummary = {
+    grades: GradeEntry[];
+    average: Hundredths | null;
+    finalValue: number | null;
+};
+
+/** `month` is the first day of the month at whose end the overall average was `average`. */
+export type MonthlyAverage = { month: IsoDate; average: Hundredths };
+
+/** Term 2 has no final grade of its own: it ends with the year's. */
+export function getFinalPeriod(period: Period): FinalPeriod {
+    return period === 1 ? 'term1' : 'year';
+}
+
+export function isGradeInPeriod(grade: GradeSnapshot, year: TermSplit, period: Period): boolean {
+    if (period === 'year') return true;
+    return 'date' in grade
+        ? getTerm(year, grade.date) === period
+        : grade.period === getFinalPeriod(period);
+}
+
+export function listGradeValues(grades: readonly { value: number }[]): number[] {
+    return grades.map(({ value }) => value);
+}
+
+function mergeSubjectGroup(subjects: GradedSubject[], records: StudentGrades): MergedSubject {
+    const subjectIds = subjects.map(({ id }) => id);
+    const isInGroup = ({ subjectId }: { subjectId: string }): boolean =>
+        subjectIds.includes(subjectId);
+    const grades = records.grades.filter(isInGroup);
+    const changes = records.changes.filter(isInGroup);
+
+    // The server writes every timestamp in UTC, so they compare and sort as text.
+    const entries = [
+        ...grades.map(({ id, createdAt }) => ({ gradeId: id, time: createdAt })),
+        ...changes.map(({ gradeId, changedAt }) => ({ gradeId, time: changedAt })),
+    ];
+    const unseenEntries = entries.filter(({ time }) =>
+        subjectIds.every((id) => time > (records.seenUntil[id] ?? '')),
+    );
+    const entryTimes = entries.map(({ time }) => time).sort();
+    return {
+        ...(subjects.find(({ isTaken }) => isTaken) ?? subjects[0]),
+        subjectIds,
+        grades,
+        changes,
+        finalGrades: records.finalGrades.filter(isInGroup),
+        newGradeIds: [...new Set(unseenEntries.map(({ gradeId }) => gradeId))],
+        lastEntryAt: entryTimes.at(-1) ?? null,
+    };
+}
+
+/** The subjects that the student takes or has records in, sorted by name. */
+export function mergeSubjects(records: StudentGrades): MergedSubject[] {
+    return [...groupBy(records.subjects, ({ key }) => key).values()]
+        .map((subjects) => mergeSubjectGroup(subjects, records))
+        .filter(
+            ({ isTaken, lastEntryAt, finalGrades }) =>
+                isTaken || lastEntryAt !== null || finalGrades.length > 0,
+        )
+        .sort((first, second) => compareNames(first.name, second.name));
+}
+
+/** `records` are those of one student in one subject. The year's average pools both terms. */
+export function summarizePeriod(
+    records: GradeRecords,
+    year: TermSplit,
+    period: Period,
+): PeriodSummary {
+    const grades = records.grades.filter((grade) => isGradeInPeriod(grade, year, period));
+    const finalGrades = records.finalGrades.filter(
+        (finalGrade) => finalGrade.period === getFinalPeriod(period),
+    );
+    return {
+        grades,
+        average: calculateAverage(listGradeValues(grades)),
+        finalValue: finalGrades.at(-1)?.value ?? null,
+    };
+}
+
+/** The overall average at the end of each month that has a grade, oldest first. */
+export function listMonthlyAverages(subjects: readonly PeriodSummary[]): MonthlyAverage[] {
+    const getMonth = ({ date }: GradeEntry): IsoDate => `${date.slice(0, 7)}-01`;
+    const months = new Set(subjects.flatMap(({ grades }) => grades.map(getMonth)));
+    return [...months].sort().flatMap((month) => {
+        const average = calculateOverallAverage(
+            subjects.map(({ grades }) =>
+                calculateAverage(
+                    listGradeValues(grades.filter((grade) => getMonth(grade) <= month)),
+                ),
+            ),
+        );
+        return average === null ? [] : { month, average };
+    });
+}
+
+/** The records of one student of a grade book. */
+export function selectStudentRecords(book: GradeBook, studentId: string): GradeRecords {
+    const isOfStudent = (record: { studentId: string }): boolean => record.studentId === studentId;
+    return {
+        grades: book.grades.filter(isOfStudent),
+        finalGrades: book.finalGrades.filter(isOfStudent),
+        changes: book.changes.filter(isOfStudent),
+    };
+}
