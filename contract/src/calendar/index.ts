@@ -1,1 +1,3 @@
+export * from './events';
+export * from './eventTimes';
 export * from './refusals';

@@ -1,3 +1,72 @@
-import type { AlertTable } from '../core';
+import {
+    formatDate,
+    formatWeekday,
+    localizeText,
+    type AlertTable,
+    type Language,
+    type TextParams,
+} from '../core';
 
-export const timetableAlerts: AlertTable = {};
+const TEXTS = {
+    holiday: { en: 'No school', sr: 'Нема наставе' },
+    makeUpDay: { en: 'Make-up day', sr: 'Надокнада наставе' },
+    lessonCancelled: { en: 'Lesson cancelled', sr: 'Час је отказан' },
+    lessonChanged: { en: 'Timetable change', sr: 'Измјена распореда' },
+    follows: { en: '{{weekday}}’s timetable', sr: 'распоред: {{weekday}}' },
+    lessonNo: { en: 'lesson {{lessonNo}}', sr: '{{lessonNo}}. час' },
+    substitute: { en: 'substitute: {{substituteName}}', sr: 'замјена: {{substituteName}}' },
+    room: { en: 'room: {{room}}', sr: 'учионица: {{room}}' },
+};
+
+/** "Ana Kovač: Physics · Tue 17 Nov". Staff alerts have no student, so `prefix` may be empty. */
+function formatBody(prefix: TextParams[string], details: TextParams[string][]): string {
+    const text = details.filter(Boolean).join(' · ');
+    return prefix ? `${prefix}: ${text}` : text;
+}
+
+function formatAlertDate(date: TextParams[string], language: Language): string {
+    return formatDate(String(date), language, 'shortWithWeekday');
+}
+
+function formatLessonBody(params: TextParams, language: Language): string {
+    return formatBody(params.studentName ?? params.className, [
+        params.subjectName,
+        formatAlertDate(params.date, language),
+        localizeText(TEXTS.lessonNo, language, params),
+        params.substituteName && localizeText(TEXTS.substitute, language, params),
+        params.room && localizeText(TEXTS.room, language, params),
+    ]);
+}
+
+export const timetableAlerts: AlertTable = {
+    holiday(params, language) {
+        const dates =
+            params.date === params.endDate ? [params.date] : [params.date, params.endDate];
+        return {
+            title: localizeText(TEXTS.holiday, language),
+            body: formatBody(params.studentName, [
+                params.name,
+                dates.map((date) => formatAlertDate(date, language)).join(' – '),
+            ]),
+        };
+    },
+    make_up_day(params, language) {
+        const weekday = formatWeekday(Number(params.followsWeekday), language);
+        return {
+            title: localizeText(TEXTS.makeUpDay, language),
+            body: formatBody(params.studentName, [
+                params.name,
+                formatAlertDate(params.date, language),
+                localizeText(TEXTS.follows, language, { weekday }),
+            ]),
+        };
+    },
+    lesson_cancelled: (params, language) => ({
+        title: localizeText(TEXTS.lessonCancelled, language),
+        body: formatLessonBody(params, language),
+    }),
+    lesson_changed: (params, language) => ({
+        title: localizeText(TEXTS.lessonChanged, language),
+        body: formatLessonBody(params, language),
+    }),
+};

@@ -1,1 +1,6 @@
+export * from './clashes';
+export * from './lessons';
 export * from './refusals';
+export * from './schemas';
+export * from './shifts';
+export * from './types';

@@ -1,4 +1,7 @@
 import type { Router } from 'express';
 import type { ServerContext } from '../../context';
+import { registerEventRoutes } from './events';
 
-export function registerCalendarRoutes(_router: Router, _context: ServerContext): void {}
+export function registerCalendarRoutes(router: Router, context: ServerContext): void {
+    registerEventRoutes(router, context);
+}

@@ -1,0 +1,30 @@
+import { parseInput, Refusal, timetableFilterSchema, type TimetableFilter } from '@zvono/contract';
+import type { Router } from 'express';
+import type { ServerContext } from '../../context';
+import { sendJson } from '../../http/response';
+
+const SELECT_BY_FILTER: Record<keyof TimetableFilter, string> = {
+    studentId: 'select * from get_student_timetable($1)',
+    teacherId: 'select * from get_teacher_timetable($1)',
+    classId: 'select * from get_class_timetable($1)',
+    yearId: `
+        select *, (select coalesce(json_agg(member), '[]') from (
+            select r.subject_id as "subjectId", r.student_id as "studentId", s.full_name as "studentName"
+            from subject_rosters r
+            join subjects on subjects.id = r.subject_id and not subjects.whole_class
+            join students s on s.id = r.student_id
+            where r.class_id = any(array(select id from classes where year_id = $1))
+            order by s.sort_key
+        ) member) as "groupMembers"
+        from get_school_timetable($1)`,
+};
+
+export function registerTimetableReadRoute(router: Router, { db }: ServerContext): void {
+    router.get('/timetable', async (request, response) => {
+        const filters = Object.entries(parseInput(timetableFilterSchema, request.query));
+        if (filters.length !== 1) throw new Refusal('malformed_request');
+        const [[name, id]] = filters;
+        const sql = SELECT_BY_FILTER[name as keyof TimetableFilter];
+        sendJson(response, await db.readRow(request, sql, [id]));
+    });
+}
