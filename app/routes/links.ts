@@ -1,4 +1,6 @@
-import type { ScreenTable } from '@/src/navigation/types';
+import { ALL_ROLES, type ScreenTable } from '@/src/navigation/types';
+import ManageLinksTile from '../admin/links/manage-links-tile';
+import LinksTile from '../school/links/links-tile';
 
 declare global {
     interface ScreenParams {
@@ -7,4 +9,17 @@ declare global {
     }
 }
 
-export const linksScreens = {} satisfies ScreenTable;
+export const linksScreens = {
+    Links: {
+        path: 'links',
+        audiences: ALL_ROLES,
+        load: () => import('../school/links/links'),
+        tile: LinksTile,
+    },
+    ManageLinks: {
+        path: 'manage-links',
+        audiences: ['admin'],
+        load: () => import('../admin/links/manage-links'),
+        tile: ManageLinksTile,
+    },
+} satisfies ScreenTable;

@@ -13,4 +13,12 @@ export const linksRefusals = {
         en: 'Enter a web address without a user name or password.',
         sr: 'Унесите веб-адресу без корисничког имена и лозинке.',
     },
+    link_not_opened: {
+        en: 'No browser could open this page. Copy the address instead.',
+        sr: 'Страницу није могуће отворити у прегледачу. Копирајте адресу.',
+    },
+    link_not_copied: {
+        en: 'The address could not be copied. Select it and copy it yourself.',
+        sr: 'Адресу није могуће копирати. Означите је и копирајте ручно.',
+    },
 } satisfies RefusalTable;

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import MenuTile from '@/components/ui/MenuTile';
+import { useLinks } from '@/hooks/use-links';
+import { openScreen } from '@/src/navigation/navigate';
+
+export default function LinksTile(): ReactNode {
+    const { t } = useTranslation();
+    const links = useLinks().data;
+    const subtitle = links?.length
+        ? t('links.tileCount', { total: links.length })
+        : t('links.empty');
+    return (
+        <MenuTile
+            icon="link-variant"
+            title={t('links.title')}
+            subtitle={links && subtitle}
+            onPress={() => openScreen('Links')}
+        />
+    );
+}
