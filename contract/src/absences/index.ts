@@ -1,1 +1,4 @@
 export * from './refusals';
+export * from './schemas';
+export * from './totals';
+export * from './types';

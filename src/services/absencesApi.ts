@@ -1,0 +1,37 @@
+import type {
+    Absence,
+    AbsenceDecision,
+    AbsenceFilter,
+    AbsenceTotalsFilter,
+    AttendanceFilter,
+    DayAttendance,
+    RollCall,
+    RollCallInput,
+    RollLesson,
+    RollSheet,
+    StudentAbsenceTotals,
+} from '@zvono/contract';
+import { sendRequest, type RequestOptions } from './http';
+import { createResourceClient, fetchList } from './resourceClient';
+
+export const absencesApi = createResourceClient<Absence, never, AbsenceFilter>('/absences');
+export const rollCallsApi = createResourceClient<RollCall, RollCallInput, AttendanceFilter>('/roll-calls');
+
+export function decideAbsences(data: AbsenceDecision, options?: RequestOptions): Promise<void> {
+    return sendRequest({ ...options, method: 'PATCH', url: '/absences', data });
+}
+
+export function fetchAbsenceTotals(
+    filter: AbsenceTotalsFilter,
+    options?: RequestOptions,
+): Promise<StudentAbsenceTotals[]> {
+    return fetchList('/absence-totals', filter, options);
+}
+
+export function fetchDayAttendance(params: AttendanceFilter, options?: RequestOptions): Promise<DayAttendance> {
+    return sendRequest({ ...options, url: '/attendance', params });
+}
+
+export function fetchRollSheet(params: RollLesson, options?: RequestOptions): Promise<RollSheet> {
+    return sendRequest({ ...options, url: '/roll-sheet', params });
+}
