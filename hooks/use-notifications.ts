@@ -1,5 +1,79 @@
+import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import type { List, NotificationFilter, NotificationItem, PushStatus } from '@zvono/contract';
+import { useFormat } from '@/src/i18n/useFormat';
+import {
+    fetchNotifications,
+    fetchPushStatus,
+    fetchUnreadAlertCounts,
+    markAllNotificationsRead,
+} from '@/src/services/notificationsApi';
+import { queryClient } from '@/src/state/queryClient';
+import { mapQuery, type QueryState } from '@/src/utils/queryState';
+import { defineQuery, useApiQuery } from './use-api-query';
+import { useSave, type SaveFunction } from './use-save';
+import { useAccount } from './use-session';
+
+const RESOURCE = 'notifications';
+
 export type UnreadAlertCounts = { total: number; byMembershipId: Record<string, number> };
+type InboxState = QueryState<NotificationItem[]> & { loadNextPage: () => void };
+
+const unreadCountsQuery = defineQuery(
+    'unread-notification-counts',
+    (_params: undefined, options) => fetchUnreadAlertCounts(options),
+    [RESOURCE],
+);
+const pushStatusQuery = defineQuery('push-status', (_params: undefined, options) =>
+    fetchPushStatus(options),
+);
 
 export function useUnreadAlertCounts(): UnreadAlertCounts {
-    return { total: 0, byMembershipId: {} };
+    const counts = useApiQuery(unreadCountsQuery, undefined).data ?? [];
+    return {
+        total: counts.reduce((total, { unreadCount }) => total + unreadCount, 0),
+        byMembershipId: Object.fromEntries(
+            counts.map((count) => [count.membershipId, count.unreadCount]),
+        ),
+    };
+}
+
+/** The inbox of every membership, newest first. */
+export function useNotifications(filter: NotificationFilter = {}): InboxState {
+    const { language } = useFormat();
+    const query = useInfiniteQuery({
+        // The server words each item, so the language is part of the key.
+        queryKey: [useAccount().id, RESOURCE, filter, language],
+        queryFn: ({ pageParam, signal }) =>
+            fetchNotifications({ ...filter, cursor: pageParam ?? undefined }, { signal }),
+        initialPageParam: null as string | null,
+        getNextPageParam: (page) => page.next,
+        meta: { resources: [RESOURCE] },
+    });
+    const canLoadNextPage = query.hasNextPage && !query.isFetching;
+    return {
+        ...mapQuery(query, ({ pages }) => pages.flatMap((page) => page.items)),
+        loadNextPage() {
+            if (canLoadNextPage) void query.fetchNextPage();
+        },
+    };
+}
+
+/** Every cached page is refetched on each new alert, so a closed inbox keeps only its first. */
+export function evictOlderInboxPages(): void {
+    const queries = queryClient
+        .getQueryCache()
+        .findAll({ predicate: ({ queryKey }) => queryKey[1] === RESOURCE });
+    for (const query of queries) {
+        const data = query.state.data as InfiniteData<List<NotificationItem>> | undefined;
+        // Unlike setQueryData, setState keeps the query's age and its invalidated flag.
+        if (data) query.setState({ data: { pages: data.pages.slice(0, 1), pageParams: [null] } });
+    }
+}
+
+export function useMarkAllNotificationsRead(): SaveFunction<void, void> {
+    return useSave(markAllNotificationsRead, [RESOURCE]);
+}
+
+export function usePushStatus(): QueryState<PushStatus> {
+    return useApiQuery(pushStatusQuery, undefined);
 }

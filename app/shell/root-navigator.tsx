@@ -4,7 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SessionContext } from '@/hooks/use-session';
-import { navigationRef } from '@/src/navigation/navigate';
+import { flushPendingNavigation, navigationRef } from '@/src/navigation/navigate';
 import { getTabRouteName } from '@/src/navigation/roleNavigation';
 import type { Audience, ScreenName } from '@/src/navigation/types';
 import { getActiveMembership, useSession } from '@/src/state/session';
@@ -48,12 +48,14 @@ export default function RootNavigator(): ReactNode {
         const firstScreen = listTabs(audience)[0].screen;
         void preloadScreens([firstScreen]).then(() => preloadScreens(listScreens(audience)));
     }, [audience]);
+    useEffect(() => flushPendingNavigation(membership?.id), [membership?.id]);
 
     return (
         <SessionContext value={{ account, membership }}>
             <NavigationContainer
                 key={audience}
                 ref={navigationRef}
+                onReady={() => flushPendingNavigation(membership?.id)}
                 theme={theme}
                 linking={createLinking(audience)}
                 documentTitle={{

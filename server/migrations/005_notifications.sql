@@ -2,6 +2,8 @@
 create table notifications (
     id uuid primary key default gen_random_uuid(),
     profile_id uuid not null references profiles on delete cascade,
+    -- The guardianship, student or staff row through which the login receives the alert.
+    membership_id uuid not null,
     school_id uuid not null,
     student_id uuid,
     category text not null check (category in ('grades', 'absences', 'messages', 'tests', 'news')),
@@ -12,7 +14,8 @@ create table notifications (
     created_at timestamptz not null default now(),
     read boolean not null default false
 );
-create index on notifications (profile_id, created_at desc, id desc);
+create index on notifications (profile_id, created_at, id, category);
+create index on notifications (profile_id, membership_id) where not read;
 create index on notifications (target_id);
 alter table notifications enable row level security;
 grant select, update (read) on notifications to public;
@@ -31,6 +34,14 @@ create type alert as (
     params jsonb
 );
 
+-- Every membership that has a login. For security definer functions only.
+create view alert_recipients with (security_invoker) as
+select id as membership_id, parent_profile_id as profile_id, school_id, student_id from guardianships
+union all
+select id, profile_id, school_id, id from students where profile_id is not null
+union all
+select id, profile_id, school_id, null from staff where profile_id is not null and retired_at is null;
+
 -- The only writer of notifications: resolves recipients, applies their category toggles, adds
 -- params.studentName and collapses alerts for one target within 60 seconds. Call it once per
 -- statement from a security definer trigger.
@@ -47,16 +58,21 @@ begin
 
     with deliveries as (
         select distinct on (p.id, a.target_id)
-            p.id as profile_id, a.school_id, a.student_id, a.category, a.kind, a.target_type, a.target_id,
+            p.id as profile_id, recipient.membership_id, a.school_id, a.student_id,
+            a.category, a.kind, a.target_type, a.target_id,
             a.params || jsonb_build_object(
                 'studentName', (select full_name from students where id = a.student_id)
             ) as params
         from unnest(alerts) a
         cross join lateral (
-            select a.profile_id where a.profile_id is not null
-            union all
-            select f.profile_id from family_profiles f
-            where a.profile_id is null and f.student_id = a.student_id
+            select r.profile_id, r.membership_id from alert_recipients r
+            where a.profile_id is null and r.student_id = a.student_id
+            union all (
+                select r.profile_id, r.membership_id from alert_recipients r
+                where r.profile_id = a.profile_id and r.school_id = a.school_id
+                    and (r.student_id = a.student_id or r.student_id is null or a.student_id is null)
+                order by r.student_id is not distinct from a.student_id desc limit 1
+            )
         ) recipient
         join profiles p on p.id = recipient.profile_id
         where (p.push_enabled -> a.category)::boolean and p.id is distinct from get_profile_id()
@@ -68,7 +84,9 @@ begin
             and n.created_at > now() - interval '60 seconds'
         returning n.profile_id, n.target_id
     )
-    insert into notifications (profile_id, school_id, student_id, category, kind, target_type, target_id, params)
+    insert into notifications (
+        profile_id, membership_id, school_id, student_id, category, kind, target_type, target_id, params
+    )
     select * from deliveries d
     where (d.profile_id, d.target_id) not in (select profile_id, target_id from collapsed);
 end $$;
@@ -83,6 +101,30 @@ return set_config('zvono.alerts_muted', 'on', true);
 create function delete_target_alerts() returns trigger
 language plpgsql security definer set search_path = zvono, pg_temp as $$
 begin
-    delete from notifications where target_id = any(array(select id from deleted_rows));
+    if exists (select from deleted_rows) then
+        delete from notifications where target_id = any(array(select id from deleted_rows));
+    end if;
     return null;
 end $$;
+
+-- Alerts quote records, so they end with the membership that gave access to those records.
+-- The argument is the column that holds the login.
+create function delete_membership_alerts() returns trigger
+language plpgsql security definer set search_path = zvono, pg_temp as $$
+begin
+    delete from notifications
+    where profile_id = (to_jsonb(old) ->> tg_argv[0])::uuid and membership_id = old.id;
+    return null;
+end $$;
+create trigger delete_alerts after delete on guardianships
+    for each row execute function delete_membership_alerts('parent_profile_id');
+create trigger delete_alerts after delete on students
+    for each row execute function delete_membership_alerts('profile_id');
+create trigger delete_alerts after delete on staff
+    for each row execute function delete_membership_alerts('profile_id');
+create trigger delete_alerts_on_unlink after update of profile_id on students
+    for each row when (old.profile_id is distinct from new.profile_id)
+    execute function delete_membership_alerts('profile_id');
+create trigger delete_alerts_on_unlink after update of profile_id, retired_at on staff
+    for each row when (old.profile_id is distinct from new.profile_id or new.retired_at is not null)
+    execute function delete_membership_alerts('profile_id');

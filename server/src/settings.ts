@@ -14,7 +14,10 @@ const settingsSchema = z.object({
         .string()
         .default('')
         .transform((origins) => origins.split(',').filter(Boolean)),
+    /** The base URL of the operator's gorush server. */
     PUSH_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
+    /** The bundle identifier that the iOS app was built with. */
+    PUSH_IOS_TOPIC: z.string().default('org.zvono.diary'),
     /** The DSN the web app was built with, so that the content security policy allows its origin. */
     EXPO_PUBLIC_SENTRY_DSN: z.url().optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),

@@ -29,6 +29,24 @@ export function openScreen<Name extends ScreenName>(
     );
 }
 
+let renderedMembershipId: string | undefined;
+let pendingNavigation: { membershipId: string; navigate: () => void } | undefined;
+
+/** The navigator calls this once it is ready, and after each change of membership. */
+export function flushPendingNavigation(membershipId: string | undefined): void {
+    renderedMembershipId = membershipId;
+    const pending = pendingNavigation;
+    if (!pending || pending.membershipId !== membershipId || !navigationRef.isReady()) return;
+    pendingNavigation = undefined;
+    pending.navigate();
+}
+
+/** Calls `navigate` as soon as the navigator shows the screens of `membershipId`. */
+export function navigateWhenReady(membershipId: string, navigate: () => void): void {
+    pendingNavigation = { membershipId, navigate };
+    flushPendingNavigation(renderedMembershipId);
+}
+
 export function goBack(): void {
     if (navigationRef.canGoBack()) navigationRef.goBack();
 }

@@ -15,7 +15,9 @@ import { sendRequest, type RequestOptions } from './http';
 import { createResourceClient, fetchList } from './resourceClient';
 
 export const absencesApi = createResourceClient<Absence, never, AbsenceFilter>('/absences');
-export const rollCallsApi = createResourceClient<RollCall, RollCallInput, AttendanceFilter>('/roll-calls');
+export const rollCallsApi = createResourceClient<RollCall, RollCallInput, AttendanceFilter>(
+    '/roll-calls',
+);
 
 export function decideAbsences(data: AbsenceDecision, options?: RequestOptions): Promise<void> {
     return sendRequest({ ...options, method: 'PATCH', url: '/absences', data });
@@ -28,7 +30,10 @@ export function fetchAbsenceTotals(
     return fetchList('/absence-totals', filter, options);
 }
 
-export function fetchDayAttendance(params: AttendanceFilter, options?: RequestOptions): Promise<DayAttendance> {
+export function fetchDayAttendance(
+    params: AttendanceFilter,
+    options?: RequestOptions,
+): Promise<DayAttendance> {
     return sendRequest({ ...options, url: '/attendance', params });
 }
 

@@ -1,4 +1,5 @@
 import type { AxiosAdapter } from 'axios';
+import type { PushChannel } from './push/types';
 
 export type SocketTransport = Pick<
     WebSocket,
@@ -10,6 +11,7 @@ export type AppServices = {
     apiUrl: string;
     httpAdapter: AxiosAdapter | 'xhr';
     openSocket: (url: string) => SocketTransport;
+    pushChannel: PushChannel;
 };
 
 let appServices: AppServices;

@@ -28,7 +28,10 @@ export const absenceFilterSchema = z
 export type AbsenceFilter = z.infer<typeof absenceFilterSchema>;
 
 export const absenceTotalsFilterSchema = classQuerySchema.extend({
-    term: z.coerce.number().pipe(z.literal([1, 2])).optional(),
+    term: z.coerce
+        .number()
+        .pipe(z.literal([1, 2]))
+        .optional(),
 });
 export type AbsenceTotalsFilter = z.infer<typeof absenceTotalsFilterSchema>;
 

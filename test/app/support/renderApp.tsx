@@ -8,6 +8,12 @@ import { setDefaultHandlers } from './defaults';
 import { createFakeApi } from './fakeApi';
 import { createFakeSocketServer } from './fakeSocketServer';
 
+const SILENT_PUSH_CHANNEL = {
+    register: async () => {},
+    unregister: async () => {},
+    onNotification: () => () => {},
+};
+
 // The first render compiles most of React Native when Jest's cache is empty.
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -46,6 +52,7 @@ export async function renderApp({ api, socketServer }, role, services = {}) {
         apiUrl: 'http://localhost',
         httpAdapter: api.httpAdapter,
         openSocket: socketServer.openSocket,
+        pushChannel: SILENT_PUSH_CHANNEL,
         ...services,
     });
     render(<App />);

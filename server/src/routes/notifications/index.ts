@@ -1,4 +1,9 @@
 import type { Router } from 'express';
 import type { ServerContext } from '../../context';
+import { registerInboxRoutes } from './inbox';
+import { registerPushTokenRoutes } from './pushTokens';
 
-export function registerNotificationsRoutes(_router: Router, _context: ServerContext): void {}
+export function registerNotificationsRoutes(router: Router, context: ServerContext): void {
+    registerInboxRoutes(router, context);
+    registerPushTokenRoutes(router, context);
+}

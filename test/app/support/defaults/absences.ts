@@ -1,1 +1,4 @@
-export function setAbsencesDefaults(_api) {}
+export function setAbsencesDefaults(api) {
+    api.setHandler('GET /attendance', () => ({ absentStudentCount: 0 }));
+    api.setHandler('GET /push-status', () => ({ hasGateway: false }));
+}

@@ -1,0 +1,68 @@
+import {
+    attendanceFilterSchema,
+    parseInput,
+    rollCallSchema,
+    rollLessonSchema,
+} from '@zvono/contract';
+import type { Router } from 'express';
+import type { ServerContext } from '../../context';
+import { sendJson } from '../../http/response';
+
+const SELECT_ROLL_CALLS = `
+    select id, subject_id as "subjectId", student_id as "studentId", date, lesson_no as "lessonNo", (
+        select count(*)::integer from absences a
+        where (a.subject_id, a.date, a.lesson_no) = (r.subject_id, r.date, r.lesson_no)
+            and coalesce(a.student_id = r.student_id, true)
+    ) as "absentCount"
+    from roll_calls r`;
+
+const SELECT_ROLL_SHEET = `
+    select class_name as "className", subject_name as "subjectName", is_taken as "isTaken", students
+    from get_roll_sheet($1, $2, $3, $4)`;
+
+const SELECT_DAY_ATTENDANCE = `
+    select count(distinct student_id) as "absentStudentCount"
+    from absences where school_id = $1 and date = $2`;
+
+export function registerRollCallRoutes(router: Router, { db }: ServerContext): void {
+    router.get('/roll-calls', async (request, response) => {
+        const { schoolId, date } = parseInput(attendanceFilterSchema, request.query);
+        const sql = `${SELECT_ROLL_CALLS} where school_id = $1 and date = $2 order by lesson_no`;
+        sendJson(response, await db.readList(request, sql, [schoolId, date]));
+    });
+
+    router.get('/roll-sheet', async (request, response) => {
+        const { subjectId, date, lessonNo, studentId } = parseInput(
+            rollLessonSchema,
+            request.query,
+        );
+        sendJson(
+            response,
+            await db.readRow(request, SELECT_ROLL_SHEET, [subjectId, date, lessonNo, studentId]),
+        );
+    });
+
+    // Saving a roll replaces it, so a repeated request needs no idempotency key.
+    router.post('/roll-calls', async (request, response) => {
+        const input = parseInput(rollCallSchema, request.body);
+        const rollCall = await db.transact(request, async (transaction) => {
+            const { id } = await transaction.queryRow<{ id: string }>(
+                'select save_roll_call($1, $2, $3, $4, $5) as id',
+                [
+                    input.subjectId,
+                    input.date,
+                    input.lessonNo,
+                    input.studentId,
+                    input.absentStudentIds,
+                ],
+            );
+            return transaction.queryRow(`${SELECT_ROLL_CALLS} where id = $1`, [id]);
+        });
+        response.status(201).json(rollCall);
+    });
+
+    router.get('/attendance', async (request, response) => {
+        const { schoolId, date } = parseInput(attendanceFilterSchema, request.query);
+        sendJson(response, await db.readRow(request, SELECT_DAY_ATTENDANCE, [schoolId, date]));
+    });
+}

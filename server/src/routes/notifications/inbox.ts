@@ -1,0 +1,83 @@
+import {
+    formatAlert,
+    formatNotificationCursor,
+    NOTIFICATION_PAGE_SIZE,
+    notificationFilterSchema,
+    notificationPatchSchema,
+    parseInput,
+    type Language,
+    type List,
+    type NotificationItem,
+} from '@zvono/contract';
+import type { Router } from 'express';
+import type { ServerContext } from '../../context';
+import { buildFilter } from '../../db/filter';
+import { updateRow } from '../../db/rows';
+import { getIdParam, getRequestLanguage } from '../../http/request';
+import { sendJson } from '../../http/response';
+
+type NotificationRow = Omit<NotificationItem, 'title' | 'body'>;
+
+// createdAt is text because the cursor needs the microseconds that a JavaScript Date drops.
+const SELECT_NOTIFICATIONS = `
+    select id, profile_id as "profileId", membership_id as "membershipId", student_id as "studentId",
+        category, kind, params, target_type as "targetType", target_id as "targetId",
+        to_char(created_at, 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"') as "createdAt", read
+    from notifications`;
+
+const SELECT_UNREAD_COUNTS = `
+    select membership_id as "membershipId", count(*) as "unreadCount"
+    from notifications where not read group by membership_id`;
+
+function addAlertText(row: NotificationRow, language: Language): NotificationItem {
+    return { ...row, ...formatAlert(row.kind, row.params, language) };
+}
+
+export function registerInboxRoutes(router: Router, { db }: ServerContext): void {
+    router.get('/notifications', async (request, response) => {
+        const query = parseInput(notificationFilterSchema, request.query);
+        const filter = buildFilter({
+            'category = ?': query.category,
+            '(created_at, id) < ((?::text[])[1]::timestamptz, (?::text[])[2]::uuid)': query.cursor,
+        });
+        // A literal condition, unlike a parameter, matches the partial index.
+        const sql = `${SELECT_NOTIFICATIONS} where ${filter.condition} ${query.unread ? 'and not read' : ''}
+            order by created_at desc, id desc limit ${NOTIFICATION_PAGE_SIZE + 1}`;
+        const rows: NotificationRow[] = JSON.parse(
+            await db.readList(request, sql, filter.params),
+        ).items;
+
+        const language = getRequestLanguage(request);
+        const items = rows
+            .slice(0, NOTIFICATION_PAGE_SIZE)
+            .map((row) => addAlertText(row, language));
+        const next =
+            rows.length > items.length
+                ? formatNotificationCursor(items[items.length - 1])
+                : undefined;
+        response.json({ items, next } satisfies List<NotificationItem>);
+    });
+
+    router.get('/unread-notification-counts', async (request, response) => {
+        sendJson(response, await db.readList(request, SELECT_UNREAD_COUNTS));
+    });
+
+    router.patch('/notifications/:id', async (request, response) => {
+        const id = getIdParam(request);
+        const values = parseInput(notificationPatchSchema, request.body);
+        const row = await db.transact(request, async (transaction) => {
+            await updateRow(transaction, 'notifications', id, values);
+            return transaction.queryRow<NotificationRow>(`${SELECT_NOTIFICATIONS} where id = $1`, [
+                id,
+            ]);
+        });
+        response.json(addAlertText(row, getRequestLanguage(request)));
+    });
+
+    router.post('/notifications/read-all', async (request, response) => {
+        await db.transact(request, (transaction) =>
+            transaction.queryRows('update notifications set read = true where not read'),
+        );
+        response.status(204).end();
+    });
+}
