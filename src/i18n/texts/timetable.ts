@@ -1,3 +1,3 @@
 import { defineTexts } from '../defineTexts';
 
-export default defineTexts({}, {});
+export default defineTexts({ roomNo: 'Room {{room}}' }, { roomNo: 'Учионица {{room}}' });
