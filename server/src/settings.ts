@@ -8,6 +8,7 @@ const settingsSchema = z.object({
     MAIL_FROM: z.string().min(1),
     MINISTRY_NAME: z.string().min(1),
     DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(16),
+    SESSION_REQUESTS_PER_SECOND: z.coerce.number().int().min(1).default(200),
     TRUST_PROXY_HOPS: z.coerce.number().int().min(0).default(0),
     /** Comma-separated origins of web apps that are served from somewhere other than PUBLIC_URL. */
     CORS_ORIGINS: z

@@ -74,6 +74,7 @@ export const NAVIGATION_BY_AUDIENCE: Record<Audience, AudienceNavigation> = {
             'ClassOverview',
             'ClassRecordBooks',
             'News',
+            'Links',
             'Exports',
             'Settings',
         ],

@@ -6,11 +6,10 @@ import type { ServerContext } from '../context';
 import { registerRoutes } from '../routes';
 import type { Settings } from '../settings';
 import { createErrorHandler } from './errorMapping';
-import { getBearerToken } from './tokens';
+import { createRequestLimit } from './requestLimit';
 import { createWebAppRouter } from './webApp';
 
 const MAX_JSON_BODY_SIZE = '512kb';
-const PUBLIC_PATH = /^\/(auth\/|health$|info$)/;
 
 function createSecurityHeaders(settings: Settings): RequestHandler {
     const { origin, protocol } = new URL(settings.PUBLIC_URL);
@@ -55,12 +54,11 @@ export function createHttpApp(context: ServerContext): Express {
     app.get('/', (_request, response) => response.redirect('/app/'));
     app.use('/app', createWebAppRouter());
 
-    app.use((request, response, next) => {
+    app.use((_request, response, next) => {
         response.setHeader('Cache-Control', 'no-store');
-        // Refuses a request without a token before its body is read. The database verifies the token.
-        if (!PUBLIC_PATH.test(request.path)) getBearerToken(request);
         next();
     });
+    app.use(createRequestLimit(settings.SESSION_REQUESTS_PER_SECOND));
     app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
     registerRoutes(app, context);
     app.use(() => {

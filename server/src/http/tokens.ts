@@ -7,7 +7,7 @@ export function hashSecret(secret: string): Buffer {
 }
 
 export function getBearerToken(request: Request): string {
-    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const token = /^Bearer (\S{1,128})$/i.exec(request.headers.authorization ?? '')?.[1];
     if (!token) throw new Refusal('not_signed_in');
     return token;
 }
