@@ -47,7 +47,7 @@ create table email_codes (
     email text not null,
     profile_id uuid references profiles on delete cascade,
     expires_at timestamptz not null,
-    primary key (code_hash, email)
+    primary key (email, code_hash)
 );
 create index on email_codes (profile_id);
 alter table email_codes enable row level security;

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { emailSchema, type Role } from '../accounts';
 import { idSchema, nameSchema, schoolQuerySchema, type Timestamp } from '../core';
 
-export const MAX_INVITES_PER_BATCH = 500;
+const MAX_INVITES_PER_BATCH = 500;
 
 export type InviteCode = {
     id: string;
@@ -16,8 +16,8 @@ export type InviteCode = {
     usedAt: Timestamp | null;
 };
 
-/** `code` is null for a mailed invite, whose code only the recipient sees. */
-export type IssuedInvite = InviteCode & { code: string | null };
+/** The only response that holds the code. */
+export type IssuedInvite = InviteCode & { code: string };
 
 export const inviteSchema = z
     .object({
@@ -27,7 +27,6 @@ export const inviteSchema = z
         contactId: idSchema.nullish(),
         /** An unused code that the new one revokes. */
         replacesId: idSchema.nullish(),
-        email: emailSchema.nullish(),
     })
     .superRefine((invite, context) => {
         const field = ['parent', 'student'].includes(invite.role) ? 'studentId' : 'staffId';
@@ -36,8 +35,17 @@ export const inviteSchema = z
     });
 export type InviteInput = z.infer<typeof inviteSchema>;
 
-export const inviteBatchSchema = z.object({
+export const inviteSlipsSchema = z.object({
     invites: z.array(inviteSchema).min(1).max(MAX_INVITES_PER_BATCH),
+});
+
+export const inviteEmailSchema = z.object({ email: emailSchema });
+
+const mailedInviteSchema = inviteSchema.safeExtend(inviteEmailSchema.shape);
+export type MailedInviteInput = z.infer<typeof mailedInviteSchema>;
+
+export const inviteMailingSchema = z.object({
+    invites: z.array(mailedInviteSchema).min(1).max(MAX_INVITES_PER_BATCH),
 });
 
 export const inviteFilterSchema = schoolQuerySchema.extend({
@@ -48,8 +56,6 @@ export const inviteFilterSchema = schoolQuerySchema.extend({
 export const guardianshipFilterSchema = schoolQuerySchema.extend({
     studentId: idSchema.optional(),
 });
-
-export const inviteEmailSchema = z.object({ email: emailSchema });
 
 export const guardianContactSchema = z.object({
     studentId: idSchema,

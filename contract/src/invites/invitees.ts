@@ -76,7 +76,7 @@ export function buildInviteInput(person: PersonInvitees, invitee: Invitee): Invi
 export function buildInviteBatch(
     people: PersonInvitees[],
     statuses: InviteeStatus[],
-): InviteInput[] {
+): (InviteInput & Pick<Invitee, 'email'>)[] {
     return people.flatMap((person) =>
         person.invitees
             .filter(({ status }) => statuses.includes(status))

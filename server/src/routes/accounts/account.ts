@@ -1,17 +1,18 @@
-import { accountPatchSchema, parseInput, type Account } from '@zvono/contract';
+import { accountPatchSchema, deleteAccountSchema, parseInput } from '@zvono/contract';
 import type { Router } from 'express';
-import type { ServerContext } from '../../context';
-import type { Transaction } from '../../db/transaction';
+import { getBearerToken } from '../../http/tokens';
+import type { AccountsContext } from './context';
+import { reauthenticateCaller } from './logins';
+import { readAccount, renewSession, SELECT_ACCOUNT } from './sessions';
 
-const SELECT_ACCOUNT = 'select get_account() as account';
+export function registerProfileRoutes(router: Router, context: AccountsContext): void {
+    const { db, ownerPool } = context;
 
-export async function readAccount(transaction: Transaction): Promise<Account> {
-    return (await transaction.queryRow<{ account: Account }>(SELECT_ACCOUNT)).account;
-}
-
-export function registerProfileRoutes(router: Router, { db }: ServerContext): void {
+    // The app reads the account whenever it starts or reconnects, which keeps its session alive.
     router.get('/account', async (request, response) => {
-        response.json(JSON.parse(await db.readRow(request, SELECT_ACCOUNT)).account);
+        const { account } = JSON.parse(await db.readRow(request, SELECT_ACCOUNT));
+        await renewSession(ownerPool, getBearerToken(request));
+        response.json(account);
     });
 
     router.patch('/account', async (request, response) => {
@@ -30,5 +31,13 @@ export function registerProfileRoutes(router: Router, { db }: ServerContext): vo
             return readAccount(transaction);
         });
         response.json(account);
+    });
+
+    // Foreign keys decide what is deleted with the profile and what only loses its reference.
+    router.delete('/account', async (request, response) => {
+        const { password } = parseInput(deleteAccountSchema, request.body);
+        const login = await reauthenticateCaller(context, request, password);
+        await ownerPool.query('delete from profiles where id = $1', [login.id]);
+        response.status(204).end();
     });
 }

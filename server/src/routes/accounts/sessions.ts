@@ -1,11 +1,17 @@
 import { randomBytes } from 'node:crypto';
-import { parseInput, Refusal, signInSchema, type SignInResult } from '@zvono/contract';
-import type { Router } from 'express';
-import type { ServerContext } from '../../context';
-import { runTransaction, type Transaction } from '../../db/transaction';
-import { getBearerToken, hashSecret } from '../../http/tokens';
-import { readAccount } from './account';
-import { verifyPassword } from './passwords';
+import type { Account, SignInResult } from '@zvono/contract';
+import type pg from 'pg';
+import { prepareStatement } from '../../db/statement';
+import type { Transaction } from '../../db/transaction';
+import { hashSecret } from '../../http/tokens';
+
+const SESSION_EXPIRY = "now() + interval '90 days'";
+
+export const SELECT_ACCOUNT = 'select get_account() as account';
+
+export async function readAccount(transaction: Transaction): Promise<Account> {
+    return (await transaction.queryRow<{ account: Account }>(SELECT_ACCOUNT)).account;
+}
 
 /** `transaction` must be on the owner pool. */
 export async function startSession(
@@ -14,34 +20,20 @@ export async function startSession(
 ): Promise<SignInResult> {
     const token = randomBytes(32).toString('base64url');
     await transaction.queryRows(
-        `insert into sessions (profile_id, token_hash, expires_at)
-         values ($1, $2, now() + interval '90 days')`,
+        `insert into sessions (profile_id, token_hash, expires_at) values ($1, $2, ${SESSION_EXPIRY})`,
         [profileId, hashSecret(token)],
     );
     await transaction.queryRows('select authenticate_session($1)', [hashSecret(token)]);
     return { token, account: await readAccount(transaction) };
 }
 
-export function registerSessionRoutes(router: Router, { ownerPool }: ServerContext): void {
-    router.post('/auth/sign-in', async (request, response) => {
-        const { email, password } = parseInput(signInSchema, request.body);
-        const { rows } = await ownerPool.query<{ id: string; passwordHash: string }>(
-            'select id, password_hash as "passwordHash" from profiles where email = $1',
-            [email],
-        );
-        const [profile] = rows;
-        if (!profile || !(await verifyPassword(profile.passwordHash, password))) {
-            throw new Refusal('invalid_credentials');
-        }
-        response.json(
-            await runTransaction(ownerPool, (transaction) => startSession(transaction, profile.id)),
-        );
-    });
-
-    router.post('/auth/sign-out', async (request, response) => {
-        await ownerPool.query('delete from sessions where token_hash = $1', [
-            hashSecret(getBearerToken(request)),
-        ]);
-        response.status(204).end();
-    });
+/** Restarts the lifetime of an unexpired session. It writes at most once a day. */
+export async function renewSession(ownerPool: pg.Pool, token: string): Promise<void> {
+    await ownerPool.query(
+        prepareStatement(
+            `update sessions set expires_at = ${SESSION_EXPIRY}
+             where token_hash = $1 and expires_at between now() and ${SESSION_EXPIRY} - interval '1 day'`,
+            [hashSecret(token)],
+        ),
+    );
 }

@@ -1,4 +1,11 @@
 import type { Router } from 'express';
 import type { ServerContext } from '../../context';
+import { registerInviteCodeRoutes } from './inviteCodes';
+import { registerInviteeRoutes } from './invitees';
+import { registerLoginLinkRoutes } from './loginLinks';
 
-export function registerInvitesRoutes(_router: Router, _context: ServerContext): void {}
+export function registerInvitesRoutes(router: Router, context: ServerContext): void {
+    registerInviteCodeRoutes(router, context);
+    registerInviteeRoutes(router, context);
+    registerLoginLinkRoutes(router, context);
+}

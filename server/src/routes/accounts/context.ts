@@ -1,0 +1,4 @@
+import type { ServerContext } from '../../context';
+import type { AttemptLimiter } from './attemptLimiter';
+
+export type AccountsContext = ServerContext & { attemptLimiter: AttemptLimiter };
