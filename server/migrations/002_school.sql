@@ -159,7 +159,9 @@ create table enrolments (
     start_date date not null,
     -- The last day in the class; null for the student's current enrolment.
     end_date date,
-    end_reason text check (end_reason in ('moved', 'left', 'promoted', 'repeated', 'graduated')),
+    end_reason text check (
+        end_reason in ('moved', 'left', 'promoted', 'repeated', 'graduated', 'left_after_year')
+    ),
     check ((end_date is null) = (end_reason is null)),
     constraint enrolments_dates_check check (end_date >= start_date),
     foreign key (school_id, student_id) references students (school_id, id) on delete cascade,
