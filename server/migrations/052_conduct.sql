@@ -69,9 +69,7 @@ begin
     -- A changed behaviour grade is issued anew: by the caller, in the student's present class.
     if get_profile_id() is not null and (tg_op = 'INSERT' or new.kind = 'behaviourGrade') then
         new.class_id := null;
-        select id into new.issued_by from staff
-        where school_id = new.school_id and id = any(get_staff_ids())
-        order by role = 'teacher' desc limit 1;
+        new.issued_by := get_grading_staff_id(new.school_id, old.issued_by);
     end if;
     new.class_id := coalesce(
         new.class_id,

@@ -54,11 +54,7 @@ begin
         perform require_open_year(new.class_id);
     end if;
     new.school_id := coalesce(new.school_id, get_default_school_id());
-    if new.created_by is null then
-        select id into new.created_by from staff
-        where school_id = new.school_id and id = any(get_staff_ids())
-        order by role = 'teacher' desc limit 1;
-    end if;
+    new.created_by := coalesce(new.created_by, get_grading_staff_id(new.school_id, null));
     return new;
 end $$;
 create trigger copy_school_id before insert on news

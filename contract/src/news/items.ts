@@ -34,7 +34,7 @@ export type NewsInput = z.infer<typeof newsSchema>;
 
 export const newsPatchSchema = z.object(editableFields).partial();
 
-/** `classId` and `studentId` select that class's news together with its school's. */
+/** `classId` and `studentId` exclude the news of other classes. */
 export const newsFilterSchema = z
     .object({ schoolId: idSchema, classId: idSchema, studentId: idSchema, cursor: idSchema })
     .partial();

@@ -1,4 +1,9 @@
 import type { Router } from 'express';
 import type { ServerContext } from '../../context';
+import { registerReadingItemRoutes } from './items';
+import { registerReadingMarkRoutes } from './marks';
 
-export function registerReadingRoutes(_router: Router, _context: ServerContext): void {}
+export function registerReadingRoutes(router: Router, context: ServerContext): void {
+    registerReadingItemRoutes(router, context);
+    registerReadingMarkRoutes(router, context);
+}
