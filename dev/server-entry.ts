@@ -4,6 +4,7 @@ import { closeOnSignal, runCommand } from '../server/src/process';
 import { parseSettings } from '../server/src/settings';
 import { API_PORT, APP_ORIGIN, APP_PORT } from './ports';
 import { consoleMailer } from './server-services/consoleMailer';
+import { directoryFileStore } from './server-services/directoryFileStore';
 
 runCommand(async () => {
     const settings = parseSettings({
@@ -16,5 +17,7 @@ runCommand(async () => {
         PORT: String(API_PORT),
         DATABASE_URL: getDatabaseUrl(),
     });
-    closeOnSignal(await createServer(settings, { mailer: consoleMailer }));
+    closeOnSignal(
+        await createServer(settings, { mailer: consoleMailer, fileStore: directoryFileStore }),
+    );
 });

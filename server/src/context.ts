@@ -1,12 +1,13 @@
 import type pg from 'pg';
 import type { Logger } from 'pino';
+import type { FileStore } from './adapters/fileStore';
 import type { Mailer } from './adapters/mailer';
 import type { Database } from './db/database';
 import type { SocketHub } from './realtime/socketHub';
 import type { Settings } from './settings';
 
 /** The adapters that an entry point supplies. */
-export type ServerServices = { mailer: Mailer };
+export type ServerServices = { mailer: Mailer; fileStore: FileStore };
 
 export type ServerContext = ServerServices & {
     settings: Settings;

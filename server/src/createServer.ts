@@ -69,7 +69,7 @@ export async function createServer(
         async close() {
             stopSocketServer();
             await Promise.all([closeHttpServer(httpServer), jobRunner.stop(), stopEventListener()]);
-            await Promise.all([requestPool.end(), ownerPool.end()]);
+            await Promise.all([requestPool.end(), ownerPool.end(), services.fileStore.close()]);
         },
     };
 }

@@ -1,3 +1,4 @@
+import { createPostgresFileStore } from './adapters/fileStore';
 import { createSmtpMailer } from './adapters/mailer';
 import { createServer } from './createServer';
 import { closeOnSignal, runCommand } from './process';
@@ -5,7 +6,10 @@ import { parseSettings } from './settings';
 
 runCommand(async () => {
     const settings = parseSettings(process.env);
-    const server = await createServer(settings, { mailer: createSmtpMailer(settings) });
+    const server = await createServer(settings, {
+        mailer: createSmtpMailer(settings),
+        fileStore: createPostgresFileStore(settings),
+    });
     closeOnSignal(server);
     server.context.logger.info({ port: server.port }, 'listening');
 });

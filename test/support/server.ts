@@ -1,4 +1,5 @@
 import { afterAll } from 'vitest';
+import { createPostgresFileStore } from '../../server/src/adapters/fileStore';
 import type { Mail } from '../../server/src/adapters/mailer';
 import { createServer } from '../../server/src/createServer';
 import { JOBS } from '../../server/src/jobs/runner';
@@ -17,6 +18,7 @@ export async function startTestServer(environment: Record<string, string> = {}) 
     });
     const server = await createServer(settings, {
         mailer: { sendMail: async (mail) => void sentMail.push(mail) },
+        fileStore: createPostgresFileStore(settings),
     });
     afterAll(async () => {
         await server.close();

@@ -1,0 +1,203 @@
+create table conversations (
+    id uuid primary key default gen_random_uuid(),
+    school_id uuid not null,
+    student_id uuid not null,
+    subject text not null,
+    -- Shared by the conversations that one message to a class's parents started.
+    class_message_id uuid,
+    message_count integer not null default 0,
+    last_message_at timestamptz not null default now(),
+    unique (id, student_id),
+    foreign key (school_id, student_id) references students (school_id, id)
+);
+create index on conversations (student_id);
+create index on conversations (class_message_id) where class_message_id is not null;
+create trigger copy_school_id before insert on conversations
+    for each row execute function copy_school_id('students', 'student_id');
+
+-- A teacher takes part as a Staff record, so messages wait for a teacher who has no login yet.
+create table conversation_participants (
+    id uuid primary key default gen_random_uuid(),
+    school_id uuid not null,
+    conversation_id uuid not null,
+    student_id uuid not null,
+    role text not null check (role in ('parent', 'student', 'teacher')),
+    staff_id uuid,
+    profile_id uuid references profiles on delete set null,
+    last_read_no integer not null default 0,
+    check ((role = 'teacher') = (staff_id is not null)),
+    check (staff_id is null or profile_id is null),
+    unique (conversation_id, staff_id),
+    unique (profile_id, conversation_id),
+    foreign key (conversation_id, student_id) references conversations (id, student_id),
+    foreign key (school_id, staff_id) references staff (school_id, id)
+);
+create index on conversation_participants (staff_id) include (conversation_id);
+create trigger copy_school_id before insert on conversation_participants
+    for each row execute function copy_school_id('conversations', 'conversation_id');
+
+-- The participants who are not retired, unlinked or deleted. For security definer functions only.
+create view active_participants with (security_invoker) as
+select p.id, p.school_id, p.conversation_id, p.student_id, p.role, p.last_read_no, t.profile_id
+from conversation_participants p join staff t on t.id = p.staff_id
+where t.retired_at is null and t.role = 'teacher'
+union all
+select p.id, p.school_id, p.conversation_id, p.student_id, p.role, p.last_read_no, p.profile_id
+from conversation_participants p
+where (
+    select true from family_profiles f
+    where f.student_id = p.student_id and f.profile_id = p.profile_id limit 1
+);
+
+create function get_conversation_ids() returns uuid[]
+language plpgsql stable security definer set search_path = zvono, pg_temp as $$
+begin
+    return array(select conversation_id from active_participants where profile_id = get_profile_id());
+end $$;
+
+alter table conversations enable row level security;
+grant select on conversations to public;
+create policy select_as_participant on conversations for select using (
+    id = any((select get_conversation_ids())::uuid[])
+);
+
+alter table conversation_participants enable row level security;
+
+-- The current teachers and activity leaders of student_ids. topics holds subject and activity names.
+create function list_student_teachers(student_ids uuid[])
+returns table (student_id uuid, staff_id uuid, is_class_teacher boolean, topics text[])
+language plpgsql stable rows 20 as $$
+begin
+    return query
+    select link.student_id, link.staff_id, bool_or(link.topic is null),
+        array_remove(array_agg(distinct link.topic), null)
+    from (
+        select e.student_id, c.class_teacher_id as staff_id, null::text collate serbian as topic
+        from enrolments e join classes c on c.id = e.class_id
+        where e.student_id = any(student_ids) and e.end_date is null
+        union all
+        select e.student_id, s.teacher_id, s.name
+        from enrolments e
+        join subject_rosters r on r.class_id = e.class_id and r.student_id = e.student_id
+        join subjects s on s.id = r.subject_id
+        where e.student_id = any(student_ids) and e.end_date is null
+        union all
+        select m.student_id, a.leader_id, a.name
+        from activity_members m join activities a on a.id = m.activity_id
+        where m.student_id = any(student_ids) and m.status = 'active'
+    ) link
+    join staff t on t.id = link.staff_id and t.retired_at is null and t.role = 'teacher'
+    group by link.student_id, link.staff_id;
+end $$;
+revoke execute on function list_student_teachers from public;
+
+-- The students about whom the caller may be able to start a conversation.
+create function get_contact_student_ids() returns uuid[]
+language plpgsql stable security definer set search_path = zvono, pg_temp as $$
+begin
+    return get_family_student_ids() || array(
+        select student_id from enrolments
+        where class_id = any((select get_taught_class_ids())::uuid[]) and end_date is null
+        union
+        select m.student_id from activities a join activity_members m on m.activity_id = a.id
+        where a.leader_id = any((select get_staff_ids())::uuid[])
+    );
+end $$;
+
+-- Someone the caller may write to about one student. own_role and own_staff_id describe the caller.
+create type contact as (
+    school_id uuid,
+    student_id uuid,
+    student_name text,
+    class_id uuid,
+    class_name text,
+    own_role text,
+    own_staff_id uuid,
+    role text,
+    staff_id uuid,
+    profile_id uuid,
+    full_name text,
+    is_class_teacher boolean,
+    topics text[]
+);
+
+-- A family writes to the student's teachers and activity leaders, and they write to that family.
+create function list_contacts(student_ids uuid[]) returns setof contact
+language plpgsql stable security definer set search_path = zvono, pg_temp as $$
+declare
+    caller_id constant uuid := get_profile_id();
+begin
+    return query
+    select s.school_id, s.id, s.full_name, c.id, c.name collate "default", person.*
+    from list_student_teachers(student_ids) link
+    join staff t on t.id = link.staff_id
+    join students s on s.id = link.student_id
+    left join enrolments e on e.student_id = s.id and e.end_date is null
+    left join classes c on c.id = e.class_id
+    cross join lateral (
+        select 'parent' as role, p.id as profile_id, p.full_name
+        from guardianships g join profiles p on p.id = g.parent_profile_id where g.student_id = s.id
+        union all
+        select 'student', s.profile_id, s.full_name where s.profile_id is not null
+    ) family
+    cross join lateral (
+        select family.role, null::uuid, 'teacher', t.id, t.profile_id, t.full_name,
+            link.is_class_teacher, link.topics
+        where family.profile_id = caller_id
+        union all
+        select 'teacher', t.id, family.role, null, family.profile_id, family.full_name, false, '{}'
+        where t.profile_id = caller_id
+    ) person
+    where t.profile_id is distinct from family.profile_id;
+end $$;
+
+-- Inserts a conversation between the caller and recipients, which are contacts about one student.
+-- Does nothing when the caller already takes part in new_id, so a repeated request is harmless.
+create function insert_conversation(
+    new_id uuid, new_subject text, recipients contact[], new_class_message_id uuid default null
+) returns void language plpgsql as $$
+declare
+    recipient constant contact := recipients[1];
+begin
+    insert into conversations (id, school_id, student_id, subject, class_message_id)
+    values (new_id, recipient.school_id, recipient.student_id, new_subject, new_class_message_id)
+    on conflict do nothing;
+    if found then
+        insert into conversation_participants (school_id, conversation_id, student_id, role, staff_id, profile_id)
+        select recipient.school_id, new_id, recipient.student_id, role, staff_id,
+            case when staff_id is null then profile_id end
+        from (
+            select role, staff_id, profile_id from unnest(recipients)
+            union all
+            select recipient.own_role, recipient.own_staff_id, get_profile_id()
+        ) participant;
+    elsif not exists (
+        select from active_participants
+        where conversation_id = new_id and student_id = recipient.student_id and profile_id = get_profile_id()
+    ) then
+        perform raise_refusal('duplicate', 'id');
+    end if;
+end $$;
+revoke execute on function insert_conversation from public;
+
+-- participant_ids holds Profile ids or, for teachers, Staff ids. The caller's own id is ignored.
+create function start_conversation(
+    new_id uuid, target_student_id uuid, participant_ids uuid[], new_subject text
+) returns void
+language plpgsql security definer set search_path = zvono, pg_temp as $$
+declare
+    recipient_ids constant uuid[] := array(
+        select unnest(participant_ids) except select unnest(get_staff_ids() || get_profile_id())
+    );
+    recipients constant contact[] := array(
+        select c from list_contacts(array[target_student_id]) c
+        where array[c.staff_id, c.profile_id] && recipient_ids
+    );
+begin
+    if cardinality(recipients) = 0
+        or not recipient_ids <@ array(select unnest(array[staff_id, profile_id]) from unnest(recipients))
+    then
+        perform raise_refusal('recipient_not_allowed');
+    end if;
+    perform insert_conversation(new_id, new_subject, recipients);
+end $$;

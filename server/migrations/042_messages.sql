@@ -1,0 +1,273 @@
+create table messages (
+    id uuid primary key default gen_random_uuid(),
+    conversation_id uuid not null references conversations,
+    -- 1, 2, 3… within the conversation, without gaps and in commit order.
+    sequence_no integer not null,
+    sender_id uuid references profiles on delete set null,
+    client_id text not null default gen_random_uuid(),
+    body text not null,
+    attachments jsonb not null default '[]',
+    sent_at timestamptz not null default now(),
+    read_by uuid[] not null default '{}',
+    unique (conversation_id, sequence_no),
+    unique (sender_id, client_id)
+);
+create index on messages (sender_id, sent_at);
+alter table messages enable row level security;
+grant select on messages to public;
+create policy select_as_participant on messages for select using (
+    conversation_id = any((select get_conversation_ids())::uuid[])
+);
+
+create function assign_sequence_no() returns trigger language plpgsql as $$
+begin
+    update zvono.conversations set message_count = message_count + 1, last_message_at = new.sent_at
+    where id = new.conversation_id
+    returning message_count into new.sequence_no;
+    return new;
+end $$;
+create trigger assign_sequence_no before insert on messages
+    for each row execute function assign_sequence_no();
+
+create function publish_to_participants(target_conversation_id uuid, event jsonb) returns void
+language plpgsql as $$
+begin
+    perform publish_event(array(
+        select distinct profile_id from active_participants
+        where conversation_id = target_conversation_id and profile_id is not null
+    ), event);
+end $$;
+revoke execute on function publish_to_participants from public;
+
+create function announce_messages() returns trigger
+language plpgsql security definer set search_path = zvono, pg_temp as $$
+begin
+    perform publish_to_participants(conversation_id, jsonb_build_object('type', 'message.new', 'messageId', id))
+    from new_messages;
+    perform create_alerts(array(
+        select (
+            c.school_id, c.student_id, p.profile_id, 'messages', 'message_received', 'conversation', c.id,
+            jsonb_build_object('senderName', sender.full_name, 'subject', c.subject, 'role', p.role)
+        )::alert
+        from (select distinct conversation_id, sender_id from new_messages) m
+        join conversations c on c.id = m.conversation_id
+        join profiles sender on sender.id = m.sender_id
+        cross join lateral (
+            select distinct profile_id, role from active_participants where conversation_id = c.id
+        ) p
+        where p.profile_id <> m.sender_id
+    ));
+    return null;
+end $$;
+create trigger announce_messages after insert on messages
+    referencing new table as new_messages for each statement execute function announce_messages();
+
+-- Message alerts quote the sender's name, which must not outlive their account.
+create function delete_sender_alerts() returns trigger
+language plpgsql security definer set search_path = zvono, pg_temp as $$
+begin
+    delete from notifications
+    where target_id = any(array(select distinct conversation_id from messages where sender_id = old.id));
+    return old;
+end $$;
+create trigger delete_sender_alerts before delete on profiles
+    for each row execute function delete_sender_alerts();
+
+-- Locks the conversation and returns the caller's participant ids, or refuses with not_found.
+create function lock_conversation(target_conversation_id uuid) returns uuid[] language plpgsql as $$
+declare
+    participant_ids constant uuid[] := array(
+        select id from active_participants
+        where conversation_id = target_conversation_id and profile_id = get_profile_id()
+    );
+begin
+    if cardinality(participant_ids) = 0 then
+        perform raise_refusal('not_found');
+    end if;
+    perform from conversations where id = target_conversation_id for no key update;
+    return participant_ids;
+end $$;
+
+-- Shares the caller's uploads with a conversation and returns them as Attachment objects.
+create function attach_files(target_conversation_id uuid, file_ids uuid[]) returns jsonb
+language plpgsql as $$
+declare
+    attachments jsonb;
+begin
+    with attached as (
+        update files set status = 'attached'
+        where id = any(file_ids) and owner_id = get_profile_id() and status in ('uploaded', 'attached')
+        returning id, jsonb_build_object('fileId', id, 'name', name, 'mime', mime, 'size', size) as item
+    )
+    select coalesce(jsonb_agg(item order by array_position(file_ids, id)), '[]') into attachments from attached;
+    if jsonb_array_length(attachments) < cardinality(file_ids) then
+        perform raise_refusal('attachment_missing');
+    end if;
+    insert into conversation_files select unnest(file_ids), target_conversation_id on conflict do nothing;
+    return attachments;
+end $$;
+revoke execute on function lock_conversation, attach_files from public;
+
+-- Returns the id of the new message, or of the earlier one with the same new_client_id.
+create function send_message(target_conversation_id uuid, new_client_id text, new_body text, file_ids uuid[])
+returns uuid
+language plpgsql security definer set search_path = zvono, pg_temp as $$
+declare
+    max_messages_per_ten_minutes constant integer := 1000;
+    caller_id constant uuid := get_profile_id();
+    own_participant_ids constant uuid[] := lock_conversation(target_conversation_id);
+    message messages;
+begin
+    select * into message from messages where sender_id = caller_id and client_id = new_client_id;
+    if message.conversation_id = target_conversation_id then
+        return message.id;
+    elsif not exists (
+        select from active_participants
+        where conversation_id = target_conversation_id and id <> all(own_participant_ids)
+    ) then
+        perform raise_refusal('conversation_closed');
+    elsif max_messages_per_ten_minutes <= (
+        select count(*) from messages where sender_id = caller_id and sent_at > now() - interval '10 minutes'
+    ) then
+        perform raise_refusal('too_many_requests');
+    end if;
+
+    insert into messages (conversation_id, sender_id, client_id, body, attachments)
+    values (target_conversation_id, caller_id, new_client_id, new_body, attach_files(target_conversation_id, file_ids))
+    returning * into message;
+    -- A queued message can go out before its sender has seen earlier replies; those stay unread.
+    update conversation_participants set last_read_no = message.sequence_no
+    where id = any(own_participant_ids) and last_read_no = message.sequence_no - 1;
+    return message.id;
+end $$;
+
+-- Starts a private conversation with each guardian in the class and returns their number.
+create function send_class_message(
+    new_id uuid, target_class_id uuid, new_subject text, new_body text, file_ids uuid[]
+) returns integer
+language plpgsql security definer set search_path = zvono, pg_temp as $$
+declare
+    recipients constant contact[] := array(
+        select c from list_contacts(array(
+            select student_id from enrolments where class_id = target_class_id and end_date is null
+        )) c
+        where c.role = 'parent'
+    );
+    recipient contact;
+    conversation_id uuid;
+begin
+    if cardinality(recipients) = 0 then
+        perform raise_refusal(
+            case when target_class_id = any(get_taught_class_ids()) then 'class_has_no_parents' else 'forbidden' end
+        );
+    end if;
+    perform pg_advisory_xact_lock(uuid_hash_extended(new_id, 0));
+    if not exists (select from conversations where class_message_id = new_id) then
+        foreach recipient in array recipients loop
+            conversation_id := gen_random_uuid();
+            perform insert_conversation(conversation_id, new_subject, array[recipient], new_id);
+            perform send_message(conversation_id, conversation_id::text, new_body, file_ids);
+        end loop;
+    end if;
+    return (select count(*) from conversations where class_message_id = new_id);
+end $$;
+
+-- Marks messages up to max_sequence_no as read by the caller; null means all of them.
+create function mark_conversation_read(target_conversation_id uuid, max_sequence_no integer) returns void
+language plpgsql security definer set search_path = zvono, pg_temp as $$
+declare
+    caller_id constant uuid := get_profile_id();
+    own_participant_ids constant uuid[] := lock_conversation(target_conversation_id);
+    previous_no constant integer := (
+        select min(last_read_no) from conversation_participants where id = any(own_participant_ids)
+    );
+    last_no constant integer := (select message_count from conversations where id = target_conversation_id);
+    read_no constant integer := least(max_sequence_no, last_no);
+begin
+    if read_no <= previous_no then
+        return;
+    end if;
+    update conversation_participants set last_read_no = read_no where id = any(own_participant_ids);
+    update messages set read_by = read_by || caller_id
+    where conversation_id = target_conversation_id and sequence_no > previous_no and sequence_no <= read_no
+        and sender_id is distinct from caller_id;
+    update notifications set read = true
+    where target_id = target_conversation_id and profile_id = caller_id and not read and read_no = last_no;
+    perform publish_to_participants(target_conversation_id, jsonb_build_object(
+        'type', 'message.read', 'conversationId', target_conversation_id,
+        'profileId', caller_id, 'sequenceNo', read_no
+    ));
+end $$;
+
+-- A ConversationPage of the caller's conversations. A null filter matches all. Security definer
+-- because a participant may have no other right to read the names, as with an activity leader.
+create function list_conversations(
+    filter_id uuid default null,
+    filter_school_id uuid default null,
+    filter_student_id uuid default null,
+    filter_role text default null,
+    before_time timestamptz default null
+) returns table (items json, next timestamptz, "unreadCount" integer)
+language plpgsql stable security definer set search_path = zvono, pg_temp as $$
+declare
+    page_size constant integer := 50;
+    caller_id constant uuid := get_profile_id();
+begin
+    return query
+    with own as materialized (
+        select distinct on (c.id) c.*, p.role,
+            case when p.last_read_no = c.message_count then 0 else (
+                select count(*) from messages m
+                where m.conversation_id = c.id and m.sequence_no > p.last_read_no
+                    and m.sender_id is distinct from caller_id
+            ) end as unread_count
+        from active_participants p join conversations c on c.id = p.conversation_id
+        where p.profile_id = caller_id
+            and p.conversation_id = coalesce(filter_id, p.conversation_id)
+            and p.school_id = coalesce(filter_school_id, p.school_id)
+            and p.student_id = coalesce(filter_student_id, p.student_id)
+            and p.role = coalesce(filter_role, p.role)
+    ),
+    -- Ties keep the conversations of one class message on one page, and make the time a full cursor.
+    page as (
+        select * from own where last_message_at < coalesce(before_time, 'infinity')
+        order by last_message_at desc fetch first (page_size) rows with ties
+    )
+    select
+        coalesce(json_agg(json_build_object(
+            'id', c.id, 'schoolId', c.school_id, 'studentId', c.student_id, 'studentName', student.full_name,
+            'classId', student.class_id, 'className', student.class_name, 'subject', c.subject,
+            'role', c.role, 'participantIds', participants.ids, 'participants', participants.items,
+            'classMessageId', c.class_message_id, 'unreadCount', c.unread_count,
+            'isExcuse', (select count(*) > 0 from excuses x where x.conversation_id = c.id),
+            'lastMessageAt', c.last_message_at,
+            'lastMessage', (
+                select json_build_object(
+                    'sequenceNo', m.sequence_no, 'senderId', m.sender_id, 'preview', left(m.body, 140),
+                    'attachmentCount', jsonb_array_length(m.attachments), 'isRead', m.read_by <> '{}'
+                )
+                from messages m where m.conversation_id = c.id and m.sequence_no = c.message_count
+            )
+        ) order by c.last_message_at desc, student.sort_key, c.id), '[]'),
+        nullif(min(c.last_message_at), (select min(last_message_at) from own)),
+        (select coalesce(sum(unread_count), 0)::integer from own)
+    from page c
+    cross join lateral (
+        select s.full_name, s.sort_key, k.id as class_id, k.name as class_name, k.class_teacher_id
+        from students s
+        left join enrolments e on e.student_id = s.id and e.end_date is null
+        left join classes k on k.id = e.class_id
+        where s.id = c.student_id limit 1
+    ) student
+    cross join lateral (
+        select array_remove(array_agg(coalesce(p.profile_id, t.profile_id, t.id)), null) as ids,
+            json_agg(json_build_object(
+                'profileId', coalesce(p.profile_id, t.profile_id), 'role', p.role,
+                'fullName', coalesce(t.full_name, (select full_name from profiles where id = p.profile_id)),
+                'isClassTeacher', coalesce(t.id = student.class_teacher_id, false),
+                'isActive', (select count(*) > 0 from active_participants a where a.id = p.id)
+            ) order by t.sort_key, p.id) as items
+        from conversation_participants p left join staff t on t.id = p.staff_id
+        where p.conversation_id = c.id
+    ) participants;
+end $$;
