@@ -33,3 +33,7 @@ export function deleteDownloads(): void {
 export async function createFormPart({ uri, name, mime }: LocalFile): Promise<Blob> {
     return { uri, name, type: mime } as unknown as Blob;
 }
+
+export async function getFileSize(uri: string): Promise<number> {
+    return new File(uri).size;
+}

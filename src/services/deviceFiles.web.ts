@@ -18,3 +18,8 @@ export async function createFormPart({ uri, name, mime }: LocalFile): Promise<Bl
     const response = await fetch(uri);
     return new File([await response.blob()], name, { type: mime });
 }
+
+export async function getFileSize(uri: string): Promise<number> {
+    const response = await fetch(uri);
+    return (await response.blob()).size;
+}

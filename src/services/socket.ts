@@ -1,6 +1,12 @@
 import { onlineManager } from '@tanstack/react-query';
-import { SOCKET_CLOSE_UNAUTHORIZED, type SocketFrame } from '@zvono/contract';
+import {
+    Refusal,
+    SOCKET_CLOSE_UNAUTHORIZED,
+    type RefusalBody,
+    type SocketFrame,
+} from '@zvono/contract';
 import { getLanguage } from '@/src/i18n';
+import { ApiError } from './apiError';
 import { getAppServices, type SocketTransport } from './appServices';
 import { getToken, reportRejectedToken } from './credentials';
 
@@ -102,4 +108,28 @@ export function sendFrame(frame: SocketFrame): boolean {
 export function subscribeToFrames(listener: FrameListener): () => void {
     frameListeners.add(listener);
     return () => frameListeners.delete(listener);
+}
+
+/** Sends `request` and resolves with the frame that answers its `clientId`. */
+export function sendFrameRequest(
+    request: SocketFrame & { clientId: string },
+): Promise<SocketFrame> {
+    return new Promise((resolve, reject) => {
+        const timeoutTimer = setTimeout(settleRequest, RESPONSE_TIMEOUT_MS);
+        const unsubscribe = subscribeToFrames((frame) => {
+            if (frame.clientId === request.clientId) settleRequest(frame);
+            // Either frame means that the socket that carried the request is gone.
+            else if (frame.type === 'disconnected' || frame.type === 'ready') settleRequest();
+        });
+
+        function settleRequest(reply?: SocketFrame): void {
+            clearTimeout(timeoutTimer);
+            unsubscribe();
+            if (!reply) reject(new Refusal('unavailable'));
+            else if (reply.type !== 'error') resolve(reply);
+            else reject(new ApiError(Number(reply.status), reply as SocketFrame & RefusalBody));
+        }
+
+        if (!sendFrame(request)) settleRequest();
+    });
 }

@@ -1,0 +1,36 @@
+import { formatFileSize, type Attachment } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Row from '@/components/layout/Row';
+import AppText from '@/components/ui/AppText';
+import IconWell from '@/components/ui/IconWell';
+import { useFormat } from '@/src/i18n/useFormat';
+
+type Props = { document: Omit<Attachment, 'fileId'>; onNavy?: boolean; isLoading?: boolean };
+
+export default function DocumentSummary({ document, onNavy, isLoading }: Props): ReactNode {
+    const { t } = useTranslation();
+    const { language } = useFormat();
+    const isPdf = document.mime === 'application/pdf';
+    return (
+        <Row gap="sm" style={styles.shrink}>
+            <IconWell
+                icon={isPdf ? 'file-pdf-box' : 'file-word-box'}
+                tone={isPdf ? 'danger' : 'info'}
+            />
+            <View style={styles.shrink}>
+                <AppText variant="strong" color={onNavy ? 'heroText' : 'text'} numberOfLines={2}>
+                    {document.name}
+                </AppText>
+                <AppText variant="caption" color={onNavy ? 'heroMuted' : 'muted'}>
+                    {isLoading ? t('common.loading') : formatFileSize(document.size, language)}
+                </AppText>
+            </View>
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({
+    shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,113 @@
+import { Image, type ImageSource } from 'expo-image';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Row from '@/components/layout/Row';
+import AppText from '@/components/ui/AppText';
+import Banner from '@/components/ui/Banner';
+import RoundButton from '@/components/ui/RoundButton';
+import { convertToApiError } from '@/src/services/apiError';
+import { spacing, useColors } from '@/src/theme';
+
+const ZOOM_SCALE = 2.5;
+
+type Props = {
+    name: string;
+    source: ImageSource;
+    onDownload?: () => Promise<void>;
+    onClose: () => void;
+};
+
+export default function PhotoViewer({ name, source, onDownload, onClose }: Props): ReactNode {
+    const { t } = useTranslation();
+    const colors = useColors();
+    const insets = useSafeAreaInsets();
+    const [viewport, setViewport] = useState({ width: 0, height: 0 });
+    const [isZoomed, setIsZoomed] = useState(false);
+    // A toast would be hidden behind the modal.
+    const [errorMessage, setErrorMessage] = useState<string>();
+    const scale = isZoomed ? ZOOM_SCALE : 1;
+
+    async function downloadPhoto(): Promise<void> {
+        setErrorMessage(undefined);
+        await onDownload?.().catch((error) => setErrorMessage(convertToApiError(error).message));
+    }
+
+    const frameStyle = {
+        backgroundColor: colors.heroEnd,
+        paddingTop: insets.top,
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+    };
+    return (
+        <Modal
+            statusBarTranslucent
+            navigationBarTranslucent
+            animationType="fade"
+            supportedOrientations={['portrait', 'landscape']}
+            aria-label={name}
+            onRequestClose={onClose}
+        >
+            <StatusBar style="light" />
+            <View style={[styles.fill, frameStyle]}>
+                <Row style={styles.toolbar}>
+                    <RoundButton
+                        variant="hero"
+                        icon="close"
+                        label={t('common.close')}
+                        onPress={onClose}
+                    />
+                    <AppText
+                        variant="strong"
+                        color="heroText"
+                        numberOfLines={1}
+                        style={styles.fill}
+                    >
+                        {name}
+                    </AppText>
+                    <RoundButton
+                        variant="hero"
+                        icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+                        label={t(isZoomed ? 'messages.attach.zoomOut' : 'messages.attach.zoomIn')}
+                        onPress={() => setIsZoomed(!isZoomed)}
+                    />
+                    {onDownload ? (
+                        <RoundButton
+                            variant="hero"
+                            icon="tray-arrow-down"
+                            label={t('messages.attach.download')}
+                            onPress={downloadPhoto}
+                        />
+                    ) : null}
+                </Row>
+                {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+                <ScrollView
+                    maximumZoomScale={ZOOM_SCALE}
+                    onLayout={(event) => setViewport(event.nativeEvent.layout)}
+                    style={styles.fill}
+                >
+                    <ScrollView horizontal tabIndex={0}>
+                        <Image
+                            source={source}
+                            accessibilityLabel={name}
+                            contentFit="contain"
+                            allowDownscaling={false}
+                            style={{
+                                width: viewport.width * scale,
+                                height: viewport.height * scale,
+                            }}
+                        />
+                    </ScrollView>
+                </ScrollView>
+            </View>
+        </Modal>
+    );
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    toolbar: { padding: spacing.md },
+});

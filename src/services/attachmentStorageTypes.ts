@@ -1,0 +1,10 @@
+/** Keeps the attachments of unsent messages through an app restart. */
+export type AttachmentStorage = {
+    /** Copies the file at `uri` and returns its storage key. */
+    storeFile: (uri: string) => Promise<string>;
+    /** Rejects with the attachment_missing refusal when the file is gone. */
+    getFileUri: (storageKey: string) => Promise<string>;
+    deleteFile: (storageKey: string) => Promise<void>;
+    /** Deletes the stored files and any cached photos. */
+    clear: () => Promise<void>;
+};
