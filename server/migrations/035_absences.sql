@@ -37,14 +37,16 @@ begin
     );
 end $$;
 
--- The roster of a subject on lesson_date. A student belongs to their first class from the start
--- of the year, so that a school that joins mid-year can record earlier dates.
-create function list_lesson_student_ids(subject subjects, lesson_date date) returns uuid[]
-language plpgsql stable as $$
+-- The roster of a subject on lesson_date, narrowed to lesson_student_id unless that is null.
+-- A student belongs to their first class from the start of the year, so that a school that joins
+-- mid-year can record earlier dates.
+create function list_lesson_student_ids(subject subjects, lesson_date date, lesson_student_id uuid)
+returns uuid[] language plpgsql stable as $$
 begin
     return array(
         select e.student_id from enrolments e
         where e.class_id = subject.class_id and coalesce(e.end_date >= lesson_date, true)
+            and coalesce(e.student_id = lesson_student_id, true)
             and (e.start_date <= lesson_date or not exists (
                 select from enrolments earlier
                 where earlier.student_id = e.student_id and earlier.start_date < e.start_date
@@ -55,6 +57,11 @@ begin
             ))
     );
 end $$;
+
+-- The lessons that a substitute holds. For security definer functions only.
+create view substituted_lessons with (security_invoker) as
+select x.substitute_id, s.subject_id, x.date, s.lesson_no, s.student_id
+from lesson_changes x join timetable_slots s on s.id = x.slot_id;
 
 -- Returns the caller's staff id if they may record who missed this lesson, and refuses otherwise.
 -- lesson_student_id is null for the whole roster.
@@ -69,6 +76,12 @@ begin
         and (
             t.role = 'admin' or t.id = subject.teacher_id
             or t.id = (select class_teacher_id from classes where id = subject.class_id)
+            or exists (
+                select from substituted_lessons l
+                where (l.substitute_id, l.subject_id, l.date, l.lesson_no)
+                        = (t.id, subject.id, lesson_date, target_lesson_no)
+                    and (l.student_id is null or l.student_id = lesson_student_id)
+            )
         )
     order by t.role = 'admin' limit 1;
     if not found then
@@ -102,7 +115,7 @@ begin
         new.created_by := require_roll_taker(subject, new.date, new.lesson_no, new.student_id);
     end if;
     new.year_id := require_roll_date(subject, new.date);
-    if new.student_id <> all(list_lesson_student_ids(subject, new.date)) then
+    if new.student_id <> all(list_lesson_student_ids(subject, new.date, new.student_id)) then
         perform raise_refusal('student_not_on_roster');
     end if;
     new.school_id := subject.school_id;

@@ -21,31 +21,96 @@ create index on roll_calls (class_id, date);
 create index on roll_calls (student_id) where student_id is not null;
 create index on roll_calls (created_by);
 
-create function prepare_roll_call() returns trigger
-language plpgsql security definer set search_path = zvono, pg_temp as $$
-declare
-    subject subjects;
+create function get_substituted_roll_call_ids() returns uuid[]
+language plpgsql stable security definer set search_path = zvono, pg_temp as $$
 begin
-    select * into subject from subjects where id = new.subject_id;
-    if get_profile_id() is not null then
-        new.created_by := require_roll_taker(subject, new.date, new.lesson_no, new.student_id);
-    end if;
-    perform require_roll_date(subject, new.date);
-    new.school_id := subject.school_id;
-    new.class_id := subject.class_id;
-    return new;
+    return array(
+        select r.id from substituted_lessons l join roll_calls r using (subject_id, date, lesson_no)
+        where l.substitute_id = any((select get_staff_ids())::uuid[])
+            and coalesce(l.student_id = r.student_id, true)
+    );
 end $$;
-create trigger prepare_roll_call before insert on roll_calls
-    for each row execute function prepare_roll_call();
 
+-- Requests write through save_roll_call only.
 alter table roll_calls enable row level security;
-grant select, insert (subject_id, student_id, date, lesson_no) on roll_calls to public;
+grant select on roll_calls to public;
 create policy select_as_staff on roll_calls for select using (
     class_id = any((select get_taught_class_ids())::uuid[])
     or school_id = any((select get_admin_school_ids())::uuid[])
-    or created_by = any((select get_staff_ids())::uuid[])
-);
-create policy insert_as_roll_taker on roll_calls for insert with check (
-    created_by = any((select get_staff_ids())::uuid[])
+    or id = any((select get_substituted_roll_call_ids())::uuid[])
 );
 call track_changes('roll_calls', 'roll-calls', 'class');
+
+-- Whether taker_id can withdraw the absence from a roll of roll_subject_id.
+create function is_withdrawable(absence absences, roll_subject_id uuid, taker_id uuid, is_admin boolean)
+returns boolean language sql immutable
+return absence.status = 'pending' and absence.subject_id = roll_subject_id
+    and (absence.created_by = taker_id or is_admin);
+
+-- The contract's RollSheet. Security definer because the policies hide the class from a substitute,
+-- who learns this lesson's roll and nothing about other lessons.
+create function get_roll_sheet(
+    target_subject_id uuid, lesson_date date, target_lesson_no integer, lesson_student_id uuid,
+    out class_name text, out subject_name text, out is_taken boolean, out students json
+) language plpgsql stable security definer set search_path = zvono, pg_temp as $$
+declare
+    subject constant subjects := (select s from subjects s where id = target_subject_id);
+    taker_id constant uuid := require_roll_taker(subject, lesson_date, target_lesson_no, lesson_student_id);
+    is_admin constant boolean := subject.school_id = any(get_admin_school_ids());
+    can_read_class constant boolean := is_admin or subject.class_id = any(get_taught_class_ids());
+    roster_ids constant uuid[] := list_lesson_student_ids(subject, lesson_date, lesson_student_id);
+begin
+    perform require_roll_date(subject, lesson_date);
+    class_name := (select name from classes where id = subject.class_id);
+    subject_name := subject.name;
+    is_taken := exists (
+        select from roll_calls
+        where (subject_id, date, lesson_no) = (subject.id, lesson_date, target_lesson_no)
+            and (student_id is null or student_id = lesson_student_id)
+    );
+    students := (select coalesce(json_agg(item), '[]') from (
+        select s.id, s.full_name as "fullName", s.surname, a.id is not null as "isAbsent",
+            a.id is not null and not is_withdrawable(a, subject.id, taker_id, is_admin) as "isLocked",
+            can_read_class and previous.id is not null as "missedPreviousLesson"
+        from students s
+        left join absences a on (a.student_id, a.date, a.lesson_no) = (s.id, lesson_date, target_lesson_no)
+        left join absences previous
+            on (previous.student_id, previous.date, previous.lesson_no) = (s.id, lesson_date, target_lesson_no - 1)
+        where s.id = any(roster_ids)
+        order by s.sort_key
+    ) item);
+end $$;
+
+-- Records the roll and returns its id. An absence that absent_ids omits is withdrawn if the caller
+-- may withdraw it, and stays otherwise.
+create function save_roll_call(
+    target_subject_id uuid, lesson_date date, target_lesson_no integer, lesson_student_id uuid,
+    absent_ids uuid[]
+) returns uuid language plpgsql security definer set search_path = zvono, pg_temp as $$
+declare
+    subject constant subjects := (select s from subjects s where id = target_subject_id);
+    taker_id constant uuid := require_roll_taker(subject, lesson_date, target_lesson_no, lesson_student_id);
+    is_admin constant boolean := subject.school_id = any(get_admin_school_ids());
+    roster_ids constant uuid[] := list_lesson_student_ids(subject, lesson_date, lesson_student_id);
+    roll_call_id uuid;
+begin
+    perform require_roll_date(subject, lesson_date);
+    if not roster_ids @> array_remove(absent_ids || lesson_student_id, null) then
+        perform raise_refusal('student_not_on_roster');
+    end if;
+
+    -- The row lock serialises concurrent saves of one roll.
+    insert into roll_calls (school_id, class_id, subject_id, student_id, date, lesson_no, created_by)
+    values (subject.school_id, subject.class_id, subject.id, lesson_student_id, lesson_date, target_lesson_no, taker_id)
+    on conflict (subject_id, date, lesson_no, student_id) do update set created_by = roll_calls.created_by
+    returning id into roll_call_id;
+
+    delete from absences a
+    where (subject_id, date, lesson_no) = (subject.id, lesson_date, target_lesson_no)
+        and student_id = any(roster_ids) and student_id <> all(absent_ids)
+        and is_withdrawable(a, subject.id, taker_id, is_admin);
+    insert into absences (student_id, subject_id, date, lesson_no)
+    select unnest(absent_ids), subject.id, lesson_date, target_lesson_no
+    on conflict on constraint absences_lesson_key do nothing;
+    return roll_call_id;
+end $$;

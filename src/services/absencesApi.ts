@@ -4,7 +4,9 @@ import type {
     AbsenceFilter,
     AbsenceTotalsFilter,
     AttendanceFilter,
+    ClassPendingCount,
     DayAttendance,
+    PendingCountFilter,
     RollCall,
     RollCallInput,
     RollLesson,
@@ -28,6 +30,13 @@ export function fetchAbsenceTotals(
     options?: RequestOptions,
 ): Promise<StudentAbsenceTotals[]> {
     return fetchList('/absence-totals', filter, options);
+}
+
+export function fetchPendingCounts(
+    filter: PendingCountFilter,
+    options?: RequestOptions,
+): Promise<ClassPendingCount[]> {
+    return fetchList('/pending-absence-counts', filter, options);
 }
 
 export function fetchDayAttendance(

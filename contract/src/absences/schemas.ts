@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import { classQuerySchema, dateSchema, idSchema } from '../core';
+import { lessonNoSchema } from '../timetable/schemas';
 import { ABSENCE_STATUSES } from './types';
 
-export const MAX_ROLL_SIZE = 300;
-export const MAX_DECISION_SIZE = 2000;
+const MAX_ROLL_SIZE = 300;
+const MAX_DECISION_SIZE = 2000;
 
-const lessonNoSchema = z.int().min(1).max(9);
 const statusSchema = z.enum(ABSENCE_STATUSES);
 
 const lessonShape = { subjectId: idSchema, date: dateSchema, lessonNo: lessonNoSchema };
@@ -34,6 +34,9 @@ export const absenceTotalsFilterSchema = classQuerySchema.extend({
         .optional(),
 });
 export type AbsenceTotalsFilter = z.infer<typeof absenceTotalsFilterSchema>;
+
+export const pendingCountFilterSchema = z.object({ classTeacherId: idSchema });
+export type PendingCountFilter = z.infer<typeof pendingCountFilterSchema>;
 
 export const attendanceFilterSchema = z.object({ schoolId: idSchema, date: dateSchema });
 export type AttendanceFilter = z.infer<typeof attendanceFilterSchema>;

@@ -1,5 +1,5 @@
 import { compareNames, groupBy } from '../core';
-import type { Absence, AbsenceTotals } from './types';
+import type { Absence, AbsenceTotals, ClassPendingCount } from './types';
 
 export type AbsenceGroup = { key: string; absences: Absence[] };
 
@@ -7,6 +7,10 @@ export function countAbsences(absences: readonly Pick<Absence, 'status'>[]): Abs
     const totals = { excused: 0, unexcused: 0, pending: 0 };
     for (const { status } of absences) totals[status] += 1;
     return totals;
+}
+
+export function sumPendingCounts(counts: ClassPendingCount[]): number {
+    return counts.reduce((total, { pendingCount }) => total + pendingCount, 0);
 }
 
 function groupAbsences(absences: Absence[], getKey: (absence: Absence) => string): AbsenceGroup[] {

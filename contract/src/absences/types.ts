@@ -19,6 +19,8 @@ export type AbsenceTotals = Record<AbsenceStatus, number>;
 /** `id` is the student's. */
 export type StudentAbsenceTotals = PersonName & AbsenceTotals & { id: string };
 
+export type ClassPendingCount = { classId: string; className: string; pendingCount: number };
+
 /** The record that a lesson's roll was taken. */
 export type RollCall = {
     id: string;
@@ -27,7 +29,8 @@ export type RollCall = {
     studentId: string | null;
     date: IsoDate;
     lessonNo: number;
-    absentCount: number;
+    /** Null for a substitute who cannot read the class's absences. */
+    absentCount: number | null;
 };
 
 export type RollStudent = PersonName & {

@@ -5,6 +5,7 @@ import {
     absenceSchema,
     absenceTotalsFilterSchema,
     parseInput,
+    pendingCountFilterSchema,
     Refusal,
 } from '@zvono/contract';
 import type { Router } from 'express';
@@ -23,11 +24,20 @@ const SELECT_ABSENCES = `
         subject_name as "subjectName", status, decided_by as "decidedBy"
     from absences`;
 
-// What was recorded in the class, and what its present students brought from another class this year.
-const CLASS_CONDITION = `(class_id = ? or (
-    student_id = any(array(select student_id from class_members where class_id = ?))
-    and year_id = (select year_id from classes where id = ?)
-))`;
+/** What was recorded in a class, and what its present students brought from another class this year. */
+function buildClassCondition(classIdSql: string): string {
+    return `(class_id = ${classIdSql} or (
+        student_id = any(array(select student_id from class_members where class_id = ${classIdSql}))
+        and year_id = (select year_id from classes where id = ${classIdSql})
+    ))`;
+}
+
+const SELECT_PENDING_COUNTS = `
+    select c.id as "classId", c.name as "className",
+        (select count(*) from absences where status = 'pending' and ${buildClassCondition('c.id')}) as "pendingCount"
+    from classes c
+    where c.class_teacher_id = $1 and c.year_id = any((select get_open_year_ids())::uuid[])
+    order by c.name`;
 
 // A student who has left the class stays listed while it holds absences of theirs.
 const SELECT_TOTALS = `
@@ -57,7 +67,7 @@ export function registerAbsenceRecordRoutes(router: Router, { db }: ServerContex
             'student_id = ?': query.studentId,
             'year_id = ?': query.yearId,
             'status = ?': query.status,
-            [CLASS_CONDITION]: query.classId,
+            [buildClassCondition('?')]: query.classId,
         });
         const sql = `${SELECT_ABSENCES} where ${filter.condition} order by date desc, lesson_no`;
         sendJson(response, await db.readList(request, sql, filter.params));
@@ -66,6 +76,11 @@ export function registerAbsenceRecordRoutes(router: Router, { db }: ServerContex
     router.get('/absence-totals', async (request, response) => {
         const { classId, term } = parseInput(absenceTotalsFilterSchema, request.query);
         sendJson(response, await db.readList(request, SELECT_TOTALS, [classId, term]));
+    });
+
+    router.get('/pending-absence-counts', async (request, response) => {
+        const { classTeacherId } = parseInput(pendingCountFilterSchema, request.query);
+        sendJson(response, await db.readList(request, SELECT_PENDING_COUNTS, [classTeacherId]));
     });
 
     router.patch('/absences', async (request, response) => {

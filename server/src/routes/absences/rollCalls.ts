@@ -13,6 +13,8 @@ const SELECT_ROLL_CALLS = `
         select count(*)::integer from absences a
         where (a.subject_id, a.date, a.lesson_no) = (r.subject_id, r.date, r.lesson_no)
             and coalesce(a.student_id = r.student_id, true)
+        having r.class_id = any((select get_taught_class_ids())::uuid[])
+            or r.school_id = any((select get_admin_school_ids())::uuid[])
     ) as "absentCount"
     from roll_calls r`;
 

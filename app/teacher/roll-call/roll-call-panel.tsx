@@ -1,0 +1,150 @@
+import {
+    getLessonsOnDate,
+    isRollDue,
+    LESSON_NUMBERS,
+    type IsoDate,
+    type Lesson,
+    type RollLesson,
+} from '@zvono/contract';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import ChipGroup from '@/components/forms/ChipGroup';
+import DateChip from '@/components/forms/DateChip';
+import Column from '@/components/layout/Column';
+import DiscardDialog from '@/components/layout/DiscardDialog';
+import QueryView from '@/components/layout/QueryView';
+import Row from '@/components/layout/Row';
+import RollLessonChip, { type LessonChoice } from '@/components/absences/RollLessonChip';
+import AppText from '@/components/ui/AppText';
+import Card from '@/components/ui/Card';
+import { useSchoolClock } from '@/hooks/use-clock';
+import { useActiveStaff } from '@/hooks/use-session';
+import { useClassTimetable, useTeacherTimetable } from '@/hooks/use-timetable';
+import { useScreenParams } from '@/src/navigation/navigate';
+import { mapQuery, type QueryState } from '@/src/utils/queryState';
+import Page from '../../shell/page';
+import type { ClassBookPanelProps } from '../class-book-panel';
+import RollCallForm from './roll-call-form';
+
+/** Without `choice`, the lesson comes from the timetable. */
+type Selection = { date: IsoDate; choice?: LessonChoice };
+
+function useSubjectLessons(
+    subject: ClassBookPanelProps['subject'],
+    date: IsoDate,
+): QueryState<Lesson[]> {
+    // Today has already loaded the teacher's own timetable.
+    const isOwnSubject = subject.teacherId === useActiveStaff().staffId;
+    const teacherTimetable = useTeacherTimetable();
+    const classTimetable = useClassTimetable(isOwnSubject ? null : subject.classId);
+    return mapQuery(isOwnSubject ? teacherTimetable : classTimetable, (timetable) =>
+        getLessonsOnDate(timetable, date).filter(
+            (lesson) => lesson.subjectId === subject.id && !lesson.cancelled,
+        ),
+    );
+}
+
+export default function RollCallPanel({
+    subject,
+    frame,
+    onDirtyChange,
+}: ClassBookPanelProps): ReactNode {
+    const { t } = useTranslation();
+    const params = useScreenParams<'SubjectBook'>();
+    const clock = useSchoolClock();
+    // Fixed at mount, so that the bell does not switch the lesson under a half-taken roll.
+    const [openedAt] = useState(clock);
+    const [selection, setSelection] = useState<Selection>({
+        date: params.date ?? clock.date,
+        choice: params.lessonNo
+            ? { lessonNo: Number(params.lessonNo), studentId: null }
+            : undefined,
+    });
+    const [blockedSelection, setBlockedSelection] = useState<Selection>();
+    const [isDirty, setIsDirty] = useState(false);
+    useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
+
+    const { date } = selection;
+    const lessonsQuery = useSubjectLessons(subject, date);
+    const lessons = lessonsQuery.data ?? [];
+    const latestStarted = lessons.filter((lesson) => isRollDue(lesson, openedAt)).at(-1);
+    const choice = selection.choice ?? latestStarted ?? lessons.at(0);
+    const changeSelection = isDirty ? setBlockedSelection : setSelection;
+
+    const toolbar = (
+        <>
+            {frame.toolbar}
+            <Row wrap>
+                <DateChip
+                    value={date}
+                    today={clock.date}
+                    maxDate={clock.date}
+                    onChange={(newDate) => changeSelection({ date: newDate })}
+                />
+                <RollLessonChip
+                    lessons={lessons}
+                    value={choice}
+                    onChange={(newChoice) => changeSelection({ date, choice: newChoice })}
+                />
+            </Row>
+        </>
+    );
+
+    if (!choice) {
+        return (
+            <Page {...frame} toolbar={toolbar}>
+                <QueryView query={lessonsQuery}>
+                    {() => (
+                        <Card>
+                            <Column gap="sm">
+                                <AppText variant="heading">
+                                    {t('absences.roll.chooseLessonTitle')}
+                                </AppText>
+                                <AppText color="muted">
+                                    {t('absences.roll.chooseLessonMessage')}
+                                </AppText>
+                                <ChipGroup
+                                    label={t('absences.lesson')}
+                                    options={LESSON_NUMBERS.map((lessonNo) => ({
+                                        value: lessonNo,
+                                        label: t('absences.lessonNo', { lessonNo }),
+                                    }))}
+                                    value={undefined}
+                                    onChange={(lessonNo) =>
+                                        setSelection({
+                                            date,
+                                            choice: { lessonNo, studentId: null },
+                                        })
+                                    }
+                                />
+                            </Column>
+                        </Card>
+                    )}
+                </QueryView>
+            </Page>
+        );
+    }
+
+    const lesson: RollLesson = {
+        subjectId: subject.id,
+        date,
+        lessonNo: choice.lessonNo,
+        studentId: choice.studentId ?? undefined,
+    };
+    return (
+        <>
+            <RollCallForm
+                key={JSON.stringify(lesson)}
+                lesson={lesson}
+                frame={{ ...frame, toolbar }}
+                onDirtyChange={setIsDirty}
+            />
+            {blockedSelection ? (
+                <DiscardDialog
+                    onDiscard={() => setSelection(blockedSelection)}
+                    onClose={() => setBlockedSelection(undefined)}
+                />
+            ) : null}
+        </>
+    );
+}

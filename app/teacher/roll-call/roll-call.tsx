@@ -1,0 +1,54 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '@/components/ui/AppText';
+import { useToday } from '@/hooks/use-clock';
+import { useRollSheet } from '@/hooks/use-roll-calls';
+import { useFormat } from '@/src/i18n/useFormat';
+import { goBack, useScreenParams } from '@/src/navigation/navigate';
+import { joinDetails } from '@/src/utils/text';
+import UnsavedChangesGuard from '../../shell/unsaved-changes-guard';
+import RollCallForm from './roll-call-form';
+
+/** Reads nothing but the roll sheet, so it also serves a substitute. */
+export default function RollCallScreen(): ReactNode {
+    const { t } = useTranslation();
+    const { formatDay } = useFormat();
+    const today = useToday();
+    const { subjectId, date, lessonNo, studentId } = useScreenParams<'RollCall'>();
+    const lesson = { subjectId, date, lessonNo: Number(lessonNo), studentId };
+    const sheet = useRollSheet(lesson).data;
+    const isFocused = useIsFocused();
+    const [isDirty, setIsDirty] = useState(false);
+    const [isSaved, setIsSaved] = useState(false);
+
+    // In an effect, because the guard blocks going back until it has rendered without changes.
+    useEffect(() => {
+        if (isSaved && !isDirty && isFocused) goBack();
+    }, [isSaved, isDirty, isFocused]);
+
+    const toolbar = (
+        <AppText variant="strong" color="muted" align="center">
+            {joinDetails(
+                formatDay(date, today, 'longWithWeekday'),
+                t('absences.lessonNo', { lessonNo }),
+            )}
+        </AppText>
+    );
+    return (
+        <>
+            <UnsavedChangesGuard hasChanges={isDirty} />
+            <RollCallForm
+                key={JSON.stringify(lesson)}
+                lesson={lesson}
+                frame={{
+                    title: t('absences.roll.title'),
+                    eyebrow: sheet && joinDetails(sheet.className, sheet.subjectName),
+                    toolbar,
+                }}
+                onDirtyChange={setIsDirty}
+                onSaved={() => setIsSaved(true)}
+            />
+        </>
+    );
+}
