@@ -1,4 +1,6 @@
-import type { ScreenTable } from '@/src/navigation/types';
+import { FAMILY, STAFF, type ScreenTable } from '@/src/navigation/types';
+import ActivitiesTile from '../family/activities/activities-tile';
+import ManageActivitiesTile from '../teacher/activities/manage-activities-tile';
 
 declare global {
     interface ScreenParams {
@@ -10,4 +12,32 @@ declare global {
     }
 }
 
-export const activitiesScreens = {} satisfies ScreenTable;
+export const activitiesScreens = {
+    Activities: {
+        path: 'activities',
+        audiences: FAMILY,
+        load: () => import('../family/activities/activities'),
+        tile: ActivitiesTile,
+    },
+    ActivityDetail: {
+        path: 'activities/:activityId',
+        audiences: FAMILY,
+        load: () => import('../family/activities/activity-detail'),
+    },
+    ManageActivities: {
+        path: 'manage-activities',
+        audiences: STAFF,
+        load: () => import('../teacher/activities/manage-activities'),
+        tile: ManageActivitiesTile,
+    },
+    ManageActivity: {
+        path: 'manage-activities/:activityId',
+        audiences: STAFF,
+        load: () => import('../teacher/activities/manage-activity'),
+    },
+    ClassActivities: {
+        path: 'class-activities/:classId',
+        audiences: STAFF,
+        load: () => import('../teacher/activities/class-activities'),
+    },
+} satisfies ScreenTable;

@@ -25,6 +25,10 @@ export function formatMeeting(
     return room ? `${time} · ${room}` : time;
 }
 
+export function formatSchedule(meetings: readonly ActivityMeeting[], language: Language): string {
+    return meetings.map((meeting) => formatMeeting(meeting, language)).join('; ');
+}
+
 function isMemberOnDate({ startDate, endDate }: ActivityMembership, date: IsoDate): boolean {
     return startDate !== null && startDate <= date && (endDate === null || date < endDate);
 }

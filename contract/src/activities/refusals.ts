@@ -22,4 +22,8 @@ export const activitiesRefusals = {
         en: 'This is not possible for the current status of the request or membership.',
         sr: 'То није могуће у тренутном статусу пријаве или чланства.',
     },
+    activity_students_required: {
+        en: 'Choose at least one student.',
+        sr: 'Изаберите бар једног ученика.',
+    },
 } satisfies RefusalTable;

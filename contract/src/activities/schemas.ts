@@ -47,7 +47,7 @@ export type ActivityMemberInput = z.infer<typeof activityMemberSchema>;
 
 export const activityMemberBatchSchema = z.object({
     activityId: idSchema,
-    studentIds: z.array(idSchema).min(1, 'required').max(MAX_MEMBERS_PER_BATCH),
+    studentIds: z.array(idSchema).min(1, 'activity_students_required').max(MAX_MEMBERS_PER_BATCH),
 });
 export type ActivityMemberBatch = z.infer<typeof activityMemberBatchSchema>;
 

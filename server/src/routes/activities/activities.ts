@@ -1,7 +1,7 @@
 import {
     activityPatchSchema,
     activitySchema,
-    formatMeeting,
+    formatSchedule,
     parseInput,
     schoolQuerySchema,
     sortMeetings,
@@ -63,11 +63,10 @@ const SELECT_STUDENT_ACTIVITIES = `
 function convertToRow({ meetings, ...values }: ActivityPatch, language: Language): RowValues {
     if (!meetings) return values;
     const sortedMeetings = sortMeetings(meetings);
-    const meetingTexts = sortedMeetings.map((meeting) => formatMeeting(meeting, language));
     return {
         ...values,
         meetings: JSON.stringify(sortedMeetings),
-        schedule: values.schedule || meetingTexts.join('; '),
+        schedule: values.schedule || formatSchedule(sortedMeetings, language),
     };
 }
 

@@ -1,0 +1,103 @@
+import { ACTIVITY_NOTE_KINDS, activityNoteSchema, type ActivityNote } from '@zvono/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import NoteCard from '@/components/activities/NoteCard';
+import ChoiceField from '@/components/forms/ChoiceField';
+import FormSheet from '@/components/forms/FormSheet';
+import TextField from '@/components/forms/TextField';
+import Button from '@/components/ui/Button';
+import EmptyState from '@/components/ui/EmptyState';
+import RoundButton from '@/components/ui/RoundButton';
+import { useSave } from '@/hooks/use-save';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useMembership } from '@/hooks/use-session';
+import { activityNotesApi } from '@/src/services/activitiesApi';
+
+type Props = { activityId: string; notes: ActivityNote[] };
+type FormProps = { activityId: string; note?: ActivityNote; onClose: () => void };
+
+function NoteForm({ activityId, note, onClose }: FormProps): ReactNode {
+    const { t } = useTranslation();
+    const createNote = useSave(activityNotesApi.create, ['activity-notes']);
+    const updateNote = useSave(activityNotesApi.update, ['activity-notes']);
+    const deleteNote = useSave(activityNotesApi.remove, ['activity-notes']);
+    const form = useSchemaForm(
+        activityNoteSchema,
+        note ?? { activityId, kind: 'notice', title: '', body: '' },
+    );
+    const { control } = form;
+    return (
+        <FormSheet
+            title={t(note ? 'activities.notes.edit' : 'activities.notes.add')}
+            submitLabel={t(note ? 'common.save' : 'activities.notes.post')}
+            form={form}
+            onSubmit={(values) =>
+                note ? updateNote({ ...values, id: note.id }) : createNote(values)
+            }
+            onDelete={note && (() => deleteNote(note.id))}
+            onClose={onClose}
+        >
+            <ChoiceField
+                control={control}
+                name="kind"
+                label={t('activities.fields.category')}
+                options={ACTIVITY_NOTE_KINDS.map((value) => ({
+                    value,
+                    label: t(`activities.notes.kinds.${value}`),
+                }))}
+            />
+            <TextField control={control} name="title" label={t('activities.notes.titleField')} />
+            <TextField
+                control={control}
+                name="body"
+                label={t('activities.notes.bodyField')}
+                hint={t('activities.notes.audienceHint')}
+                multiline
+            />
+        </FormSheet>
+    );
+}
+
+export default function ActivityNotes({ activityId, notes }: Props): ReactNode {
+    const { t } = useTranslation();
+    const { timeZone } = useMembership();
+    const [formState, setFormState] = useState<{ note?: ActivityNote } | null>(null);
+    return (
+        <>
+            <Button
+                icon="bullhorn-outline"
+                label={t('activities.notes.add')}
+                onPress={() => setFormState({})}
+            />
+            {notes.map((note) => (
+                <NoteCard
+                    key={note.id}
+                    note={note}
+                    timeZone={timeZone}
+                    action={
+                        <RoundButton
+                            variant="plain"
+                            icon="pencil-outline"
+                            label={`${t('activities.notes.edit')}: ${note.title}`}
+                            onPress={() => setFormState({ note })}
+                        />
+                    }
+                />
+            ))}
+            {notes.length === 0 ? (
+                <EmptyState
+                    icon="bullhorn-outline"
+                    title={t('activities.notes.empty')}
+                    message={t('activities.notes.emptyHint')}
+                />
+            ) : null}
+            {formState ? (
+                <NoteForm
+                    activityId={activityId}
+                    note={formState.note}
+                    onClose={() => setFormState(null)}
+                />
+            ) : null}
+        </>
+    );
+}

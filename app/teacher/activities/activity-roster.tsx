@@ -1,0 +1,67 @@
+import { groupBy, type Activity, type ActivityRosterEntry } from '@zvono/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '@/components/ui/Button';
+import EmptyState from '@/components/ui/EmptyState';
+import ListCard from '@/components/ui/ListCard';
+import Section from '@/components/ui/Section';
+import AddMembersForm from './add-members-form';
+import MemberSection from './member-section';
+import RequestRow from './request-row';
+
+type Props = { activity: Activity; roster: ActivityRosterEntry[] };
+
+export default function ActivityRoster({ activity, roster }: Props): ReactNode {
+    const { t } = useTranslation();
+    const [isFormOpen, setIsFormOpen] = useState(false);
+    const entriesByStatus = groupBy(roster, ({ status }) => status);
+    const requests = entriesByStatus.get('requested');
+    const members = entriesByStatus.get('active') ?? [];
+    const formerMembers = (entriesByStatus.get('finished') ?? []).filter(({ studentId }) =>
+        members.every((member) => member.studentId !== studentId),
+    );
+    return (
+        <>
+            {requests ? (
+                <Section title={t('activities.requests')}>
+                    <ListCard>
+                        {requests.map((request) => (
+                            <RequestRow key={request.id} request={request} />
+                        ))}
+                    </ListCard>
+                </Section>
+            ) : null}
+            {activity.archived ? null : (
+                <Button
+                    icon="account-plus-outline"
+                    label={t('activities.addMembers')}
+                    onPress={() => setIsFormOpen(true)}
+                />
+            )}
+            {roster.length === 0 && !activity.archived ? (
+                <EmptyState
+                    icon="account-group-outline"
+                    title={t('activities.noMembers')}
+                    message={t('activities.noMembersHint')}
+                />
+            ) : null}
+            <MemberSection
+                title={t('activities.memberCount', { count: members.length })}
+                activity={activity}
+                members={members}
+            />
+            <MemberSection
+                title={t('activities.formerMembers')}
+                activity={activity}
+                members={formerMembers}
+            />
+            {isFormOpen ? (
+                <AddMembersForm
+                    activity={activity}
+                    formerStudentIds={formerMembers.map(({ studentId }) => studentId)}
+                    onClose={() => setIsFormOpen(false)}
+                />
+            ) : null}
+        </>
+    );
+}

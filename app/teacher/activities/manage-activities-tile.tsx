@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import MenuTile from '@/components/ui/MenuTile';
+import { useSchoolActivities } from '@/hooks/use-activities';
+import { openScreen } from '@/src/navigation/navigate';
+
+export default function ManageActivitiesTile(): ReactNode {
+    const { t } = useTranslation();
+    const { data } = useSchoolActivities();
+    const activities = (data ?? []).filter(({ archived }) => !archived);
+    const requestCount = activities.reduce(
+        (total, activity) => total + (activity.requestCount ?? 0),
+        0,
+    );
+    const subtitle =
+        requestCount > 0
+            ? t('activities.requestCount', { count: requestCount })
+            : t('activities.activityCount', { count: activities.length });
+    return (
+        <MenuTile
+            icon="drama-masks"
+            title={t('activities.title')}
+            subtitle={data && subtitle}
+            onPress={() => openScreen('ManageActivities')}
+        />
+    );
+}

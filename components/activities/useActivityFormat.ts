@@ -1,0 +1,46 @@
+import {
+    formatMeeting,
+    type Activity,
+    type ActivityMembership,
+    type IsoDate,
+    type MeetingClash,
+    type StudentMeeting,
+} from '@zvono/contract';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/src/i18n/useFormat';
+
+type ActivityFormatters = {
+    /** One line per meeting, or the typed schedule of an activity without meetings. */
+    formatSchedule: (activity: Activity) => string;
+    /** Empty for a request. */
+    formatMemberDates: (membership: ActivityMembership) => string;
+    formatNextMeeting: (meeting: StudentMeeting, today: IsoDate) => string;
+    formatClash: (clash: MeetingClash) => string;
+};
+
+export function useActivityFormat(): ActivityFormatters {
+    const { t } = useTranslation();
+    const { language, formatDate, formatDay } = useFormat();
+    return {
+        formatSchedule({ meetings, schedule }) {
+            const lines = meetings.map((meeting) => formatMeeting(meeting, language));
+            return lines.join('\n') || schedule || t('activities.noMeetings');
+        },
+        formatMemberDates({ startDate, endDate }) {
+            if (!startDate) return '';
+            const date = formatDate(startDate, 'numeric');
+            return endDate
+                ? `${date} – ${formatDate(endDate, 'numeric')}`
+                : t('activities.since', { date });
+        },
+        formatNextMeeting({ date, start }, today) {
+            return t('activities.nextMeetingAt', { day: formatDay(date, today), time: start });
+        },
+        formatClash({ meeting, subjectNames, isEveryWeek }) {
+            return t(isEveryWeek ? 'activities.clashEveryWeek' : 'activities.clashEveryOtherWeek', {
+                meeting: formatMeeting({ ...meeting, room: '' }, language),
+                subjects: subjectNames.join(', '),
+            });
+        },
+    };
+}
