@@ -3,7 +3,7 @@ import type { Router } from 'express';
 import type { ServerContext } from '../../context';
 import { sendJson } from '../../http/response';
 
-const SELECT_BY_FILTER: Record<keyof TimetableFilter, string> = {
+export const SELECT_BY_FILTER: Record<keyof TimetableFilter, string> = {
     studentId: 'select * from get_student_timetable($1)',
     teacherId: 'select * from get_teacher_timetable($1)',
     classId: 'select * from get_class_timetable($1)',
