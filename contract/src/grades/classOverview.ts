@@ -34,7 +34,7 @@ export type ClassOverviewRow = PersonName & {
     cells: ClassOverviewCell[];
     overallAverage: Hundredths | null;
     success: OverallSuccess | null;
-    failingCount: number;
+    failingSubjectNames: string[];
 };
 
 export function buildClassOverview({ subjects, students }: ClassGrades): ClassOverviewRow[] {
@@ -53,7 +53,9 @@ export function buildClassOverview({ subjects, students }: ClassGrades): ClassOv
             cells,
             overallAverage: calculateOverallAverage(cells.map(({ average }) => average)),
             success: calculateCompletedSuccess(cells),
-            failingCount: cells.filter(({ isFailing }) => isFailing).length,
+            failingSubjectNames: cells
+                .filter(({ isFailing }) => isFailing)
+                .map(({ subjectName }) => subjectName),
         };
     });
 }

@@ -1,35 +1,57 @@
-import writeXlsxFile, { type Cell } from 'write-excel-file/node';
+import { fork } from 'node:child_process';
+import { Refusal } from '@zvono/contract';
+import { SPREADSHEET_WORKER_PATH } from '../paths';
+import { writeWorkbook, type Worksheet } from './workbook';
 
-/** A string is always written as text, so one that starts with "=" never becomes a formula. */
-export type SpreadsheetValue = string | number | null;
+export type { SpreadsheetColumn, SpreadsheetValue, Worksheet } from './workbook';
 
-export type SpreadsheetColumn = {
-    title: string;
-    /** In characters. */
-    width: number;
-    /** A `date` column holds ISO dates. A `decimal` column shows two decimals. */
-    type?: 'date' | 'decimal';
-};
+const MAX_IN_PROCESS_CELLS = 5000;
+const MAX_QUEUED_WORKBOOKS = 5;
+const WORKER_TIMEOUT_MS = 120_000;
 
-export type Worksheet = { name: string; columns: SpreadsheetColumn[]; rows: SpreadsheetValue[][] };
+let queuedCount = 0;
+let lastWrite: Promise<unknown> = Promise.resolve();
 
-function createCell(value: SpreadsheetValue, { type }: SpreadsheetColumn): Cell {
-    if (value === null || !type) return value;
-    return type === 'date'
-        ? { value: new Date(value), format: 'dd.mm.yyyy' }
-        : { value: Number(value), format: '0.00' };
+function writeInWorker(worksheets: Worksheet[]): Promise<Buffer> {
+    return new Promise((resolve, reject) => {
+        const worker = fork(SPREADSHEET_WORKER_PATH, {
+            serialization: 'advanced',
+            timeout: WORKER_TIMEOUT_MS,
+        });
+        worker.on('error', reject);
+        worker.on('exit', (code, signal) =>
+            reject(
+                new Error(`The spreadsheet worker exited with ${signal ?? code} and no result.`),
+            ),
+        );
+        worker.once('message', (content: Buffer) => {
+            resolve(content);
+            worker.disconnect();
+        });
+        worker.send(worksheets);
+    });
+}
+
+/** Runs one worker at a time, which bounds the memory that exports take. */
+function enqueueWorkerWrite(worksheets: Worksheet[]): Promise<Buffer> {
+    if (queuedCount >= MAX_QUEUED_WORKBOOKS) throw new Refusal('too_many_requests');
+    queuedCount += 1;
+    const write = lastWrite
+        .then(() => writeInWorker(worksheets))
+        .finally(() => {
+            queuedCount -= 1;
+        });
+    lastWrite = Promise.allSettled([write]).then(() => undefined);
+    return write;
 }
 
 /** An XLSX file. Each worksheet starts with a fixed row of column titles. */
-export function createSpreadsheet(worksheets: Worksheet[]): Promise<Buffer> {
-    const sheets = worksheets.map(({ name, columns, rows }) => ({
-        sheet: name,
-        stickyRowsCount: 1,
-        columns: columns.map(({ width }) => ({ width })),
-        data: [
-            columns.map(({ title }): Cell => ({ value: title, fontWeight: 'bold' })),
-            ...rows.map((row) => row.map((value, index) => createCell(value, columns[index]))),
-        ],
-    }));
-    return writeXlsxFile(sheets).toBuffer();
+export async function createSpreadsheet(worksheets: Worksheet[]): Promise<Buffer> {
+    const cellCount = worksheets.reduce(
+        (total, { columns, rows }) => total + columns.length * rows.length,
+        0,
+    );
+    return cellCount > MAX_IN_PROCESS_CELLS
+        ? enqueueWorkerWrite(worksheets)
+        : writeWorkbook(worksheets);
 }

@@ -1,4 +1,9 @@
 import type { Router } from 'express';
 import type { ServerContext } from '../../context';
+import { registerClassOverviewExport } from './classOverview';
+import { registerYearExports } from './yearExports';
 
-export function registerExportsRoutes(_router: Router, _context: ServerContext): void {}
+export function registerExportsRoutes(router: Router, context: ServerContext): void {
+    registerClassOverviewExport(router, context);
+    registerYearExports(router, context);
+}

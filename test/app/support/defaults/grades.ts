@@ -26,6 +26,7 @@ export function buildGradeBook(records = {}) {
             className: 'II-3',
             teacherName: 'Jelena Ilić',
             wholeClass: true,
+            studentIds: [],
         },
         students: [{ id: IDS.student, fullName: 'Ana Kovač', surname: 'Kovač' }],
         staffNames: STAFF_NAMES,

@@ -1,0 +1,21 @@
+/** What each sample subject is graded on, in the order of the year. */
+export const GRADE_TOPICS: Record<string, string[]> = {
+    Matematika: ['Stepeni i korijeni', 'Kompleksni brojevi', 'Kvadratna funkcija', 'Nejednačine'],
+    'Srpski jezik i književnost': ['Prosvjetiteljstvo', 'Romantizam', 'Morfologija', 'Realizam'],
+    'Engleski jezik': ['Present Perfect', 'Sastav', 'Razumijevanje teksta', 'Prezentacija'],
+    Istorija: ['Seoba naroda', 'Vizantija', 'Krstaški ratovi', 'Srednjovjekovni gradovi'],
+    Geografija: ['Kartografija', 'Stanovništvo', 'Naselja', 'Svjetska privreda'],
+    Fizika: ['Gasni zakoni', 'Termodinamika', 'Laboratorijska vježba', 'Elektrostatika'],
+    Hemija: ['Periodni sistem', 'Rastvori', 'Kiseline i baze', 'Alkalni metali'],
+    Biologija: ['Građa ćelije', 'Biljna tkiva', 'Alge i gljive', 'Beskičmenjaci'],
+    Informatika: ['Algoritmi', 'Petlje', 'Tabelarni proračuni', 'Projekat'],
+    'Latinski jezik': ['Treća deklinacija', 'Prevod teksta', 'Perfekat', 'Izreke'],
+    'Fizičko vaspitanje': ['Trčanje na 100 m', 'Odbojka', 'Gimnastika', 'Košarka'],
+    'Njemački jezik': ['Perfekt', 'Dijalog', 'Modalni glagoli', 'Pismo prijatelju'],
+    'Francuski jezik': ['Passé composé', 'Dijalog', 'Zamjenice', 'Diktat'],
+    Solfeđo: ['Intervali', 'Melodijski diktat', 'Ritmička vježba', 'Pjevanje s lista'],
+    Harmonija: ['Glavni kvintakordi', 'Kadence', 'Zadati sopran', 'Septakordi'],
+    'Istorija muzike': ['Renesansa', 'Barok', 'Bečki klasičari', 'Slušni test'],
+    Klavir: ['Ljestvice', 'Černi, etida', 'Bah, invencija', 'Interni čas'],
+    Violina: ['Ljestvice', 'Krojcer, etida', 'Vivaldi, koncert', 'Interni čas'],
+};
