@@ -1,4 +1,5 @@
-import type { ScreenTable } from '@/src/navigation/types';
+import { ALL_ROLES, type ScreenTable } from '@/src/navigation/types';
+import NewsTile from '../school/news/news-tile';
 
 declare global {
     interface ScreenParams {
@@ -7,4 +8,16 @@ declare global {
     }
 }
 
-export const newsScreens = {} satisfies ScreenTable;
+export const newsScreens = {
+    News: {
+        path: 'news',
+        audiences: ALL_ROLES,
+        load: () => import('../school/news/news'),
+        tile: NewsTile,
+    },
+    NewsItem: {
+        path: 'news/:newsId',
+        audiences: ALL_ROLES,
+        load: () => import('../school/news/news-item'),
+    },
+} satisfies ScreenTable;

@@ -1,4 +1,5 @@
-import type { ScreenTable } from '@/src/navigation/types';
+import { FAMILY, type ScreenTable } from '@/src/navigation/types';
+import TestsTile from '../family/tests/tests-tile';
 
 declare global {
     interface ScreenParams {
@@ -6,4 +7,11 @@ declare global {
     }
 }
 
-export const testsScreens = {} satisfies ScreenTable;
+export const testsScreens = {
+    Tests: {
+        path: 'tests',
+        audiences: FAMILY,
+        load: () => import('../family/tests/tests'),
+        tile: TestsTile,
+    },
+} satisfies ScreenTable;

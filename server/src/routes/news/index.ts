@@ -25,7 +25,7 @@ const SELECT_NEWS = `
         (select full_name from staff where id = n.created_by) as "authorName",
         n.created_at as "createdAt", n.edited_at is not null as edited,
         n.created_at > now() - interval '14 days'
-            and (select true from news_reads r where r.news_id = n.id) is null
+            and (select true from news_reads where profile_id = get_profile_id() and news_id = n.id) is null
             and n.created_by <> all((select get_staff_ids())::uuid[]) as "isNew"
     from news n`;
 

@@ -1,0 +1,18 @@
+import { getSchoolClock, type Timestamp } from '@zvono/contract';
+import { useToday } from '@/hooks/use-clock';
+import { useMembership } from '@/hooks/use-session';
+import { useFormat } from '@/src/i18n/useFormat';
+
+/** "Today, 09:12" in the school's time zone; for another calendar year, the full date. */
+export function useNewsTimeFormatter(): (createdAt: Timestamp) => string {
+    const { formatDay } = useFormat();
+    const { timeZone } = useMembership();
+    const today = useToday();
+    return (createdAt) => {
+        const { date, time } = getSchoolClock(timeZone, createdAt);
+        const isSameYear = date.slice(0, 4) === today.slice(0, 4);
+        return isSameYear
+            ? `${formatDay(date, today, 'short')}, ${time}`
+            : formatDay(date, today, 'long');
+    };
+}

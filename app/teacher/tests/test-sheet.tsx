@@ -1,0 +1,150 @@
+import {
+    localizeText,
+    TEST_KIND_LABELS,
+    TEST_KINDS,
+    testAnnouncementSchema,
+    type IsoDate,
+    type Subject,
+    type TestAnnouncement,
+    type TestAnnouncementInput,
+    type Timetable,
+} from '@zvono/contract';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import ChoiceField from '@/components/forms/ChoiceField';
+import ConfirmButton from '@/components/forms/ConfirmButton';
+import FormSheet from '@/components/forms/FormSheet';
+import { submitForm } from '@/components/forms/submitForm';
+import TextField from '@/components/forms/TextField';
+import TestDatePicker from '@/components/tests/TestDatePicker';
+import TestDaySummary from '@/components/tests/TestDaySummary';
+import Banner from '@/components/ui/Banner';
+import Button from '@/components/ui/Button';
+import { useToday } from '@/hooks/use-clock';
+import { useTestActions } from '@/hooks/use-tests';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useFormat } from '@/src/i18n/useFormat';
+import { convertToApiError } from '@/src/services/apiError';
+import { joinDetails } from '@/src/utils/text';
+import { showSuccess } from '@/src/utils/toast';
+
+type Props = {
+    subject: Subject;
+    /** Undefined for a new test. */
+    test?: TestAnnouncement;
+    classTests: TestAnnouncement[];
+    timetable: Timetable;
+    onClose: () => void;
+};
+
+export default function TestSheet({
+    subject,
+    test,
+    classTests,
+    timetable,
+    onClose,
+}: Props): ReactNode {
+    const { t } = useTranslation();
+    const { language, formatDate } = useFormat();
+    const today = useToday();
+    const { createTest, updateTest, deleteTest } = useTestActions();
+    const [offeredDate, setOfferedDate] = useState<IsoDate>();
+    const form = useSchemaForm(
+        testAnnouncementSchema,
+        test ?? { subjectId: subject.id, kind: 'test', topic: '', date: '' },
+    );
+    const {
+        field: { value: date, onChange: setDate },
+        fieldState: { error: dateError },
+    } = useController({ control: form.control, name: 'date' });
+
+    const otherTests = classTests.filter(({ id }) => id !== test?.id);
+    const plan = {
+        timetable,
+        subjectId: subject.id,
+        testDates: otherTests.map((other) => other.date),
+    };
+    const sameDaySubjectNames = otherTests
+        .filter((other) => other.date === date)
+        .map((other) => other.subjectName);
+    const successMessage = t(test ? 'common.saved' : 'tests.announced');
+
+    function saveTest(input: TestAnnouncementInput): Promise<TestAnnouncement> {
+        const request = test ? updateTest({ ...input, id: test.id }) : createTest(input);
+        return request.catch((error: unknown) => {
+            setOfferedDate(convertToApiError(error).params?.nextDate?.toString());
+            throw error;
+        });
+    }
+
+    function saveForDate(freeDate: IsoDate): Promise<unknown> {
+        form.setValue('date', freeDate);
+        return submitForm(form, async (input) => {
+            await saveTest(input);
+            onClose();
+            showSuccess(successMessage);
+        });
+    }
+
+    async function cancelTest(id: string): Promise<void> {
+        await deleteTest(id);
+        onClose();
+        showSuccess(t('tests.cancelled'));
+    }
+
+    return (
+        <FormSheet
+            title={t(test ? 'tests.edit' : 'tests.announce')}
+            eyebrow={joinDetails(subject.className, subject.name)}
+            form={form}
+            onSubmit={saveTest}
+            successMessage={successMessage}
+            onDelete={test && test.date < today ? () => deleteTest(test.id) : undefined}
+            onClose={onClose}
+        >
+            <ChoiceField
+                control={form.control}
+                name="kind"
+                label={t('tests.kind')}
+                options={TEST_KINDS.map((kind) => ({
+                    value: kind,
+                    label: localizeText(TEST_KIND_LABELS[kind], language),
+                }))}
+            />
+            <TextField control={form.control} name="topic" label={t('tests.topic')} />
+            {dateError?.message ? (
+                <Banner
+                    tone="danger"
+                    icon="alert-circle-outline"
+                    message={date ? dateError.message : t('common.chooseDate')}
+                >
+                    {offeredDate ? (
+                        <Button
+                            compact
+                            icon="calendar-arrow-right"
+                            label={t('tests.saveForDate', {
+                                date: formatDate(offeredDate, 'shortWithWeekday'),
+                            })}
+                            onPress={() => saveForDate(offeredDate)}
+                        />
+                    ) : null}
+                </Banner>
+            ) : null}
+            <TestDatePicker plan={plan} today={today} value={date} onChange={setDate} />
+            {date && !dateError ? (
+                <TestDaySummary plan={plan} date={date} subjectNames={sameDaySubjectNames} />
+            ) : null}
+            {test && test.date >= today ? (
+                <ConfirmButton
+                    compact
+                    icon="calendar-remove-outline"
+                    label={t('tests.cancel')}
+                    title={t('tests.cancelTitle')}
+                    message={t('tests.cancelMessage')}
+                    onConfirm={() => cancelTest(test.id)}
+                />
+            ) : null}
+        </FormSheet>
+    );
+}

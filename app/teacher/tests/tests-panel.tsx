@@ -1,0 +1,104 @@
+import { splitTestsByDate, type Subject, type TestAnnouncement } from '@zvono/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import QueryView from '@/components/layout/QueryView';
+import ClassLoadCard from '@/components/tests/ClassLoadCard';
+import TestSection from '@/components/tests/TestSection';
+import Button from '@/components/ui/Button';
+import EmptyState from '@/components/ui/EmptyState';
+import { useToday } from '@/hooks/use-clock';
+import { useActiveStaff } from '@/hooks/use-session';
+import { useTests } from '@/hooks/use-tests';
+import { useClassTimetable } from '@/hooks/use-timetable';
+import { combineQueries } from '@/src/utils/queryState';
+import Page from '../../shell/page';
+import type { ClassBookPanelProps } from '../class-book-panel';
+import TestSheet from './test-sheet';
+
+type ListProps = {
+    subject: Subject;
+    tests: TestAnnouncement[];
+    /** Undefined for a caller who can only read. */
+    onEdit?: (test: TestAnnouncement) => void;
+};
+
+function ClassTests({ subject, tests, onEdit }: ListProps): ReactNode {
+    const { t } = useTranslation();
+    const today = useToday();
+    const own = splitTestsByDate(
+        tests.filter(({ subjectId }) => subjectId === subject.id),
+        today,
+    );
+    const others = splitTestsByDate(
+        tests.filter(({ subjectId }) => subjectId !== subject.id),
+        today,
+    );
+    return (
+        <>
+            <ClassLoadCard
+                className={subject.className}
+                testDates={tests.map(({ date }) => date)}
+                today={today}
+            />
+            {own.upcoming.length === 0 ? (
+                <EmptyState
+                    icon="file-document-edit-outline"
+                    title={t('tests.noUpcoming')}
+                    message={t(onEdit ? 'tests.noSubjectTestsHint' : 'tests.readOnly')}
+                />
+            ) : null}
+            <TestSection
+                title={t('tests.upcoming')}
+                tests={own.upcoming}
+                today={today}
+                onSelect={onEdit}
+            />
+            <TestSection title={t('tests.past')} tests={own.past} today={today} onSelect={onEdit} />
+            <TestSection title={t('tests.otherSubjects')} tests={others.upcoming} today={today} />
+        </>
+    );
+}
+
+export default function TestsPanel({ subject, frame }: ClassBookPanelProps): ReactNode {
+    const { t } = useTranslation();
+    const { role, staffId } = useActiveStaff();
+    const query = combineQueries({
+        tests: useTests({ classId: subject.classId }),
+        timetable: useClassTimetable(subject.classId),
+    });
+    const [editor, setEditor] = useState<{ test?: TestAnnouncement } | null>(null);
+    const canEdit = role === 'admin' || subject.teacherId === staffId;
+
+    const footer = canEdit ? (
+        <Button
+            icon="plus"
+            label={t('tests.announce')}
+            disabled={!query.data}
+            onPress={() => setEditor({})}
+        />
+    ) : null;
+    return (
+        <Page {...frame} footer={footer}>
+            <QueryView query={query}>
+                {({ tests, timetable }) => (
+                    <>
+                        <ClassTests
+                            subject={subject}
+                            tests={tests}
+                            onEdit={canEdit ? (test) => setEditor({ test }) : undefined}
+                        />
+                        {editor ? (
+                            <TestSheet
+                                subject={subject}
+                                test={editor.test}
+                                classTests={tests}
+                                timetable={timetable}
+                                onClose={() => setEditor(null)}
+                            />
+                        ) : null}
+                    </>
+                )}
+            </QueryView>
+        </Page>
+    );
+}

@@ -1,0 +1,55 @@
+import {
+    capitalizeText,
+    findDayException,
+    getTestLoad,
+    hasSubjectLesson,
+    type IsoDate,
+    type TestPlan,
+} from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '@/components/ui/AppText';
+import Banner from '@/components/ui/Banner';
+import { useFormat } from '@/src/i18n/useFormat';
+import { joinDetails } from '@/src/utils/text';
+
+type Props = {
+    plan: TestPlan;
+    date: IsoDate;
+    /** The subjects that already have a test on `date`. */
+    subjectNames: string[];
+};
+
+export default function TestDaySummary({ plan, date, subjectNames }: Props): ReactNode {
+    const { t } = useTranslation();
+    const { formatDate } = useFormat();
+    const { timetable, subjectId, testDates } = plan;
+    const { dayCount, isFull } = getTestLoad(testDates, date);
+    const isLessonMissing =
+        timetable.slots.some((slot) => slot.subjectId === subjectId) &&
+        !hasSubjectLesson(timetable, subjectId, date);
+
+    const freeDayTone = isLessonMissing ? 'warning' : 'info';
+    const tone = isFull ? 'danger' : freeDayTone;
+    const details = joinDetails(
+        dayCount > 0 && `${t('tests.testCount', { count: dayCount })}: ${subjectNames.join(', ')}`,
+        findDayException(timetable, date)?.name,
+        isLessonMissing && t('tests.picker.noLesson'),
+    );
+    return (
+        <Banner
+            tone={tone}
+            icon={isFull ? 'lock' : 'calendar-check-outline'}
+            message={joinDetails(
+                capitalizeText(formatDate(date, 'longWithWeekday')),
+                isFull && t('tests.picker.full'),
+            )}
+        >
+            {details ? (
+                <AppText variant="caption" tone={tone}>
+                    {details}
+                </AppText>
+            ) : null}
+        </Banner>
+    );
+}

@@ -1,0 +1,60 @@
+import {
+    capitalizeText,
+    countDaysBetween,
+    localizeText,
+    TEST_KIND_LABELS,
+    type IsoDate,
+    type TestAnnouncement,
+    type TestKind,
+} from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '@/components/ui/AppText';
+import IconWell from '@/components/ui/IconWell';
+import ListRow from '@/components/ui/ListRow';
+import Pill from '@/components/ui/Pill';
+import { useFormat } from '@/src/i18n/useFormat';
+import type { IconName } from '@/src/theme';
+import { joinDetails } from '@/src/utils/text';
+
+const MAX_SOON_DAYS = 3;
+
+const KIND_ICONS: Record<TestKind, IconName> = {
+    test: 'file-document-edit-outline',
+    written: 'fountain-pen-tip',
+    exam: 'school-outline',
+};
+
+type Props = {
+    test: TestAnnouncement;
+    today: IsoDate;
+    /** Puts the date and the topic on one line and omits the kind's name. */
+    compact?: boolean;
+    onPress?: () => void;
+};
+
+export default function TestRow({ test, today, compact, onPress }: Props): ReactNode {
+    const { t } = useTranslation();
+    const { language, formatDate, formatDay } = useFormat();
+    const dayCount = countDaysBetween(today, test.date);
+    const isPast = dayCount < 0;
+    const date = capitalizeText(formatDate(test.date, 'shortWithWeekday'));
+    const kind = localizeText(TEST_KIND_LABELS[test.kind], language);
+    const countdown =
+        dayCount > 1 ? t('tests.inDays', { count: dayCount }) : formatDay(test.date, today);
+    return (
+        <ListRow
+            title={test.subjectName}
+            subtitle={joinDetails(date, compact ? test.topic : kind)}
+            leading={<IconWell icon={KIND_ICONS[test.kind]} tone={isPast ? 'neutral' : 'gold'} />}
+            trailing={
+                isPast ? null : (
+                    <Pill label={countdown} tone={dayCount <= MAX_SOON_DAYS ? 'caution' : 'gold'} />
+                )
+            }
+            onPress={onPress}
+        >
+            {compact ? null : <AppText variant="captionStrong">{test.topic}</AppText>}
+        </ListRow>
+    );
+}
