@@ -1,1 +1,4 @@
+export * from './fields';
 export * from './refusals';
+export * from './schemas';
+export * from './types';

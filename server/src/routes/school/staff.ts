@@ -10,7 +10,7 @@ import {
     type RowResource,
 } from '../../http/rowHandlers';
 
-const SELECT_STAFF = `
+export const SELECT_STAFF = `
     select t.id, t.school_id as "schoolId", t.full_name as "fullName", t.role,
         t.profile_id as "profileId", t.retired_at is not null as retired
     from staff t`;

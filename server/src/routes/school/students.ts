@@ -18,7 +18,7 @@ import { sendJson } from '../../http/response';
 import { createDeleteHandler } from '../../http/rowHandlers';
 import { requireSchoolAdmin } from './permissions';
 
-const SELECT_STUDENTS = `
+export const SELECT_STUDENTS = `
     select s.id, s.school_id as "schoolId", c.id as "classId", c.name as "className",
         s.full_name as "fullName", s.surname, s.birth_date as "birthDate",
         s.student_no as "studentNo", s.programme, s.profile_id as "profileId"

@@ -10,13 +10,13 @@ import type { Router } from 'express';
 import type { ServerContext } from '../../context';
 import { buildFilter } from '../../db/filter';
 import { insertRow, updateRow } from '../../db/rows';
-import type { Transaction } from '../../db/transaction';
 import { getIdParam } from '../../http/request';
 import { sendJson } from '../../http/response';
 import { createDeleteHandler } from '../../http/rowHandlers';
 import { requireSchoolAdmin } from './permissions';
+import { replaceRosters } from './rosters';
 
-const SELECT_SUBJECTS = `
+export const SELECT_SUBJECTS = `
     select s.id, s.school_id as "schoolId", c.year_id as "yearId", s.class_id as "classId",
         c.name as "className", s.name, s.teacher_id as "teacherId", t.full_name as "teacherName",
         s.whole_class as "wholeClass",
@@ -38,25 +38,6 @@ const COPY_SUBJECTS = `
         and build_sort_key(s.name) not in (select build_sort_key(name) from subjects where class_id = $1)
     returning id`;
 
-/** Rows of students who have moved or left are kept, as the record of the group they were in. */
-async function replaceRoster(
-    transaction: Transaction,
-    subjectId: string,
-    studentIds: string[],
-): Promise<void> {
-    await transaction.queryRows(
-        `delete from subject_students r using subjects s, class_members m
-         where r.subject_id = $1 and r.student_id <> all($2::uuid[])
-            and s.id = r.subject_id and m.class_id = s.class_id and m.student_id = r.student_id`,
-        [subjectId, studentIds],
-    );
-    await transaction.queryRows(
-        `insert into subject_students (subject_id, student_id) select $1, unnest($2::uuid[])
-         on conflict do nothing`,
-        [subjectId, studentIds],
-    );
-}
-
 export function registerSubjectRoutes(router: Router, { db }: ServerContext): void {
     router.get('/subjects', async (request, response) => {
         const query = parseInput(subjectFilterSchema, request.query);
@@ -75,7 +56,7 @@ export function registerSubjectRoutes(router: Router, { db }: ServerContext): vo
         const wholeClass = values.wholeClass ?? studentIds.length === 0;
         const subject = await db.transactOnce(request, async (transaction) => {
             const id = await insertRow(transaction, 'subjects', { ...values, wholeClass });
-            if (!wholeClass) await replaceRoster(transaction, id, studentIds);
+            if (!wholeClass) await replaceRosters(transaction, [{ subjectId: id, studentIds }]);
             return transaction.queryRow(SELECT_SUBJECT, [id]);
         });
         response.status(201).json(subject);
@@ -105,7 +86,8 @@ export function registerSubjectRoutes(router: Router, { db }: ServerContext): vo
             const current = await transaction.queryRow<Subject>(SELECT_SUBJECT, [id]);
             const wholeClass = values.wholeClass ?? (current.wholeClass && !studentIds?.length);
             await updateRow(transaction, 'subjects', id, { ...values, wholeClass });
-            if (studentIds && !wholeClass) await replaceRoster(transaction, id, studentIds);
+            if (studentIds && !wholeClass)
+                await replaceRosters(transaction, [{ subjectId: id, studentIds }]);
             return transaction.queryRow(SELECT_SUBJECT, [id]);
         });
         response.json(subject);

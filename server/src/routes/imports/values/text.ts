@@ -1,0 +1,27 @@
+import { normalizeForSearch, parseInput, Refusal, studentSchema } from '@zvono/contract';
+
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
+// Spreadsheets keep leading zeros by writing ="0042" or '0042.
+const TEXT_MARKER = /^="(.*)"$|^'(?=\d)/;
+const EMPTY_PLACEHOLDER = /^(?:[-–—/]|#?n\/a)$/i;
+
+export function cleanCellText(text: string): string {
+    if (!text) return text;
+    return text
+        .normalize('NFC')
+        .replace(INVISIBLE_CHARACTERS, '')
+        .replace(/\s+/g, ' ')
+        .trim()
+        .replace(TEXT_MARKER, '$1')
+        .replace(EMPTY_PLACEHOLDER, '');
+}
+
+/** Equal for texts that differ only in script, case, accents, spaces or punctuation. */
+export function buildTextKey(text: string): string {
+    return normalizeForSearch(text).replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+export function parseStudentNo(text: string): string {
+    if (/^\d([.,]\d+)?e\+\d+$/i.test(text)) throw new Refusal('import_number_rounded');
+    return parseInput(studentSchema.shape.studentNo, text);
+}
