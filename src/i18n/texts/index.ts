@@ -20,4 +20,5 @@ export { default as setup } from './setup';
 export { default as tabs } from './tabs';
 export { default as tests } from './tests';
 export { default as timetable } from './timetable';
+export { default as timetableSetup } from './timetableSetup';
 export { default as today } from './today';
