@@ -10,10 +10,16 @@ export function markCodeRedeemed(code: string): void {
     redeemedCodes.add(code);
 }
 
+/** The `code` parameter of an address, or an empty string if it is missing or was redeemed here. */
+export function getUnredeemedCode(codeParam = ''): string {
+    const code = normalizeCode(String(codeParam));
+    return redeemedCodes.has(code) ? '' : code;
+}
+
 /** Sends a signed-in user from an invite's address to "Add a code". Other paths are unchanged. */
 export function redirectInvitePath(path: string, audience: Audience): string {
-    const code = INVITE_PATH.exec(path)?.[1];
-    if (!code || audience === 'guest' || redeemedCodes.has(normalizeCode(code))) return path;
+    const code = getUnredeemedCode(INVITE_PATH.exec(path)?.[1]);
+    if (!code || audience === 'guest') return path;
     const screenPath = audience === 'unlinked' ? 'welcome' : 'more/settings';
     return path.replace(INVITE_PATH, `${screenPath}?code=${code}`);
 }

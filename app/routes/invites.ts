@@ -1,4 +1,5 @@
-import type { ScreenTable } from '@/src/navigation/types';
+import { STAFF, type ScreenTable } from '@/src/navigation/types';
+import ClassInvitesTile from '../admin/invites/class-invites-tile';
 
 declare global {
     interface ScreenParams {
@@ -6,4 +7,11 @@ declare global {
     }
 }
 
-export const invitesScreens = {} satisfies ScreenTable;
+export const invitesScreens = {
+    ClassInvites: {
+        path: 'invites',
+        audiences: STAFF,
+        load: () => import('../admin/invites/class-invites'),
+        tile: ClassInvitesTile,
+    },
+} satisfies ScreenTable;

@@ -1,4 +1,20 @@
-import type { Account, AccountPatch, ServerInfo, SignInInput, SignInResult } from '@zvono/contract';
+import type {
+    Account,
+    AccountPatch,
+    AddCodeInput,
+    ChangeEmailInput,
+    ChangePasswordInput,
+    ClaimEmailInput,
+    DeleteAccountInput,
+    EmailCodeInput,
+    ForgotPasswordInput,
+    LinkResult,
+    RedeemCodeInput,
+    ResetPasswordInput,
+    ServerInfo,
+    SignInInput,
+    SignInResult,
+} from '@zvono/contract';
 import { sendRequest, type RequestOptions } from './http';
 
 export function fetchServerInfo(options?: RequestOptions): Promise<ServerInfo> {
@@ -19,4 +35,44 @@ export function fetchAccount(options?: RequestOptions): Promise<Account> {
 
 export function updateAccount(data: AccountPatch): Promise<Account> {
     return sendRequest({ method: 'PATCH', url: '/account', data });
+}
+
+export function redeemCode(data: RedeemCodeInput): Promise<SignInResult & LinkResult> {
+    return sendRequest({ method: 'POST', url: '/auth/redeem-code', data });
+}
+
+export function requestEmailClaim(data: ClaimEmailInput): Promise<void> {
+    return sendRequest({ method: 'POST', url: '/auth/claim-email', data });
+}
+
+export function requestPasswordReset(data: ForgotPasswordInput): Promise<void> {
+    return sendRequest({ method: 'POST', url: '/auth/forgot-password', data });
+}
+
+export function resetPassword(data: ResetPasswordInput): Promise<SignInResult> {
+    return sendRequest({ method: 'POST', url: '/auth/reset-password', data });
+}
+
+export function addCode(data: AddCodeInput): Promise<LinkResult> {
+    return sendRequest({ method: 'POST', url: '/account/add-code', data });
+}
+
+export function changePassword(data: ChangePasswordInput): Promise<void> {
+    return sendRequest({ method: 'POST', url: '/account/change-password', data });
+}
+
+export function requestEmailConfirmation(): Promise<void> {
+    return sendRequest({ method: 'POST', url: '/account/email-code' });
+}
+
+export function requestEmailChange(data: ChangeEmailInput): Promise<void> {
+    return sendRequest({ method: 'POST', url: '/account/change-email', data });
+}
+
+export function confirmEmail(data: EmailCodeInput): Promise<Account> {
+    return sendRequest({ method: 'POST', url: '/account/confirm-email', data });
+}
+
+export function deleteAccount(data: DeleteAccountInput): Promise<void> {
+    return sendRequest({ method: 'DELETE', url: '/account', data });
 }

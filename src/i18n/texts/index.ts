@@ -16,6 +16,7 @@ export { default as notifications } from './notifications';
 export { default as reading } from './reading';
 export { default as recordBook } from './recordBook';
 export { default as rollover } from './rollover';
+export { default as settings } from './settings';
 export { default as setup } from './setup';
 export { default as tabs } from './tabs';
 export { default as tests } from './tests';

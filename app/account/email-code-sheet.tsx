@@ -1,0 +1,32 @@
+import { emailCodeSchema, type EmailCodeInput } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import CodeField from '@/components/account/CodeField';
+import FormSheet from '@/components/forms/FormSheet';
+import AppText from '@/components/ui/AppText';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+
+type Props = {
+    email: string;
+    onSubmit: (input: EmailCodeInput) => Promise<void>;
+    onClose: () => void;
+};
+
+/** Asks for the code that was mailed to `email`. */
+export default function EmailCodeSheet({ email, onSubmit, onClose }: Props): ReactNode {
+    const { t } = useTranslation();
+    const form = useSchemaForm(emailCodeSchema, { emailCode: '' });
+    return (
+        <FormSheet
+            title={t('account.confirmEmail')}
+            form={form}
+            submitLabel={t('account.confirm')}
+            successMessage={t('account.emailConfirmed')}
+            onSubmit={onSubmit}
+            onClose={onClose}
+        >
+            <AppText color="muted">{t('account.codeSentTo', { email })}</AppText>
+            <CodeField control={form.control} name="emailCode" label={t('account.emailCode')} />
+        </FormSheet>
+    );
+}

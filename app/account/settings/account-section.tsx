@@ -1,0 +1,93 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Banner from '@/components/ui/Banner';
+import Button from '@/components/ui/Button';
+import IconWell from '@/components/ui/IconWell';
+import ListCard from '@/components/ui/ListCard';
+import ListRow from '@/components/ui/ListRow';
+import Section from '@/components/ui/Section';
+import { useAccount } from '@/hooks/use-session';
+import { confirmEmail, requestEmailConfirmation } from '@/src/services/accountApi';
+import { setAccount } from '@/src/state/session';
+import EmailCodeSheet from '../email-code-sheet';
+import AddCodeSheet from './add-code-sheet';
+import EmailSheet from './email-sheet';
+import NameSheet from './name-sheet';
+import PasswordSheet from './password-sheet';
+
+type SheetName = 'code' | 'name' | 'email' | 'password';
+
+/** A non-empty `linkedCode` opens "Add a code" filled in. */
+type Props = { linkedCode: string };
+
+export default function AccountSection({ linkedCode }: Props): ReactNode {
+    const { t } = useTranslation();
+    const { fullName, email, emailConfirmed } = useAccount();
+    const [sheetName, setSheetName] = useState<SheetName | null>(linkedCode ? 'code' : null);
+    const [emailToConfirm, setEmailToConfirm] = useState<string | null>(null);
+    const closeSheet = (): void => setSheetName(null);
+
+    async function sendConfirmationCode(): Promise<void> {
+        await requestEmailConfirmation();
+        setEmailToConfirm(email);
+    }
+
+    return (
+        <Section title={t('settings.account')}>
+            {email === null ? (
+                <Banner
+                    tone="danger"
+                    icon="email-alert-outline"
+                    message={t('settings.emailClaimed')}
+                />
+            ) : null}
+            {email !== null && !emailConfirmed ? (
+                <Banner icon="email-alert-outline" message={t('settings.emailUnconfirmed')}>
+                    <Button
+                        compact
+                        label={t('account.confirmEmail')}
+                        onPress={sendConfirmationCode}
+                    />
+                </Banner>
+            ) : null}
+            <ListCard>
+                <ListRow
+                    leading={<IconWell icon="ticket-confirmation-outline" />}
+                    title={t('account.addCode')}
+                    subtitle={t('settings.addCodeHint')}
+                    onPress={() => setSheetName('code')}
+                />
+                <ListRow
+                    leading={<IconWell icon="account-outline" />}
+                    title={t('account.fullName')}
+                    subtitle={fullName}
+                    onPress={() => setSheetName('name')}
+                />
+                <ListRow
+                    leading={<IconWell icon="email-outline" />}
+                    title={t('settings.changeEmail')}
+                    subtitle={email}
+                    onPress={() => setSheetName('email')}
+                />
+                <ListRow
+                    leading={<IconWell icon="lock-outline" />}
+                    title={t('settings.changePassword')}
+                    onPress={() => setSheetName('password')}
+                />
+            </ListCard>
+            {sheetName === 'code' ? <AddCodeSheet code={linkedCode} onClose={closeSheet} /> : null}
+            {sheetName === 'name' ? <NameSheet onClose={closeSheet} /> : null}
+            {sheetName === 'email' ? (
+                <EmailSheet onCodeSent={setEmailToConfirm} onClose={closeSheet} />
+            ) : null}
+            {sheetName === 'password' ? <PasswordSheet onClose={closeSheet} /> : null}
+            {emailToConfirm ? (
+                <EmailCodeSheet
+                    email={emailToConfirm}
+                    onSubmit={async (input) => setAccount(await confirmEmail(input))}
+                    onClose={() => setEmailToConfirm(null)}
+                />
+            ) : null}
+        </Section>
+    );
+}

@@ -1,0 +1,57 @@
+import type { SignInInput } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import EmailField from '@/components/account/EmailField';
+import FormError from '@/components/forms/FormError';
+import PasswordField from '@/components/forms/PasswordField';
+import { submitForm } from '@/components/forms/submitForm';
+import Column from '@/components/layout/Column';
+import Button from '@/components/ui/Button';
+import { createSession } from '@/src/services/accountApi';
+import { startSession } from '@/src/state/session';
+import ForgotPassword from './forgot-password';
+
+type Props = { form: UseFormReturn<SignInInput>; keepSignedIn: boolean; children: ReactNode };
+
+export default function PasswordForm({ form, keepSignedIn, children }: Props): ReactNode {
+    const { t } = useTranslation();
+
+    function signIn(): Promise<unknown> {
+        return submitForm(form, async (input) =>
+            startSession(await createSession(input), keepSignedIn),
+        );
+    }
+
+    return (
+        <>
+            <EmailField
+                control={form.control}
+                name="email"
+                autoComplete="username"
+                enterKeyHint="next"
+                submitBehavior="submit"
+                onSubmitEditing={() => form.setFocus('password')}
+            />
+            <Column>
+                <PasswordField
+                    control={form.control}
+                    name="password"
+                    label={t('account.password')}
+                    autoComplete="current-password"
+                    enterKeyHint="go"
+                    onSubmitEditing={signIn}
+                />
+                {children}
+            </Column>
+            <FormError control={form.control} />
+            <Column gap="xxs">
+                <Button label={t('account.signInAction')} onPress={signIn} />
+                <ForgotPassword
+                    getEmail={() => form.getValues('email')}
+                    keepSignedIn={keepSignedIn}
+                />
+            </Column>
+        </>
+    );
+}

@@ -1,0 +1,90 @@
+import { buildInviteInput, type Invitee, type PersonInvitees } from '@zvono/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import ConfirmButton from '@/components/forms/ConfirmButton';
+import SaveButton from '@/components/forms/SaveButton';
+import IssuedCodeCard from '@/components/invites/IssuedCodeCard';
+import Sheet from '@/components/layout/Sheet';
+import AppText from '@/components/ui/AppText';
+import Button from '@/components/ui/Button';
+import { usePrintSlips } from '@/hooks/use-invites';
+import { useSave } from '@/hooks/use-save';
+import { issueInviteCode, revokeInvite } from '@/src/services/invitesApi';
+import GuardianForm from './guardian-form';
+import MailInviteForm from './mail-invite-form';
+
+type Props = { person: PersonInvitees; invitee: Invitee; onClose: () => void };
+
+/** The ways to give one invitee a code. */
+export default function InviteSheet({ person, invitee, onClose }: Props): ReactNode {
+    const { t } = useTranslation();
+    const [formName, setFormName] = useState<'mail' | 'guardian' | null>(null);
+    const [issuedCode, setIssuedCode] = useState<string | null>(null);
+    const issueCode = useSave(issueInviteCode, ['invite-codes']);
+    const revokeCode = useSave(revokeInvite, ['invite-codes']);
+    const printSlips = usePrintSlips(person.fullName);
+
+    const { inviteId, contactId, role, status } = invitee;
+    const invite = buildInviteInput(person, invitee);
+    const sheet = {
+        title: invitee.fullName ?? t('invites.guardian'),
+        eyebrow: role === 'parent' ? person.fullName : t(`common.roles.${role}`),
+        onClose,
+    };
+
+    if (formName === 'guardian')
+        return <GuardianForm person={person} invitee={invitee} onClose={onClose} />;
+    if (formName === 'mail')
+        return <MailInviteForm {...sheet} invite={invite} email={invitee.email} />;
+    if (issuedCode) {
+        return (
+            <Sheet
+                {...sheet}
+                footer={<Button variant="secondary" label={t('common.done')} onPress={onClose} />}
+            >
+                <IssuedCodeCard code={issuedCode} />
+            </Sheet>
+        );
+    }
+    return (
+        <Sheet {...sheet}>
+            <AppText color="muted">
+                {t(status === 'pending' ? 'invites.reissueHint' : 'invites.issueHint')}
+            </AppText>
+            <SaveButton
+                icon="ticket-confirmation-outline"
+                label={t('invites.showCode')}
+                onPress={async () => setIssuedCode((await issueCode(invite)).code)}
+            />
+            <Button
+                variant="secondary"
+                icon="email-outline"
+                label={t('invites.sendByEmail')}
+                onPress={() => setFormName('mail')}
+            />
+            <Button
+                variant="secondary"
+                icon="printer-outline"
+                label={t('invites.printSlip')}
+                onPress={() => printSlips([invite]).then(onClose)}
+            />
+            {inviteId && status === 'pending' ? (
+                <ConfirmButton
+                    icon="cancel"
+                    label={t('invites.revoke')}
+                    title={t('invites.revokeTitle')}
+                    message={t('invites.revokeMessage')}
+                    onConfirm={() => revokeCode(inviteId).then(onClose)}
+                />
+            ) : null}
+            {contactId ? (
+                <Button
+                    variant="text"
+                    icon="pencil-outline"
+                    label={t('invites.editGuardian')}
+                    onPress={() => setFormName('guardian')}
+                />
+            ) : null}
+        </Sheet>
+    );
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import TextField, { type TextFieldProps } from '../forms/TextField';
+
+export default function EmailField<Values extends FieldValues, Output>(
+    props: Omit<TextFieldProps<Values, Output>, 'label'>,
+): ReactNode {
+    const { t } = useTranslation();
+    return (
+        <TextField
+            label={t('account.email')}
+            inputMode="email"
+            autoCapitalize="none"
+            autoComplete="email"
+            autoCorrect={false}
+            {...props}
+        />
+    );
+}

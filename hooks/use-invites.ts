@@ -1,0 +1,30 @@
+import {
+    addMissingGuardian,
+    type InviteeFilter,
+    type InviteInput,
+    type PersonInvitees,
+} from '@zvono/contract';
+import { useTranslation } from 'react-i18next';
+import { downloadInviteSlips, fetchInvitees } from '@/src/services/invitesApi';
+import { mapQuery, type QueryState } from '@/src/utils/queryState';
+import { defineQuery, useApiQuery } from './use-api-query';
+import { useSave, type SaveFunction } from './use-save';
+
+const inviteesQuery = defineQuery('invitees', fetchInvitees, [
+    'invite-codes',
+    'guardian-contacts',
+    'guardianships',
+    'students',
+    'staff',
+]);
+
+export function useInvitees(filter: InviteeFilter | null): QueryState<PersonInvitees[]> {
+    return mapQuery(useApiQuery(inviteesQuery, filter), (people) => people.map(addMissingGuardian));
+}
+
+/** `groupName` names the class or the person in the file name. */
+export function usePrintSlips(groupName: string): SaveFunction<InviteInput[], void> {
+    const { t } = useTranslation();
+    const fileName = `${t('invites.title')} ${groupName}.pdf`;
+    return useSave((invites) => downloadInviteSlips(invites, fileName), ['invite-codes']);
+}
