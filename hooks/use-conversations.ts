@@ -58,11 +58,11 @@ export function useUnreadMessageCount(): number {
     return useConversationPages().data?.pages[0].unreadCount ?? 0;
 }
 
-/** Comes from the cached list when it is there. Does not fetch while `id` is null. */
-export function useConversation(id: string | null): QueryState<Conversation> {
+/** Comes from the cached list when it is there. Otherwise it is fetched, if `enabled`. */
+export function useConversation(id: string, enabled: boolean): QueryState<Conversation> {
     const listQuery = useConversations();
     const listed = listQuery.data?.find((conversation) => conversation.id === id);
-    const singleQuery = useApiQuery(conversationQuery, listed ? null : id);
+    const singleQuery = useApiQuery(conversationQuery, enabled && !listed ? id : null);
     return listed ? mapQuery(listQuery, () => listed) : singleQuery;
 }
 

@@ -1,4 +1,4 @@
-import type { ScreenTable } from '@/src/navigation/types';
+import { FAMILY, type Audience, type ScreenTable } from '@/src/navigation/types';
 
 declare global {
     interface ScreenParams {
@@ -9,4 +9,30 @@ declare global {
     }
 }
 
-export const messagesScreens = {} satisfies ScreenTable;
+const PARTICIPANTS: Audience[] = [...FAMILY, 'teacher'];
+
+export const messagesScreens = {
+    Messages: {
+        path: 'messages',
+        audiences: PARTICIPANTS,
+        load: () => import('../inbox/messages/messages'),
+    },
+    Thread: {
+        path: 'thread/:conversationId',
+        audiences: PARTICIPANTS,
+        load: () => import('../inbox/messages/thread'),
+        hidesTabBar: true,
+    },
+    NewMessage: {
+        path: 'new-message',
+        audiences: PARTICIPANTS,
+        load: () => import('../inbox/messages/new-message'),
+        hidesTabBar: true,
+    },
+    NewExcuse: {
+        path: 'new-excuse',
+        audiences: ['parent'],
+        load: () => import('../inbox/messages/new-excuse'),
+        hidesTabBar: true,
+    },
+} satisfies ScreenTable;

@@ -1,9 +1,11 @@
 import {
     formatDate,
     formatNumberRanges,
+    getFirstName,
     type Conversation,
     type ExcusePeriod,
     type Language,
+    type LastMessage,
     type Participant,
 } from '@zvono/contract';
 import type { TFunction } from 'i18next';
@@ -45,4 +47,33 @@ export function formatConversationTitle(conversation: Conversation, t: TFunction
     return listCounterparts(conversation)
         .map(({ fullName }) => fullName ?? t('messages.deletedUser'))
         .join(', ');
+}
+
+/** "Class teacher · About Ana" for a family, and "Parent · Ana Kovač · II-3" for a teacher. */
+export function formatCounterpart(conversation: Conversation, t: TFunction): string {
+    const { role, studentName, className } = conversation;
+    const [counterpart] = listCounterparts(conversation);
+    const studentLabel =
+        role === 'teacher'
+            ? joinDetails(counterpart.role === 'parent' && studentName, className)
+            : t('messages.aboutStudent', { name: getFirstName(studentName) });
+    return joinDetails(formatRole(counterpart, t), studentLabel);
+}
+
+export function formatPreview({ preview, attachmentCount }: LastMessage, t: TFunction): string {
+    return (
+        preview.replace(/\s+/g, ' ') || t('messages.attachmentCount', { count: attachmentCount })
+    );
+}
+
+export function isOpenedByRecipient(conversation: Conversation): boolean {
+    return listCounterparts(conversation).some(({ lastReadNo }) => lastReadNo > 0);
+}
+
+/** `copies` are the conversations of one class message. */
+export function formatReadCount(copies: Conversation[], t: TFunction): string {
+    return t('messages.readCount', {
+        readTotal: copies.filter(isOpenedByRecipient).length,
+        total: copies.length,
+    });
 }

@@ -1,4 +1,11 @@
-import type { Attachment, Contact, ExcusePeriod, Timestamp } from '@zvono/contract';
+import {
+    messageBodySchema,
+    parseInput,
+    type Attachment,
+    type Contact,
+    type ExcusePeriod,
+    type Timestamp,
+} from '@zvono/contract';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { accountStorage } from '@/src/services/accountStorage';
@@ -70,6 +77,7 @@ export async function enqueueMessage(
     address: MessageAddress,
     content: MessageContent,
 ): Promise<void> {
+    const body = parseInput(messageBodySchema, content.body);
     const attachments: QueuedAttachment[] = [];
     for (const { uri, ...details } of content.attachments) {
         attachments.push({ ...details, storageKey: await attachmentStorage.storeFile(uri) });
@@ -78,7 +86,7 @@ export async function enqueueMessage(
         ...address,
         clientId: randomUUID(),
         membershipId,
-        body: content.body.trim(),
+        body,
         attachments,
         queuedAt: new Date().toISOString(),
     };

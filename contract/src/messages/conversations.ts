@@ -22,6 +22,8 @@ export type Participant = {
     isClassTeacher: boolean;
     /** False once the participant is retired, unlinked or deleted. */
     isActive: boolean;
+    /** The `sequenceNo` up to which the participant has read. */
+    lastReadNo: number;
 };
 
 /** Someone the caller may start a conversation with, about one student. */
@@ -45,7 +47,6 @@ export type LastMessage = {
     senderId: string | null;
     preview: string;
     attachmentCount: number;
-    isRead: boolean;
 };
 
 export type Conversation = {

@@ -1,0 +1,58 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Row from '@/components/layout/Row';
+import MessageBox from '@/components/messages/MessageBox';
+import RoundButton from '@/components/ui/RoundButton';
+import { useAttachmentPicker } from '@/hooks/use-attachment-picker';
+import { useEnqueueMessage } from '@/hooks/use-outbox';
+import { useDraft } from '@/hooks/use-thread';
+import type { MessageAddress } from '@/src/state/outbox';
+import UnsavedChangesGuard from '../../shell/unsaved-changes-guard';
+import AttachmentEditor from './attachment-editor';
+
+type Props = { address: MessageAddress };
+
+export default function Composer({ address }: Props): ReactNode {
+    const { t } = useTranslation();
+    const enqueueMessage = useEnqueueMessage();
+    const [body, setBody] = useDraft(address.conversationId);
+    const [areSourcesOpen, setAreSourcesOpen] = useState(false);
+    const picker = useAttachmentPicker();
+    const { attachments } = picker;
+    const isEmpty = body.trim() === '' && attachments.length === 0;
+
+    async function sendDraft(): Promise<void> {
+        await enqueueMessage(address, { body, attachments });
+        setBody('');
+        picker.removeAttachments(attachments);
+        setAreSourcesOpen(false);
+    }
+
+    return (
+        <>
+            <UnsavedChangesGuard hasChanges={attachments.length > 0} />
+            <AttachmentEditor picker={picker} hideSources={!areSourcesOpen} />
+            <Row style={styles.row}>
+                <RoundButton
+                    variant="well"
+                    icon={areSourcesOpen ? 'close' : 'paperclip'}
+                    label={t(areSourcesOpen ? 'common.close' : 'messages.attach.open')}
+                    onPress={() => setAreSourcesOpen(!areSourcesOpen)}
+                />
+                <MessageBox value={body} onChange={setBody} />
+                <RoundButton
+                    variant="gold"
+                    icon="send"
+                    label={t('messages.send')}
+                    disabled={isEmpty || picker.isPreparing}
+                    onPress={sendDraft}
+                />
+            </Row>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,175 @@
+import {
+    dateSchema,
+    excusePeriodCheck,
+    excusePeriodShape,
+    LESSON_NUMBERS,
+    messageBodySchema,
+    Refusal,
+    type Contact,
+} from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import * as z from 'zod';
+import DateTimeField from '@/components/forms/DateTimeField';
+import TextField from '@/components/forms/TextField';
+import QueryView from '@/components/layout/QueryView';
+import Row from '@/components/layout/Row';
+import { formatExcuseLabel } from '@/components/messages/labels';
+import LessonPicker from '@/components/messages/LessonPicker';
+import NotJoinedBanner from '@/components/messages/NotJoinedBanner';
+import AppText from '@/components/ui/AppText';
+import Avatar from '@/components/ui/Avatar';
+import Card from '@/components/ui/Card';
+import Chip from '@/components/ui/Chip';
+import EmptyState from '@/components/ui/EmptyState';
+import ListCard from '@/components/ui/ListCard';
+import ListRow from '@/components/ui/ListRow';
+import { useToday } from '@/hooks/use-clock';
+import { useContacts } from '@/hooks/use-conversations';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useYears } from '@/hooks/use-school';
+import { useActiveStudent } from '@/hooks/use-session';
+import { useFormat } from '@/src/i18n/useFormat';
+import { useScreenParams } from '@/src/navigation/navigate';
+import Page from '../../shell/page';
+import ComposePage, { type NewAddress } from './compose-page';
+
+const REASONS = ['illness', 'doctor', 'family'] as const;
+const DATE_FIELDS = ['fromDate', 'toDate'] as const;
+
+const formSchema = z
+    .object({ ...excusePeriodShape, body: messageBodySchema })
+    .check(excusePeriodCheck);
+
+function parseLessonNos(text = ''): number[] | null {
+    const lessonNos = LESSON_NUMBERS.filter((lessonNo) =>
+        text.split(',').includes(String(lessonNo)),
+    );
+    return lessonNos.length > 0 ? lessonNos : null;
+}
+
+function NewExcuseForm({ classTeacher }: { classTeacher: Contact }): ReactNode {
+    const { t } = useTranslation();
+    const { language } = useFormat();
+    const params = useScreenParams<'NewExcuse'>();
+    const today = useToday();
+    const { yearId } = useActiveStudent();
+    const year = useYears().data?.find(({ id }) => id === yearId);
+    const initialDate = dateSchema.safeParse(params.date).data ?? today;
+    const form = useSchemaForm(formSchema, {
+        fromDate: initialDate,
+        toDate: initialDate,
+        lessonNos: parseLessonNos(params.lessonNos),
+        body: '',
+    });
+    const { control, setValue } = form;
+    const { fromDate, toDate, lessonNos, body } = useWatch({ control });
+
+    function buildAddress(values: z.infer<typeof formSchema>): NewAddress {
+        // Checked here because a queued excuse that the server refuses can no longer be edited.
+        for (const field of DATE_FIELDS) {
+            const isOutsideYear =
+                year && (values[field] < year.startDate || values[field] > year.endDate);
+            if (isOutsideYear) throw new Refusal('date_outside_year', { field });
+        }
+        const period = {
+            fromDate: values.fromDate,
+            toDate: values.toDate,
+            lessonNos: values.fromDate === values.toDate ? values.lessonNos : null,
+        };
+        return {
+            title: classTeacher.fullName,
+            subject: formatExcuseLabel(period, t, language),
+            target: { kind: 'excuse', recipient: classTeacher, period },
+        };
+    }
+
+    return (
+        <ComposePage
+            title={t('messages.excuse.label')}
+            sendLabel={t('messages.excuse.send')}
+            form={form}
+            buildAddress={buildAddress}
+        >
+            <ListCard>
+                <ListRow
+                    title={classTeacher.fullName}
+                    subtitle={t('common.classTeacher')}
+                    leading={<Avatar variant="gold" name={classTeacher.fullName} />}
+                />
+            </ListCard>
+            <NotJoinedBanner recipient={classTeacher} />
+            <Card>
+                <Row wrap fill>
+                    {DATE_FIELDS.map((name) => (
+                        <View key={name} style={styles.dateField}>
+                            <DateTimeField
+                                mode="date"
+                                control={control}
+                                name={name}
+                                label={t(`messages.excuse.${name}`)}
+                                minDate={year?.startDate}
+                                maxDate={year?.endDate}
+                            />
+                        </View>
+                    ))}
+                </Row>
+                {fromDate === toDate ? (
+                    <LessonPicker
+                        value={lessonNos ?? null}
+                        onChange={(value) => setValue('lessonNos', value, { shouldDirty: true })}
+                    />
+                ) : null}
+            </Card>
+            <Card>
+                <TextField multiline control={control} name="body" label={t('messages.message')} />
+                {body ? null : (
+                    <Row wrap>
+                        {REASONS.map((reason) => (
+                            <Chip
+                                key={reason}
+                                label={t(`messages.excuse.reasons.${reason}`)}
+                                onPress={() =>
+                                    setValue('body', t(`messages.excuse.reasonTexts.${reason}`), {
+                                        shouldDirty: true,
+                                        shouldValidate: true,
+                                    })
+                                }
+                            />
+                        ))}
+                    </Row>
+                )}
+                <AppText variant="caption" color="muted">
+                    {t('messages.excuse.hint')}
+                </AppText>
+            </Card>
+        </ComposePage>
+    );
+}
+
+export default function NewExcuseScreen(): ReactNode {
+    const { t } = useTranslation();
+    const query = useContacts();
+    const classTeacher = query.data?.find(({ isClassTeacher }) => isClassTeacher);
+
+    if (classTeacher) return <NewExcuseForm classTeacher={classTeacher} />;
+    return (
+        <Page title={t('messages.excuse.label')}>
+            <QueryView query={query}>
+                {() => (
+                    <EmptyState
+                        icon="account-question-outline"
+                        title={t('messages.excuse.noClassTeacher')}
+                        message={t('messages.excuse.noClassTeacherHint')}
+                    />
+                )}
+            </QueryView>
+        </Page>
+    );
+}
+
+const styles = StyleSheet.create({
+    dateField: { flexGrow: 1, flexBasis: 155 },
+});

@@ -1,0 +1,128 @@
+import type { Conversation } from '@zvono/contract';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import QueryView from '@/components/layout/QueryView';
+import StaleBanner from '@/components/layout/StaleBanner';
+import {
+    formatConversationTitle,
+    formatCounterpart,
+    listCounterparts,
+} from '@/components/messages/labels';
+import NotJoinedBanner from '@/components/messages/NotJoinedBanner';
+import Banner from '@/components/ui/Banner';
+import Button from '@/components/ui/Button';
+import { useConversation } from '@/hooks/use-conversations';
+import { useUnsentMessages } from '@/hooks/use-outbox';
+import { useAccount, useMembership } from '@/hooks/use-session';
+import { useReadReceipt, useThreadMessages } from '@/hooks/use-thread';
+import { openScreen, useScreenParams } from '@/src/navigation/navigate';
+import type { MessageAddress, MessageTarget, QueuedMessage } from '@/src/state/outbox';
+import Page from '../../shell/page';
+import Composer from './composer';
+import MessageList from './message-list';
+
+const REPLY: MessageTarget = { kind: 'reply' };
+
+function buildReplyAddress(conversation: Conversation, t: TFunction): MessageAddress {
+    const { id, subject } = conversation;
+    return {
+        conversationId: id,
+        title: formatConversationTitle(conversation, t),
+        subject,
+        target: REPLY,
+    };
+}
+
+/** Any message can start a plain conversation, but an excuse must be sent only once. */
+function buildFollowUpAddress({
+    conversationId,
+    title,
+    subject,
+    target,
+}: QueuedMessage): MessageAddress {
+    return {
+        conversationId,
+        title,
+        subject,
+        target: target.kind === 'conversation' ? target : REPLY,
+    };
+}
+
+function ThreadNotices({ conversation }: { conversation: Conversation }): ReactNode {
+    const { t } = useTranslation();
+    const profileId = useAccount().id;
+    const { role } = useMembership();
+    const { isExcuse, classId, participants } = conversation;
+    const recipient = listCounterparts(conversation).find(({ isActive }) => isActive);
+    const isClassTeacher = participants.some(
+        (participant) => participant.profileId === profileId && participant.isClassTeacher,
+    );
+    return (
+        <>
+            {recipient ? <NotJoinedBanner recipient={recipient} /> : null}
+            {isExcuse && isClassTeacher && classId && role === 'teacher' ? (
+                <Button
+                    compact
+                    variant="secondary"
+                    icon="account-clock-outline"
+                    label={t('messages.excuse.review')}
+                    onPress={() => openScreen('ClassAbsences', { classId })}
+                />
+            ) : null}
+        </>
+    );
+}
+
+function ThreadPage({ conversationId }: { conversationId: string }): ReactNode {
+    const { t } = useTranslation();
+    const unsentMessages = useUnsentMessages().filter(
+        (message) => message.conversationId === conversationId,
+    );
+    // While this message is queued, the server may not know the conversation.
+    const openingMessage = unsentMessages.find(({ target }) => target.kind !== 'reply');
+    const conversationQuery = useConversation(conversationId, !openingMessage);
+    const messagesQuery = useThreadMessages(conversationId, !openingMessage);
+    useReadReceipt(conversationId, messagesQuery.data?.at(0)?.sequenceNo);
+
+    const conversation = conversationQuery.data;
+    const address = conversation
+        ? buildReplyAddress(conversation, t)
+        : openingMessage && buildFollowUpAddress(openingMessage);
+    const { title = t('messages.title'), subject } = address ?? unsentMessages.at(0) ?? {};
+    const isClosed =
+        conversation && !listCounterparts(conversation).some(({ isActive }) => isActive);
+
+    const messageList = (
+        <MessageList
+            subject={subject}
+            participants={conversation?.participants}
+            query={messagesQuery}
+            unsentMessages={unsentMessages}
+        />
+    );
+    const footer = isClosed ? (
+        <Banner tone="neutral" icon="lock-outline" message={t('messages.closed')} />
+    ) : (
+        address && <Composer address={address} />
+    );
+    const hasMessages = messagesQuery.data !== undefined || unsentMessages.length > 0;
+    return (
+        <Page
+            title={title}
+            eyebrow={conversation && formatCounterpart(conversation, t)}
+            scroll={false}
+            footer={footer}
+        >
+            <StaleBanner query={messagesQuery} />
+            {conversation ? <ThreadNotices conversation={conversation} /> : null}
+            {hasMessages ? messageList : <QueryView query={messagesQuery}>{() => null}</QueryView>}
+        </Page>
+    );
+}
+
+export default function ThreadScreen(): ReactNode {
+    const { conversationId } = useScreenParams<'Thread'>();
+    // An alert can replace the parameter, and a draft must not follow it to another conversation.
+    return <ThreadPage key={conversationId} conversationId={conversationId} />;
+}

@@ -1,0 +1,65 @@
+import { LESSON_NUMBERS } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import FieldFrame from '@/components/forms/FieldFrame';
+import Row from '@/components/layout/Row';
+import AppText from '@/components/ui/AppText';
+import Touchable from '@/components/ui/Touchable';
+import { radii, TOUCH_TARGET, useColors } from '@/src/theme';
+
+/** Null stands for the whole day. */
+type Props = { value: number[] | null; onChange: (lessonNos: number[] | null) => void };
+
+export default function LessonPicker({ value, onChange }: Props): ReactNode {
+    const { t } = useTranslation();
+    const colors = useColors();
+    const selectedNos = value ?? [];
+
+    function toggleLesson(toggledNo: number): void {
+        const lessonNos = selectedNos.includes(toggledNo)
+            ? selectedNos.filter((lessonNo) => lessonNo !== toggledNo)
+            : [...selectedNos, toggledNo];
+        onChange(lessonNos.length > 0 ? lessonNos : null);
+    }
+
+    return (
+        <FieldFrame
+            label={t('messages.excuse.lessonsLabel')}
+            hint={t('messages.excuse.lessonsHint')}
+        >
+            <Row wrap>
+                {LESSON_NUMBERS.map((lessonNo) => {
+                    const isSelected = selectedNos.includes(lessonNo);
+                    return (
+                        <Touchable
+                            key={lessonNo}
+                            role="checkbox"
+                            aria-checked={isSelected}
+                            aria-label={t('messages.excuse.lessonNo', { number: lessonNo })}
+                            onPress={() => toggleLesson(lessonNo)}
+                            style={[
+                                styles.lesson,
+                                { backgroundColor: isSelected ? colors.selected : colors.well },
+                            ]}
+                        >
+                            <AppText variant="strong" color={isSelected ? 'onSelected' : 'accent'}>
+                                {lessonNo}
+                            </AppText>
+                        </Touchable>
+                    );
+                })}
+            </Row>
+        </FieldFrame>
+    );
+}
+
+const styles = StyleSheet.create({
+    lesson: {
+        minWidth: 52,
+        minHeight: TOUCH_TARGET,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radii.well,
+    },
+});

@@ -1,0 +1,47 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, TextInput } from 'react-native';
+import { fonts, radii, spacing, TOUCH_TARGET, useColors } from '@/src/theme';
+
+const BORDER_WIDTH = 1;
+// A phone's input grows with its text; a browser's has to be given a height.
+const NEEDS_HEIGHT = Platform.OS === 'web';
+
+type Props = { value: string; onChange: (text: string) => void };
+
+export default function MessageBox({ value, onChange }: Props): ReactNode {
+    const { t } = useTranslation();
+    const colors = useColors();
+    const [contentHeight, setContentHeight] = useState(0);
+    const height = NEEDS_HEIGHT && value ? contentHeight + 2 * BORDER_WIDTH : undefined;
+    return (
+        <TextInput
+            multiline
+            numberOfLines={NEEDS_HEIGHT ? 1 : undefined}
+            aria-label={t('messages.message')}
+            placeholder={t('messages.message')}
+            placeholderTextColor={colors.muted}
+            cursorColor={colors.selected}
+            maxFontSizeMultiplier={2}
+            value={value}
+            onChangeText={onChange}
+            onContentSizeChange={(event) => setContentHeight(event.nativeEvent.contentSize.height)}
+            style={[styles.input, { height, color: colors.text, borderColor: colors.inputBorder }]}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    input: {
+        flex: 1,
+        minHeight: TOUCH_TARGET,
+        maxHeight: 132,
+        paddingHorizontal: spacing.md,
+        paddingTop: 10,
+        paddingBottom: 10,
+        borderRadius: radii.card,
+        borderWidth: BORDER_WIDTH,
+        fontFamily: fonts.medium,
+        fontSize: 16,
+    },
+});
