@@ -40,7 +40,9 @@ export default defineTexts(
         tomorrow: 'Tomorrow',
         new: 'New',
         newCount: '{{total}} new',
-        periods: { 1: 'Term 1', 2: 'Term 2', year: 'Year' },
+        // i18next's key types skip unquoted numeric keys.
+        // prettier-ignore
+        periods: { '1': 'Term 1', '2': 'Term 2', year: 'Year' },
         roles: { parent: 'Parent', student: 'Student', teacher: 'Teacher', admin: 'Administrator' },
         studentCount_one: '{{count}} student',
         studentCount_other: '{{count}} students',
