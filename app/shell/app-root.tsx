@@ -13,6 +13,7 @@ import { restorePreferences } from '@/src/state/preferences';
 import { invalidateQueries, queryClient } from '@/src/state/queryClient';
 import { restoreSession } from '@/src/state/session';
 import { FONT_ASSETS } from '@/src/theme/fontAssets';
+import DiscardRequestDialog from './discard-request-dialog';
 import RootNavigator from './root-navigator';
 import ThemeProvider from './theme-provider';
 
@@ -47,6 +48,7 @@ export default function AppRoot(): ReactNode {
                             </CrashBoundary>
                         </RefreshContext>
                     </QueryClientProvider>
+                    <DiscardRequestDialog />
                     <ToastHost />
                 </ThemeProvider>
             </SafeAreaProvider>

@@ -9,6 +9,7 @@ import Pill from '@/components/ui/Pill';
 import { useUnreadAlertCounts } from '@/hooks/use-notifications';
 import { useAccount, useMembership } from '@/hooks/use-session';
 import { selectMembership } from '@/src/state/session';
+import { runAfterDiscard } from '@/src/state/unsavedChanges';
 import { joinDetails } from '@/src/utils/text';
 
 type Props = { onClose: () => void };
@@ -21,7 +22,7 @@ export default function SwitcherSheet({ onClose }: Props): ReactNode {
 
     function switchMembership(id: string): void {
         onClose();
-        selectMembership(id);
+        if (id !== activeId) runAfterDiscard(() => selectMembership(id));
     }
 
     return (

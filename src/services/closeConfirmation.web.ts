@@ -1,8 +1,5 @@
-function requestConfirmation(event: BeforeUnloadEvent): void {
-    event.preventDefault();
-}
-
 export function enableCloseConfirmation(): () => void {
+    const requestConfirmation = (event: BeforeUnloadEvent): void => event.preventDefault();
     window.addEventListener('beforeunload', requestConfirmation);
     return () => window.removeEventListener('beforeunload', requestConfirmation);
 }
