@@ -2,6 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { isFamilyMembership, type NewsInput, type NewsItem } from '@zvono/contract';
 import { fetchNewsItem, fetchNewsPage, markNewsRead, newsApi } from '@/src/services/newsApi';
 import { invalidateResources } from '@/src/state/queryClient';
+import { flattenPages, type PagedQueryState } from '@/src/utils/pagedQuery';
 import { mapQuery, type QueryState } from '@/src/utils/queryState';
 import { defineQuery, useApiQuery } from './use-api-query';
 import { useSave, type SaveFunction } from './use-save';
@@ -11,10 +12,8 @@ const RESOURCE = 'news';
 
 const newsItemQuery = defineQuery('news-item', fetchNewsItem, [RESOURCE]);
 
-export type NewsFeed = QueryState<NewsItem[]> & { loadOlder: () => void };
-
 /** The news of the active membership's school and classes, newest first. */
-export function useNews(): NewsFeed {
+export function useNews(): PagedQueryState<NewsItem> {
     const membership = useMembership();
     const filter = {
         schoolId: membership.schoolId,
@@ -28,12 +27,7 @@ export function useNews(): NewsFeed {
         getNextPageParam: (page) => page.next,
         meta: { resources: [RESOURCE] },
     });
-    return {
-        ...mapQuery(query, ({ pages }) => pages.flatMap((page) => page.items)),
-        loadOlder() {
-            if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
-        },
-    };
+    return flattenPages(query);
 }
 
 /** Reads the item from the stored feed, and fetches it only when the feed does not hold it. */

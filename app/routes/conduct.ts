@@ -1,4 +1,5 @@
-import type { ScreenTable } from '@/src/navigation/types';
+import { FAMILY, STAFF, type ScreenTable } from '@/src/navigation/types';
+import ConductTile from '../family/conduct/conduct-tile';
 
 declare global {
     interface ScreenParams {
@@ -7,4 +8,16 @@ declare global {
     }
 }
 
-export const conductScreens = {} satisfies ScreenTable;
+export const conductScreens = {
+    Conduct: {
+        path: 'conduct',
+        audiences: FAMILY,
+        load: () => import('../family/conduct/conduct'),
+        tile: ConductTile,
+    },
+    ClassConduct: {
+        path: 'class-conduct/:classId',
+        audiences: STAFF,
+        load: () => import('../teacher/conduct/class-conduct'),
+    },
+} satisfies ScreenTable;

@@ -72,7 +72,7 @@ function NewsPage({ footer }: { footer?: ReactNode }): ReactNode {
                     />
                 }
             >
-                {(items) => <NewsList items={items} onEndReached={feed.loadOlder} />}
+                {(items) => <NewsList items={items} onEndReached={feed.loadNextPage} />}
             </QueryView>
         </Page>
     );

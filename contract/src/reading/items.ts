@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { createRequiredTextSchema, createTextSchema, idSchema, MAX_NAME_LENGTH } from '../core';
+import type { Student } from '../school/types';
 
 const MAX_TITLE_LENGTH = 200;
 
@@ -51,4 +52,17 @@ export type ReadingProgress = { readCount: number; totalCount: number };
 
 export function getReadingProgress(items: StudentReadingItem[]): ReadingProgress {
     return { readCount: items.filter((item) => item.read).length, totalCount: items.length };
+}
+
+/** From 0 to 1. */
+export function getReadShare({ readCount, totalCount }: ReadingProgress): number {
+    return totalCount > 0 ? readCount / totalCount : 0;
+}
+
+/** Ignores the marks of students who are no longer on `roster`. */
+export function listReaders(roster: Student[], marks: ReadingMark[], itemId: string): Student[] {
+    const readerIds = new Set(
+        marks.filter((mark) => mark.itemId === itemId && mark.read).map((mark) => mark.studentId),
+    );
+    return roster.filter(({ id }) => readerIds.has(id));
 }

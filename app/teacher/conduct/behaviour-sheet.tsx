@@ -1,0 +1,82 @@
+import {
+    BEHAVIOUR_GRADE_LABELS,
+    BEHAVIOUR_GRADES,
+    conductEntrySchema,
+    findBehaviourEntry,
+    listConductNotes,
+    localizeText,
+    type ConductEntry,
+    type Student,
+    type Term,
+} from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import ConductNoteCard from '@/components/conduct/ConductNoteCard';
+import ChoiceField from '@/components/forms/ChoiceField';
+import FormSheet from '@/components/forms/FormSheet';
+import TextField from '@/components/forms/TextField';
+import Section from '@/components/ui/Section';
+import { useToday } from '@/hooks/use-clock';
+import { useConductActions } from '@/hooks/use-conduct';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useFormat } from '@/src/i18n/useFormat';
+
+type Props = {
+    student: Student;
+    term: Term;
+    /** The student's entries of the year. */
+    entries: ConductEntry[];
+    onClose: () => void;
+};
+
+export default function BehaviourSheet({ student, term, entries, onClose }: Props): ReactNode {
+    const { t } = useTranslation();
+    const { language } = useFormat();
+    const today = useToday();
+    const { createEntry, updateEntry, deleteEntry } = useConductActions();
+    const entry = findBehaviourEntry(entries, term);
+    const termNotes = listConductNotes(entries).filter((note) => note.term === term);
+    const form = useSchemaForm(conductEntrySchema, {
+        studentId: student.id,
+        kind: 'behaviourGrade',
+        term,
+        date: today,
+        value: entry?.value ?? '',
+        reason: entry?.reason ?? '',
+    });
+    return (
+        <FormSheet
+            title={student.fullName}
+            eyebrow={t(`conduct.term${term}`)}
+            form={form}
+            onSubmit={(input) =>
+                entry ? updateEntry({ ...input, id: entry.id }) : createEntry(input)
+            }
+            onDelete={entry && (() => deleteEntry(entry.id))}
+            onClose={onClose}
+        >
+            <ChoiceField
+                control={form.control}
+                name="value"
+                label={t('conduct.behaviour')}
+                options={BEHAVIOUR_GRADES.map((grade) => ({
+                    value: grade,
+                    label: localizeText(BEHAVIOUR_GRADE_LABELS[grade], language),
+                }))}
+            />
+            <TextField
+                multiline
+                control={form.control}
+                name="reason"
+                label={t('conduct.optionalReason')}
+            />
+            {termNotes.length > 0 ? (
+                <Section title={t('conduct.notes')}>
+                    {termNotes.map((note) => (
+                        <ConductNoteCard key={note.id} note={note} />
+                    ))}
+                </Section>
+            ) : null}
+        </FormSheet>
+    );
+}

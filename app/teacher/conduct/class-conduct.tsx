@@ -1,0 +1,114 @@
+import { listConductNotes, type ConductNote, type Student } from '@zvono/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import ConductNoteCard from '@/components/conduct/ConductNoteCard';
+import ConductTotals from '@/components/conduct/ConductTotals';
+import NoConductNotes from '@/components/conduct/NoConductNotes';
+import QueryView from '@/components/layout/QueryView';
+import Button from '@/components/ui/Button';
+import EmptyState from '@/components/ui/EmptyState';
+import SegmentedControl from '@/components/ui/SegmentedControl';
+import { useClassConduct } from '@/hooks/use-conduct';
+import { useClasses, useStudents, useYears } from '@/hooks/use-school';
+import { useActiveStaff } from '@/hooks/use-session';
+import { useScreenParams } from '@/src/navigation/navigate';
+import { combineQueries } from '@/src/utils/queryState';
+import Page from '../../shell/page';
+import BehaviourList from './behaviour-list';
+import ConductNoteSheet from './conduct-note-sheet';
+
+type NoteListProps = {
+    notes: ConductNote[];
+    students: Student[];
+    /** Undefined in a closed year. */
+    onEdit?: (note: ConductNote) => void;
+};
+
+function NoteList({ notes, students, onEdit }: NoteListProps): ReactNode {
+    const { role, staffId } = useActiveStaff();
+    if (notes.length === 0) return <NoConductNotes />;
+    return (
+        <>
+            <ConductTotals notes={notes} />
+            {notes.map((note) => {
+                const canEdit = role === 'admin' || note.issuedBy === staffId;
+                return (
+                    <ConductNoteCard
+                        key={note.id}
+                        note={note}
+                        studentName={students.find(({ id }) => id === note.studentId)?.fullName}
+                        onPress={canEdit && onEdit ? () => onEdit(note) : undefined}
+                    />
+                );
+            })}
+        </>
+    );
+}
+
+export default function ClassConductScreen(): ReactNode {
+    const { t } = useTranslation();
+    const { classId } = useScreenParams<'ClassConduct'>();
+    const query = combineQueries({
+        entries: useClassConduct(classId),
+        students: useStudents({ classId }),
+        classes: useClasses(),
+        years: useYears(),
+    });
+    const [tab, setTab] = useState<'notes' | 'behaviour'>('notes');
+    const [editor, setEditor] = useState<{ note?: ConductNote } | null>(null);
+
+    const { entries = [], students = [], classes, years } = query.data ?? {};
+    const schoolClass = classes?.find(({ id }) => id === classId);
+    const year = years?.find(({ id }) => id === schoolClass?.yearId);
+    const canAdd = tab === 'notes' && year?.isOpen && students.length > 0;
+    const tabs = [
+        { value: 'notes', label: t('conduct.notesTab') },
+        { value: 'behaviour', label: t('conduct.behaviour') },
+    ] as const;
+
+    function renderTab(): ReactNode {
+        if (!schoolClass || !year || students.length === 0) {
+            return <EmptyState icon="account-group-outline" title={t('conduct.noStudents')} />;
+        }
+        if (tab === 'behaviour') {
+            return (
+                <BehaviourList
+                    schoolClass={schoolClass}
+                    year={year}
+                    students={students}
+                    entries={entries}
+                />
+            );
+        }
+        return (
+            <NoteList
+                notes={listConductNotes(entries)}
+                students={students}
+                onEdit={year.isOpen ? (note) => setEditor({ note }) : undefined}
+            />
+        );
+    }
+
+    return (
+        <Page
+            title={t('conduct.title')}
+            eyebrow={schoolClass?.name}
+            toolbar={<SegmentedControl options={tabs} value={tab} onChange={setTab} />}
+            footer={
+                canAdd ? (
+                    <Button icon="plus" label={t('conduct.add')} onPress={() => setEditor({})} />
+                ) : null
+            }
+        >
+            <QueryView query={query}>{renderTab}</QueryView>
+            {editor && year ? (
+                <ConductNoteSheet
+                    note={editor.note}
+                    students={students}
+                    year={year}
+                    onClose={() => setEditor(null)}
+                />
+            ) : null}
+        </Page>
+    );
+}

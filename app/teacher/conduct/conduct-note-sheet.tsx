@@ -1,0 +1,119 @@
+import {
+    CONDUCT_KIND_LABELS,
+    conductEntrySchema,
+    formatSurnameFirst,
+    localizeText,
+    type ConductNote,
+    type SchoolYear,
+    type Student,
+} from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import ChoiceField from '@/components/forms/ChoiceField';
+import DateTimeField from '@/components/forms/DateTimeField';
+import FormSheet from '@/components/forms/FormSheet';
+import SelectField from '@/components/forms/SelectField';
+import TextField from '@/components/forms/TextField';
+import Row from '@/components/layout/Row';
+import Chip from '@/components/ui/Chip';
+import { useToday } from '@/hooks/use-clock';
+import { useConductActions } from '@/hooks/use-conduct';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useFormat } from '@/src/i18n/useFormat';
+
+const NOTE_KINDS = ['commendation', 'measure'] as const;
+const COMMENDATION_NAMES = ['oral', 'written', 'award'] as const;
+const MEASURE_NAMES = [
+    'warning',
+    'teacherReprimand',
+    'councilReprimand',
+    'principalReprimand',
+] as const;
+
+type Props = {
+    /** Undefined for a new entry. The student and the kind of a saved entry are fixed. */
+    note?: ConductNote;
+    students: Student[];
+    year: SchoolYear;
+    onClose: () => void;
+};
+
+export default function ConductNoteSheet({ note, students, year, onClose }: Props): ReactNode {
+    const { t } = useTranslation();
+    const { language } = useFormat();
+    const today = useToday();
+    const { createEntry, updateEntry, deleteEntry } = useConductActions();
+    const form = useSchemaForm(
+        conductEntrySchema,
+        note ?? { studentId: '', kind: 'commendation', value: '', reason: '', date: today },
+    );
+    const { control } = form;
+    const [kind, value] = useWatch({ control, name: ['kind', 'value'] });
+    const suggestedNames = (kind === 'measure' ? MEASURE_NAMES : COMMENDATION_NAMES).map((name) =>
+        t(`conduct.names.${name}`),
+    );
+
+    return (
+        <FormSheet
+            title={t(note ? 'conduct.edit' : 'conduct.add')}
+            eyebrow={students.find(({ id }) => id === note?.studentId)?.fullName}
+            form={form}
+            onSubmit={(input) =>
+                note ? updateEntry({ ...input, id: note.id }) : createEntry(input)
+            }
+            onDelete={note && (() => deleteEntry(note.id))}
+            onClose={onClose}
+        >
+            {note ? null : (
+                <>
+                    <SelectField
+                        control={control}
+                        name="studentId"
+                        label={t('common.student')}
+                        options={students.map((student) => ({
+                            value: student.id,
+                            label: formatSurnameFirst(student),
+                        }))}
+                    />
+                    <ChoiceField
+                        control={control}
+                        name="kind"
+                        label={t('conduct.kind')}
+                        options={NOTE_KINDS.map((noteKind) => ({
+                            value: noteKind,
+                            label: localizeText(CONDUCT_KIND_LABELS[noteKind], language),
+                        }))}
+                    />
+                </>
+            )}
+            <TextField control={control} name="value" label={t('conduct.name')} />
+            {value ? null : (
+                <Row wrap>
+                    {suggestedNames.map((name) => (
+                        <Chip
+                            key={name}
+                            icon="plus"
+                            label={name}
+                            onPress={() =>
+                                form.setValue('value', name, {
+                                    shouldDirty: true,
+                                    shouldValidate: true,
+                                })
+                            }
+                        />
+                    ))}
+                </Row>
+            )}
+            <TextField multiline control={control} name="reason" label={t('conduct.reason')} />
+            <DateTimeField
+                control={control}
+                name="date"
+                mode="date"
+                label={t('common.date')}
+                minDate={year.startDate}
+                maxDate={today}
+            />
+        </FormSheet>
+    );
+}
