@@ -1,17 +1,34 @@
 import {
+    listRosterStudents,
     mergeSubjects,
+    Refusal,
     type ClassGrades,
     type ClassGradesQuery,
-    type GradeBook,
+    type FinalGradeBatch,
+    type Grade,
+    type GradeBatch,
+    type GradeInput,
+    type GradePatch,
+    type List,
     type MergedSubject,
+    type RosterStudent,
     type SchoolYear,
     type StaffNames,
+    type Subject,
 } from '@zvono/contract';
-import { fetchClassGrades, fetchGradeBook, fetchStudentGrades } from '@/src/services/gradesApi';
+import {
+    createGradeBatch,
+    fetchClassGrades,
+    fetchGradeBook,
+    fetchStudentGrades,
+    gradesApi,
+    saveFinalGrades,
+} from '@/src/services/gradesApi';
 import { combineQueries, mapQuery, type QueryState } from '@/src/utils/queryState';
 import { defineQuery, useApiQuery } from './use-api-query';
+import { useSave, type SaveFunction } from './use-save';
 import { useYears } from './use-school';
-import { useActiveStudent } from './use-session';
+import { useActiveStaff, useActiveStudent } from './use-session';
 
 const RECORD_RESOURCES = ['grades', 'final-grades', 'subjects', 'students', 'staff'];
 
@@ -33,12 +50,32 @@ export type YearGrades = {
     staffNames: StaffNames;
 };
 
-export type YearGradeBook = { book: GradeBook; year: SchoolYear };
+export type SubjectBook = {
+    subject: Subject;
+    year: SchoolYear;
+    students: RosterStudent[];
+    staffNames: StaffNames;
+    /** Whether the active staff member may enter grades. The database decides the same on a save. */
+    canGrade: boolean;
+};
 
-/** Has no data until the list of years contains `yearId`. */
+type GradeActions = {
+    createGrade: SaveFunction<GradeInput, Grade>;
+    updateGrade: SaveFunction<GradePatch & { id: string }, Grade>;
+    deleteGrade: SaveFunction<string, void>;
+};
+
+/** Fails with not_found for a `yearId` that is not a year of the active school. */
 function useYear(yearId: string | undefined): QueryState<SchoolYear> {
-    const { data, error, dataUpdatedAt, refetch } = useYears();
-    return { data: data?.find(({ id }) => id === yearId), error, dataUpdatedAt, refetch };
+    const { data: years, error, dataUpdatedAt, refetch } = useYears();
+    const year = years?.find(({ id }) => id === yearId);
+    const isMissing = years !== undefined && yearId !== undefined && year === undefined;
+    return {
+        data: year,
+        error: isMissing ? new Refusal('not_found') : error,
+        dataUpdatedAt,
+        refetch,
+    };
 }
 
 /** The active student's grades in `yearId`, by default in the year of their class. */
@@ -58,11 +95,38 @@ export function useStudentGrades(yearId?: string): QueryState<YearGrades> {
     }));
 }
 
-export function useGradeBook(subjectId: string): QueryState<YearGradeBook> {
-    const book = useApiQuery(gradeBookQuery, { subjectId });
-    return combineQueries({ book, year: useYear(book.data?.subject.yearId) });
+export function useSubjectBook(subjectId: string): QueryState<SubjectBook> {
+    const { role, staffId } = useActiveStaff();
+    const bookQuery = useApiQuery(gradeBookQuery, { subjectId });
+    const query = combineQueries({
+        book: bookQuery,
+        year: useYear(bookQuery.data?.subject.yearId),
+    });
+    return mapQuery(query, ({ book, year }) => ({
+        subject: book.subject,
+        year,
+        students: listRosterStudents(book),
+        staffNames: book.staffNames,
+        canGrade: year.isOpen && (role === 'admin' || book.subject.teacherId === staffId),
+    }));
 }
 
 export function useClassGrades(params: ClassGradesQuery): QueryState<ClassGrades> {
     return useApiQuery(classGradesQuery, params);
+}
+
+export function useGradeActions(): GradeActions {
+    return {
+        createGrade: useSave(gradesApi.create, ['grades']),
+        updateGrade: useSave(gradesApi.update, ['grades']),
+        deleteGrade: useSave(gradesApi.remove, ['grades']),
+    };
+}
+
+export function useCreateGradeBatch(): SaveFunction<GradeBatch, List<Grade>> {
+    return useSave(createGradeBatch, ['grades']);
+}
+
+export function useSaveFinalGrades(): SaveFunction<FinalGradeBatch, void> {
+    return useSave(saveFinalGrades, ['final-grades']);
 }

@@ -1,4 +1,5 @@
 import type { ScreenTable } from '@/src/navigation/types';
+import ExportsTile from '../admin/exports/exports-tile';
 
 declare global {
     interface ScreenParams {
@@ -6,4 +7,11 @@ declare global {
     }
 }
 
-export const exportsScreens = {} satisfies ScreenTable;
+export const exportsScreens = {
+    Exports: {
+        path: 'export',
+        audiences: ['admin'],
+        load: () => import('../admin/exports/exports'),
+        tile: ExportsTile,
+    },
+} satisfies ScreenTable;

@@ -1,4 +1,4 @@
-import type { ScreenTable } from '@/src/navigation/types';
+import { FAMILY, type ScreenTable } from '@/src/navigation/types';
 
 declare global {
     interface ScreenParams {
@@ -6,4 +6,6 @@ declare global {
     }
 }
 
-export const homeScreens = {} satisfies ScreenTable;
+export const homeScreens = {
+    Home: { path: 'home', audiences: FAMILY, load: () => import('../family/home/home') },
+} satisfies ScreenTable;

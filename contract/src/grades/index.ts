@@ -3,6 +3,7 @@ export * from './classOverview';
 export * from './exports';
 export * from './labels';
 export * from './refusals';
+export * from './roster';
 export * from './schemas';
 export * from './subjectSummaries';
 export * from './types';

@@ -3,7 +3,6 @@ import { getTerm, type Period, type SchoolYear } from '../school';
 import { calculateAverage, calculateOverallAverage, type Hundredths } from './averages';
 import type {
     FinalPeriod,
-    GradeBook,
     GradedSubject,
     GradeEntry,
     GradeRecords,
@@ -35,6 +34,11 @@ export type MonthlyAverage = { month: IsoDate; average: Hundredths };
 /** Term 2 has no final grade of its own: it ends with the year's. */
 export function getFinalPeriod(period: Period): FinalPeriod {
     return period === 1 ? 'term1' : 'year';
+}
+
+/** The period that holds every grade so far, so that its average is the one Home shows. */
+export function getDefaultGradePeriod(year: TermSplit | null | undefined, today: IsoDate): Period {
+    return year && getTerm(year, today) === 2 ? 'year' : 1;
 }
 
 export function isGradeInPeriod(grade: GradeSnapshot, year: TermSplit, period: Period): boolean {
@@ -119,12 +123,16 @@ export function listMonthlyAverages(subjects: readonly PeriodSummary[]): Monthly
     });
 }
 
-/** The records of one student of a grade book. */
-export function selectStudentRecords(book: GradeBook, studentId: string): GradeRecords {
-    const isOfStudent = (record: { studentId: string }): boolean => record.studentId === studentId;
-    return {
-        grades: book.grades.filter(isOfStudent),
-        finalGrades: book.finalGrades.filter(isOfStudent),
-        changes: book.changes.filter(isOfStudent),
-    };
+/** The `maxCount` most recently entered grades, newest first. */
+export function listRecentGrades(
+    subjects: readonly MergedSubject[],
+    maxCount: number,
+): { grade: GradeEntry; subject: MergedSubject }[] {
+    return subjects
+        .flatMap((subject) => subject.grades.map((grade) => ({ grade, subject })))
+        .sort(
+            (first, second) =>
+                Date.parse(second.grade.createdAt) - Date.parse(first.grade.createdAt),
+        )
+        .slice(0, maxCount);
 }

@@ -1,0 +1,132 @@
+import {
+    calculateCompletedSuccess,
+    formatAverage,
+    GRADE_LABELS,
+    localizeText,
+    summarizePeriod,
+    type Period,
+    type SchoolYear,
+} from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import PeriodControl from '@/components/grades/PeriodControl';
+import GradeWell from '@/components/grades/GradeWell';
+import OverallAverageCard from '@/components/grades/OverallAverageCard';
+import SubjectRow from '@/components/grades/SubjectRow';
+import QueryView from '@/components/layout/QueryView';
+import AppText from '@/components/ui/AppText';
+import EmptyState from '@/components/ui/EmptyState';
+import IconWell from '@/components/ui/IconWell';
+import ListCard from '@/components/ui/ListCard';
+import ListRow from '@/components/ui/ListRow';
+import Section from '@/components/ui/Section';
+import { useStudentGrades, type YearGrades } from '@/hooks/use-grades';
+import { useFormat } from '@/src/i18n/useFormat';
+import { openScreen, useScreenParams } from '@/src/navigation/navigate';
+import { joinDetails } from '@/src/utils/text';
+import Page from '../../shell/page';
+import { useGradePeriod } from './use-grade-period';
+
+function SubjectList({
+    grades: { subjects, year },
+    period,
+}: {
+    grades: YearGrades;
+    period: Period;
+}): ReactNode {
+    const { t } = useTranslation();
+    const { language } = useFormat();
+    if (subjects.length === 0) {
+        return (
+            <EmptyState
+                icon="chart-line"
+                title={t('grades.empty')}
+                message={t('grades.emptyHint')}
+            />
+        );
+    }
+    const summaries = subjects.map((subject) => summarizePeriod(subject, year, period));
+    // Term 2 has no success of its own: the year's is shown under Year.
+    const success = period === 2 ? null : calculateCompletedSuccess(summaries);
+    return (
+        <>
+            <OverallAverageCard subjects={summaries} />
+            {success ? (
+                <ListCard>
+                    <ListRow
+                        leading={<GradeWell value={success.grade} />}
+                        title={localizeText(GRADE_LABELS[success.grade], language)}
+                        subtitle={t('grades.overallSuccess')}
+                        trailing={
+                            <AppText variant="heading">
+                                {formatAverage(success.average, language)}
+                            </AppText>
+                        }
+                    />
+                </ListCard>
+            ) : null}
+            <ListCard>
+                {subjects.map(({ id, name, newGradeIds }, index) => (
+                    <SubjectRow
+                        key={id}
+                        name={name}
+                        summary={summaries[index]}
+                        hasNewGrades={summaries[index].grades.some((grade) =>
+                            newGradeIds.includes(grade.id),
+                        )}
+                        onPress={() =>
+                            openScreen('SubjectGrades', {
+                                subjectId: id,
+                                yearId: year.id,
+                                period: `${period}`,
+                            })
+                        }
+                    />
+                ))}
+            </ListCard>
+        </>
+    );
+}
+
+function EarlierYears({ years, year }: { years: SchoolYear[]; year: SchoolYear }): ReactNode {
+    const { t } = useTranslation();
+    const earlierYears = years.filter(({ startDate }) => startDate < year.startDate);
+    if (earlierYears.length === 0) return null;
+    return (
+        <Section title={t('grades.otherYears')}>
+            <ListCard>
+                {earlierYears.map(({ id, label }) => (
+                    <ListRow
+                        key={id}
+                        leading={<IconWell icon="archive-outline" />}
+                        title={label}
+                        onPress={() => openScreen('YearGrades', { yearId: id, period: 'year' })}
+                    />
+                ))}
+            </ListCard>
+        </Section>
+    );
+}
+
+/** Serves the Grades tab and, with a `yearId`, the YearGrades screen. */
+export default function GradesScreen(): ReactNode {
+    const { t } = useTranslation();
+    const { yearId } = useScreenParams<'YearGrades'>();
+    const query = useStudentGrades(yearId);
+    const [period, setPeriod] = useGradePeriod(query.data?.year);
+    return (
+        <Page
+            title={joinDetails(t('grades.title'), yearId && query.data?.year.label)}
+            toolbar={<PeriodControl value={period} onChange={setPeriod} />}
+        >
+            <QueryView query={query}>
+                {(grades) => (
+                    <>
+                        <SubjectList grades={grades} period={period} />
+                        <EarlierYears years={grades.years} year={grades.year} />
+                    </>
+                )}
+            </QueryView>
+        </Page>
+    );
+}

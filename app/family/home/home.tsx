@@ -1,0 +1,84 @@
+import {
+    calculateOverallAverage,
+    countAbsences,
+    formatAverage,
+    summarizePeriod,
+} from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import StaleBanner from '@/components/layout/StaleBanner';
+import StatTile from '@/components/ui/StatTile';
+import { useStudentAbsences } from '@/hooks/use-absences';
+import { useUnreadMessageCount } from '@/hooks/use-conversations';
+import { useStudentGrades } from '@/hooks/use-grades';
+import { useFormat } from '@/src/i18n/useFormat';
+import { openScreen } from '@/src/navigation/navigate';
+import { mapQuery } from '@/src/utils/queryState';
+import LatestNewsWidget from '../../school/news/latest-news-widget';
+import HeroPage from '../../shell/hero-page';
+import RecentGradesWidget from '../grades/recent-grades-widget';
+import NextTestsWidget from '../tests/next-tests-widget';
+import FamilyPrefetch from './family-prefetch';
+
+function AverageTile(): ReactNode {
+    const { t } = useTranslation();
+    const { language } = useFormat();
+    const { data: average = null } = mapQuery(useStudentGrades(), ({ subjects, year }) =>
+        calculateOverallAverage(
+            subjects.map((subject) => summarizePeriod(subject, year, 'year').average),
+        ),
+    );
+    return (
+        <StatTile
+            label={t('home.average')}
+            value={formatAverage(average, language)}
+            onPress={() => openScreen('Grades')}
+        />
+    );
+}
+
+function UnexcusedTile(): ReactNode {
+    const { t } = useTranslation();
+    const count = mapQuery(useStudentAbsences(), countAbsences).data?.unexcused;
+    return (
+        <StatTile
+            label={t('home.unexcused')}
+            value={count ?? '–'}
+            tone={count ? 'danger' : undefined}
+            onPress={() => openScreen('Absences', count ? { status: 'unexcused' } : undefined)}
+        />
+    );
+}
+
+function UnreadTile(): ReactNode {
+    const { t } = useTranslation();
+    const count = useUnreadMessageCount();
+    return (
+        <StatTile
+            label={t('home.unread')}
+            value={count}
+            tone={count > 0 ? 'info' : undefined}
+            onPress={() => openScreen('Messages')}
+        />
+    );
+}
+
+export default function HomeScreen(): ReactNode {
+    const gradesQuery = useStudentGrades();
+    const stats = (
+        <>
+            <AverageTile />
+            <UnexcusedTile />
+            <UnreadTile />
+        </>
+    );
+    return (
+        <HeroPage stats={stats}>
+            <StaleBanner query={gradesQuery} />
+            <NextTestsWidget />
+            <RecentGradesWidget />
+            <LatestNewsWidget />
+            <FamilyPrefetch />
+        </HeroPage>
+    );
+}

@@ -1,0 +1,127 @@
+import { findCurrentYear, type SchoolClass, type Subject } from '@zvono/contract';
+import { Fragment, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import ChipGroup from '@/components/forms/ChipGroup';
+import SelectChip from '@/components/forms/SelectChip';
+import TaughtSubjectCard from '@/components/grades/TaughtSubjectCard';
+import QueryView from '@/components/layout/QueryView';
+import Row from '@/components/layout/Row';
+import Section from '@/components/ui/Section';
+import { useClasses, useSubjects, useYears } from '@/hooks/use-school';
+import { useActiveStaff } from '@/hooks/use-session';
+import { openScreen } from '@/src/navigation/navigate';
+import { combineQueries } from '@/src/utils/queryState';
+import Page from '../../shell/page';
+import ClassTiles from './class-tiles';
+import SubjectList, { NoSubjectsState } from './subject-list';
+
+function ClassSubjects({ schoolClass }: { schoolClass: SchoolClass }): ReactNode {
+    const { t } = useTranslation();
+    const query = useSubjects({ classId: schoolClass.id });
+    return (
+        <Section title={t('classBook.classSubjects', { name: schoolClass.name })}>
+            <QueryView hideStaleBanner query={query}>
+                {(subjects) => <SubjectList subjects={subjects} />}
+            </QueryView>
+        </Section>
+    );
+}
+
+function AdminClasses({ classes }: { classes: SchoolClass[] }): ReactNode {
+    const { t } = useTranslation();
+    const [classId, setClassId] = useState<string>();
+    const schoolClass = classes.find(({ id }) => id === classId) ?? classes.at(0);
+    if (!schoolClass) return <NoSubjectsState />;
+    return (
+        <>
+            <ChipGroup
+                label={t('common.class')}
+                options={classes.map(({ id, name }) => ({ value: id, label: name }))}
+                value={schoolClass.id}
+                onChange={setClassId}
+            />
+            <ClassSubjects schoolClass={schoolClass} />
+        </>
+    );
+}
+
+type TeacherClassesProps = { classes: SchoolClass[]; subjects: Subject[] };
+
+function TeacherClasses({ classes, subjects }: TeacherClassesProps): ReactNode {
+    const { t } = useTranslation();
+    const { staffId } = useActiveStaff();
+    const ownClasses = classes.filter(({ classTeacherId }) => classTeacherId === staffId);
+    if (subjects.length === 0 && ownClasses.length === 0) return <NoSubjectsState />;
+    return (
+        <>
+            {subjects.map((subject) => (
+                <TaughtSubjectCard
+                    key={subject.id}
+                    subject={subject}
+                    onPress={() => openScreen('SubjectBook', { subjectId: subject.id })}
+                />
+            ))}
+            {ownClasses.map((schoolClass) => (
+                <Fragment key={schoolClass.id}>
+                    <Section title={t('classBook.myClass', { name: schoolClass.name })}>
+                        <ClassTiles classId={schoolClass.id} />
+                    </Section>
+                    <ClassSubjects schoolClass={schoolClass} />
+                </Fragment>
+            ))}
+        </>
+    );
+}
+
+export default function ClassBookScreen(): ReactNode {
+    const { t } = useTranslation();
+    const { role, staffId } = useActiveStaff();
+    const [chosenYearId, setChosenYearId] = useState<string>();
+    const query = combineQueries({
+        years: useYears(),
+        classes: useClasses(),
+        subjects: useSubjects({ teacherId: staffId }),
+    });
+    return (
+        <Page title={t('classBook.title')}>
+            <QueryView query={query}>
+                {({ years, classes, subjects }) => {
+                    const yearId = chosenYearId ?? findCurrentYear(years)?.id;
+                    const isInYear = (row: { yearId: string }): boolean => row.yearId === yearId;
+                    return (
+                        <>
+                            <Row spread wrap>
+                                <Section
+                                    title={t(
+                                        role === 'admin'
+                                            ? 'classBook.classes'
+                                            : 'classBook.mySubjects',
+                                    )}
+                                />
+                                {years.length > 1 ? (
+                                    <SelectChip
+                                        label={t('common.schoolYear')}
+                                        options={years.map(({ id, label }) => ({
+                                            value: id,
+                                            label,
+                                        }))}
+                                        value={yearId}
+                                        onChange={setChosenYearId}
+                                    />
+                                ) : null}
+                            </Row>
+                            {role === 'admin' ? (
+                                <AdminClasses classes={classes.filter(isInYear)} />
+                            ) : (
+                                <TeacherClasses
+                                    classes={classes.filter(isInYear)}
+                                    subjects={subjects.filter(isInYear)}
+                                />
+                            )}
+                        </>
+                    );
+                }}
+            </QueryView>
+        </Page>
+    );
+}

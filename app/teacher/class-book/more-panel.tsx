@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import TileGrid from '@/components/layout/TileGrid';
+import MenuTile from '@/components/ui/MenuTile';
+import Section from '@/components/ui/Section';
+import { openScreen } from '@/src/navigation/navigate';
+import Page from '../../shell/page';
+import type { ClassBookPanelProps } from '../class-book-panel';
+import ClassTiles from './class-tiles';
+
+export default function MorePanel({ subject, frame }: ClassBookPanelProps): ReactNode {
+    const { t } = useTranslation();
+    const params = { subjectId: subject.id };
+    return (
+        <Page {...frame}>
+            <Section title={subject.name}>
+                <TileGrid>
+                    <MenuTile
+                        icon="seal-variant"
+                        title={t('classBook.finals.title')}
+                        subtitle={t('classBook.links.finalGradesHint')}
+                        onPress={() => openScreen('FinalGrades', params)}
+                    />
+                    <MenuTile
+                        icon="book-open-page-variant-outline"
+                        title={t('classBook.links.reading')}
+                        subtitle={t('classBook.links.readingHint')}
+                        onPress={() => openScreen('SubjectReading', params)}
+                    />
+                </TileGrid>
+            </Section>
+            <Section title={t('classBook.classSection', { name: subject.className })}>
+                <ClassTiles classId={subject.classId} />
+            </Section>
+        </Page>
+    );
+}

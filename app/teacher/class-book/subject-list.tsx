@@ -1,0 +1,47 @@
+import type { Subject } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import EmptyState from '@/components/ui/EmptyState';
+import IconWell from '@/components/ui/IconWell';
+import ListCard from '@/components/ui/ListCard';
+import ListRow from '@/components/ui/ListRow';
+import { openScreen } from '@/src/navigation/navigate';
+import { joinDetails } from '@/src/utils/text';
+
+type Props = { subjects: Subject[] };
+
+export default function SubjectList({ subjects }: Props): ReactNode {
+    const { t } = useTranslation();
+    if (subjects.length === 0) return <NoSubjectsState />;
+    return (
+        <ListCard>
+            {subjects.map(({ id, name, teacherName, wholeClass }) => (
+                <ListRow
+                    key={id}
+                    leading={
+                        <IconWell
+                            icon={wholeClass ? 'notebook-outline' : 'account-multiple-outline'}
+                        />
+                    }
+                    title={name}
+                    subtitle={joinDetails(
+                        teacherName ?? t('classBook.noTeacher'),
+                        !wholeClass && t('classBook.group'),
+                    )}
+                    onPress={() => openScreen('SubjectBook', { subjectId: id })}
+                />
+            ))}
+        </ListCard>
+    );
+}
+
+export function NoSubjectsState(): ReactNode {
+    const { t } = useTranslation();
+    return (
+        <EmptyState
+            icon="notebook-outline"
+            title={t('classBook.noSubjects')}
+            message={t('classBook.noSubjectsHint')}
+        />
+    );
+}

@@ -1,0 +1,65 @@
+import { MAX_GRADE_NOTE_LENGTH, type GradeDetails, type SchoolYear } from '@zvono/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import DateChip from '@/components/forms/DateChip';
+import FieldFrame from '@/components/forms/FieldFrame';
+import SelectChip from '@/components/forms/SelectChip';
+import TextBox from '@/components/forms/TextBox';
+import Row from '@/components/layout/Row';
+import Chip from '@/components/ui/Chip';
+import { useToday } from '@/hooks/use-clock';
+import { useGradeKindOptions } from './use-grade-kind-options';
+
+/** What the grades of one pass through the class have in common. */
+export type Assessment = Omit<GradeDetails, 'value'>;
+
+type Props = {
+    year: SchoolYear;
+    value: Assessment;
+    onChange: (changes: Partial<Assessment>) => void;
+};
+
+export default function AssessmentChips({ year, value, onChange }: Props): ReactNode {
+    const { t } = useTranslation();
+    const today = useToday();
+    const kindOptions = useGradeKindOptions();
+    const [isNoteShown, setIsNoteShown] = useState(false);
+    return (
+        <>
+            <Row wrap>
+                <SelectChip
+                    label={t('classBook.entry.kind')}
+                    options={kindOptions}
+                    value={value.kind}
+                    onChange={(kind) => onChange({ kind })}
+                />
+                <DateChip
+                    value={value.date}
+                    today={today}
+                    minDate={year.startDate}
+                    maxDate={today}
+                    onChange={(date) => onChange({ date })}
+                />
+                {isNoteShown ? null : (
+                    <Chip
+                        icon="plus"
+                        label={t('classBook.entry.note')}
+                        onPress={() => setIsNoteShown(true)}
+                    />
+                )}
+            </Row>
+            {isNoteShown ? (
+                <FieldFrame label={t('classBook.entry.note')} hint={t('classBook.entry.noteHint')}>
+                    <TextBox
+                        autoFocus
+                        label={t('classBook.entry.note')}
+                        maxLength={MAX_GRADE_NOTE_LENGTH}
+                        enterKeyHint="done"
+                        value={value.note}
+                        onChangeText={(note) => onChange({ note })}
+                    />
+                </FieldFrame>
+            ) : null}
+        </>
+    );
+}

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import MenuTile from '@/components/ui/MenuTile';
+import { useManagedClasses } from '@/hooks/use-school';
+import { openScreen } from '@/src/navigation/navigate';
+
+export default function ClassOverviewTile(): ReactNode {
+    const { t } = useTranslation();
+    const classes = useManagedClasses().data ?? [];
+    if (classes.length === 0) return null;
+    return (
+        <MenuTile
+            icon="table-large"
+            title={t('classBook.links.overview')}
+            subtitle={t('classBook.links.overviewHint')}
+            onPress={() => openScreen('ClassOverview')}
+        />
+    );
+}

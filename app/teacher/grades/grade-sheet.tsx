@@ -1,0 +1,102 @@
+import {
+    createGradeDateSchema,
+    gradeFormSchema,
+    type GradeEntry,
+    type RosterStudent,
+} from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import ChoiceField from '@/components/forms/ChoiceField';
+import DateTimeField from '@/components/forms/DateTimeField';
+import FormSheet from '@/components/forms/FormSheet';
+import TextField from '@/components/forms/TextField';
+import GradePicker from '@/components/grades/GradePicker';
+import { parseDraftGrade } from '@/components/grades/rosterProps';
+import Banner from '@/components/ui/Banner';
+import { useToday } from '@/hooks/use-clock';
+import { useGradeActions, type SubjectBook } from '@/hooks/use-grades';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useGradeKindOptions } from './use-grade-kind-options';
+
+/** Without `grade`, the sheet adds one. */
+type Props = { book: SubjectBook; student: RosterStudent; grade?: GradeEntry; onClose: () => void };
+
+export default function GradeSheet({
+    book: { subject, year },
+    student,
+    grade,
+    onClose,
+}: Props): ReactNode {
+    const { t } = useTranslation();
+    const today = useToday();
+    const kindOptions = useGradeKindOptions();
+    const { createGrade, updateGrade, deleteGrade } = useGradeActions();
+    const form = useSchemaForm(
+        gradeFormSchema.extend({ date: createGradeDateSchema(year, today) }),
+        {
+            value: grade ? String(grade.value) : '',
+            kind: grade?.kind ?? 'oral',
+            date: grade?.date ?? today,
+            note: grade?.note ?? '',
+        },
+    );
+    const { control } = form;
+    const valueText = useWatch({ control, name: 'value' });
+    return (
+        <FormSheet
+            eyebrow={student.fullName}
+            title={t(grade ? 'classBook.entry.edit' : 'classBook.entry.newGrade')}
+            form={form}
+            onSubmit={(values) =>
+                grade
+                    ? updateGrade({ ...values, id: grade.id })
+                    : createGrade({ ...values, studentId: student.id, subjectId: subject.id })
+            }
+            onDelete={grade && (() => deleteGrade(grade.id))}
+            deleteMessage={t('classBook.entry.deleteMessage')}
+            onClose={onClose}
+        >
+            <TextField
+                control={control}
+                name="value"
+                label={t('grades.grade')}
+                placeholder="1–5"
+                inputMode="numeric"
+                autoComplete="off"
+            />
+            <GradePicker
+                label={t('classBook.entry.pickGrade')}
+                value={parseDraftGrade(valueText)}
+                onSelect={(value) =>
+                    form.setValue('value', String(value), {
+                        shouldDirty: true,
+                        shouldValidate: true,
+                    })
+                }
+                skipsKeyboardFocus
+            />
+            <ChoiceField
+                control={control}
+                name="kind"
+                label={t('classBook.entry.kind')}
+                options={kindOptions}
+            />
+            <DateTimeField
+                control={control}
+                name="date"
+                mode="date"
+                label={t('common.date')}
+                minDate={year.startDate}
+                maxDate={today}
+            />
+            <TextField
+                control={control}
+                name="note"
+                label={t('classBook.entry.note')}
+                hint={t('classBook.entry.noteHint')}
+            />
+            {grade ? <Banner tone="info" message={t('classBook.entry.editHint')} /> : null}
+        </FormSheet>
+    );
+}

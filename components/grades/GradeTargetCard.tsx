@@ -1,0 +1,53 @@
+import { findGradeTarget, formatAverage } from '@zvono/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Sheet from '@/components/layout/Sheet';
+import IconWell from '@/components/ui/IconWell';
+import ListCard from '@/components/ui/ListCard';
+import ListRow from '@/components/ui/ListRow';
+import { useFormat } from '@/src/i18n/useFormat';
+import GradeTrial from './GradeTrial';
+
+/** `values` is not empty. */
+type Props = { subjectName: string; values: number[] };
+
+/** "What do I need?": the fewest grades that reach the next band, and a sheet to try others. */
+export default function GradeTargetCard({ subjectName, values }: Props): ReactNode {
+    const { t } = useTranslation();
+    const { language } = useFormat();
+    const [isOpen, setIsOpen] = useState(false);
+    const target = findGradeTarget(values);
+    const icon = <IconWell icon={target ? 'target' : 'star-outline'} />;
+    const summary = target
+        ? t('grades.target.summary', {
+              count: target.gradeCount,
+              average: formatAverage(target.average, language),
+          })
+        : t('grades.target.topBand');
+    return (
+        <>
+            <ListCard>
+                <ListRow
+                    leading={icon}
+                    title={summary}
+                    subtitle={`${t('grades.target.title')} ${t('grades.target.tryGrades')}`}
+                    onPress={() => setIsOpen(true)}
+                />
+            </ListCard>
+            {isOpen ? (
+                <Sheet
+                    eyebrow={subjectName}
+                    title={t('grades.target.title')}
+                    onClose={() => setIsOpen(false)}
+                >
+                    <ListRow
+                        leading={icon}
+                        title={summary}
+                        subtitle={target && t('grades.target.band', { value: target.finalGrade })}
+                    />
+                    <GradeTrial realValues={values} />
+                </Sheet>
+            ) : null}
+        </>
+    );
+}

@@ -1,0 +1,94 @@
+import { formatAverage, isFailingAverage, listGradeValues, summarizePeriod } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Row from '@/components/layout/Row';
+import AppText from '@/components/ui/AppText';
+import Icon from '@/components/ui/Icon';
+import ListCard from '@/components/ui/ListCard';
+import Pill from '@/components/ui/Pill';
+import Touchable from '@/components/ui/Touchable';
+import { useFormat } from '@/src/i18n/useFormat';
+import { spacing, TOUCH_TARGET } from '@/src/theme';
+import DraftGradePicker from './DraftGradePicker';
+import type { RosterProps, RosterRowProps } from './rosterProps';
+
+function RosterRow({
+    student,
+    year,
+    term,
+    text,
+    onDraftChange,
+    onOpenStudent,
+}: RosterRowProps): ReactNode {
+    const { t } = useTranslation();
+    const { language } = useFormat();
+    const { grades, average } = summarizePeriod(student, year, 'year');
+    const isUngraded = summarizePeriod(student, year, term).grades.length === 0;
+    return (
+        <View style={onDraftChange && styles.withPicker}>
+            <Touchable onPress={() => onOpenStudent(student.id)} style={styles.heading}>
+                <AppText variant="strong" style={styles.name}>
+                    {student.listName}
+                </AppText>
+                {isUngraded ? (
+                    <Pill tone="caution" label={t('classBook.entry.noneThisTerm')} />
+                ) : null}
+                <Row style={styles.summary}>
+                    {grades.length > 0 ? (
+                        <AppText variant="caption" color="muted" align="right">
+                            {listGradeValues(grades).join(', ')}
+                            {' · '}
+                            <AppText
+                                variant="captionStrong"
+                                tone={isFailingAverage(average) ? 'danger' : undefined}
+                            >
+                                {formatAverage(average, language)}
+                            </AppText>
+                        </AppText>
+                    ) : null}
+                    <Icon name="chevron-right" size={18} color="muted" />
+                </Row>
+            </Touchable>
+            {onDraftChange ? (
+                <DraftGradePicker
+                    studentName={student.fullName}
+                    text={text}
+                    onChange={(newText) => onDraftChange(student.id, newText)}
+                />
+            ) : null}
+        </View>
+    );
+}
+
+/** The grade book on a phone: one tap per student. */
+export default function RosterList({ students, draft, ...row }: RosterProps): ReactNode {
+    return (
+        <ListCard>
+            {students.map((student) => (
+                <RosterRow
+                    key={student.id}
+                    {...row}
+                    student={student}
+                    text={draft[student.id] ?? ''}
+                />
+            ))}
+        </ListCard>
+    );
+}
+
+const styles = StyleSheet.create({
+    withPicker: { paddingBottom: spacing.sm },
+    heading: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        alignContent: 'center',
+        columnGap: spacing.xs,
+        rowGap: spacing.xxs,
+        minHeight: TOUCH_TARGET,
+        paddingVertical: spacing.xs,
+    },
+    name: { flexGrow: 1 },
+    summary: { flexShrink: 1, gap: 2 },
+});

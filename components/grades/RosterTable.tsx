@@ -1,0 +1,170 @@
+import {
+    formatAverage,
+    isFailingAverage,
+    listGradeValues,
+    localizeText,
+    REFUSALS,
+    summarizePeriod,
+    type RosterStudent,
+    type Term,
+} from '@zvono/contract';
+import { useRef, type ReactNode, type RefCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
+import TextBox from '@/components/forms/TextBox';
+import Column from '@/components/layout/Column';
+import Row from '@/components/layout/Row';
+import AppText from '@/components/ui/AppText';
+import ListCard from '@/components/ui/ListCard';
+import Pill from '@/components/ui/Pill';
+import { TableHeader, TableRow, type TableColumn } from '@/components/ui/Table';
+import { useFormat } from '@/src/i18n/useFormat';
+import { spacing, TOUCH_TARGET } from '@/src/theme';
+import DraftGradePicker from './DraftGradePicker';
+import GradeWellRow from './GradeWellRow';
+import { parseDraftGrade, type RosterProps } from './rosterProps';
+
+const ROW_OFFSET_BY_KEY: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
+
+type EntryCellProps = {
+    studentName: string;
+    text: string;
+    inputRef: RefCallback<TextInput>;
+    onChange: (text: string) => void;
+    onMoveFocus: (rowOffset: number) => void;
+};
+
+function EntryCell({ inputRef, onMoveFocus, ...entry }: EntryCellProps): ReactNode {
+    const { t } = useTranslation();
+    const { language } = useFormat();
+    const isInvalid = entry.text !== '' && parseDraftGrade(entry.text) === null;
+
+    function handleKeyPress(event: TextInputKeyPressEvent): void {
+        const rowOffset = ROW_OFFSET_BY_KEY[event.nativeEvent.key];
+        if (!rowOffset) return;
+        event.preventDefault();
+        onMoveFocus(rowOffset);
+    }
+
+    return (
+        <Column gap="xxs" style={styles.entry}>
+            <Row gap="sm">
+                <TextBox
+                    ref={inputRef}
+                    label={t('classBook.entry.newGradeFor', { name: entry.studentName })}
+                    value={entry.text}
+                    onChangeText={(text) => entry.onChange(text.trim())}
+                    onKeyPress={handleKeyPress}
+                    onSubmitEditing={() => onMoveFocus(1)}
+                    error={isInvalid}
+                    inputMode="numeric"
+                    autoComplete="off"
+                    enterKeyHint="next"
+                    submitBehavior="submit"
+                    selectTextOnFocus
+                    style={styles.input}
+                />
+                <DraftGradePicker {...entry} skipsKeyboardFocus />
+            </Row>
+            {isInvalid ? (
+                <AppText variant="captionStrong" tone="danger" role="alert">
+                    {localizeText(REFUSALS.grade_out_of_range, language)}
+                </AppText>
+            ) : null}
+        </Column>
+    );
+}
+
+function useColumns({
+    year,
+    term,
+}: Pick<RosterProps, 'year' | 'term'>): TableColumn<RosterStudent>[] {
+    const { t } = useTranslation();
+    const { language } = useFormat();
+    const startedTerms: Term[] = term === 1 ? [1] : [1, 2];
+    return [
+        { title: t('common.student'), flex: 2, renderCell: ({ listName }) => listName },
+        ...startedTerms.map((columnTerm): TableColumn<RosterStudent> => ({
+            title: t(`common.periods.${columnTerm}`),
+            flex: 4 / startedTerms.length,
+            renderCell(student) {
+                const values = listGradeValues(summarizePeriod(student, year, columnTerm).grades);
+                return values.length === 0 && columnTerm === term ? (
+                    <Pill tone="caution" label={t('classBook.entry.noneThisTerm')} />
+                ) : (
+                    <GradeWellRow values={values} />
+                );
+            },
+        })),
+        {
+            title: t('grades.average'),
+            renderCell(student) {
+                const { average } = summarizePeriod(student, year, 'year');
+                return (
+                    <AppText
+                        variant="heading"
+                        tone={isFailingAverage(average) ? 'danger' : undefined}
+                    >
+                        {formatAverage(average, language)}
+                    </AppText>
+                );
+            },
+        },
+    ];
+}
+
+/** The grade book on a wide screen. Enter and the arrow keys move between the students' boxes. */
+export default function RosterTable({
+    students,
+    draft,
+    onDraftChange,
+    onOpenStudent,
+    ...period
+}: RosterProps): ReactNode {
+    const { t } = useTranslation();
+    const columns = useColumns(period);
+    const inputs = useRef<(TextInput | null)[]>([]);
+    return (
+        <ListCard>
+            <Row gap="md">
+                <Column grow>
+                    <TableHeader columns={columns} />
+                </Column>
+                {onDraftChange ? (
+                    <View style={styles.entry}>
+                        <AppText variant="label" color="accent">
+                            {t('classBook.entry.newGrade')}
+                        </AppText>
+                    </View>
+                ) : null}
+            </Row>
+            {students.map((student, index) => (
+                <Row key={student.id} gap="md">
+                    <Column grow>
+                        <TableRow
+                            columns={columns}
+                            item={student}
+                            onPress={() => onOpenStudent(student.id)}
+                        />
+                    </Column>
+                    {onDraftChange ? (
+                        <EntryCell
+                            studentName={student.fullName}
+                            text={draft[student.id] ?? ''}
+                            inputRef={(input) => {
+                                inputs.current[index] = input;
+                            }}
+                            onChange={(text) => onDraftChange(student.id, text)}
+                            onMoveFocus={(rowOffset) => inputs.current[index + rowOffset]?.focus()}
+                        />
+                    ) : null}
+                </Row>
+            ))}
+        </ListCard>
+    );
+}
+
+const styles = StyleSheet.create({
+    entry: { width: 316, paddingVertical: spacing.xs },
+    input: { width: 60, height: TOUCH_TARGET, textAlign: 'center' },
+});
