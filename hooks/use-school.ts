@@ -1,14 +1,24 @@
 import {
     findCurrentYear,
+    type ClassSummary,
     type SchoolClass,
     type SchoolYear,
     type Staff,
     type Student,
+    type StudentDetails,
     type StudentFilter,
     type Subject,
     type SubjectFilter,
 } from '@zvono/contract';
-import { classesApi, staffApi, studentsApi, subjectsApi, yearsApi } from '@/src/services/schoolApi';
+import {
+    classesApi,
+    fetchClassSummaries,
+    fetchStudentDetails,
+    staffApi,
+    studentsApi,
+    subjectsApi,
+    yearsApi,
+} from '@/src/services/schoolApi';
 import { combineQueries, mapQuery, type QueryState } from '@/src/utils/queryState';
 import { defineQuery, useApiQuery } from './use-api-query';
 import { useActiveStaff, useMembership } from './use-session';
@@ -21,6 +31,20 @@ const studentsQuery = defineQuery('students', studentsApi.list, [
     'students',
     'subjects',
     'classes',
+]);
+const studentDetailsQuery = defineQuery('student-details', fetchStudentDetails, [
+    'students',
+    'classes',
+    'school-years',
+]);
+const classSummariesQuery = defineQuery('class-summaries', fetchClassSummaries, [
+    'classes',
+    'staff',
+    'students',
+    'subjects',
+    'timetable-slots',
+    'guardianships',
+    'invite-codes',
 ]);
 
 /** Newest first. */
@@ -64,4 +88,13 @@ export function useSubjects(filter: SubjectFilter | null): QueryState<Subject[]>
 /** Sorted by surname. */
 export function useStudents(filter: StudentFilter | null): QueryState<Student[]> {
     return useApiQuery(studentsQuery, filter);
+}
+
+export function useStudentDetails(studentId: string): QueryState<StudentDetails> {
+    return useApiQuery(studentDetailsQuery, studentId);
+}
+
+/** For admins: the classes of every year, with their counts. */
+export function useClassSummaries(): QueryState<ClassSummary[]> {
+    return useApiQuery(classSummariesQuery, { schoolId: useMembership().schoolId });
 }

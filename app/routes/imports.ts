@@ -1,9 +1,18 @@
+import type { ImportKind } from '@zvono/contract';
 import type { ScreenTable } from '@/src/navigation/types';
+import { ImportTile } from '../admin/setup-tiles';
 
 declare global {
     interface ScreenParams {
-        Import: { kind?: 'students' | 'staff' | 'subjects' | 'timetable' } | undefined;
+        Import: { kind?: ImportKind; yearId?: string } | undefined;
     }
 }
 
-export const importsScreens = {} satisfies ScreenTable;
+export const importsScreens = {
+    Import: {
+        path: 'import',
+        audiences: ['admin'],
+        load: () => import('../admin/imports/import'),
+        tile: ImportTile,
+    },
+} satisfies ScreenTable;

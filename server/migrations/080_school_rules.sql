@@ -26,6 +26,50 @@ create trigger check_year_is_editable before update on school_years for each row
     ))
     execute function check_year_is_editable();
 
+-- Refuses dates that leave a record outside the year or change its term, and moves the enrolments
+-- that start with the year.
+create function apply_year_dates() returns trigger language plpgsql as $$
+declare
+    class_ids constant uuid[] := array(select id from classes where year_id = new.id);
+    first_date date;
+    last_date date;
+    other_term_date date;
+begin
+    select min(date), max(date), min(date) filter (
+        where has_term and get_term(date, old.term_split) <> get_term(date, new.term_split)
+    ) into first_date, last_date, other_term_date
+    from (
+        select date, true as has_term from grades where class_id = any(class_ids)
+        union all
+        select date, true from conduct_entries where class_id = any(class_ids)
+        union all
+        select date, false from absences where class_id = any(class_ids)
+        union all
+        select date, false from roll_calls where class_id = any(class_ids)
+        union all
+        select date, false from test_announcements where class_id = any(class_ids)
+        union all
+        select date, false from lesson_changes where class_id = any(class_ids)
+    ) records;
+
+    if first_date < new.start_date then
+        perform raise_refusal('year_excludes_records', 'startDate', jsonb_build_object('date', first_date));
+    elsif last_date > new.end_date then
+        perform raise_refusal('year_excludes_records', 'endDate', jsonb_build_object('date', last_date));
+    elsif other_term_date is not null then
+        perform raise_refusal('term_split_moves_records', '', jsonb_build_object('date', other_term_date));
+    end if;
+
+    update enrolments set start_date = new.start_date
+    where class_id = any(class_ids) and end_date is null and start_date <> new.start_date
+        and (start_date = old.start_date or start_date < new.start_date);
+    return null;
+end $$;
+create trigger apply_year_dates after update on school_years for each row
+    when (get_profile_id() is not null
+        and (old.start_date, old.end_date, old.term_split) <> (new.start_date, new.end_date, new.term_split))
+    execute function apply_year_dates();
+
 -- Argument: the column that holds the class id. Runs after an insert so that the policy goes first.
 create function check_class_year_is_open() returns trigger language plpgsql as $$
 begin
@@ -71,25 +115,24 @@ begin
     where class_teacher_id = new.id and year_id = any(open_year_ids);
     update subjects s set teacher_id = null from classes c
     where s.teacher_id = new.id and c.id = s.class_id and c.year_id = any(open_year_ids);
+    update activities set leader_id = null where leader_id = new.id and not archived;
     return null;
 end $$;
 create trigger unassign_retired_teacher after update of retired_at on staff for each row
     when (get_profile_id() is not null and old.retired_at is null and new.retired_at is not null)
     execute function unassign_retired_teacher();
 
--- The caller must remain an admin, so a school always keeps one. The lock covers two admins who
--- remove each other concurrently.
-create function check_caller_remains_admin() returns trigger language plpgsql as $$
+-- Triggers fire in name order, so require_remaining_admin refuses first for a school's last admin.
+create function verify_caller_remains_admin() returns trigger language plpgsql as $$
 begin
-    perform pg_advisory_xact_lock(uuid_hash_extended(old.school_id, 0));
     if old.school_id <> all(get_admin_school_ids()) then
         perform raise_refusal('own_admin_record');
     end if;
     return null;
 end $$;
-create trigger check_caller_remains_admin after update of role, retired_at or delete on staff
-    for each row when (get_profile_id() is not null and old.role = 'admin')
-    execute function check_caller_remains_admin();
+create trigger verify_caller_remains_admin after update of role, retired_at or delete on staff
+    for each row when (old.profile_id = get_profile_id() and old.role = 'admin')
+    execute function verify_caller_remains_admin();
 
 create function check_birth_date() returns trigger language plpgsql as $$
 begin

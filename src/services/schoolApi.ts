@@ -1,6 +1,7 @@
 import type {
     ClassFilter,
     ClassInput,
+    ClassSummary,
     List,
     SchoolClass,
     SchoolYear,
@@ -19,7 +20,7 @@ import type {
     SubjectInput,
 } from '@zvono/contract';
 import { sendRequest, type RequestOptions } from './http';
-import { createResourceClient } from './resourceClient';
+import { createResourceClient, fetchList } from './resourceClient';
 
 type SchoolFilter = { schoolId: string };
 
@@ -47,4 +48,11 @@ export function recordStudentLeaving(
     options?: RequestOptions,
 ): Promise<Student> {
     return sendRequest({ ...options, method: 'POST', url: `/students/${id}/leave`, data });
+}
+
+export function fetchClassSummaries(
+    filter: SchoolFilter,
+    options?: RequestOptions,
+): Promise<ClassSummary[]> {
+    return fetchList('/class-summaries', filter, options);
 }

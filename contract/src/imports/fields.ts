@@ -56,3 +56,16 @@ export const IMPORT_FIELDS: Record<ImportKind, ImportField[]> = {
         'studentNo',
     ],
 };
+
+/** `fullName` stands for any of the ways to give a name. */
+export const REQUIRED_IMPORT_FIELDS: Record<ImportKind, ImportField[]> = {
+    students: ['studentNo', 'fullName', 'birthDate', 'className'],
+    staff: ['fullName'],
+    subjects: ['className', 'subjectName'],
+    timetable: ['className', 'weekday', 'lessonNo', 'subjectName'],
+};
+
+export function listOptionalImportFields(kind: ImportKind): ImportField[] {
+    const excludedFields = [...REQUIRED_IMPORT_FIELDS[kind], ...NAME_FIELDS];
+    return IMPORT_FIELDS[kind].filter((field) => !excludedFields.includes(field));
+}

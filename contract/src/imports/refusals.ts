@@ -2,6 +2,10 @@ import type { RefusalTable } from '../core';
 
 export const importsRefusals = {
     import_file_required: { en: 'Choose a file to import.', sr: 'Изаберите датотеку за увоз.' },
+    import_file_changed: {
+        en: 'The file has changed or moved. Choose it again.',
+        sr: 'Датотека је измијењена или премјештена. Изаберите је поново.',
+    },
     import_file_too_large: {
         status: 413,
         en: 'The file is larger than {{max}} MB. Split it into smaller files.',

@@ -1,3 +1,5 @@
+export * from './checklist';
+export * from './defaults';
 export * from './filters';
 export * from './refusals';
 export * from './schemas';

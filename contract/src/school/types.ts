@@ -76,3 +76,16 @@ export type StudentEnrolment = {
 
 /** `enrolments` is newest first. */
 export type StudentDetails = Student & { enrolments: StudentEnrolment[] };
+
+export type ClassSummary = SchoolClass & {
+    studentCount: number;
+    subjectCount: number;
+    /** Lessons a week. */
+    lessonCount: number;
+    /** The subjects without a teacher. */
+    unassignedSubjectNames: string[];
+    /** Students with at least one linked guardian. */
+    joinedFamilyCount: number;
+    /** Those, and students whose guardians were issued a code. */
+    invitedFamilyCount: number;
+};

@@ -2,6 +2,7 @@ import {
     IMPORT_FIELDS,
     IMPORT_LIMITS,
     Refusal,
+    REQUIRED_IMPORT_FIELDS,
     type ImportColumn,
     type ImportField,
     type ImportKind,
@@ -24,13 +25,6 @@ export type ImportTable = {
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const TOTAL_ROW_KEY = /^(total|ukupno|svega)(ucenika|students)?\d*$/;
-
-const REQUIRED_FIELDS: Record<ImportKind, ImportField[]> = {
-    students: ['studentNo', 'fullName', 'birthDate', 'className'],
-    staff: ['fullName'],
-    subjects: ['className', 'subjectName'],
-    timetable: ['className', 'weekday', 'lessonNo', 'subjectName'],
-};
 
 async function readSheets(content: Buffer, kind: ImportKind): Promise<Sheet[]> {
     try {
@@ -61,7 +55,7 @@ function parseChosenFields(list: string, kind: ImportKind): (ImportField | null)
 function listMissingColumns(columns: ImportColumn[], kind: ImportKind): Issue[] {
     const fields = new Set(columns.map(({ field }) => field));
     if (fields.has('givenName') || fields.has('surnameFirstName')) fields.add('fullName');
-    return REQUIRED_FIELDS[kind]
+    return REQUIRED_IMPORT_FIELDS[kind]
         .filter((field) => !fields.has(field))
         .map((field) => ({ code: 'import_column_missing', field }));
 }
@@ -130,7 +124,7 @@ export async function readImportTable(
     const errors = listMissingColumns(columns, kind);
     if (dataRows.length === 0) errors.push({ code: 'import_no_rows' });
     const candidateSheetCount = matchCounts.filter(
-        (count) => count >= REQUIRED_FIELDS[kind].length,
+        (count) => count >= REQUIRED_IMPORT_FIELDS[kind].length,
     ).length;
     if (query.sheetIndex === undefined && candidateSheetCount > 1)
         errors.push({ code: 'import_sheet_ambiguous' });

@@ -1,0 +1,115 @@
+import type { ClassSummary } from '@zvono/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Column from '@/components/layout/Column';
+import QueryView from '@/components/layout/QueryView';
+import HeroFacts from '@/components/setup/HeroFacts';
+import AppText from '@/components/ui/AppText';
+import Banner from '@/components/ui/Banner';
+import EmptyState from '@/components/ui/EmptyState';
+import HeroCard from '@/components/ui/HeroCard';
+import RoundButton from '@/components/ui/RoundButton';
+import SegmentedControl from '@/components/ui/SegmentedControl';
+import { useClassSummaries, useStudents, useSubjects, useYears } from '@/hooks/use-school';
+import { useScreenParams } from '@/src/navigation/navigate';
+import { combineQueries } from '@/src/utils/queryState';
+import { joinDetails } from '@/src/utils/text';
+import Page from '../../shell/page';
+import ClassForm from './class-form';
+import { ClassStudentsPanel, ClassSubjectsPanel } from './class-panels';
+
+const TABS = ['subjects', 'students'] as const;
+
+function ClassCard({ summary }: { summary: ClassSummary }): ReactNode {
+    const { t } = useTranslation();
+    const facts = [
+        { label: t('setup.students.title'), value: String(summary.studentCount) },
+        { label: t('setup.classes.lessons'), value: String(summary.lessonCount) },
+        { label: t('setup.overview.familiesJoined'), value: String(summary.joinedFamilyCount) },
+    ];
+    return (
+        <HeroCard>
+            <Column>
+                <AppText variant="label" color="gold">
+                    {t('common.classTeacher')}
+                </AppText>
+                <AppText variant="title" color="heroText">
+                    {summary.classTeacherName ?? t('setup.noClassTeacher')}
+                </AppText>
+            </Column>
+            <HeroFacts facts={facts} />
+        </HeroCard>
+    );
+}
+
+export default function ClassDetailScreen(): ReactNode {
+    const { t } = useTranslation();
+    const { classId } = useScreenParams<'ClassDetail'>();
+    const [tab, setTab] = useState<(typeof TABS)[number]>('subjects');
+    const [isFormOpen, setIsFormOpen] = useState(false);
+    const query = combineQueries({
+        years: useYears(),
+        classes: useClassSummaries(),
+        subjects: useSubjects({ classId }),
+        students: useStudents({ classId }),
+    });
+    const summary = query.data?.classes.find(({ id }) => id === classId);
+    const year = query.data?.years.find(({ id }) => id === summary?.yearId);
+    const isEditable = year?.isOpen ?? false;
+    const Panel = tab === 'subjects' ? ClassSubjectsPanel : ClassStudentsPanel;
+
+    const header = summary ? (
+        <>
+            <ClassCard summary={summary} />
+            {isEditable ? null : (
+                <Banner tone="neutral" icon="lock-outline" message={t('setup.years.closedHint')} />
+            )}
+            <SegmentedControl
+                options={TABS.map((value) => ({ value, label: t(`setup.${value}.title`) }))}
+                value={tab}
+                onChange={setTab}
+            />
+        </>
+    ) : null;
+
+    return (
+        <Page
+            wide
+            scroll={false}
+            eyebrow={joinDetails(t('common.class'), year?.label)}
+            title={summary?.name ?? t('common.class')}
+            action={
+                isEditable ? (
+                    <RoundButton
+                        icon="pencil-outline"
+                        label={t('setup.classes.edit')}
+                        onPress={() => setIsFormOpen(true)}
+                    />
+                ) : null
+            }
+        >
+            <QueryView query={query}>
+                {({ subjects, students }) =>
+                    summary ? (
+                        <Panel
+                            schoolClass={summary}
+                            subjects={subjects}
+                            students={students}
+                            isEditable={isEditable}
+                            header={header}
+                        />
+                    ) : (
+                        <EmptyState icon="human-male-board" title={t('setup.classes.missing')} />
+                    )
+                }
+            </QueryView>
+            {summary && isFormOpen ? (
+                <ClassForm
+                    yearId={summary.yearId}
+                    schoolClass={summary}
+                    onClose={() => setIsFormOpen(false)}
+                />
+            ) : null}
+        </Page>
+    );
+}

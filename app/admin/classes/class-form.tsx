@@ -1,0 +1,56 @@
+import { classSchema, type SchoolClass } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import FormSheet from '@/components/forms/FormSheet';
+import SelectField from '@/components/forms/SelectField';
+import TextField from '@/components/forms/TextField';
+import { useSave } from '@/hooks/use-save';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { goBack } from '@/src/navigation/navigate';
+import { classesApi } from '@/src/services/schoolApi';
+import { useTeacherOptions } from './use-options';
+
+const RESOURCES = ['classes'];
+
+type Props = { yearId: string; schoolClass?: SchoolClass; onClose: () => void };
+
+export default function ClassForm({ yearId, schoolClass, onClose }: Props): ReactNode {
+    const { t } = useTranslation();
+    const teacherOptions = useTeacherOptions(
+        t('setup.noClassTeacher'),
+        schoolClass?.classTeacherId,
+    );
+    const createClass = useSave(classesApi.create, RESOURCES);
+    const updateClass = useSave(classesApi.update, RESOURCES);
+    const deleteClass = useSave(classesApi.remove, RESOURCES);
+    const form = useSchemaForm(
+        classSchema,
+        schoolClass ?? { yearId, name: '', classTeacherId: null },
+    );
+    return (
+        <FormSheet
+            title={t(schoolClass ? 'setup.classes.edit' : 'setup.classes.add')}
+            form={form}
+            onSubmit={(values) =>
+                schoolClass ? updateClass({ ...values, id: schoolClass.id }) : createClass(values)
+            }
+            onDelete={schoolClass && (() => deleteClass(schoolClass.id).then(goBack))}
+            onClose={onClose}
+        >
+            <TextField
+                control={form.control}
+                name="name"
+                label={t('setup.classes.name')}
+                hint={t('setup.classes.nameHint')}
+                autoCapitalize="characters"
+                autoCorrect={false}
+            />
+            <SelectField
+                control={form.control}
+                name="classTeacherId"
+                label={t('common.classTeacher')}
+                options={teacherOptions}
+            />
+        </FormSheet>
+    );
+}

@@ -1,0 +1,144 @@
+import { findCurrentYear, type ClassSummary } from '@zvono/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import QueryView from '@/components/layout/QueryView';
+import Row from '@/components/layout/Row';
+import RecordList from '@/components/setup/RecordList';
+import type { RecordView } from '@/components/setup/RecordRow';
+import AppText from '@/components/ui/AppText';
+import Banner from '@/components/ui/Banner';
+import Button from '@/components/ui/Button';
+import EmptyState from '@/components/ui/EmptyState';
+import IconWell from '@/components/ui/IconWell';
+import Pill from '@/components/ui/Pill';
+import { useClassSummaries, useYears } from '@/hooks/use-school';
+import { openScreen } from '@/src/navigation/navigate';
+import { combineQueries } from '@/src/utils/queryState';
+import { joinDetails } from '@/src/utils/text';
+import Page from '../../shell/page';
+import ImportButton from '../imports/import-button';
+import NoYearState from '../years/no-year-state';
+import YearChip from '../years/year-chip';
+import ClassForm from './class-form';
+
+function useClassView(): RecordView<ClassSummary> {
+    const { t } = useTranslation();
+
+    function renderUnassignedPill({ unassignedSubjectNames: { length } }: ClassSummary): ReactNode {
+        return length > 0 ? (
+            <Pill tone="danger" label={`${t('setup.noTeacher')}: ${length}`} />
+        ) : null;
+    }
+
+    return {
+        columns: [
+            { title: t('common.class'), flex: 0.7, renderCell: (summary) => summary.name },
+            {
+                title: t('common.classTeacher'),
+                flex: 1.6,
+                renderCell: (summary) =>
+                    summary.classTeacherName ?? (
+                        <Pill tone="warning" label={t('setup.noClassTeacher')} />
+                    ),
+            },
+            {
+                title: t('setup.students.title'),
+                flex: 0.8,
+                renderCell: (summary) => summary.studentCount,
+            },
+            {
+                title: t('setup.subjects.title'),
+                flex: 1.2,
+                renderCell: (summary) => (
+                    <>
+                        <AppText>{summary.subjectCount}</AppText>
+                        {renderUnassignedPill(summary)}
+                    </>
+                ),
+            },
+            { title: t('setup.classes.lessons'), renderCell: (summary) => summary.lessonCount },
+            {
+                title: t('setup.overview.familiesJoined'),
+                renderCell: (summary) =>
+                    t('setup.overview.share', {
+                        value: summary.joinedFamilyCount,
+                        total: summary.studentCount,
+                    }),
+            },
+        ],
+        describeItem: (summary) => ({
+            title: joinDetails(summary.name, summary.classTeacherName),
+            subtitle: joinDetails(
+                t('common.studentCount', { count: summary.studentCount }),
+                t('setup.subjects.count', { count: summary.subjectCount }),
+            ),
+            leading: <IconWell icon="human-male-board" />,
+            trailing: renderUnassignedPill(summary),
+        }),
+        onPress: ({ id }) => openScreen('ClassDetail', { classId: id }),
+    };
+}
+
+export default function ClassesScreen(): ReactNode {
+    const { t } = useTranslation();
+    const view = useClassView();
+    const query = combineQueries({ years: useYears(), classes: useClassSummaries() });
+    const [selectedYearId, setSelectedYearId] = useState<string>();
+    const [isFormOpen, setIsFormOpen] = useState(false);
+    const years = query.data?.years ?? [];
+    const year = years.find(({ id }) => id === selectedYearId) ?? findCurrentYear(years);
+    const classes = query.data?.classes.filter(({ yearId }) => yearId === year?.id) ?? [];
+
+    const header = year ? (
+        <>
+            <Row wrap>
+                {year.isOpen ? (
+                    <>
+                        <Button
+                            compact
+                            icon="plus"
+                            label={t('setup.classes.add')}
+                            onPress={() => setIsFormOpen(true)}
+                        />
+                        <ImportButton
+                            kind={classes.length > 0 ? 'subjects' : 'students'}
+                            yearId={year.id}
+                        />
+                    </>
+                ) : null}
+                <YearChip years={years} yearId={year.id} onChange={setSelectedYearId} />
+            </Row>
+            {year.isOpen ? null : (
+                <Banner tone="neutral" icon="lock-outline" message={t('setup.years.closedHint')} />
+            )}
+        </>
+    ) : null;
+
+    return (
+        <Page wide scroll={false} title={t('setup.classes.title')}>
+            <QueryView query={query}>
+                {() =>
+                    year ? (
+                        <RecordList
+                            view={view}
+                            items={classes}
+                            header={header}
+                            empty={
+                                <EmptyState
+                                    icon="human-male-board"
+                                    title={t('common.noClasses')}
+                                    message={t('setup.classes.emptyHint')}
+                                />
+                            }
+                        />
+                    ) : (
+                        <NoYearState />
+                    )
+                }
+            </QueryView>
+            {year && isFormOpen ? (
+                <ClassForm yearId={year.id} onClose={() => setIsFormOpen(false)} />
+            ) : null}
+        </Page>
+    );
+}

@@ -1,0 +1,74 @@
+import { subjectSchema, type SchoolClass, type Student, type Subject } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import ChoiceField from '@/components/forms/ChoiceField';
+import FormSheet from '@/components/forms/FormSheet';
+import SelectField from '@/components/forms/SelectField';
+import TextField from '@/components/forms/TextField';
+import RosterField from '@/components/setup/RosterField';
+import { useSave } from '@/hooks/use-save';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { subjectsApi } from '@/src/services/schoolApi';
+import { useTeacherOptions } from './use-options';
+
+const RESOURCES = ['subjects'];
+
+type Props = {
+    schoolClass: SchoolClass;
+    subject?: Subject;
+    students: Student[];
+    onClose: () => void;
+};
+
+export default function SubjectForm({ schoolClass, subject, students, onClose }: Props): ReactNode {
+    const { t } = useTranslation();
+    const teacherOptions = useTeacherOptions(t('setup.noTeacher'), subject?.teacherId);
+    const createSubject = useSave(subjectsApi.create, RESOURCES);
+    const updateSubject = useSave(subjectsApi.update, RESOURCES);
+    const deleteSubject = useSave(subjectsApi.remove, RESOURCES);
+    const form = useSchemaForm(
+        subjectSchema,
+        subject ?? {
+            classId: schoolClass.id,
+            name: '',
+            teacherId: null,
+            wholeClass: true,
+            studentIds: [],
+        },
+    );
+    const { control } = form;
+    const isWholeClass = useWatch({ control, name: 'wholeClass' });
+    return (
+        <FormSheet
+            eyebrow={schoolClass.name}
+            title={t(subject ? 'setup.subjects.edit' : 'setup.subjects.add')}
+            form={form}
+            onSubmit={(values) =>
+                subject ? updateSubject({ ...values, id: subject.id }) : createSubject(values)
+            }
+            onDelete={subject && (() => deleteSubject(subject.id))}
+            onClose={onClose}
+        >
+            <TextField control={control} name="name" label={t('setup.subjects.name')} />
+            <SelectField
+                control={control}
+                name="teacherId"
+                label={t('common.teacher')}
+                options={teacherOptions}
+            />
+            <ChoiceField
+                control={control}
+                name="wholeClass"
+                label={t('setup.subjects.roster')}
+                options={[
+                    { value: true, label: t('setup.subjects.wholeClass') },
+                    { value: false, label: t('setup.subjects.group') },
+                ]}
+            />
+            {isWholeClass ? null : (
+                <RosterField control={control} name="studentIds" students={students} />
+            )}
+        </FormSheet>
+    );
+}

@@ -1,0 +1,124 @@
+import { findCurrentYear, IMPORT_KINDS, type ImportKind, type SchoolYear } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import SaveButton from '@/components/forms/SaveButton';
+import ImportGuide from '@/components/imports/ImportGuide';
+import ImportProgress from '@/components/imports/ImportProgress';
+import QueryView from '@/components/layout/QueryView';
+import Banner from '@/components/ui/Banner';
+import EmptyState from '@/components/ui/EmptyState';
+import SegmentedControl from '@/components/ui/SegmentedControl';
+import { useImport, type ImportFlow } from '@/hooks/use-import';
+import { useYears } from '@/hooks/use-school';
+import { useMembership } from '@/hooks/use-session';
+import { openScreen, useScreenParams, useSetScreenParams } from '@/src/navigation/navigate';
+import { downloadImportTemplate } from '@/src/services/importsApi';
+import { joinDetails } from '@/src/utils/text';
+import Page from '../../shell/page';
+import NoYearState from '../years/no-year-state';
+import YearChip from '../years/year-chip';
+import ImportReview from './import-review';
+
+type ImportPageProps = { kind: ImportKind; year: SchoolYear; toolbar: ReactNode };
+
+function ImportAction({ flow }: { flow: ImportFlow }): ReactNode {
+    const { t } = useTranslation();
+    if (flow.progress) return <ImportProgress {...flow.progress} />;
+    const preview = flow.draft?.preview;
+    const canSave = preview && !preview.committed && preview.counts.invalid === 0;
+    const saveCount = canSave ? preview.counts.new + preview.counts.changed : 0;
+    return saveCount > 0 ? (
+        <SaveButton label={t('imports.save', { count: saveCount })} onPress={flow.saveDraft} />
+    ) : (
+        <SaveButton
+            icon="tray-arrow-up"
+            label={t(preview ? 'imports.chooseAnother' : 'imports.chooseFile')}
+            onPress={flow.chooseFile}
+        />
+    );
+}
+
+function ImportPage({ kind, year, toolbar }: ImportPageProps): ReactNode {
+    const { t } = useTranslation();
+    const { schoolName } = useMembership();
+    const flow = useImport(kind, year.id);
+    const { draft, errorMessage } = flow;
+    const isReviewing = draft !== undefined && !draft.preview.committed;
+
+    const footer = (
+        <>
+            {errorMessage ? (
+                <Banner tone="danger" icon="alert-circle-outline" message={errorMessage} />
+            ) : null}
+            <ImportAction flow={flow} />
+        </>
+    );
+    return (
+        <Page
+            wide
+            title={t('imports.title')}
+            eyebrow={joinDetails(schoolName, year.label)}
+            scroll={!isReviewing}
+            toolbar={toolbar}
+            footer={footer}
+        >
+            {draft ? null : (
+                <ImportGuide
+                    kind={kind}
+                    onDownloadTemplate={() =>
+                        downloadImportTemplate(kind, t(`imports.kinds.${kind}`))
+                    }
+                />
+            )}
+            {isReviewing ? <ImportReview kind={kind} draft={draft} flow={flow} /> : null}
+            {draft?.preview.committed ? (
+                <EmptyState
+                    icon="check-bold"
+                    title={t('imports.saved')}
+                    message={t('imports.savedSummary', draft.preview.counts)}
+                    action={{
+                        variant: 'secondary',
+                        label: t('imports.openChecklist'),
+                        onPress: () => openScreen('Overview'),
+                    }}
+                />
+            ) : null}
+        </Page>
+    );
+}
+
+export default function ImportScreen(): ReactNode {
+    const { t } = useTranslation();
+    const params = useScreenParams<'Import'>();
+    const setParams = useSetScreenParams<'Import'>();
+    const query = useYears();
+    const kind = IMPORT_KINDS.find((candidate) => candidate === params.kind) ?? 'students';
+    const openYears = query.data?.filter(({ isOpen }) => isOpen) ?? [];
+    const year = openYears.find(({ id }) => id === params.yearId) ?? findCurrentYear(openYears);
+
+    if (!year) {
+        return (
+            <Page title={t('imports.title')}>
+                <QueryView query={query}>{() => <NoYearState />}</QueryView>
+            </Page>
+        );
+    }
+    const toolbar = (
+        <>
+            <SegmentedControl
+                options={IMPORT_KINDS.map((value) => ({
+                    value,
+                    label: t(`imports.kinds.${value}`),
+                }))}
+                value={kind}
+                onChange={(value) => setParams({ kind: value })}
+            />
+            <YearChip
+                years={openYears}
+                yearId={year.id}
+                onChange={(yearId) => setParams({ yearId })}
+            />
+        </>
+    );
+    return <ImportPage key={`${kind} ${year.id}`} kind={kind} year={year} toolbar={toolbar} />;
+}

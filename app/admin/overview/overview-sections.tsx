@@ -1,0 +1,115 @@
+import type { ClassSummary, Lesson } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import QueryView from '@/components/layout/QueryView';
+import ExpandableSection from '@/components/setup/ExpandableSection';
+import IconWell from '@/components/ui/IconWell';
+import ListCard from '@/components/ui/ListCard';
+import ListRow from '@/components/ui/ListRow';
+import Pill from '@/components/ui/Pill';
+import Section from '@/components/ui/Section';
+import type { SchoolAttendance } from '@/hooks/use-absences';
+import { openScreen } from '@/src/navigation/navigate';
+import { mapQuery, type QueryState } from '@/src/utils/queryState';
+import { joinDetails } from '@/src/utils/text';
+
+type ClassesProps = { classes: ClassSummary[] };
+
+function openRollCall({ subjectId, date, lessonNo }: Lesson): void {
+    openScreen('SubjectBook', { subjectId, tab: 'roll-call', date, lessonNo: String(lessonNo) });
+}
+
+export function MissingRolls({ query }: { query: QueryState<SchoolAttendance> }): ReactNode {
+    const { t } = useTranslation();
+    const title = t('setup.overview.rollsNotTaken');
+    const empty = (
+        <Section title={title}>
+            <ListCard>
+                <ListRow
+                    leading={<IconWell icon="check" tone="success" />}
+                    title={t('setup.overview.allRollsTaken')}
+                    subtitle={t('setup.overview.allRollsTakenHint')}
+                />
+            </ListCard>
+        </Section>
+    );
+    return (
+        <QueryView
+            query={mapQuery(query, (data) => data.lessonsWithoutRoll)}
+            empty={empty}
+            hideStaleBanner
+        >
+            {(lessons) => (
+                <ExpandableSection
+                    title={title}
+                    items={lessons}
+                    renderRow={(lesson) => (
+                        <ListRow
+                            key={lesson.slotId}
+                            leading={<IconWell text={lesson.lessonNo} tone="caution" />}
+                            title={joinDetails(lesson.className, lesson.subjectName)}
+                            subtitle={joinDetails(
+                                lesson.start,
+                                lesson.teacherName,
+                                lesson.studentName,
+                            )}
+                            onPress={() => openRollCall(lesson)}
+                        />
+                    )}
+                />
+            )}
+        </QueryView>
+    );
+}
+
+export function UnassignedSubjects({ classes }: ClassesProps): ReactNode {
+    const { t } = useTranslation();
+    return (
+        <ExpandableSection
+            title={t('setup.overview.unassignedSubjects')}
+            items={classes.filter((summary) => summary.unassignedSubjectNames.length > 0)}
+            renderRow={({ id, name, unassignedSubjectNames }) => (
+                <ListRow
+                    key={id}
+                    leading={<IconWell icon="account-question-outline" tone="danger" />}
+                    title={name}
+                    subtitle={unassignedSubjectNames.join(', ')}
+                    onPress={() => openScreen('ClassDetail', { classId: id })}
+                />
+            )}
+        />
+    );
+}
+
+/** The classes with the smallest share of joined families come first. */
+export function FamiliesByClass({ classes }: ClassesProps): ReactNode {
+    const { t } = useTranslation();
+    const getShare = (summary: ClassSummary): number =>
+        summary.joinedFamilyCount / summary.studentCount;
+    return (
+        <ExpandableSection
+            title={t('setup.overview.familiesJoined')}
+            items={classes
+                .filter(({ studentCount }) => studentCount > 0)
+                .sort((first, second) => getShare(first) - getShare(second))}
+            renderRow={({ id, name, classTeacherName, joinedFamilyCount, studentCount }) => (
+                <ListRow
+                    key={id}
+                    leading={<IconWell icon="account-group-outline" />}
+                    title={name}
+                    subtitle={classTeacherName}
+                    trailing={
+                        <Pill
+                            tone={joinedFamilyCount === studentCount ? 'success' : 'gold'}
+                            label={t('setup.overview.share', {
+                                value: joinedFamilyCount,
+                                total: studentCount,
+                            })}
+                        />
+                    }
+                    onPress={() => openScreen('ClassInvites', { classId: id })}
+                />
+            )}
+        />
+    );
+}

@@ -1,0 +1,93 @@
+import type { ClassSummary } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import QueryView from '@/components/layout/QueryView';
+import SplitColumns from '@/components/setup/SplitColumns';
+import StatPair from '@/components/setup/StatPair';
+import StatTile from '@/components/ui/StatTile';
+import { useSchoolAttendance } from '@/hooks/use-absences';
+import { useToday } from '@/hooks/use-clock';
+import { useClassSummaries, useCurrentYear, useStaff } from '@/hooks/use-school';
+import { openScreen } from '@/src/navigation/navigate';
+import { combineQueries, mapQuery } from '@/src/utils/queryState';
+import HeroPage from '../../shell/hero-page';
+import { FamiliesByClass, MissingRolls, UnassignedSubjects } from './overview-sections';
+import SetupChecklist from './setup-checklist';
+
+const UNKNOWN_VALUE = '–';
+
+function sumClasses(classes: ClassSummary[], getCount: (summary: ClassSummary) => number): number {
+    return classes.reduce((sum, summary) => sum + getCount(summary), 0);
+}
+
+export default function OverviewScreen(): ReactNode {
+    const { t } = useTranslation();
+    const attendance = useSchoolAttendance(useToday());
+    const query = mapQuery(
+        combineQueries({ year: useCurrentYear(), staff: useStaff(), classes: useClassSummaries() }),
+        (data) => ({
+            ...data,
+            classes: data.classes.filter(({ yearId }) => yearId === data.year?.id),
+        }),
+    );
+    const classes = query.data?.classes ?? [];
+    const studentCount = sumClasses(classes, (summary) => summary.studentCount);
+    const joinedCount = sumClasses(classes, (summary) => summary.joinedFamilyCount);
+    const unassignedCount = sumClasses(classes, (summary) => summary.unassignedSubjectNames.length);
+    const missingRollCount = attendance.data?.lessonsWithoutRoll.length;
+
+    const stats = (
+        <>
+            <StatPair>
+                <StatTile
+                    label={t('setup.overview.familiesJoined')}
+                    value={query.data ? `${joinedCount}/${studentCount}` : UNKNOWN_VALUE}
+                    onPress={() => openScreen('ClassInvites')}
+                />
+                <StatTile
+                    label={t('setup.overview.absentToday')}
+                    value={attendance.data?.absentStudentCount ?? UNKNOWN_VALUE}
+                    onPress={() => openScreen('ClassAbsences')}
+                />
+            </StatPair>
+            <StatPair>
+                <StatTile
+                    label={t('setup.overview.rollsNotTaken')}
+                    value={missingRollCount ?? UNKNOWN_VALUE}
+                    tone={missingRollCount ? 'caution' : undefined}
+                />
+                <StatTile
+                    label={t('setup.overview.unassignedSubjects')}
+                    value={query.data ? unassignedCount : UNKNOWN_VALUE}
+                    tone={unassignedCount > 0 ? 'danger' : undefined}
+                    onPress={() => openScreen('Classes')}
+                />
+            </StatPair>
+        </>
+    );
+    const details = (
+        <>
+            <UnassignedSubjects classes={classes} />
+            <FamiliesByClass classes={classes} />
+        </>
+    );
+    return (
+        <HeroPage wide stats={stats}>
+            <QueryView query={query}>
+                {(school) => (
+                    <SplitColumns
+                        first={
+                            <>
+                                <SetupChecklist school={school} />
+                                {classes.some(({ lessonCount }) => lessonCount > 0) ? (
+                                    <MissingRolls query={attendance} />
+                                ) : null}
+                            </>
+                        }
+                        second={studentCount + unassignedCount > 0 ? details : null}
+                    />
+                )}
+            </QueryView>
+        </HeroPage>
+    );
+}

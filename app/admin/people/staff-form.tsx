@@ -1,0 +1,50 @@
+import { STAFF_ROLES, staffSchema, type Staff } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import ChoiceField from '@/components/forms/ChoiceField';
+import FormSheet from '@/components/forms/FormSheet';
+import TextField from '@/components/forms/TextField';
+import { useSave } from '@/hooks/use-save';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useMembership } from '@/hooks/use-session';
+import { goBack } from '@/src/navigation/navigate';
+import { staffApi } from '@/src/services/schoolApi';
+
+const RESOURCES = ['staff'];
+
+type Props = { staff?: Staff; onClose: () => void };
+
+export default function StaffForm({ staff, onClose }: Props): ReactNode {
+    const { t } = useTranslation();
+    const { schoolId } = useMembership();
+    const createStaff = useSave(staffApi.create, RESOURCES);
+    const updateStaff = useSave(staffApi.update, RESOURCES);
+    const deleteStaff = useSave(staffApi.remove, RESOURCES);
+    const form = useSchemaForm(staffSchema, staff ?? { schoolId, fullName: '', role: 'teacher' });
+    return (
+        <FormSheet
+            title={t(staff ? 'setup.staff.edit' : 'setup.staff.add')}
+            form={form}
+            onSubmit={(values) =>
+                staff ? updateStaff({ ...values, id: staff.id }) : createStaff(values)
+            }
+            onDelete={staff && (() => deleteStaff(staff.id).then(goBack))}
+            onClose={onClose}
+        >
+            <TextField
+                control={form.control}
+                name="fullName"
+                label={t('setup.fullName')}
+                autoCapitalize="words"
+                autoCorrect={false}
+            />
+            <ChoiceField
+                control={form.control}
+                name="role"
+                label={t('setup.staff.role')}
+                hint={t('setup.staff.roleHint')}
+                options={STAFF_ROLES.map((value) => ({ value, label: t(`common.roles.${value}`) }))}
+            />
+        </FormSheet>
+    );
+}

@@ -1,0 +1,163 @@
+import {
+    getDefaultSurname,
+    type StudentDetails,
+    type StudentEnrolment,
+    type StudentInput,
+} from '@zvono/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import QueryView from '@/components/layout/QueryView';
+import PersonCard from '@/components/setup/PersonCard';
+import SplitColumns from '@/components/setup/SplitColumns';
+import IconWell from '@/components/ui/IconWell';
+import ListCard from '@/components/ui/ListCard';
+import ListRow from '@/components/ui/ListRow';
+import Pill from '@/components/ui/Pill';
+import RoundButton from '@/components/ui/RoundButton';
+import Section from '@/components/ui/Section';
+import { useStudentDetails } from '@/hooks/use-school';
+import { useFormat } from '@/src/i18n/useFormat';
+import { openScreen, useScreenParams } from '@/src/navigation/navigate';
+import { joinDetails } from '@/src/utils/text';
+import Page from '../../shell/page';
+import PersonAccess from '../invites/person-access';
+import { MoveStudentForm, StudentLeavingForm } from './enrolment-forms';
+import StudentForm from './student-form';
+
+type FormName = 'edit' | 'move' | 'leave';
+type ProfileProps = { student: StudentDetails; onOpenForm: (form: FormName) => void };
+
+/** The surname field starts empty when it is the default, so that it follows a corrected name. */
+function buildFormValues(student: StudentDetails): Partial<StudentInput> {
+    const hasDefaultSurname = student.surname === getDefaultSurname(student.fullName);
+    return {
+        ...student,
+        classId: student.enrolments.at(0)?.classId,
+        surname: hasDefaultSurname ? '' : student.surname,
+    };
+}
+
+function EnrolmentRow({ enrolment }: { enrolment: StudentEnrolment }): ReactNode {
+    const { t } = useTranslation();
+    const { formatDate } = useFormat();
+    const { classId, className, yearLabel, startDate, endDate, endReason } = enrolment;
+    const start = formatDate(startDate, 'numeric');
+    return (
+        <ListRow
+            title={joinDetails(className, yearLabel)}
+            subtitle={
+                endDate
+                    ? `${start} – ${formatDate(endDate, 'numeric')}`
+                    : t('setup.students.since', { date: start })
+            }
+            trailing={
+                <Pill
+                    tone={endReason ? 'neutral' : 'success'}
+                    label={t(`setup.students.endReasons.${endReason ?? 'current'}`)}
+                />
+            }
+            onPress={() => openScreen('ClassDetail', { classId })}
+        />
+    );
+}
+
+function StudentProfile({ student, onOpenForm }: ProfileProps): ReactNode {
+    const { t } = useTranslation();
+    const { formatDate } = useFormat();
+    const facts = [
+        { label: t('setup.students.studentNo'), value: student.studentNo },
+        { label: t('setup.students.birthDate'), value: formatDate(student.birthDate, 'long') },
+        { label: t('setup.students.programme'), value: student.programme },
+    ];
+    return (
+        <>
+            <PersonCard
+                label={student.className ?? t('setup.students.notEnrolled')}
+                name={student.fullName}
+                facts={facts}
+            />
+            <ListCard>
+                <ListRow
+                    leading={<IconWell icon="card-account-details-outline" />}
+                    title={t('setup.students.recordBook')}
+                    subtitle={t('setup.students.recordBookHint')}
+                    onPress={() => openScreen('StudentRecordBook', { studentId: student.id })}
+                />
+                <ListRow
+                    leading={<IconWell icon="swap-horizontal" />}
+                    title={t(student.classId ? 'setup.students.move' : 'setup.students.enrolAgain')}
+                    onPress={() => onOpenForm('move')}
+                />
+                {student.classId ? (
+                    <ListRow
+                        leading={<IconWell icon="exit-to-app" tone="danger" />}
+                        title={t('setup.students.leave')}
+                        onPress={() => onOpenForm('leave')}
+                    />
+                ) : null}
+            </ListCard>
+        </>
+    );
+}
+
+export default function StudentDetailScreen(): ReactNode {
+    const { t } = useTranslation();
+    const { studentId } = useScreenParams<'StudentDetail'>();
+    const query = useStudentDetails(studentId);
+    const [openForm, setOpenForm] = useState<FormName>();
+    const closeForm = (): void => setOpenForm(undefined);
+
+    return (
+        <Page
+            wide
+            title={t('common.student')}
+            action={
+                query.data ? (
+                    <RoundButton
+                        icon="pencil-outline"
+                        label={t('setup.students.edit')}
+                        onPress={() => setOpenForm('edit')}
+                    />
+                ) : null
+            }
+        >
+            <QueryView query={query}>
+                {(student) => (
+                    <>
+                        <SplitColumns
+                            first={<StudentProfile student={student} onOpenForm={setOpenForm} />}
+                            second={
+                                <>
+                                    <PersonAccess studentId={studentId} />
+                                    <Section title={t('setup.students.history')}>
+                                        <ListCard>
+                                            {student.enrolments.map((enrolment) => (
+                                                <EnrolmentRow
+                                                    key={enrolment.id}
+                                                    enrolment={enrolment}
+                                                />
+                                            ))}
+                                        </ListCard>
+                                    </Section>
+                                </>
+                            }
+                        />
+                        {openForm === 'edit' ? (
+                            <StudentForm
+                                studentId={studentId}
+                                initialValues={buildFormValues(student)}
+                                onClose={closeForm}
+                            />
+                        ) : null}
+                        {openForm === 'move' ? (
+                            <MoveStudentForm student={student} onClose={closeForm} />
+                        ) : null}
+                        {openForm === 'leave' ? (
+                            <StudentLeavingForm student={student} onClose={closeForm} />
+                        ) : null}
+                    </>
+                )}
+            </QueryView>
+        </Page>
+    );
+}

@@ -1,0 +1,84 @@
+import { matchesSearch, type Student } from '@zvono/contract';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import SelectChip from '@/components/forms/SelectChip';
+import QueryView from '@/components/layout/QueryView';
+import Row from '@/components/layout/Row';
+import RecordList from '@/components/setup/RecordList';
+import AppText from '@/components/ui/AppText';
+import EmptyState from '@/components/ui/EmptyState';
+import { useStudents } from '@/hooks/use-school';
+import { useMembership } from '@/hooks/use-session';
+import { mapQuery } from '@/src/utils/queryState';
+import { useClassOptions } from '../classes/use-options';
+import ImportButton from '../imports/import-button';
+import AddStudentButton from './add-student-button';
+import { useStudentView } from './use-student-view';
+
+/** A class id, null for former students, or undefined for every class. */
+type ClassSelection = string | null | undefined;
+type Props = { search: string; noResults: ReactElement };
+
+/** With every class selected, former students are listed only as search results. */
+function filterStudents(students: Student[], classId: ClassSelection, search: string): Student[] {
+    return students.filter((student) => {
+        const isInScope =
+            classId === undefined
+                ? student.classId !== null || search !== ''
+                : student.classId === classId;
+        return (
+            isInScope &&
+            (!search || matchesSearch(`${student.fullName} ${student.studentNo}`, search))
+        );
+    });
+}
+
+export default function StudentDirectory({ search, noResults }: Props): ReactNode {
+    const { t } = useTranslation();
+    const view = useStudentView();
+    const classOptions = useClassOptions(({ isOpen }) => isOpen);
+    const [classId, setClassId] = useState<ClassSelection>();
+    const query = mapQuery(useStudents({ schoolId: useMembership().schoolId }), (students) =>
+        filterStudents(students, classId, search),
+    );
+
+    const header = (
+        <Row wrap>
+            <AddStudentButton classId={classId ?? undefined} />
+            <ImportButton kind="students" />
+            <SelectChip
+                label={t('common.class')}
+                options={[
+                    { value: undefined, label: t('setup.students.allClasses') },
+                    ...classOptions,
+                    { value: null, label: t('setup.students.former') },
+                ]}
+                value={classId}
+                onChange={setClassId}
+            />
+            <AppText variant="caption" color="muted">
+                {t('common.studentCount', { count: query.data?.length ?? 0 })}
+            </AppText>
+        </Row>
+    );
+    const noStudents = (
+        <EmptyState
+            icon="account-school-outline"
+            title={t('setup.students.empty')}
+            message={classId === null ? undefined : t('setup.students.emptyHint')}
+        />
+    );
+
+    return (
+        <QueryView query={query}>
+            {(students) => (
+                <RecordList
+                    view={view}
+                    items={students}
+                    header={header}
+                    empty={search ? noResults : noStudents}
+                />
+            )}
+        </QueryView>
+    );
+}

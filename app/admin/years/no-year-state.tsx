@@ -1,0 +1,25 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import EmptyState from '@/components/ui/EmptyState';
+import YearForm from './year-form';
+
+/** The empty state of a screen that needs a school year. */
+export default function NoYearState(): ReactNode {
+    const { t } = useTranslation();
+    const [isFormOpen, setIsFormOpen] = useState(false);
+    return (
+        <>
+            <EmptyState
+                icon="calendar-range"
+                title={t('setup.years.empty')}
+                message={t('setup.years.emptyHint')}
+                action={{
+                    label: t('setup.years.add'),
+                    icon: 'plus',
+                    onPress: () => setIsFormOpen(true),
+                }}
+            />
+            {isFormOpen ? <YearForm onClose={() => setIsFormOpen(false)} /> : null}
+        </>
+    );
+}

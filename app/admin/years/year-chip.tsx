@@ -1,0 +1,21 @@
+import type { SchoolYear } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import SelectChip from '@/components/forms/SelectChip';
+
+type Props = { years: SchoolYear[]; yearId: string; onChange: (yearId: string) => void };
+
+/** Renders nothing when there is only one year to choose. */
+export default function YearChip({ years, yearId, onChange }: Props): ReactNode {
+    const { t } = useTranslation();
+    if (years.length < 2) return null;
+    return (
+        <SelectChip
+            icon="calendar-range"
+            label={t('common.schoolYear')}
+            options={years.map(({ id, label }) => ({ value: id, label }))}
+            value={yearId}
+            onChange={onChange}
+        />
+    );
+}

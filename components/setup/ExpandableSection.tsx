@@ -1,0 +1,30 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import ListCard from '../ui/ListCard';
+import Section from '../ui/Section';
+
+const COLLAPSED_ROW_COUNT = 5;
+
+type Props<Item> = { title: string; items: Item[]; renderRow: (item: Item) => ReactElement };
+
+/** The first rows of a list, with an action that shows the rest. Renders nothing without items. */
+export default function ExpandableSection<Item>({
+    title,
+    items,
+    renderRow,
+}: Props<Item>): ReactNode {
+    const { t } = useTranslation();
+    const [isExpanded, setIsExpanded] = useState(false);
+    if (items.length === 0) return null;
+    const toggle = {
+        label: t(isExpanded ? 'setup.overview.showFewer' : 'common.seeAll'),
+        onPress: () => setIsExpanded(!isExpanded),
+    };
+    return (
+        <Section title={title} action={items.length > COLLAPSED_ROW_COUNT ? toggle : undefined}>
+            <ListCard>
+                {(isExpanded ? items : items.slice(0, COLLAPSED_ROW_COUNT)).map(renderRow)}
+            </ListCard>
+        </Section>
+    );
+}

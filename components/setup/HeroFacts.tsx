@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '@/src/theme';
+import Column from '../layout/Column';
+import Row from '../layout/Row';
+import AppText from '../ui/AppText';
+
+type Props = { facts: { label: string; value: string }[] };
+
+/** Labelled values for a HeroCard. Empty values are left out. */
+export default function HeroFacts({ facts }: Props): ReactNode {
+    return (
+        <Row wrap style={styles.facts}>
+            {facts
+                .filter(({ value }) => value)
+                .map(({ label, value }) => (
+                    <Column key={label} style={styles.fact}>
+                        <AppText variant="caption" color="heroMuted">
+                            {label}
+                        </AppText>
+                        <AppText variant="strong" color="heroText" selectable>
+                            {value}
+                        </AppText>
+                    </Column>
+                ))}
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({
+    facts: { columnGap: spacing.xl },
+    fact: { maxWidth: '100%' },
+});

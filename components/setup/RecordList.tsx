@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useIsWide } from '@/src/theme';
+import VirtualList from '../layout/VirtualList';
+import { TableHeader } from '../ui/Table';
+import RecordRow, { type RecordView } from './RecordRow';
+
+type Props<Item> = {
+    view: RecordView<NoInfer<Item>>;
+    items: Item[];
+    header?: ReactNode;
+    empty?: ReactElement;
+};
+
+/** Its screen needs `scroll={false}`. */
+export default function RecordList<Item extends { id: string }>({
+    view,
+    ...list
+}: Props<Item>): ReactNode {
+    const isWide = useIsWide();
+    return (
+        <VirtualList
+            {...list}
+            firstRow={isWide ? <TableHeader columns={view.columns} /> : null}
+            renderRow={(item) => <RecordRow view={view} item={item} />}
+        />
+    );
+}
