@@ -1,8 +1,11 @@
-import { isFamilyMembership, type CalendarEvent, type CalendarFilter } from '@zvono/contract';
+import { isFamilyMembership, type CalendarEvent, type CalendarFilter, type CalendarSources } from '@zvono/contract';
 import { calendarEventsApi } from '@/src/services/calendarApi';
-import type { QueryState } from '@/src/utils/queryState';
+import { combineQueries, mapQuery, type QueryState } from '@/src/utils/queryState';
 import { defineQuery, useApiQuery } from './use-api-query';
+import { useCurrentYear } from './use-school';
 import { useMembership } from './use-session';
+import { useStudentTests, useTests } from './use-tests';
+import { useDayExceptions, useStudentTimetable } from './use-timetable';
 
 const calendarEventsQuery = defineQuery('calendar-events', calendarEventsApi.list, [
     'calendar-events',
@@ -19,4 +22,21 @@ export function useCalendarFilter(): CalendarFilter {
 /** The school and class events of the active membership and, for a family, the login's reminders. */
 export function useCalendarEvents(): QueryState<CalendarEvent[]> {
     return useApiQuery(calendarEventsQuery, useCalendarFilter());
+}
+
+/** Drawn from queries that Home stores, so it reads offline. */
+export function useStudentCalendar(): QueryState<CalendarSources> {
+    return combineQueries({
+        events: useCalendarEvents(),
+        tests: useStudentTests(),
+        exceptions: mapQuery(useStudentTimetable(), (timetable) => timetable.exceptions),
+    });
+}
+
+export function useStaffCalendar(): QueryState<CalendarSources> {
+    const year = useCurrentYear().data;
+    // The tests need the year's id, so the rest is shown without waiting for them.
+    const tests = useTests(year ? { yearId: year.id } : null).data ?? [];
+    const query = combineQueries({ events: useCalendarEvents(), exceptions: useDayExceptions() });
+    return mapQuery(query, (sources) => ({ ...sources, tests }));
 }

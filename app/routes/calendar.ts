@@ -1,4 +1,5 @@
-import type { ScreenTable } from '@/src/navigation/types';
+import { ALL_ROLES, type ScreenTable } from '@/src/navigation/types';
+import CalendarTile from '../school/calendar/calendar-tile';
 
 declare global {
     interface ScreenParams {
@@ -6,4 +7,6 @@ declare global {
     }
 }
 
-export const calendarScreens = {} satisfies ScreenTable;
+export const calendarScreens = {
+    Calendar: { path: 'calendar', audiences: ALL_ROLES, load: () => import('../school/calendar/calendar'), tile: CalendarTile },
+} satisfies ScreenTable;

@@ -1,3 +1,5 @@
+export * from './entries';
+export * from './eventForm';
 export * from './events';
 export * from './eventTimes';
 export * from './refusals';

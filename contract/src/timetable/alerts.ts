@@ -1,18 +1,17 @@
 import {
     formatDate,
-    formatWeekday,
     localizeText,
     type AlertTable,
     type Language,
     type TextParams,
 } from '../core';
+import { formatDateSpan, formatFollowedWeekday } from './labels';
 
 const TEXTS = {
     holiday: { en: 'No school', sr: 'Нема наставе' },
     makeUpDay: { en: 'Make-up day', sr: 'Надокнада наставе' },
     lessonCancelled: { en: 'Lesson cancelled', sr: 'Час је отказан' },
     lessonChanged: { en: 'Timetable change', sr: 'Измјена распореда' },
-    follows: { en: '{{weekday}}’s timetable', sr: 'распоред: {{weekday}}' },
     lessonNo: { en: 'lesson {{lessonNo}}', sr: '{{lessonNo}}. час' },
     substitute: { en: 'substitute: {{substituteName}}', sr: 'замјена: {{substituteName}}' },
     room: { en: 'room: {{room}}', sr: 'учионица: {{room}}' },
@@ -39,28 +38,21 @@ function formatLessonBody(params: TextParams, language: Language): string {
 }
 
 export const timetableAlerts: AlertTable = {
-    holiday(params, language) {
-        const dates =
-            params.date === params.endDate ? [params.date] : [params.date, params.endDate];
-        return {
-            title: localizeText(TEXTS.holiday, language),
-            body: formatBody(params.studentName, [
-                params.name,
-                dates.map((date) => formatAlertDate(date, language)).join(' – '),
-            ]),
-        };
-    },
-    make_up_day(params, language) {
-        const weekday = formatWeekday(Number(params.followsWeekday), language);
-        return {
-            title: localizeText(TEXTS.makeUpDay, language),
-            body: formatBody(params.studentName, [
-                params.name,
-                formatAlertDate(params.date, language),
-                localizeText(TEXTS.follows, language, { weekday }),
-            ]),
-        };
-    },
+    holiday: (params, language) => ({
+        title: localizeText(TEXTS.holiday, language),
+        body: formatBody(params.studentName, [
+            params.name,
+            formatDateSpan({ startDate: String(params.date), endDate: String(params.endDate) }, language),
+        ]),
+    }),
+    make_up_day: (params, language) => ({
+        title: localizeText(TEXTS.makeUpDay, language),
+        body: formatBody(params.studentName, [
+            params.name,
+            formatAlertDate(params.date, language),
+            formatFollowedWeekday(Number(params.followsWeekday), language),
+        ]),
+    }),
     lesson_cancelled: (params, language) => ({
         title: localizeText(TEXTS.lessonCancelled, language),
         body: formatLessonBody(params, language),

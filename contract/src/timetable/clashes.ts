@@ -21,6 +21,10 @@ export type TimetableClash = {
     other: Pick<SlotDetails, 'className' | 'subjectName' | 'lessonNo'>;
 };
 
+export function isForWholeClass(slot: Pick<SlotDetails, 'wholeClass' | 'studentId'>): boolean {
+    return slot.wholeClass && slot.studentId === null;
+}
+
 export function hasTimeOverlap(first: LessonTimes, second: LessonTimes): boolean {
     return first.start < second.end && second.start < first.end;
 }
@@ -46,7 +50,7 @@ function listSharedAttendees(
     other: SlotDetails,
 ): string[] {
     if (draft.classId !== other.classId) return [];
-    if ([draft, other].some((slot) => slot.wholeClass && !slot.studentId)) {
+    if ([draft, other].some(isForWholeClass)) {
         return [other.studentName ?? other.className];
     }
 

@@ -17,6 +17,11 @@ function getEffectiveWeekday(timetable: Timetable, date: IsoDate): number | null
     return exception ? exception.followsWeekday : getWeekday(date);
 }
 
+/** False on a holiday and outside the school year. */
+export function isSchoolOpen(timetable: Timetable, date: IsoDate): boolean {
+    return getEffectiveWeekday(timetable, date) !== null;
+}
+
 /** The lessons on `date` in order of time, cancelled ones included. */
 export function getLessonsOnDate(timetable: Timetable, date: IsoDate): Lesson[] {
     const effectiveWeekday = getEffectiveWeekday(timetable, date);

@@ -80,9 +80,9 @@ const dayExceptionFieldsSchema = z.object({
     endDate: dateSchema,
     followsWeekday: schoolWeekdaySchema.nullish(),
 });
-export const dayExceptionSchema = dayExceptionFieldsSchema.extend({
-    schoolId: idSchema.optional(),
-});
+export const dayExceptionSchema = dayExceptionFieldsSchema
+    .extend({ schoolId: idSchema.optional(), endDate: dateSchema.nullish() })
+    .transform((input) => ({ ...input, endDate: input.endDate ?? input.startDate }));
 export type DayExceptionInput = z.infer<typeof dayExceptionSchema>;
 export const dayExceptionPatchSchema = dayExceptionFieldsSchema.partial();
 

@@ -30,3 +30,14 @@ export function findSlotTimes(
     if (slot.start && slot.end) return { start: slot.start, end: slot.end };
     return findBellSchedule(timetable, slot.classId, rotation)?.periods[slot.lessonNo - 1];
 }
+
+/** A lesson's bell period in each week of the rotation; empty unless both weeks have one. */
+export function listBellTimes(
+    timetable: Pick<Timetable, 'shifts' | 'bellSchedules'>,
+    classId: string,
+    lessonNo: number,
+): LessonTimes[] {
+    const slot = { classId, lessonNo, start: null, end: null };
+    const periods = WEEK_ROTATIONS.map((rotation) => findSlotTimes(timetable, slot, rotation));
+    return periods.every((period) => period !== undefined) ? periods : [];
+}

@@ -1,0 +1,42 @@
+import type { BellSchedule } from '@zvono/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Page from '@/app/shell/page';
+import QueryView from '@/components/layout/QueryView';
+import BellScheduleCard from '@/components/timetable/BellScheduleCard';
+import Banner from '@/components/ui/Banner';
+import Button from '@/components/ui/Button';
+import EmptyState from '@/components/ui/EmptyState';
+import { useCurrentYear } from '@/hooks/use-school';
+import { useBellSchedules } from '@/hooks/use-timetable';
+import BellScheduleForm from './bell-schedule-form';
+import ClassShifts from './class-shifts';
+
+export default function BellSchedulesScreen(): ReactNode {
+    const { t } = useTranslation();
+    const query = useBellSchedules();
+    const year = useCurrentYear().data;
+    const [form, setForm] = useState<{ schedule?: BellSchedule } | null>(null);
+    return (
+        <Page
+            title={t('timetableSetup.bells.title')}
+            footer={<Button icon="plus" label={t('timetableSetup.bells.add')} onPress={() => setForm({})} />}
+        >
+            <QueryView
+                query={query}
+                empty={<EmptyState icon="bell-ring-outline" title={t('timetableSetup.bells.empty')} message={t('timetableSetup.bells.emptyHint')} />}
+            >
+                {(schedules) => (
+                    <>
+                        {schedules.map((schedule, index) => (
+                            <BellScheduleCard key={schedule.id} schedule={schedule} isDefault={index === 0} onPress={() => setForm({ schedule })} />
+                        ))}
+                        {year && schedules.length > 1 ? <ClassShifts yearId={year.id} /> : null}
+                        {schedules.length === 1 ? <Banner tone="info" message={t('timetableSetup.bells.singleHint')} /> : null}
+                    </>
+                )}
+            </QueryView>
+            {form ? <BellScheduleForm schedule={form.schedule} isFirst={!query.data?.length} onClose={() => setForm(null)} /> : null}
+        </Page>
+    );
+}

@@ -1,0 +1,66 @@
+import { getLessonsOnDate, type Lesson, type Timetable } from '@zvono/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import QueryView from '@/components/layout/QueryView';
+import SchoolLessonList from '@/components/timetable/SchoolLessonList';
+import AppText from '@/components/ui/AppText';
+import Column from '@/components/layout/Column';
+import EmptyState from '@/components/ui/EmptyState';
+import Section from '@/components/ui/Section';
+import { useToday } from '@/hooks/use-clock';
+import { useCurrentYear } from '@/hooks/use-school';
+import { useSchoolTimetable } from '@/hooks/use-timetable';
+import { useFormat } from '@/src/i18n/useFormat';
+import { openScreen } from '@/src/navigation/navigate';
+import LessonChangeForm from './lesson-change-form';
+import LessonPicker from './lesson-picker';
+
+function NoTimetable(): ReactNode {
+    const { t } = useTranslation();
+    return (
+        <EmptyState
+            icon="calendar-clock-outline"
+            title={t('timetable.free.noTimetable')}
+            message={t('timetableSetup.changes.noTimetableHint')}
+            action={{ label: t('timetableSetup.changes.openEditor'), onPress: () => openScreen('TimetableEditor') }}
+        />
+    );
+}
+
+function LessonChangeEditor({ timetable }: { timetable: Timetable }): ReactNode {
+    const { t } = useTranslation();
+    const { formatDay } = useFormat();
+    const today = useToday();
+    const [editedLesson, setEditedLesson] = useState<Lesson | null>(null);
+    const upcomingDays = [...new Set(timetable.changes.map(({ date }) => date))]
+        .filter((date) => date >= today)
+        .map((date) => ({ date, lessons: getLessonsOnDate(timetable, date).filter(({ change }) => change) }))
+        .filter(({ lessons }) => lessons.length > 0);
+    return (
+        <>
+            <LessonPicker timetable={timetable} onSelect={setEditedLesson} />
+            {upcomingDays.length > 0 ? (
+                <Section title={t('timetableSetup.changes.upcoming')}>
+                    {upcomingDays.map(({ date, lessons }) => (
+                        <Column key={date} gap="xs">
+                            <AppText variant="label" color="accent">{formatDay(date, today, 'longWithWeekday')}</AppText>
+                            <SchoolLessonList lessons={lessons} onSelect={setEditedLesson} />
+                        </Column>
+                    ))}
+                </Section>
+            ) : null}
+            {editedLesson ? <LessonChangeForm timetable={timetable} lesson={editedLesson} onClose={() => setEditedLesson(null)} /> : null}
+        </>
+    );
+}
+
+export default function LessonChanges(): ReactNode {
+    const yearQuery = useCurrentYear();
+    const timetableQuery = useSchoolTimetable(yearQuery.data?.id);
+    if (!yearQuery.data) return <QueryView query={yearQuery}>{() => <NoTimetable />}</QueryView>;
+    return (
+        <QueryView query={timetableQuery}>
+            {(timetable) => (timetable.slots.length > 0 ? <LessonChangeEditor timetable={timetable} /> : <NoTimetable />)}
+        </QueryView>
+    );
+}

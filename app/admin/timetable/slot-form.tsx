@@ -1,0 +1,155 @@
+import {
+    findSlotClashes,
+    formatWeekday,
+    LESSON_NUMBERS,
+    listBellTimes,
+    Refusal,
+    SCHOOL_WEEKDAYS,
+    timetableSlotSchema,
+    type SchoolTimetable,
+    type SlotDetails,
+    type Subject,
+    type TimetableSlotInput,
+} from '@zvono/contract';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import DateTimeField from '@/components/forms/DateTimeField';
+import FormSheet from '@/components/forms/FormSheet';
+import SelectField from '@/components/forms/SelectField';
+import TextField from '@/components/forms/TextField';
+import ClashList from '@/components/timetable/ClashList';
+import FieldPair from '@/components/timetable/FieldPair';
+import { formatCell, type GridCell } from '@/components/timetable/gridCells';
+import SwitchRow from '@/components/ui/SwitchRow';
+import { useSave } from '@/hooks/use-save';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useStudents } from '@/hooks/use-school';
+import { useFormat } from '@/src/i18n/useFormat';
+import { timetableSlotsApi } from '@/src/services/timetableApi';
+import { formatTimes } from '@/src/utils/lessonText';
+import SlotSubjectField from './slot-subject-field';
+
+const RESOURCES = ['timetable-slots'];
+
+type Props = {
+    classId: string;
+    timetable: SchoolTimetable;
+    subjects: Subject[];
+    cell: GridCell;
+    /** The slot to edit. Without it the form adds one. */
+    slot?: SlotDetails;
+    onClose: () => void;
+};
+
+/** A new slot's own times start as those of the class's other lessons with that number. */
+function buildDefaultValues({ classId, timetable, cell, slot }: Props): Partial<TimetableSlotInput> {
+    const timesSource =
+        slot ?? timetable.slots.find((other) => other.classId === classId && other.lessonNo === cell.lessonNo && other.start);
+    return {
+        classId,
+        weekday: cell.weekday,
+        lessonNo: cell.lessonNo,
+        subjectId: slot?.subjectId,
+        studentId: slot?.studentId ?? null,
+        room: slot?.room ?? '',
+        start: timesSource?.start ?? null,
+        end: timesSource?.end ?? null,
+    };
+}
+
+export default function SlotForm(props: Props): ReactNode {
+    const { classId, timetable, subjects, slot, onClose } = props;
+    const { t } = useTranslation();
+    const { language } = useFormat();
+    const createSlot = useSave(timetableSlotsApi.create, RESOURCES);
+    const updateSlot = useSave(timetableSlotsApi.update, RESOURCES);
+    const deleteSlot = useSave(timetableSlotsApi.remove, RESOURCES);
+
+    const form = useSchemaForm(timetableSlotSchema, buildDefaultValues(props));
+    const { control } = form;
+    const [weekday, lessonNo, subjectId, studentId = null, room = '', start = null, end = null] = useWatch({
+        control,
+        name: ['weekday', 'lessonNo', 'subjectId', 'studentId', 'room', 'start', 'end'],
+    });
+    const subject = subjects.find(({ id }) => id === subjectId);
+    const students = useStudents(subject ? { subjectId } : null).data ?? [];
+
+    const [prefersOwnTimes, setPrefersOwnTimes] = useState(Boolean(slot?.start));
+    const bellTimes = listBellTimes(timetable, classId, lessonNo);
+    const hasOwnTimes = prefersOwnTimes || bellTimes.length === 0;
+    const times = hasOwnTimes ? { start, end } : { start: null, end: null };
+
+    const clashes = subject
+        ? findSlotClashes(timetable, {
+              id: slot?.id, classId, weekday, lessonNo, subjectId, studentId, room, ...times,
+              teacherId: subject.teacherId, wholeClass: subject.wholeClass,
+          })
+        : [];
+    // The server refuses this clash, so the button does not offer to save in spite of it.
+    const isLessonTaken = clashes.some(({ kind, other }) => kind === 'student' && other.lessonNo === lessonNo);
+
+    function saveSlot(values: TimetableSlotInput): Promise<unknown> {
+        if (hasOwnTimes && !start) throw new Refusal('required', { field: 'start' });
+        const input = { ...values, ...times };
+        return slot ? updateSlot({ ...input, id: slot.id }) : createSlot(input);
+    }
+
+    return (
+        <FormSheet
+            form={form}
+            eyebrow={formatCell(t, language, { weekday, lessonNo })}
+            title={t(slot ? 'timetableSetup.editor.editLesson' : 'timetableSetup.editor.newLesson')}
+            submitLabel={clashes.length > 0 && !isLessonTaken ? t('timetableSetup.saveAnyway') : undefined}
+            onSubmit={saveSlot}
+            onDelete={slot && (() => deleteSlot(slot.id))}
+            deleteMessage={t('timetableSetup.editor.deleteMessage')}
+            onClose={onClose}
+        >
+            <SlotSubjectField form={form} subjects={subjects} slots={timetable.slots} />
+            <ClashList clashes={clashes} />
+            {bellTimes.length > 0 ? (
+                <SwitchRow
+                    title={t('timetableSetup.editor.ownTimes')}
+                    subtitle={t('timetableSetup.editor.bellTimes', { times: [...new Set(bellTimes.map(formatTimes))].join(' / ') })}
+                    value={prefersOwnTimes}
+                    onChange={setPrefersOwnTimes}
+                />
+            ) : null}
+            {hasOwnTimes ? (
+                <FieldPair>
+                    <DateTimeField control={control} name="start" mode="time" label={t('timetable.start')} />
+                    <DateTimeField control={control} name="end" mode="time" label={t('timetable.end')} />
+                </FieldPair>
+            ) : null}
+            <FieldPair>
+                <TextField control={control} name="room" label={t('timetableSetup.room')} />
+                <SelectField
+                    control={control}
+                    name="studentId"
+                    label={t('timetableSetup.editor.attendees')}
+                    options={[
+                        { value: null, label: t(subject?.wholeClass === false ? 'timetableSetup.editor.wholeGroup' : 'timetableSetup.editor.wholeClass') },
+                        ...students.map(({ id, fullName }) => ({ value: id, label: fullName, description: t('timetableSetup.editor.individual') })),
+                    ]}
+                />
+            </FieldPair>
+            {slot ? (
+                <FieldPair>
+                    <SelectField
+                        control={control}
+                        name="weekday"
+                        label={t('timetableSetup.editor.day')}
+                        options={SCHOOL_WEEKDAYS.map((value) => ({ value, label: formatWeekday(value, language) }))}
+                    />
+                    <SelectField
+                        control={control}
+                        name="lessonNo"
+                        label={t('timetableSetup.editor.lesson')}
+                        options={LESSON_NUMBERS.map((value) => ({ value, label: t('timetable.lessonNo', { lessonNo: value }) }))}
+                    />
+                </FieldPair>
+            ) : null}
+        </FormSheet>
+    );
+}

@@ -1,0 +1,59 @@
+import { SATURDAY, SCHOOL_WEEKDAYS } from '@zvono/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Page from '@/app/shell/page';
+import ManagedClassPage, { type ManagedClassProps } from '@/app/teacher/managed-class-page';
+import QueryView from '@/components/layout/QueryView';
+import Row from '@/components/layout/Row';
+import Chip from '@/components/ui/Chip';
+import EmptyState from '@/components/ui/EmptyState';
+import { useSubjects } from '@/hooks/use-school';
+import { useSchoolTimetable } from '@/hooks/use-timetable';
+import { openScreen } from '@/src/navigation/navigate';
+import { combineQueries } from '@/src/utils/queryState';
+import ClassWeek from './class-week';
+
+function ClassEditor({ schoolClass, classPicker }: ManagedClassProps): ReactNode {
+    const { t } = useTranslation();
+    const [isSaturdayAdded, setIsSaturdayAdded] = useState(false);
+    const classId = schoolClass.id;
+    const query = combineQueries({
+        timetable: useSchoolTimetable(schoolClass.yearId),
+        subjects: useSubjects({ classId }),
+    });
+    const hasSaturday =
+        isSaturdayAdded ||
+        query.data?.timetable.slots.some((slot) => slot.classId === classId && slot.weekday === SATURDAY);
+    const weekdays = SCHOOL_WEEKDAYS.filter((weekday) => hasSaturday || weekday < SATURDAY);
+
+    return (
+        <Page wide title={t('timetable.title')} eyebrow={`${t('common.class')} ${schoolClass.name}`}>
+            <Row wrap>
+                {classPicker}
+                <Chip icon="bell-ring-outline" label={t('timetableSetup.editor.bells')} onPress={() => openScreen('BellSchedules')} />
+                {hasSaturday ? null : (
+                    <Chip icon="plus" label={t('timetableSetup.editor.saturday')} onPress={() => setIsSaturdayAdded(true)} />
+                )}
+            </Row>
+            <QueryView query={query}>
+                {({ timetable, subjects }) =>
+                    subjects.length > 0 ? (
+                        <ClassWeek classId={classId} timetable={timetable} subjects={subjects} weekdays={weekdays} />
+                    ) : (
+                        <EmptyState
+                            icon="book-open-variant"
+                            title={t('timetableSetup.editor.noSubjects')}
+                            message={t('timetableSetup.editor.noSubjectsHint')}
+                            action={{ label: t('timetableSetup.editor.openClasses'), onPress: () => openScreen('Classes') }}
+                        />
+                    )
+                }
+            </QueryView>
+        </Page>
+    );
+}
+
+export default function TimetableEditorScreen(): ReactNode {
+    const { t } = useTranslation();
+    return <ManagedClassPage title={t('timetable.title')}>{(props) => <ClassEditor {...props} />}</ManagedClassPage>;
+}

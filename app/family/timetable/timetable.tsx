@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import WeekPage from '@/app/school/timetable/week-page';
+import { useActiveStudent } from '@/hooks/use-session';
+import { useStudentTimetable } from '@/hooks/use-timetable';
+import { useStudentActivities } from '@/hooks/use-activities';
+import { useStudentTests } from '@/hooks/use-tests';
+import StudentDay from './student-day';
+
+export default function TimetableScreen(): ReactNode {
+    const { classId } = useActiveStudent();
+    const query = useStudentTimetable();
+    // Lessons are shown without waiting for these two.
+    const tests = useStudentTests().data ?? [];
+    const activities = useStudentActivities().data ?? [];
+    return (
+        <WeekPage query={query} classId={classId} renderDay={(day) => <StudentDay {...day} tests={tests} activities={activities} />} />
+    );
+}

@@ -1,0 +1,76 @@
+import { findNextSchoolDay, getLessonsOnDate, type IsoDate, type Timetable } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import QueryView from '@/components/layout/QueryView';
+import { describeFreeDay } from '@/components/timetable/dayNotices';
+import DayStatus from '@/components/timetable/DayStatus';
+import LessonRow from '@/components/timetable/LessonRow';
+import { buildStudentLessonEntry } from '@/components/timetable/timelineEntries';
+import IconWell from '@/components/ui/IconWell';
+import ListCard from '@/components/ui/ListCard';
+import ListRow from '@/components/ui/ListRow';
+import Section from '@/components/ui/Section';
+import { useSchoolClock } from '@/hooks/use-clock';
+import { useStudentTests } from '@/hooks/use-tests';
+import { useStudentTimetable } from '@/hooks/use-timetable';
+import { useFormat } from '@/src/i18n/useFormat';
+import { openScreen } from '@/src/navigation/navigate';
+
+type DaySectionProps = { timetable: Timetable; date: IsoDate };
+
+function DaySection({ timetable, date }: DaySectionProps): ReactNode {
+    const { t } = useTranslation();
+    const { language, formatDay } = useFormat();
+    const clock = useSchoolClock();
+    const tests = useStudentTests().data ?? [];
+    const lessons = getLessonsOnDate(timetable, date);
+    const title = formatDay(date, clock.date, 'longWithWeekday');
+    const openTimetable = (): void => openScreen('Timetable', { date });
+
+    if (lessons.length === 0) {
+        const notice = describeFreeDay(t, language, timetable, date);
+        return (
+            <Section title={title}>
+                <ListCard>
+                    <ListRow leading={<IconWell icon={notice.icon} />} title={notice.title} subtitle={notice.message} onPress={openTimetable} />
+                </ListCard>
+            </Section>
+        );
+    }
+    const count = lessons.filter((lesson) => !lesson.cancelled).length;
+    return (
+        <Section title={title} action={{ label: t('timetable.lessonCount', { count }), onPress: openTimetable }}>
+            <DayStatus timetable={timetable} date={date} />
+            <ListCard>
+                {lessons.map((lesson) => (
+                    <LessonRow key={lesson.slotId} lesson={lesson} marks={buildStudentLessonEntry(t, lesson, clock, tests).marks} onPress={openTimetable} />
+                ))}
+            </ListCard>
+        </Section>
+    );
+}
+
+/** Today's lessons and, once none of them is left, those of the next school day. */
+export default function TodayWidget(): ReactNode {
+    const { t } = useTranslation();
+    const clock = useSchoolClock();
+    const query = useStudentTimetable();
+    const timetable = query.data;
+    if (!timetable) {
+        return (
+            <Section title={t('common.today')}>
+                <QueryView query={query} hideStaleBanner>{() => null}</QueryView>
+            </Section>
+        );
+    }
+    const isSchoolOver = getLessonsOnDate(timetable, clock.date).every(
+        (lesson) => lesson.cancelled || lesson.end <= clock.time,
+    );
+    const nextDate = isSchoolOver ? findNextSchoolDay(timetable, clock.date) : undefined;
+    return (
+        <>
+            <DaySection timetable={timetable} date={clock.date} />
+            {nextDate ? <DaySection timetable={timetable} date={nextDate} /> : null}
+        </>
+    );
+}

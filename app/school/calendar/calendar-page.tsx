@@ -1,0 +1,94 @@
+import { listCalendarEntries, type CalendarEntry, type CalendarEvent, type CalendarSources, type SchoolClass } from '@zvono/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Page from '@/app/shell/page';
+import DayAgenda from '@/components/calendar/DayAgenda';
+import MonthCard from '@/components/calendar/MonthCard';
+import SelectChip from '@/components/forms/SelectChip';
+import Column from '@/components/layout/Column';
+import QueryView from '@/components/layout/QueryView';
+import Row from '@/components/layout/Row';
+import Button from '@/components/ui/Button';
+import RoundButton from '@/components/ui/RoundButton';
+import { useCalendarFilter } from '@/hooks/use-calendar';
+import { useToday } from '@/hooks/use-clock';
+import { useMembership } from '@/hooks/use-session';
+import { useFormat } from '@/src/i18n/useFormat';
+import { downloadCalendar } from '@/src/services/calendarApi';
+import { spacing, useIsWide } from '@/src/theme';
+import { mapQuery, type QueryState } from '@/src/utils/queryState';
+import { useDateParam } from '../timetable/use-date-param';
+import EventForm, { type EditableKind } from './event-form';
+
+type Props = {
+    query: QueryState<CalendarSources>;
+    /** The classes that staff can filter by and address; empty for a family. */
+    classes: SchoolClass[];
+    /** The kind of entry that the user adds, edits and deletes. */
+    editableKind?: EditableKind;
+};
+
+export default function CalendarPage({ query, classes, editableKind }: Props): ReactNode {
+    const { t } = useTranslation();
+    const { language } = useFormat();
+    const isWide = useIsWide();
+    const { timeZone, fullName } = useMembership();
+    const exportFilter = useCalendarFilter();
+    const today = useToday();
+    const { date, setDate } = useDateParam();
+    const [classId, setClassId] = useState<string | null>(null);
+    const [form, setForm] = useState<{ event?: CalendarEvent } | null>(null);
+
+    const classOptions = classes.map(({ id, name }) => ({ value: id, label: name }));
+    const entriesQuery = mapQuery(query, (sources) =>
+        listCalendarEntries(sources, timeZone, language).filter((entry) => !classId || !entry.classId || entry.classId === classId),
+    );
+
+    function editEntry(entry: CalendarEntry): void {
+        setForm({ event: query.data?.events.find(({ id }) => id === entry.id) });
+    }
+
+    const addButton = editableKind ? <Button icon="plus" label={t(`calendar.add.${editableKind}`)} onPress={() => setForm({})} /> : null;
+    return (
+        <Page
+            wide={isWide}
+            title={t('calendar.title')}
+            action={
+                <RoundButton
+                    icon="tray-arrow-down"
+                    label={t('calendar.export')}
+                    onPress={() => downloadCalendar(exportFilter, `${t('calendar.title')} - ${fullName}.ics`)}
+                />
+            }
+            footer={isWide ? null : addButton}
+        >
+            {classes.length > 1 ? (
+                <Row>
+                    <SelectChip label={t('common.class')} options={[{ value: null, label: t('calendar.allClasses') }, ...classOptions]} value={classId} onChange={setClassId} />
+                </Row>
+            ) : null}
+            <QueryView query={entriesQuery}>
+                {(entries) => (
+                    <View style={[styles.panes, isWide && styles.widePanes]}>
+                        <Column grow={isWide} gap="sm">
+                            <MonthCard selectedDate={date} today={today} entries={entries} onSelect={setDate} />
+                            {isWide ? addButton : null}
+                        </Column>
+                        <Column grow={isWide} gap="sm">
+                            <DayAgenda date={date} entries={entries} classes={classes} editableKind={editableKind} onEdit={editEntry} />
+                        </Column>
+                    </View>
+                )}
+            </QueryView>
+            {form && editableKind ? (
+                <EventForm kind={editableKind} event={form.event} date={date} classOptions={classOptions} onSaved={setDate} onClose={() => setForm(null)} />
+            ) : null}
+        </Page>
+    );
+}
+
+const styles = StyleSheet.create({
+    panes: { gap: spacing.sm },
+    widePanes: { flexDirection: 'row', gap: spacing.xl },
+});

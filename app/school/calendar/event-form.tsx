@@ -1,0 +1,94 @@
+import {
+    calendarEventFormSchema,
+    convertSpanToEventTimes,
+    getEventSpan,
+    type CalendarEvent,
+    type CalendarEventFormOutput,
+    type IsoDate,
+} from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import DateTimeField from '@/components/forms/DateTimeField';
+import FormSheet from '@/components/forms/FormSheet';
+import SelectField from '@/components/forms/SelectField';
+import SwitchField from '@/components/forms/SwitchField';
+import TextField from '@/components/forms/TextField';
+import FieldPair from '@/components/timetable/FieldPair';
+import type { Option } from '@/components/ui/option';
+import { useSave } from '@/hooks/use-save';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useAccount, useMembership } from '@/hooks/use-session';
+import { calendarEventsApi } from '@/src/services/calendarApi';
+
+const RESOURCES = ['calendar-events'];
+
+export type EditableKind = 'event' | 'reminder';
+
+type Props = {
+    kind: EditableKind;
+    /** The event to edit. Without it the form adds one on `date`. */
+    event?: CalendarEvent;
+    date: IsoDate;
+    classOptions: Option<string>[];
+    onSaved: (startDate: IsoDate) => void;
+    onClose: () => void;
+};
+
+export default function EventForm({ kind, event, date, classOptions, onSaved, onClose }: Props): ReactNode {
+    const { t } = useTranslation();
+    const account = useAccount();
+    const { schoolId, timeZone } = useMembership();
+    const createEvent = useSave(calendarEventsApi.create, RESOURCES);
+    const updateEvent = useSave(calendarEventsApi.update, RESOURCES);
+    const deleteEvent = useSave(calendarEventsApi.remove, RESOURCES);
+
+    const initialSpan = event ? getEventSpan(event, timeZone) : { startDate: date, endDate: date, startTime: null, endTime: null };
+    const form = useSchemaForm(calendarEventFormSchema, {
+        ...initialSpan,
+        title: event?.title ?? '',
+        description: event?.description ?? '',
+        classId: event?.classId ?? null,
+        allDay: event?.allDay ?? true,
+        multiDay: initialSpan.startDate !== initialSpan.endDate,
+    });
+    const { control } = form;
+    const [allDay, multiDay, startDate] = useWatch({ control, name: ['allDay', 'multiDay', 'startDate'] });
+
+    async function saveEvent({ span, ...details }: CalendarEventFormOutput): Promise<void> {
+        const input = { ...details, ...convertSpanToEventTimes(span, timeZone) };
+        const ownerProfileId = kind === 'reminder' ? account.id : null;
+        if (event) await updateEvent({ ...input, id: event.id });
+        else await createEvent({ ...input, schoolId, ownerProfileId });
+        onSaved(span.startDate);
+    }
+
+    return (
+        <FormSheet
+            form={form}
+            eyebrow={kind === 'reminder' ? t('calendar.private') : undefined}
+            title={t(event ? `calendar.edit.${kind}` : `calendar.new.${kind}`)}
+            onSubmit={saveEvent}
+            onDelete={event && (() => deleteEvent(event.id))}
+            onClose={onClose}
+        >
+            <TextField control={control} name="title" label={t('calendar.eventTitle')} />
+            {kind === 'event' ? (
+                <SelectField control={control} name="classId" label={t('calendar.audience')} options={[{ value: null, label: t('calendar.wholeSchool') }, ...classOptions]} />
+            ) : null}
+            <FieldPair>
+                <SwitchField control={control} name="allDay" label={t('calendar.allDay')} />
+                <SwitchField control={control} name="multiDay" label={t('calendar.multiDay')} />
+            </FieldPair>
+            <DateTimeField control={control} name="startDate" mode="date" label={t(multiDay ? 'calendar.firstDay' : 'common.date')} />
+            {multiDay ? <DateTimeField control={control} name="endDate" mode="date" minDate={startDate} label={t('calendar.lastDay')} /> : null}
+            {allDay ? null : (
+                <FieldPair>
+                    <DateTimeField control={control} name="startTime" mode="time" label={t('timetable.start')} hint={t('calendar.schoolTime')} />
+                    <DateTimeField control={control} name="endTime" mode="time" label={t('timetable.end')} hint={multiDay ? undefined : t('calendar.optional')} />
+                </FieldPair>
+            )}
+            <TextField control={control} name="description" label={t('calendar.description')} multiline />
+        </FormSheet>
+    );
+}

@@ -1,0 +1,103 @@
+import {
+    addSchoolWeeks,
+    capitalizeText,
+    countDaysBetween,
+    findBellSchedule,
+    formatDateSpan,
+    getWeekRotation,
+    getWeekStart,
+    listWeekDates,
+    skipFreeWeekend,
+    type IsoDate,
+    type Timetable,
+} from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Page from '@/app/shell/page';
+import Column from '@/components/layout/Column';
+import QueryView from '@/components/layout/QueryView';
+import Row from '@/components/layout/Row';
+import StaleBanner from '@/components/layout/StaleBanner';
+import DateStepper from '@/components/timetable/DateStepper';
+import DayHeading from '@/components/timetable/DayHeading';
+import DayStatus from '@/components/timetable/DayStatus';
+import SegmentedControl from '@/components/ui/SegmentedControl';
+import { useToday } from '@/hooks/use-clock';
+import { useFormat } from '@/src/i18n/useFormat';
+import { useIsWide } from '@/src/theme';
+import type { QueryState } from '@/src/utils/queryState';
+import { joinDetails } from '@/src/utils/text';
+import { useDateParam } from './use-date-param';
+
+const WEEK_LABEL_BY_DAY_OFFSET = new Map<number, 'lastWeek' | 'thisWeek' | 'nextWeek'>([
+    [-7, 'lastWeek'],
+    [0, 'thisWeek'],
+    [7, 'nextWeek'],
+]);
+
+export type DayProps = { timetable: Timetable; date: IsoDate };
+
+type Props = {
+    query: QueryState<Timetable>;
+    /** The class whose shift is named beside the week. */
+    classId?: string;
+    renderDay: (day: DayProps) => ReactNode;
+};
+
+function LoadedWeekPage({ query, timetable, classId, renderDay }: Props & { timetable: Timetable }): ReactNode {
+    const { t } = useTranslation();
+    const { language, formatDate } = useFormat();
+    const isWide = useIsWide();
+    const today = useToday();
+    const { date: requestedDate, setDate, resetDate } = useDateParam();
+
+    const date = skipFreeWeekend(timetable, requestedDate);
+    const weekDates = listWeekDates(timetable, date);
+    const weekSpan = formatDateSpan({ startDate: weekDates[0], endDate: weekDates[weekDates.length - 1] }, language, 'short');
+    const weekLabelKey = WEEK_LABEL_BY_DAY_OFFSET.get(countDaysBetween(getWeekStart(today), weekDates[0]));
+    const distantWeekLabel = isWide ? capitalizeText(formatDate(date, 'monthWithYear')) : weekSpan;
+    const shift =
+        classId && timetable.bellSchedules.length > 1
+            ? findBellSchedule(timetable, classId, getWeekRotation(date))
+            : undefined;
+    const dayTabs = weekDates.map((value) => ({ value, label: capitalizeText(formatDate(value, 'weekdayShort')) }));
+
+    return (
+        <Page
+            wide={isWide}
+            title={t('timetable.title')}
+            toolbar={isWide ? null : <SegmentedControl options={dayTabs} value={date} onChange={setDate} />}
+        >
+            <StaleBanner query={query} />
+            <DateStepper
+                unit="week"
+                title={isWide ? weekSpan : capitalizeText(formatDate(date, 'longWithWeekday'))}
+                subtitle={joinDetails(weekLabelKey ? t(`timetable.${weekLabelKey}`) : distantWeekLabel, shift?.name)}
+                onStep={(direction) => setDate(addSchoolWeeks(timetable, date, direction))}
+                onReset={weekDates.includes(skipFreeWeekend(timetable, today)) ? undefined : resetDate}
+            />
+            <Row fill gap="sm">
+                {(isWide ? weekDates : [date]).map((day) => (
+                    <Column key={day} grow gap="sm">
+                        {isWide ? (
+                            <DayHeading label={capitalizeText(formatDate(day, 'shortWithWeekday'))} highlighted={day === today} />
+                        ) : null}
+                        <DayStatus timetable={timetable} date={day} />
+                        {renderDay({ timetable, date: day })}
+                    </Column>
+                ))}
+            </Row>
+        </Page>
+    );
+}
+
+/** A week of a timetable: day tabs on a phone, and all days side by side on a wide screen. */
+export default function WeekPage(props: Props): ReactNode {
+    const { t } = useTranslation();
+    if (props.query.data) return <LoadedWeekPage {...props} timetable={props.query.data} />;
+    return (
+        <Page title={t('timetable.title')}>
+            <QueryView query={props.query}>{() => null}</QueryView>
+        </Page>
+    );
+}

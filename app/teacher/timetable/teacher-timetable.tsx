@@ -1,0 +1,47 @@
+import { getLessonsOnDate, type Lesson, type SchoolClock } from '@zvono/contract';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import WeekPage, { type DayProps } from '@/app/school/timetable/week-page';
+import Timeline from '@/components/timetable/Timeline';
+import { buildLessonEntry, type TimelineEntry } from '@/components/timetable/timelineEntries';
+import { useSchoolClock } from '@/hooks/use-clock';
+import { useActiveStaff } from '@/hooks/use-session';
+import { useTeacherTimetable } from '@/hooks/use-timetable';
+import { formatRoom } from '@/src/utils/lessonText';
+import { joinDetails } from '@/src/utils/text';
+
+function buildTeacherEntry(t: TFunction, lesson: Lesson, clock: SchoolClock, staffId: string): TimelineEntry {
+    const entry = {
+        ...buildLessonEntry(t, lesson, clock),
+        title: lesson.studentName ?? lesson.className,
+        subtitle: joinDetails(lesson.subjectName, lesson.studentName && lesson.className, formatRoom(t, lesson.room)),
+    };
+    if (lesson.teacherId !== staffId) {
+        return {
+            ...entry,
+            cancelled: true,
+            minutesLeft: undefined,
+            marks: [],
+            note: joinDetails(t('timetable.coveredBy', { name: lesson.teacherName }), entry.note),
+        };
+    }
+    const replacedName = lesson.regularTeacherId === staffId ? null : lesson.regularTeacherName;
+    return {
+        ...entry,
+        note: joinDetails(replacedName && t('timetable.insteadOf', { name: replacedName }), entry.note),
+    };
+}
+
+function TeacherDay({ timetable, date }: DayProps): ReactNode {
+    const { t } = useTranslation();
+    const { staffId } = useActiveStaff();
+    const clock = useSchoolClock();
+    const lessons = getLessonsOnDate(timetable, date);
+    return <Timeline entries={lessons.map((lesson) => buildTeacherEntry(t, lesson, clock, staffId))} />;
+}
+
+export default function TeacherTimetableScreen(): ReactNode {
+    const query = useTeacherTimetable();
+    return <WeekPage query={query} renderDay={(day) => <TeacherDay {...day} />} />;
+}

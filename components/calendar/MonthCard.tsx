@@ -1,0 +1,87 @@
+import { capitalizeText, filterEntriesByDate, formatWeekday, ISO_DATE_FORMAT, listEntryKinds } from '@zvono/contract';
+import dayjs from 'dayjs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Calendar } from 'react-native-calendars';
+import Column from '@/components/layout/Column';
+import Row from '@/components/layout/Row';
+import DateStepper from '@/components/timetable/DateStepper';
+import AppText from '@/components/ui/AppText';
+import Card from '@/components/ui/Card';
+import { useFormat } from '@/src/i18n/useFormat';
+import { spacing, useColors } from '@/src/theme';
+import CalendarDay, { MAX_CALENDAR_FONT_SCALE, MonthContext, type MonthState } from './CalendarDay';
+import EntryDot from './EntryDot';
+
+const MONDAY = 1;
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+function WeekdayHeader(): ReactNode {
+    const { language } = useFormat();
+    return (
+        <View aria-hidden style={styles.weekdays}>
+            {WEEKDAYS.map((weekday) => (
+                <Column key={weekday} grow>
+                    <AppText variant="label" color="accent" align="center" maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}>
+                        {formatWeekday(weekday, language, 'weekdayShort')}
+                    </AppText>
+                </Column>
+            ))}
+        </View>
+    );
+}
+
+/** The month of `selectedDate`, with a dot for each kind of entry on a day. */
+export default function MonthCard({ selectedDate, today, entries, onSelect }: MonthState): ReactNode {
+    const { t } = useTranslation();
+    const { formatDate } = useFormat();
+    const colors = useColors();
+    const monthStart = dayjs(selectedDate).startOf('month');
+    const firstDate = monthStart.format(ISO_DATE_FORMAT);
+    const monthEntries = filterEntriesByDate(entries, firstDate, monthStart.endOf('month').format(ISO_DATE_FORMAT));
+    const kinds = listEntryKinds(monthEntries);
+    const title = capitalizeText(formatDate(selectedDate, 'monthWithYear'));
+
+    function stepMonth(direction: number): void {
+        const target = monthStart.add(direction, 'month');
+        onSelect(target.isSame(today, 'month') ? today : target.format(ISO_DATE_FORMAT));
+    }
+
+    return (
+        <Card>
+            <DateStepper unit="month" title={title} onStep={stepMonth} onReset={monthStart.isSame(today, 'month') ? undefined : () => onSelect(today)} />
+            <View role="radiogroup" aria-label={title} style={styles.grid}>
+                <MonthContext value={{ selectedDate, today, entries: monthEntries, onSelect }}>
+                    {/* Remounted by key, because the library announces a change of month in English. */}
+                    <Calendar
+                        key={firstDate}
+                        current={firstDate}
+                        firstDay={MONDAY}
+                        hideExtraDays
+                        customHeader={WeekdayHeader}
+                        dayComponent={CalendarDay}
+                        theme={{ calendarBackground: colors.transparent, weekVerticalMargin: 1 }}
+                    />
+                </MonthContext>
+            </View>
+            {kinds.length > 0 ? (
+                <View style={styles.legend}>
+                    {kinds.map((kind) => (
+                        <Row key={kind} gap="xxs">
+                            <EntryDot kind={kind} />
+                            <AppText variant="caption" color="muted">{t(`calendar.kinds.${kind}`)}</AppText>
+                        </Row>
+                    ))}
+                </View>
+            ) : null}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    // The grid takes the card's padding, which keeps each day 44 wide on a 360 wide phone.
+    grid: { marginHorizontal: -spacing.sm },
+    weekdays: { flexDirection: 'row', paddingBottom: spacing.xxs },
+    legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.sm, rowGap: spacing.xxs },
+});

@@ -1,0 +1,20 @@
+import type { TimetableClash } from '@zvono/contract';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Banner from '@/components/ui/Banner';
+
+type Props = { clashes: TimetableClash[] };
+
+export function formatClashes(t: TFunction, clashes: TimetableClash[]): string {
+    const messages = clashes.map(({ kind, name, other: { className, subjectName, lessonNo } }) =>
+        t(`timetableSetup.clashes.${kind}`, { name, className, subjectName, lessonNo }),
+    );
+    return [...new Set(messages)].join('\n');
+}
+
+export default function ClashList({ clashes }: Props): ReactNode {
+    const { t } = useTranslation();
+    if (clashes.length === 0) return null;
+    return <Banner tone="caution" icon="alert-outline" message={formatClashes(t, clashes)} />;
+}

@@ -1,0 +1,28 @@
+import { findDayException, formatFollowedWeekday, getLessonsOnDate, type IsoDate, type Timetable } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Banner from '@/components/ui/Banner';
+import EmptyState from '@/components/ui/EmptyState';
+import { useFormat } from '@/src/i18n/useFormat';
+import { joinDetails } from '@/src/utils/text';
+import { describeFreeDay } from './dayNotices';
+
+type Props = { timetable: Timetable; date: IsoDate };
+
+/** Explains a day without lessons or a make-up day. Renders nothing on an ordinary day. */
+export default function DayStatus({ timetable, date }: Props): ReactNode {
+    const { t } = useTranslation();
+    const { language } = useFormat();
+    if (getLessonsOnDate(timetable, date).length === 0) {
+        return <EmptyState {...describeFreeDay(t, language, timetable, date)} />;
+    }
+    const exception = findDayException(timetable, date);
+    if (!exception?.followsWeekday) return null;
+    return (
+        <Banner
+            tone="info"
+            icon="calendar-sync-outline"
+            message={joinDetails(exception.name, formatFollowedWeekday(exception.followsWeekday, language))}
+        />
+    );
+}

@@ -1,0 +1,19 @@
+import type { Lesson } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import ListCard from '@/components/ui/ListCard';
+import LessonRow from './LessonRow';
+import { listChangeMarks } from './timelineEntries';
+
+type Props = { lessons: Lesson[]; onSelect: (lesson: Lesson) => void };
+
+export default function SchoolLessonList({ lessons, onSelect }: Props): ReactNode {
+    const { t } = useTranslation();
+    return (
+        <ListCard>
+            {lessons.map((lesson) => (
+                <LessonRow key={lesson.slotId} detailed lesson={lesson} marks={listChangeMarks(t, lesson)} onPress={() => onSelect(lesson)} />
+            ))}
+        </ListCard>
+    );
+}

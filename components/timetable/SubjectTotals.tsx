@@ -1,0 +1,26 @@
+import type { Subject, TimetableSlot } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Row from '@/components/layout/Row';
+import Card from '@/components/ui/Card';
+import Pill from '@/components/ui/Pill';
+import Section from '@/components/ui/Section';
+
+type Props = { subjects: Subject[]; slots: TimetableSlot[] };
+
+/** The weekly lesson count of each subject, which shows what is still to be entered. */
+export default function SubjectTotals({ subjects, slots }: Props): ReactNode {
+    const { t } = useTranslation();
+    return (
+        <Section title={t('timetableSetup.editor.weeklyCount', { count: slots.length })}>
+            <Card>
+                <Row wrap>
+                    {subjects.map(({ id, name }) => {
+                        const slotCount = slots.filter(({ subjectId }) => subjectId === id).length;
+                        return <Pill key={id} label={`${name} · ${slotCount}`} tone={slotCount > 0 ? 'gold' : 'neutral'} />;
+                    })}
+                </Row>
+            </Card>
+        </Section>
+    );
+}

@@ -1,0 +1,72 @@
+import { isForWholeClass, type SlotDetails } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '@/components/ui/AppText';
+import Icon from '@/components/ui/Icon';
+import Touchable from '@/components/ui/Touchable';
+import { CONTROL_HEIGHT, radii, spacing, useColors, useIsWide } from '@/src/theme';
+import { formatRoom } from '@/src/utils/lessonText';
+import { joinDetails } from '@/src/utils/text';
+import { abbreviateSubject } from './gridCells';
+
+/** Six columns share a phone's width, so the grid's text cannot grow further. */
+export const MAX_GRID_FONT_SCALE = 1.3;
+
+type Props = {
+    label: string;
+    slots: SlotDetails[];
+    subjectNames: string[];
+    hasClash: boolean;
+    onPress: () => void;
+};
+
+export default function WeekGridCell({ label, slots, subjectNames, hasClash, onPress }: Props): ReactNode {
+    const { t } = useTranslation();
+    const colors = useColors();
+    const isWide = useIsWide();
+
+    if (slots.length === 0) {
+        return (
+            <Touchable aria-label={label} onPress={onPress} style={[styles.cell, styles.empty, { borderColor: colors.border }]}>
+                <Icon name="plus" size={16} color="inputBorder" />
+            </Touchable>
+        );
+    }
+
+    const regularTone = slots.every(isForWholeClass) ? 'gold' : 'info';
+    const backgroundColor = colors.tones[hasClash ? 'caution' : regularTone].background;
+    const content = joinDetails(...slots.map((slot) => slot.subjectName), hasClash && t('timetableSetup.editor.clashes'));
+    return (
+        <Touchable aria-label={`${label}: ${content}`} onPress={onPress} style={[styles.cell, isWide && styles.wide, { backgroundColor }]}>
+            {hasClash ? <Icon name="alert" size={14} tone="caution" /> : null}
+            {slots.map((slot) =>
+                isWide ? (
+                    <View key={slot.id}>
+                        <AppText variant="captionStrong">{slot.subjectName}</AppText>
+                        <AppText variant="caption" color="muted">
+                            {joinDetails(slot.start, formatRoom(t, slot.room), slot.studentName ?? slot.teacherName)}
+                        </AppText>
+                    </View>
+                ) : (
+                    <AppText key={slot.id} variant="captionStrong" align="center" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
+                        {abbreviateSubject(slot.subjectName, subjectNames)}
+                    </AppText>
+                ),
+            )}
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    cell: {
+        flexGrow: 1,
+        minHeight: CONTROL_HEIGHT,
+        paddingVertical: spacing.xxs,
+        borderRadius: radii.well,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+    wide: { alignItems: 'stretch', gap: spacing.xxs, paddingHorizontal: 10, paddingVertical: spacing.xs },
+    empty: { borderWidth: 1, borderStyle: 'dashed' },
+});
