@@ -21,7 +21,9 @@ import TextField from '@/components/forms/TextField';
 import ClashList from '@/components/timetable/ClashList';
 import FieldPair from '@/components/timetable/FieldPair';
 import { formatCell, type GridCell } from '@/components/timetable/gridCells';
+import Banner from '@/components/ui/Banner';
 import SwitchRow from '@/components/ui/SwitchRow';
+import { useToday } from '@/hooks/use-clock';
 import { useSave } from '@/hooks/use-save';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useStudents } from '@/hooks/use-school';
@@ -62,6 +64,7 @@ export default function SlotForm(props: Props): ReactNode {
     const { classId, timetable, subjects, slot, onClose } = props;
     const { t } = useTranslation();
     const { language } = useFormat();
+    const today = useToday();
     const createSlot = useSave(timetableSlotsApi.create, RESOURCES);
     const updateSlot = useSave(timetableSlotsApi.update, RESOURCES);
     const deleteSlot = useSave(timetableSlotsApi.remove, RESOURCES);
@@ -89,6 +92,15 @@ export default function SlotForm(props: Props): ReactNode {
     // The server refuses this clash, so the button does not offer to save in spite of it.
     const isLessonTaken = clashes.some(({ kind, other }) => kind === 'student' && other.lessonNo === lessonNo);
 
+    const isAnotherLesson = slot?.weekday !== weekday || slot.subjectId !== subjectId || slot.studentId !== studentId;
+    const losesChanges = isAnotherLesson && timetable.changes.some(({ slotId, date }) => slotId === slot?.id && date >= today);
+
+    function toggleOwnTimes(isEnabled: boolean): void {
+        setPrefersOwnTimes(isEnabled);
+        form.setValue('start', isEnabled ? bellTimes[0].start : null, { shouldDirty: true });
+        form.setValue('end', isEnabled ? bellTimes[0].end : null, { shouldDirty: true });
+    }
+
     function saveSlot(values: TimetableSlotInput): Promise<unknown> {
         if (hasOwnTimes && !start) throw new Refusal('required', { field: 'start' });
         const input = { ...values, ...times };
@@ -108,12 +120,13 @@ export default function SlotForm(props: Props): ReactNode {
         >
             <SlotSubjectField form={form} subjects={subjects} slots={timetable.slots} />
             <ClashList clashes={clashes} />
+            {losesChanges ? <Banner message={t('timetableSetup.editor.changesLost')} /> : null}
             {bellTimes.length > 0 ? (
                 <SwitchRow
                     title={t('timetableSetup.editor.ownTimes')}
                     subtitle={t('timetableSetup.editor.bellTimes', { times: [...new Set(bellTimes.map(formatTimes))].join(' / ') })}
                     value={prefersOwnTimes}
-                    onChange={setPrefersOwnTimes}
+                    onChange={toggleOwnTimes}
                 />
             ) : null}
             {hasOwnTimes ? (

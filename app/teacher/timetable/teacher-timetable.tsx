@@ -8,8 +8,13 @@ import { buildLessonEntry, type TimelineEntry } from '@/components/timetable/tim
 import { useSchoolClock } from '@/hooks/use-clock';
 import { useActiveStaff } from '@/hooks/use-session';
 import { useTeacherTimetable } from '@/hooks/use-timetable';
+import { openScreen } from '@/src/navigation/navigate';
 import { formatRoom } from '@/src/utils/lessonText';
 import { joinDetails } from '@/src/utils/text';
+
+function openRollCall({ subjectId, date, lessonNo, studentId }: Lesson): void {
+    openScreen('RollCall', { subjectId, date, lessonNo: String(lessonNo), studentId: studentId ?? undefined });
+}
 
 function buildTeacherEntry(t: TFunction, lesson: Lesson, clock: SchoolClock, staffId: string): TimelineEntry {
     const entry = {
@@ -27,8 +32,10 @@ function buildTeacherEntry(t: TFunction, lesson: Lesson, clock: SchoolClock, sta
         };
     }
     const replacedName = lesson.regularTeacherId === staffId ? null : lesson.regularTeacherName;
+    const hasRollCall = !lesson.cancelled && lesson.date <= clock.date;
     return {
         ...entry,
+        onPress: hasRollCall ? () => openRollCall(lesson) : undefined,
         note: joinDetails(replacedName && t('timetable.insteadOf', { name: replacedName }), entry.note),
     };
 }
