@@ -1,4 +1,9 @@
-import { isFamilyMembership, type CalendarEvent, type CalendarFilter, type CalendarSources } from '@zvono/contract';
+import {
+    isFamilyMembership,
+    type CalendarEvent,
+    type CalendarFilter,
+    type CalendarSources,
+} from '@zvono/contract';
 import { calendarEventsApi } from '@/src/services/calendarApi';
 import { combineQueries, mapQuery, type QueryState } from '@/src/utils/queryState';
 import { defineQuery, useApiQuery } from './use-api-query';

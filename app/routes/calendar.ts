@@ -8,5 +8,10 @@ declare global {
 }
 
 export const calendarScreens = {
-    Calendar: { path: 'calendar', audiences: ALL_ROLES, load: () => import('../school/calendar/calendar'), tile: CalendarTile },
+    Calendar: {
+        path: 'calendar',
+        audiences: ALL_ROLES,
+        load: () => import('../school/calendar/calendar'),
+        tile: CalendarTile,
+    },
 } satisfies ScreenTable;

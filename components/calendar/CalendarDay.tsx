@@ -1,4 +1,9 @@
-import { filterEntriesByDate, listEntryKinds, type CalendarEntry, type IsoDate } from '@zvono/contract';
+import {
+    filterEntriesByDate,
+    listEntryKinds,
+    type CalendarEntry,
+    type IsoDate,
+} from '@zvono/contract';
 import { createContext, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -42,7 +47,13 @@ export default function CalendarDay({ date }: Props): ReactNode {
         ...kinds.map((kind) => t(`calendar.kinds.${kind}`)),
     ];
     return (
-        <Touchable role="radio" aria-checked={isSelected} aria-label={labels.join(', ')} onPress={() => month.onSelect(dateString)} style={styles.day}>
+        <Touchable
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={labels.join(', ')}
+            onPress={() => month.onSelect(dateString)}
+            style={styles.day}
+        >
             <View
                 style={[
                     styles.number,
@@ -50,7 +61,11 @@ export default function CalendarDay({ date }: Props): ReactNode {
                     isSelected && { backgroundColor: colors.selected },
                 ]}
             >
-                <AppText variant="strong" color={isSelected ? 'onSelected' : 'text'} maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}>
+                <AppText
+                    variant="strong"
+                    color={isSelected ? 'onSelected' : 'text'}
+                    maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
+                >
                     {day}
                 </AppText>
             </View>
@@ -65,6 +80,13 @@ export default function CalendarDay({ date }: Props): ReactNode {
 
 const styles = StyleSheet.create({
     day: { alignSelf: 'stretch', alignItems: 'center', gap: 2, minHeight: TOUCH_TARGET },
-    number: { minWidth: 36, minHeight: 36, borderWidth: 2, borderRadius: radii.pill, alignItems: 'center', justifyContent: 'center' },
+    number: {
+        minWidth: 36,
+        minHeight: 36,
+        borderWidth: 2,
+        borderRadius: radii.pill,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
     dots: { flexDirection: 'row', gap: 3, height: 8 },
 });

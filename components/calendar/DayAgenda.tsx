@@ -1,4 +1,11 @@
-import { capitalizeText, filterEntriesByDate, type CalendarEntry, type CalendarEntryKind, type IsoDate, type SchoolClass } from '@zvono/contract';
+import {
+    capitalizeText,
+    filterEntriesByDate,
+    type CalendarEntry,
+    type CalendarEntryKind,
+    type IsoDate,
+    type SchoolClass,
+} from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import IconWell from '@/components/ui/IconWell';
@@ -19,11 +26,19 @@ type Props = {
 };
 
 /** The entries of `date`, and the first few that follow it. */
-export default function DayAgenda({ date, entries, classes, editableKind, onEdit }: Props): ReactNode {
+export default function DayAgenda({
+    date,
+    entries,
+    classes,
+    editableKind,
+    onEdit,
+}: Props): ReactNode {
     const { t } = useTranslation();
     const { formatDate } = useFormat();
     const dayEntries = filterEntriesByDate(entries, date);
-    const laterEntries = entries.filter(({ startDate }) => startDate > date).slice(0, MAX_LATER_ENTRIES);
+    const laterEntries = entries
+        .filter(({ startDate }) => startDate > date)
+        .slice(0, MAX_LATER_ENTRIES);
 
     function renderEntry(entry: CalendarEntry): ReactNode {
         return (
@@ -44,7 +59,11 @@ export default function DayAgenda({ date, entries, classes, editableKind, onEdit
                     {dayEntries.length > 0 ? (
                         dayEntries.map(renderEntry)
                     ) : (
-                        <ListRow leading={<IconWell icon="calendar-blank-outline" />} title={t('calendar.emptyDay')} subtitle={t('calendar.emptyDayHint')} />
+                        <ListRow
+                            leading={<IconWell icon="calendar-blank-outline" />}
+                            title={t('calendar.emptyDay')}
+                            subtitle={t('calendar.emptyDayHint')}
+                        />
                     )}
                 </ListCard>
             </Section>

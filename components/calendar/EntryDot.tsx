@@ -12,7 +12,9 @@ type Props = { kind: CalendarEntryKind };
 /** Each kind has its own shape, so that colour does not carry the meaning alone. */
 export default function EntryDot({ kind }: Props): ReactNode {
     const color = useColors().tones[ENTRY_STYLES[kind].tone].text;
-    const paint = OUTLINED_KINDS.includes(kind) ? [styles.outline, { borderColor: color }] : { backgroundColor: color };
+    const paint = OUTLINED_KINDS.includes(kind)
+        ? [styles.outline, { borderColor: color }]
+        : { backgroundColor: color };
     return <View style={[styles.dot, styles[kind], paint]} />;
 }
 

@@ -1,4 +1,10 @@
-import { capitalizeText, formatDate, type CalendarEntry, type EventSpan, type Language } from '@zvono/contract';
+import {
+    capitalizeText,
+    formatDate,
+    type CalendarEntry,
+    type EventSpan,
+    type Language,
+} from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '@/components/ui/AppText';
@@ -18,14 +24,23 @@ type Props = {
 
 function formatSpan(span: EventSpan, language: Language, showDate: boolean): string {
     const { startDate, endDate, startTime, endTime } = span;
-    const [firstDay, lastDay] = [startDate, endDate].map((date) => formatDate(date, language, 'shortWithWeekday'));
+    const [firstDay, lastDay] = [startDate, endDate].map((date) =>
+        formatDate(date, language, 'shortWithWeekday'),
+    );
     if (startDate === endDate) {
         return joinDetails(showDate && firstDay, endTime ? `${startTime}–${endTime}` : startTime);
     }
-    return startTime ? `${firstDay}, ${startTime} – ${lastDay}, ${endTime}` : `${firstDay} – ${lastDay}`;
+    return startTime
+        ? `${firstDay}, ${startTime} – ${lastDay}, ${endTime}`
+        : `${firstDay} – ${lastDay}`;
 }
 
-export default function EntryRow({ entry, className, showDate = false, onPress }: Props): ReactNode {
+export default function EntryRow({
+    entry,
+    className,
+    showDate = false,
+    onPress,
+}: Props): ReactNode {
     const { t } = useTranslation();
     const { language } = useFormat();
     // A test's title already names its kind.
@@ -34,7 +49,11 @@ export default function EntryRow({ entry, className, showDate = false, onPress }
         <ListRow
             leading={<IconWell {...ENTRY_STYLES[entry.kind]} />}
             title={entry.title}
-            subtitle={joinDetails(capitalizeText(formatSpan(entry, language, showDate)), kindLabel, className)}
+            subtitle={joinDetails(
+                capitalizeText(formatSpan(entry, language, showDate)),
+                kindLabel,
+                className,
+            )}
             onPress={onPress}
         >
             {entry.description ? <AppText variant="caption">{entry.description}</AppText> : null}

@@ -1,4 +1,10 @@
-import { capitalizeText, filterEntriesByDate, formatWeekday, ISO_DATE_FORMAT, listEntryKinds } from '@zvono/contract';
+import {
+    capitalizeText,
+    filterEntriesByDate,
+    formatWeekday,
+    ISO_DATE_FORMAT,
+    listEntryKinds,
+} from '@zvono/contract';
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +29,12 @@ function WeekdayHeader(): ReactNode {
         <View aria-hidden style={styles.weekdays}>
             {WEEKDAYS.map((weekday) => (
                 <Column key={weekday} grow>
-                    <AppText variant="label" color="accent" align="center" maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}>
+                    <AppText
+                        variant="label"
+                        color="accent"
+                        align="center"
+                        maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
+                    >
                         {formatWeekday(weekday, language, 'weekdayShort')}
                     </AppText>
                 </Column>
@@ -33,13 +44,22 @@ function WeekdayHeader(): ReactNode {
 }
 
 /** The month of `selectedDate`, with a dot for each kind of entry on a day. */
-export default function MonthCard({ selectedDate, today, entries, onSelect }: MonthState): ReactNode {
+export default function MonthCard({
+    selectedDate,
+    today,
+    entries,
+    onSelect,
+}: MonthState): ReactNode {
     const { t } = useTranslation();
     const { formatDate } = useFormat();
     const colors = useColors();
     const monthStart = dayjs(selectedDate).startOf('month');
     const firstDate = monthStart.format(ISO_DATE_FORMAT);
-    const monthEntries = filterEntriesByDate(entries, firstDate, monthStart.endOf('month').format(ISO_DATE_FORMAT));
+    const monthEntries = filterEntriesByDate(
+        entries,
+        firstDate,
+        monthStart.endOf('month').format(ISO_DATE_FORMAT),
+    );
     const kinds = listEntryKinds(monthEntries);
     const title = capitalizeText(formatDate(selectedDate, 'monthWithYear'));
 
@@ -50,7 +70,12 @@ export default function MonthCard({ selectedDate, today, entries, onSelect }: Mo
 
     return (
         <Card>
-            <DateStepper unit="month" title={title} onStep={stepMonth} onReset={monthStart.isSame(today, 'month') ? undefined : () => onSelect(today)} />
+            <DateStepper
+                unit="month"
+                title={title}
+                onStep={stepMonth}
+                onReset={monthStart.isSame(today, 'month') ? undefined : () => onSelect(today)}
+            />
             <View role="radiogroup" aria-label={title} style={styles.grid}>
                 <MonthContext value={{ selectedDate, today, entries: monthEntries, onSelect }}>
                     {/* Remounted by key, because the library announces a change of month in English. */}
@@ -70,7 +95,9 @@ export default function MonthCard({ selectedDate, today, entries, onSelect }: Mo
                     {kinds.map((kind) => (
                         <Row key={kind} gap="xxs">
                             <EntryDot kind={kind} />
-                            <AppText variant="caption" color="muted">{t(`calendar.kinds.${kind}`)}</AppText>
+                            <AppText variant="caption" color="muted">
+                                {t(`calendar.kinds.${kind}`)}
+                            </AppText>
                         </Row>
                     ))}
                 </View>
@@ -83,5 +110,11 @@ const styles = StyleSheet.create({
     // The grid takes the card's padding, which keeps each day 44 wide on a 360 wide phone.
     grid: { marginHorizontal: -spacing.sm },
     weekdays: { flexDirection: 'row', paddingBottom: spacing.xxs },
-    legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.sm, rowGap: spacing.xxs },
+    legend: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'center',
+        columnGap: spacing.sm,
+        rowGap: spacing.xxs,
+    },
 });

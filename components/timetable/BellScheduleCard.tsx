@@ -22,11 +22,16 @@ export default function BellScheduleCard({ schedule, isDefault, onPress }: Props
     return (
         <Card onPress={onPress}>
             <Row gap="sm">
-                <IconWell icon={periods[0].start < '12:00' ? 'weather-sunset-up' : 'weather-sunset-down'} />
+                <IconWell
+                    icon={periods[0].start < '12:00' ? 'weather-sunset-up' : 'weather-sunset-down'}
+                />
                 <Column grow>
                     <AppText variant="heading">{name}</AppText>
                     <AppText variant="caption" color="muted">
-                        {joinDetails(t('timetable.lessonCount', { count: periods.length }), isDefault && t('timetableSetup.bells.default'))}
+                        {joinDetails(
+                            t('timetable.lessonCount', { count: periods.length }),
+                            isDefault && t('timetableSetup.bells.default'),
+                        )}
                     </AppText>
                 </Column>
                 <Icon name="pencil-outline" color="accent" />

@@ -22,15 +22,36 @@ export default function DateStepper({ unit, title, subtitle, onStep, onReset }: 
     return (
         <Row wrap>
             <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
-                <AppText variant="heading" role="heading" aria-level={2} aria-live="polite">{title}</AppText>
-                {subtitle ? <AppText variant="caption" color="muted">{subtitle}</AppText> : null}
+                <AppText variant="heading" role="heading" aria-level={2} aria-live="polite">
+                    {title}
+                </AppText>
+                {subtitle ? (
+                    <AppText variant="caption" color="muted">
+                        {subtitle}
+                    </AppText>
+                ) : null}
             </View>
             <Row gap="xxs">
                 {onReset ? (
-                    <RoundButton variant="gold" icon="calendar-today" label={t('timetable.stepper.reset')} onPress={onReset} />
+                    <RoundButton
+                        variant="gold"
+                        icon="calendar-today"
+                        label={t('timetable.stepper.reset')}
+                        onPress={onReset}
+                    />
                 ) : null}
-                <RoundButton variant="well" icon="chevron-left" label={t(`timetable.stepper.previous.${unit}`)} onPress={() => onStep(-1)} />
-                <RoundButton variant="well" icon="chevron-right" label={t(`timetable.stepper.next.${unit}`)} onPress={() => onStep(1)} />
+                <RoundButton
+                    variant="well"
+                    icon="chevron-left"
+                    label={t(`timetable.stepper.previous.${unit}`)}
+                    onPress={() => onStep(-1)}
+                />
+                <RoundButton
+                    variant="well"
+                    icon="chevron-right"
+                    label={t(`timetable.stepper.next.${unit}`)}
+                    onPress={() => onStep(1)}
+                />
             </Row>
         </Row>
     );

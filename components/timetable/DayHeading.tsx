@@ -8,8 +8,19 @@ type Props = { label: string; highlighted: boolean };
 export default function DayHeading({ label, highlighted }: Props): ReactNode {
     const colors = useColors();
     return (
-        <View style={[styles.heading, { backgroundColor: highlighted ? colors.selected : colors.well }]}>
-            <AppText variant="strong" role="heading" aria-level={3} align="center" color={highlighted ? 'onSelected' : 'accent'}>
+        <View
+            style={[
+                styles.heading,
+                { backgroundColor: highlighted ? colors.selected : colors.well },
+            ]}
+        >
+            <AppText
+                variant="strong"
+                role="heading"
+                aria-level={3}
+                align="center"
+                color={highlighted ? 'onSelected' : 'accent'}
+            >
                 {label}
             </AppText>
         </View>

@@ -1,4 +1,10 @@
-import { findDayException, formatFollowedWeekday, getLessonsOnDate, type IsoDate, type Timetable } from '@zvono/contract';
+import {
+    findDayException,
+    formatFollowedWeekday,
+    getLessonsOnDate,
+    type IsoDate,
+    type Timetable,
+} from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '@/components/ui/Banner';
@@ -22,7 +28,10 @@ export default function DayStatus({ timetable, date }: Props): ReactNode {
         <Banner
             tone="info"
             icon="calendar-sync-outline"
-            message={joinDetails(exception.name, formatFollowedWeekday(exception.followsWeekday, language))}
+            message={joinDetails(
+                exception.name,
+                formatFollowedWeekday(exception.followsWeekday, language),
+            )}
         />
     );
 }

@@ -20,9 +20,19 @@ export default function LessonRow({ lesson, marks, detailed, onPress }: Props): 
     const { t } = useTranslation();
     return (
         <ListRow
-            leading={<IconWell text={lesson.lessonNo} tone={lesson.cancelled ? 'neutral' : 'gold'} />}
-            title={joinDetails(detailed && lesson.className, lesson.subjectName, detailed && lesson.studentName)}
-            subtitle={joinDetails(formatTimes(lesson), formatRoom(t, lesson.room), detailed && lesson.teacherName)}
+            leading={
+                <IconWell text={lesson.lessonNo} tone={lesson.cancelled ? 'neutral' : 'gold'} />
+            }
+            title={joinDetails(
+                detailed && lesson.className,
+                lesson.subjectName,
+                detailed && lesson.studentName,
+            )}
+            subtitle={joinDetails(
+                formatTimes(lesson),
+                formatRoom(t, lesson.room),
+                detailed && lesson.teacherName,
+            )}
             trailing={<LessonMarks marks={marks} />}
             onPress={onPress}
         />

@@ -12,7 +12,13 @@ export default function SchoolLessonList({ lessons, onSelect }: Props): ReactNod
     return (
         <ListCard>
             {lessons.map((lesson) => (
-                <LessonRow key={lesson.slotId} detailed lesson={lesson} marks={listChangeMarks(t, lesson)} onPress={() => onSelect(lesson)} />
+                <LessonRow
+                    key={lesson.slotId}
+                    detailed
+                    lesson={lesson}
+                    marks={listChangeMarks(t, lesson)}
+                    onPress={() => onSelect(lesson)}
+                />
             ))}
         </ListCard>
     );

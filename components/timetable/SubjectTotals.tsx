@@ -17,7 +17,13 @@ export default function SubjectTotals({ subjects, slots }: Props): ReactNode {
                 <Row wrap>
                     {subjects.map(({ id, name }) => {
                         const slotCount = slots.filter(({ subjectId }) => subjectId === id).length;
-                        return <Pill key={id} label={`${name} · ${slotCount}`} tone={slotCount > 0 ? 'gold' : 'neutral'} />;
+                        return (
+                            <Pill
+                                key={id}
+                                label={`${name} · ${slotCount}`}
+                                tone={slotCount > 0 ? 'gold' : 'neutral'}
+                            />
+                        );
                     })}
                 </Row>
             </Card>

@@ -27,7 +27,9 @@ function Gap({ previous, next }: GapProps): ReactNode {
         <Row gap="xxs" style={styles.gap}>
             <Icon name={isLongBreak ? 'coffee-outline' : 'clock-outline'} size={15} color="muted" />
             <AppText variant="caption" color="muted">
-                {isLongBreak ? t('timetable.longBreak', { minutes }) : t('timetable.freeUntil', { time: next.start })}
+                {isLongBreak
+                    ? t('timetable.longBreak', { minutes })
+                    : t('timetable.freeUntil', { time: next.start })}
             </AppText>
         </Row>
     );
@@ -49,8 +51,15 @@ export default function Timeline({ entries }: Props): ReactNode {
                     ) : (
                         <Row>
                             <Column style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>
-                                <AppText variant="strong" color={entry.cancelled ? 'muted' : 'text'}>{entry.start}</AppText>
-                                <AppText variant="caption" color="muted">{entry.end}</AppText>
+                                <AppText
+                                    variant="strong"
+                                    color={entry.cancelled ? 'muted' : 'text'}
+                                >
+                                    {entry.start}
+                                </AppText>
+                                <AppText variant="caption" color="muted">
+                                    {entry.end}
+                                </AppText>
                             </Column>
                             <Column grow>
                                 <TimelineCard entry={entry} />

@@ -23,24 +23,39 @@ export default function TimelineCard({ entry, stacked }: Props): ReactNode {
     const { fontScale } = useWindowDimensions();
     const { cancelled, minutesLeft } = entry;
     const well = (
-        <IconWell small={stacked} icon={entry.icon} text={entry.lessonNo} tone={cancelled ? 'neutral' : 'gold'} />
+        <IconWell
+            small={stacked}
+            icon={entry.icon}
+            text={entry.lessonNo}
+            tone={cancelled ? 'neutral' : 'gold'}
+        />
     );
     return (
         <Card highlighted={minutesLeft !== undefined} onPress={entry.onPress} style={styles.card}>
             {stacked ? (
                 <Row>
                     {well}
-                    <AppText variant="captionStrong" color="muted">{formatTimes(entry)}</AppText>
+                    <AppText variant="captionStrong" color="muted">
+                        {formatTimes(entry)}
+                    </AppText>
                 </Row>
             ) : null}
             <Row gap="sm">
                 {stacked ? null : well}
                 <Row wrap gap="xxs" style={styles.body}>
                     <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-                        <AppText variant="strong" color={cancelled ? 'muted' : 'text'} style={cancelled && styles.cancelled}>
+                        <AppText
+                            variant="strong"
+                            color={cancelled ? 'muted' : 'text'}
+                            style={cancelled && styles.cancelled}
+                        >
                             {entry.title}
                         </AppText>
-                        {entry.subtitle ? <AppText variant="caption" color="muted">{entry.subtitle}</AppText> : null}
+                        {entry.subtitle ? (
+                            <AppText variant="caption" color="muted">
+                                {entry.subtitle}
+                            </AppText>
+                        ) : null}
                         {minutesLeft === undefined ? null : (
                             <AppText variant="captionStrong" tone="success">
                                 {t('timetable.minutesLeft', { count: minutesLeft })}
@@ -50,7 +65,11 @@ export default function TimelineCard({ entry, stacked }: Props): ReactNode {
                     <LessonMarks marks={entry.marks} />
                 </Row>
             </Row>
-            {entry.note ? <AppText variant="captionStrong" color="accent">{entry.note}</AppText> : null}
+            {entry.note ? (
+                <AppText variant="captionStrong" color="accent">
+                    {entry.note}
+                </AppText>
+            ) : null}
         </Card>
     );
 }

@@ -20,7 +20,13 @@ type Props = {
     onSelect: (cell: GridCell) => void;
 };
 
-export default function WeekGrid({ weekdays, slots, periods, clashingSlotIds, onSelect }: Props): ReactNode {
+export default function WeekGrid({
+    weekdays,
+    slots,
+    periods,
+    clashingSlotIds,
+    onSelect,
+}: Props): ReactNode {
     const { t } = useTranslation();
     const { language } = useFormat();
     const isWide = useIsWide();
@@ -48,7 +54,12 @@ export default function WeekGrid({ weekdays, slots, periods, clashingSlotIds, on
                 <View style={numberColumnStyle} />
                 {weekdays.map((weekday) => (
                     <Column key={weekday} grow>
-                        <AppText variant="label" color="accent" align="center" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
+                        <AppText
+                            variant="label"
+                            color="accent"
+                            align="center"
+                            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+                        >
                             {formatWeekday(weekday, language, isWide ? 'weekday' : 'weekdayShort')}
                         </AppText>
                     </Column>
@@ -57,11 +68,21 @@ export default function WeekGrid({ weekdays, slots, periods, clashingSlotIds, on
             {LESSON_NUMBERS.map((lessonNo) => (
                 <Row key={lessonNo} fill gap="xxs">
                     <View style={numberColumnStyle}>
-                        <AppText variant="strong" color="accent" align="center" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
+                        <AppText
+                            variant="strong"
+                            color="accent"
+                            align="center"
+                            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+                        >
                             {lessonNo}
                         </AppText>
                         {isWide && periods[lessonNo - 1] ? (
-                            <AppText variant="caption" color="muted" align="center" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
+                            <AppText
+                                variant="caption"
+                                color="muted"
+                                align="center"
+                                maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+                            >
                                 {periods[lessonNo - 1].start}
                             </AppText>
                         ) : null}

@@ -21,14 +21,24 @@ type Props = {
     onPress: () => void;
 };
 
-export default function WeekGridCell({ label, slots, subjectNames, hasClash, onPress }: Props): ReactNode {
+export default function WeekGridCell({
+    label,
+    slots,
+    subjectNames,
+    hasClash,
+    onPress,
+}: Props): ReactNode {
     const { t } = useTranslation();
     const colors = useColors();
     const isWide = useIsWide();
 
     if (slots.length === 0) {
         return (
-            <Touchable aria-label={label} onPress={onPress} style={[styles.cell, styles.empty, { borderColor: colors.border }]}>
+            <Touchable
+                aria-label={label}
+                onPress={onPress}
+                style={[styles.cell, styles.empty, { borderColor: colors.border }]}
+            >
                 <Icon name="plus" size={16} color="inputBorder" />
             </Touchable>
         );
@@ -36,20 +46,36 @@ export default function WeekGridCell({ label, slots, subjectNames, hasClash, onP
 
     const regularTone = slots.every(isForWholeClass) ? 'gold' : 'info';
     const backgroundColor = colors.tones[hasClash ? 'caution' : regularTone].background;
-    const content = joinDetails(...slots.map((slot) => slot.subjectName), hasClash && t('timetableSetup.editor.clashes'));
+    const content = joinDetails(
+        ...slots.map((slot) => slot.subjectName),
+        hasClash && t('timetableSetup.editor.clashes'),
+    );
     return (
-        <Touchable aria-label={`${label}: ${content}`} onPress={onPress} style={[styles.cell, isWide && styles.wide, { backgroundColor }]}>
+        <Touchable
+            aria-label={`${label}: ${content}`}
+            onPress={onPress}
+            style={[styles.cell, isWide && styles.wide, { backgroundColor }]}
+        >
             {hasClash ? <Icon name="alert" size={14} tone="caution" /> : null}
             {slots.map((slot) =>
                 isWide ? (
                     <View key={slot.id}>
                         <AppText variant="captionStrong">{slot.subjectName}</AppText>
                         <AppText variant="caption" color="muted">
-                            {joinDetails(slot.start, formatRoom(t, slot.room), slot.studentName ?? slot.teacherName)}
+                            {joinDetails(
+                                slot.start,
+                                formatRoom(t, slot.room),
+                                slot.studentName ?? slot.teacherName,
+                            )}
                         </AppText>
                     </View>
                 ) : (
-                    <AppText key={slot.id} variant="captionStrong" align="center" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
+                    <AppText
+                        key={slot.id}
+                        variant="captionStrong"
+                        align="center"
+                        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+                    >
                         {abbreviateSubject(slot.subjectName, subjectNames)}
                     </AppText>
                 ),
@@ -67,6 +93,11 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
     },
-    wide: { alignItems: 'stretch', gap: spacing.xxs, paddingHorizontal: 10, paddingVertical: spacing.xs },
+    wide: {
+        alignItems: 'stretch',
+        gap: spacing.xxs,
+        paddingHorizontal: 10,
+        paddingVertical: spacing.xs,
+    },
     empty: { borderWidth: 1, borderStyle: 'dashed' },
 });

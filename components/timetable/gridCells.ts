@@ -9,7 +9,11 @@ export function listCellSlots(slots: SlotDetails[], cell: GridCell): SlotDetails
     return slots.filter((slot) => slot.weekday === cell.weekday && slot.lessonNo === cell.lessonNo);
 }
 
-export function formatCell(t: TFunction, language: Language, { weekday, lessonNo }: GridCell): string {
+export function formatCell(
+    t: TFunction,
+    language: Language,
+    { weekday, lessonNo }: GridCell,
+): string {
     return t('timetableSetup.editor.cell', { day: formatWeekday(weekday, language), lessonNo });
 }
 

@@ -176,6 +176,14 @@ create trigger check_inserted_slots after insert on timetable_slots
 create trigger check_updated_slots after update on timetable_slots
     referencing new table as changed_rows for each statement execute function check_timetable_slots();
 
+create function check_deleted_slots() returns trigger language plpgsql as $$
+begin
+    perform zvono.require_open_year(class_id) from (select distinct class_id from deleted_rows) classes;
+    return null;
+end $$;
+create trigger check_deleted_slots after delete on timetable_slots
+    referencing old table as deleted_rows for each statement execute function check_deleted_slots();
+
 create function check_class_shift() returns trigger
 language plpgsql security definer set search_path = zvono, pg_temp as $$
 begin

@@ -40,8 +40,12 @@ export default function BellScheduleForm({ schedule, isFirst, onClose }: Props):
     const deleteSchedule = useSave(bellSchedulesApi.remove, RESOURCES);
     const form = useSchemaForm(bellScheduleSchema, {
         schoolId,
-        name: schedule?.name ?? t(isFirst ? 'timetableSetup.bells.morning' : 'timetableSetup.bells.afternoon'),
-        periods: schedule?.periods ?? suggestPeriods(isFirst ? MORNING_START : AFTERNOON_START, SUGGESTED_PERIOD_COUNT),
+        name:
+            schedule?.name ??
+            t(isFirst ? 'timetableSetup.bells.morning' : 'timetableSetup.bells.afternoon'),
+        periods:
+            schedule?.periods ??
+            suggestPeriods(isFirst ? MORNING_START : AFTERNOON_START, SUGGESTED_PERIOD_COUNT),
     });
     const { control } = form;
     const { fields, append, remove, replace } = useFieldArray({ control, name: 'periods' });
@@ -56,23 +60,54 @@ export default function BellScheduleForm({ schedule, isFirst, onClose }: Props):
         <FormSheet
             form={form}
             title={t(schedule ? 'timetableSetup.bells.edit' : 'timetableSetup.bells.new')}
-            onSubmit={(values) => (schedule ? updateSchedule({ ...values, id: schedule.id }) : createSchedule(values))}
+            onSubmit={(values) =>
+                schedule ? updateSchedule({ ...values, id: schedule.id }) : createSchedule(values)
+            }
             onDelete={schedule && (() => deleteSchedule(schedule.id))}
             onClose={onClose}
         >
             <TextField control={control} name="name" label={t('timetableSetup.name')} />
             <FieldPair>
-                <Button compact variant="secondary" label={t('timetableSetup.bells.earlier', { minutes: MOVE_STEP_MINUTES })} disabled={hasEmptyTime} onPress={() => movePeriods(-MOVE_STEP_MINUTES)} />
-                <Button compact variant="secondary" label={t('timetableSetup.bells.later', { minutes: MOVE_STEP_MINUTES })} disabled={hasEmptyTime} onPress={() => movePeriods(MOVE_STEP_MINUTES)} />
+                <Button
+                    compact
+                    variant="secondary"
+                    label={t('timetableSetup.bells.earlier', { minutes: MOVE_STEP_MINUTES })}
+                    disabled={hasEmptyTime}
+                    onPress={() => movePeriods(-MOVE_STEP_MINUTES)}
+                />
+                <Button
+                    compact
+                    variant="secondary"
+                    label={t('timetableSetup.bells.later', { minutes: MOVE_STEP_MINUTES })}
+                    disabled={hasEmptyTime}
+                    onPress={() => movePeriods(MOVE_STEP_MINUTES)}
+                />
             </FieldPair>
             {fields.map((field, index) => (
                 <FieldPair key={field.id}>
-                    <DateTimeField control={control} name={`periods.${index}.start`} mode="time" label={t('timetableSetup.bells.periodStart', { lessonNo: index + 1 })} />
-                    <DateTimeField control={control} name={`periods.${index}.end`} mode="time" label={t('timetableSetup.bells.periodEnd', { lessonNo: index + 1 })} />
+                    <DateTimeField
+                        control={control}
+                        name={`periods.${index}.start`}
+                        mode="time"
+                        label={t('timetableSetup.bells.periodStart', { lessonNo: index + 1 })}
+                    />
+                    <DateTimeField
+                        control={control}
+                        name={`periods.${index}.end`}
+                        mode="time"
+                        label={t('timetableSetup.bells.periodEnd', { lessonNo: index + 1 })}
+                    />
                 </FieldPair>
             ))}
             <FieldPair>
-                <Button compact variant="secondary" icon="minus" label={t('timetableSetup.bells.removePeriod')} disabled={fields.length === 1} onPress={() => remove(fields.length - 1)} />
+                <Button
+                    compact
+                    variant="secondary"
+                    icon="minus"
+                    label={t('timetableSetup.bells.removePeriod')}
+                    disabled={fields.length === 1}
+                    onPress={() => remove(fields.length - 1)}
+                />
                 <Button
                     compact
                     variant="secondary"

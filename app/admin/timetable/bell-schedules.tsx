@@ -20,23 +20,48 @@ export default function BellSchedulesScreen(): ReactNode {
     return (
         <Page
             title={t('timetableSetup.bells.title')}
-            footer={<Button icon="plus" label={t('timetableSetup.bells.add')} onPress={() => setForm({})} />}
+            footer={
+                <Button
+                    icon="plus"
+                    label={t('timetableSetup.bells.add')}
+                    onPress={() => setForm({})}
+                />
+            }
         >
             <QueryView
                 query={query}
-                empty={<EmptyState icon="bell-ring-outline" title={t('timetableSetup.bells.empty')} message={t('timetableSetup.bells.emptyHint')} />}
+                empty={
+                    <EmptyState
+                        icon="bell-ring-outline"
+                        title={t('timetableSetup.bells.empty')}
+                        message={t('timetableSetup.bells.emptyHint')}
+                    />
+                }
             >
                 {(schedules) => (
                     <>
                         {schedules.map((schedule, index) => (
-                            <BellScheduleCard key={schedule.id} schedule={schedule} isDefault={index === 0} onPress={() => setForm({ schedule })} />
+                            <BellScheduleCard
+                                key={schedule.id}
+                                schedule={schedule}
+                                isDefault={index === 0}
+                                onPress={() => setForm({ schedule })}
+                            />
                         ))}
                         {year && schedules.length > 1 ? <ClassShifts yearId={year.id} /> : null}
-                        {schedules.length === 1 ? <Banner tone="info" message={t('timetableSetup.bells.singleHint')} /> : null}
+                        {schedules.length === 1 ? (
+                            <Banner tone="info" message={t('timetableSetup.bells.singleHint')} />
+                        ) : null}
                     </>
                 )}
             </QueryView>
-            {form ? <BellScheduleForm schedule={form.schedule} isFirst={!query.data?.length} onClose={() => setForm(null)} /> : null}
+            {form ? (
+                <BellScheduleForm
+                    schedule={form.schedule}
+                    isFirst={!query.data?.length}
+                    onClose={() => setForm(null)}
+                />
+            ) : null}
         </Page>
     );
 }

@@ -26,11 +26,19 @@ import { combineQueries } from '@/src/utils/queryState';
 
 type ClassProps = { timetable: Timetable; schoolClass: SchoolClass; today: IsoDate };
 
-function ClassShiftForm({ timetable, schoolClass, today, onClose }: ClassProps & { onClose: () => void }): ReactNode {
+function ClassShiftForm({
+    timetable,
+    schoolClass,
+    today,
+    onClose,
+}: ClassProps & { onClose: () => void }): ReactNode {
     const { t } = useTranslation();
     const saveShift = useSave(saveClassShift, ['class-shifts']);
     const shift = timetable.shifts.find(({ classId }) => classId === schoolClass.id);
-    const form = useSchemaForm(classShiftSchema, { weekAScheduleId: shift?.weekAScheduleId, weekBScheduleId: shift?.weekBScheduleId });
+    const form = useSchemaForm(classShiftSchema, {
+        weekAScheduleId: shift?.weekAScheduleId,
+        weekBScheduleId: shift?.weekBScheduleId,
+    });
     const options = timetable.bellSchedules.map(({ id, name }) => ({ value: id, label: name }));
     return (
         <FormSheet
@@ -40,7 +48,12 @@ function ClassShiftForm({ timetable, schoolClass, today, onClose }: ClassProps &
             onSubmit={(values) => saveShift({ ...values, classId: schoolClass.id })}
             onClose={onClose}
         >
-            <ChoiceField control={form.control} name={`week${getWeekRotation(today)}ScheduleId`} label={t('timetable.thisWeek')} options={options} />
+            <ChoiceField
+                control={form.control}
+                name={`week${getWeekRotation(today)}ScheduleId`}
+                label={t('timetable.thisWeek')}
+                options={options}
+            />
             <ChoiceField
                 control={form.control}
                 name={`week${getWeekRotation(addDays(today, 7))}ScheduleId`}
@@ -63,9 +76,18 @@ function ClassShiftRow(props: ClassProps): ReactNode {
     return (
         <>
             <ListRow
-                leading={<IconWell icon={isAlternating ? 'swap-horizontal' : 'clock-outline'} tone={isAlternating ? 'info' : 'gold'} />}
+                leading={
+                    <IconWell
+                        icon={isAlternating ? 'swap-horizontal' : 'clock-outline'}
+                        tone={isAlternating ? 'info' : 'gold'}
+                    />
+                }
                 title={schoolClass.name}
-                subtitle={isAlternating ? t('timetableSetup.bells.alternating', { current, next }) : current}
+                subtitle={
+                    isAlternating
+                        ? t('timetableSetup.bells.alternating', { current, next })
+                        : current
+                }
                 onPress={() => setIsFormOpen(true)}
             />
             {isFormOpen ? <ClassShiftForm {...props} onClose={() => setIsFormOpen(false)} /> : null}
@@ -76,7 +98,10 @@ function ClassShiftRow(props: ClassProps): ReactNode {
 export default function ClassShifts({ yearId }: { yearId: string }): ReactNode {
     const { t } = useTranslation();
     const today = useToday();
-    const query = combineQueries({ timetable: useSchoolTimetable(yearId), classes: useCurrentClasses() });
+    const query = combineQueries({
+        timetable: useSchoolTimetable(yearId),
+        classes: useCurrentClasses(),
+    });
     if (query.data?.classes.length === 0) return null;
     return (
         <Section title={t('timetableSetup.bells.shifts')}>
@@ -84,7 +109,12 @@ export default function ClassShifts({ yearId }: { yearId: string }): ReactNode {
                 {({ timetable, classes }) => (
                     <ListCard>
                         {classes.map((schoolClass) => (
-                            <ClassShiftRow key={schoolClass.id} timetable={timetable} schoolClass={schoolClass} today={today} />
+                            <ClassShiftRow
+                                key={schoolClass.id}
+                                timetable={timetable}
+                                schoolClass={schoolClass}
+                                today={today}
+                            />
                         ))}
                     </ListCard>
                 )}

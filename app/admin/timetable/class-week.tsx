@@ -26,7 +26,12 @@ import { formatRoom } from '@/src/utils/lessonText';
 import { joinDetails } from '@/src/utils/text';
 import SlotForm from './slot-form';
 
-type Props = { classId: string; timetable: SchoolTimetable; subjects: Subject[]; weekdays: number[] };
+type Props = {
+    classId: string;
+    timetable: SchoolTimetable;
+    subjects: Subject[];
+    weekdays: number[];
+};
 
 /** The list of a cell's parallel lessons, or the form for one slot; a new one without `slot`. */
 type OpenSheet = { kind: 'list' | 'form'; cell: GridCell; slot?: SlotDetails };
@@ -53,11 +58,19 @@ export default function ClassWeek({ classId, timetable, subjects, weekdays }: Pr
 
     return (
         <>
-            {slots.length === 0 ? <Banner tone="info" icon="gesture-tap" message={t('timetableSetup.editor.emptyHint')} /> : null}
+            {slots.length === 0 ? (
+                <Banner
+                    tone="info"
+                    icon="gesture-tap"
+                    message={t('timetableSetup.editor.emptyHint')}
+                />
+            ) : null}
             <WeekGrid
                 weekdays={weekdays}
                 slots={slots}
-                periods={findBellSchedule(timetable, classId, getWeekRotation(today))?.periods ?? []}
+                periods={
+                    findBellSchedule(timetable, classId, getWeekRotation(today))?.periods ?? []
+                }
                 clashingSlotIds={clashingSlots.map(({ slot }) => slot.id)}
                 onSelect={selectCell}
             />
@@ -82,15 +95,34 @@ export default function ClassWeek({ classId, timetable, subjects, weekdays }: Pr
                 <Sheet
                     title={formatCell(t, language, sheet.cell)}
                     onClose={closeSheet}
-                    footer={<Button icon="plus" label={t('timetableSetup.editor.addParallel')} onPress={() => setSheet({ kind: 'form', cell: sheet.cell })} />}
+                    footer={
+                        <Button
+                            icon="plus"
+                            label={t('timetableSetup.editor.addParallel')}
+                            onPress={() => setSheet({ kind: 'form', cell: sheet.cell })}
+                        />
+                    }
                 >
                     <ListCard>
                         {listCellSlots(slots, sheet.cell).map((slot) => (
                             <ListRow
                                 key={slot.id}
-                                leading={<IconWell tone="info" icon={slot.studentId ? 'account-outline' : 'account-multiple-outline'} />}
+                                leading={
+                                    <IconWell
+                                        tone="info"
+                                        icon={
+                                            slot.studentId
+                                                ? 'account-outline'
+                                                : 'account-multiple-outline'
+                                        }
+                                    />
+                                }
                                 title={joinDetails(slot.subjectName, slot.studentName)}
-                                subtitle={joinDetails(slot.start, formatRoom(t, slot.room), slot.teacherName)}
+                                subtitle={joinDetails(
+                                    slot.start,
+                                    formatRoom(t, slot.room),
+                                    slot.teacherName,
+                                )}
                                 onPress={() => editSlot(slot)}
                             />
                         ))}
@@ -98,7 +130,14 @@ export default function ClassWeek({ classId, timetable, subjects, weekdays }: Pr
                 </Sheet>
             ) : null}
             {sheet?.kind === 'form' ? (
-                <SlotForm classId={classId} timetable={timetable} subjects={subjects} cell={sheet.cell} slot={sheet.slot} onClose={closeSheet} />
+                <SlotForm
+                    classId={classId}
+                    timetable={timetable}
+                    subjects={subjects}
+                    cell={sheet.cell}
+                    slot={sheet.slot}
+                    onClose={closeSheet}
+                />
             ) : null}
         </>
     );

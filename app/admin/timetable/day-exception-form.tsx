@@ -33,15 +33,20 @@ export default function DayExceptionForm({ exception, onClose }: Props): ReactNo
     const createException = useSave(dayExceptionsApi.create, RESOURCES);
     const updateException = useSave(dayExceptionsApi.update, RESOURCES);
     const deleteException = useSave(dayExceptionsApi.remove, RESOURCES);
-    const [kind, setKind] = useState<(typeof KINDS)[number]>(exception?.followsWeekday ? 'makeUpDay' : 'holiday');
+    const [kind, setKind] = useState<(typeof KINDS)[number]>(
+        exception?.followsWeekday ? 'makeUpDay' : 'holiday',
+    );
     const form = useSchemaForm(dayExceptionSchema, { schoolId, name: '', ...exception });
     const { control } = form;
     const startDate = useWatch({ control, name: 'startDate' });
     const isHoliday = kind === 'holiday';
 
     function saveException(values: DayExceptionInput): Promise<unknown> {
-        if (!isHoliday && !values.followsWeekday) throw new Refusal('required', { field: 'followsWeekday' });
-        const input = isHoliday ? { ...values, followsWeekday: null } : { ...values, endDate: values.startDate };
+        if (!isHoliday && !values.followsWeekday)
+            throw new Refusal('required', { field: 'followsWeekday' });
+        const input = isHoliday
+            ? { ...values, followsWeekday: null }
+            : { ...values, endDate: values.startDate };
         return exception ? updateException({ ...input, id: exception.id }) : createException(input);
     }
 
@@ -54,17 +59,41 @@ export default function DayExceptionForm({ exception, onClose }: Props): ReactNo
             deleteMessage={t('timetableSetup.days.deleteMessage')}
             onClose={onClose}
         >
-            <SegmentedControl options={KINDS.map((value) => ({ value, label: t(`calendar.kinds.${value}`) }))} value={kind} onChange={setKind} />
-            <TextField control={control} name="name" label={t('timetableSetup.name')} placeholder={t(`timetableSetup.days.examples.${kind}`)} />
-            <DateTimeField control={control} name="startDate" mode="date" label={t(isHoliday ? 'calendar.firstDay' : 'common.date')} />
+            <SegmentedControl
+                options={KINDS.map((value) => ({ value, label: t(`calendar.kinds.${value}`) }))}
+                value={kind}
+                onChange={setKind}
+            />
+            <TextField
+                control={control}
+                name="name"
+                label={t('timetableSetup.name')}
+                placeholder={t(`timetableSetup.days.examples.${kind}`)}
+            />
+            <DateTimeField
+                control={control}
+                name="startDate"
+                mode="date"
+                label={t(isHoliday ? 'calendar.firstDay' : 'common.date')}
+            />
             {isHoliday ? (
-                <DateTimeField control={control} name="endDate" mode="date" minDate={startDate} label={t('calendar.lastDay')} hint={t('timetableSetup.days.lastDayHint')} />
+                <DateTimeField
+                    control={control}
+                    name="endDate"
+                    mode="date"
+                    minDate={startDate}
+                    label={t('calendar.lastDay')}
+                    hint={t('timetableSetup.days.lastDayHint')}
+                />
             ) : (
                 <ChoiceField
                     control={control}
                     name="followsWeekday"
                     label={t('timetableSetup.days.follows')}
-                    options={SCHOOL_WEEKDAYS.map((value) => ({ value, label: formatWeekday(value, language) }))}
+                    options={SCHOOL_WEEKDAYS.map((value) => ({
+                        value,
+                        label: formatWeekday(value, language),
+                    }))}
                 />
             )}
             <Banner tone="info" icon="bell-outline" message={t('timetableSetup.days.alertHint')} />

@@ -1,4 +1,10 @@
-import { capitalizeText, formatDateSpan, formatFollowedWeekday, type DateStyle, type DayException } from '@zvono/contract';
+import {
+    capitalizeText,
+    formatDateSpan,
+    formatFollowedWeekday,
+    type DateStyle,
+    type DayException,
+} from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ENTRY_STYLES } from '@/components/calendar/entryStyles';
@@ -25,11 +31,18 @@ function ExceptionSection({ title, exceptions, dateStyle, onSelect }: SectionPro
                 {exceptions.map((exception) => (
                     <ListRow
                         key={exception.id}
-                        leading={<IconWell {...ENTRY_STYLES[exception.followsWeekday ? 'makeUpDay' : 'holiday']} />}
+                        leading={
+                            <IconWell
+                                {...ENTRY_STYLES[
+                                    exception.followsWeekday ? 'makeUpDay' : 'holiday'
+                                ]}
+                            />
+                        }
                         title={exception.name}
                         subtitle={joinDetails(
                             capitalizeText(formatDateSpan(exception, language, dateStyle)),
-                            exception.followsWeekday !== null && formatFollowedWeekday(exception.followsWeekday, language),
+                            exception.followsWeekday !== null &&
+                                formatFollowedWeekday(exception.followsWeekday, language),
                         )}
                         onPress={() => onSelect(exception)}
                     />
@@ -46,12 +59,28 @@ export default function DayExceptionList({ onSelect }: Props): ReactNode {
     return (
         <QueryView
             query={query}
-            empty={<EmptyState icon={ENTRY_STYLES.holiday.icon} title={t('timetableSetup.days.empty')} message={t('timetableSetup.days.emptyHint')} />}
+            empty={
+                <EmptyState
+                    icon={ENTRY_STYLES.holiday.icon}
+                    title={t('timetableSetup.days.empty')}
+                    message={t('timetableSetup.days.emptyHint')}
+                />
+            }
         >
             {(exceptions) => (
                 <>
-                    <ExceptionSection title={t('timetableSetup.days.upcoming')} exceptions={exceptions.filter(({ endDate }) => endDate >= today)} dateStyle="shortWithWeekday" onSelect={onSelect} />
-                    <ExceptionSection title={t('timetableSetup.days.past')} exceptions={exceptions.filter(({ endDate }) => endDate < today).reverse()} dateStyle="numeric" onSelect={onSelect} />
+                    <ExceptionSection
+                        title={t('timetableSetup.days.upcoming')}
+                        exceptions={exceptions.filter(({ endDate }) => endDate >= today)}
+                        dateStyle="shortWithWeekday"
+                        onSelect={onSelect}
+                    />
+                    <ExceptionSection
+                        title={t('timetableSetup.days.past')}
+                        exceptions={exceptions.filter(({ endDate }) => endDate < today).reverse()}
+                        dateStyle="numeric"
+                        onSelect={onSelect}
+                    />
                 </>
             )}
         </QueryView>

@@ -31,11 +31,21 @@ function useSubstituteOptions(timetable: Timetable, lesson: Lesson): Option<stri
     const { t } = useTranslation();
     const staff = useStaff().data ?? [];
     const classNameByTeacherId = new Map(
-        listSimultaneousLessons(timetable, lesson).map((other) => [other.teacherId, other.className]),
+        listSimultaneousLessons(timetable, lesson).map((other) => [
+            other.teacherId,
+            other.className,
+        ]),
     );
     const teacherOptions = staff
-        .filter(({ id, role, retired }) => role === 'teacher' && !retired && id !== lesson.regularTeacherId)
-        .sort((first, second) => Number(classNameByTeacherId.has(first.id)) - Number(classNameByTeacherId.has(second.id)))
+        .filter(
+            ({ id, role, retired }) =>
+                role === 'teacher' && !retired && id !== lesson.regularTeacherId,
+        )
+        .sort(
+            (first, second) =>
+                Number(classNameByTeacherId.has(first.id)) -
+                Number(classNameByTeacherId.has(second.id)),
+        )
         .map(({ id, fullName }) => ({
             value: id,
             label: fullName,
@@ -54,9 +64,15 @@ export default function LessonChangeForm({ timetable, lesson, onClose }: Props):
     const deleteChange = useSave(lessonChangesApi.remove, RESOURCES);
     const substituteOptions = useSubstituteOptions(timetable, lesson);
     const { change, slotId, date, lessonNo } = lesson;
-    const form = useSchemaForm(lessonChangeSchema, change ?? { slotId, date, cancelled: false, substituteId: null, room: '', note: '' });
+    const form = useSchemaForm(
+        lessonChangeSchema,
+        change ?? { slotId, date, cancelled: false, substituteId: null, room: '', note: '' },
+    );
     const { control } = form;
-    const [cancelled, teacherId = null, room = ''] = useWatch({ control, name: ['cancelled', 'substituteId', 'room'] });
+    const [cancelled, teacherId = null, room = ''] = useWatch({
+        control,
+        name: ['cancelled', 'substituteId', 'room'],
+    });
     const clashes = cancelled ? [] : findLessonClashes(timetable, lesson, { teacherId, room });
 
     function saveChange(values: LessonChangeInput): Promise<unknown> {
@@ -67,7 +83,11 @@ export default function LessonChangeForm({ timetable, lesson, onClose }: Props):
     return (
         <FormSheet
             form={form}
-            eyebrow={joinDetails(lesson.className, formatDate(date, 'shortWithWeekday'), t('timetable.lessonNo', { lessonNo }))}
+            eyebrow={joinDetails(
+                lesson.className,
+                formatDate(date, 'shortWithWeekday'),
+                t('timetable.lessonNo', { lessonNo }),
+            )}
             title={joinDetails(lesson.subjectName, lesson.studentName)}
             submitLabel={clashes.length > 0 ? t('timetableSetup.saveAnyway') : undefined}
             onSubmit={saveChange}
@@ -75,15 +95,29 @@ export default function LessonChangeForm({ timetable, lesson, onClose }: Props):
             deleteMessage={t('timetableSetup.changes.deleteMessage')}
             onClose={onClose}
         >
-            <SwitchField control={control} name="cancelled" label={t('timetableSetup.changes.cancelLesson')} />
+            <SwitchField
+                control={control}
+                name="cancelled"
+                label={t('timetableSetup.changes.cancelLesson')}
+            />
             {cancelled ? null : (
                 <>
-                    <SelectField control={control} name="substituteId" label={t('timetable.marks.substitute')} options={substituteOptions} />
+                    <SelectField
+                        control={control}
+                        name="substituteId"
+                        label={t('timetable.marks.substitute')}
+                        options={substituteOptions}
+                    />
                     <TextField control={control} name="room" label={t('timetable.marks.room')} />
                     <ClashList clashes={clashes} />
                 </>
             )}
-            <TextField control={control} name="note" label={t('timetableSetup.changes.note')} hint={t('timetableSetup.changes.alertHint')} />
+            <TextField
+                control={control}
+                name="note"
+                label={t('timetableSetup.changes.note')}
+                hint={t('timetableSetup.changes.alertHint')}
+            />
         </FormSheet>
     );
 }

@@ -22,7 +22,10 @@ function NoTimetable(): ReactNode {
             icon="calendar-clock-outline"
             title={t('timetable.free.noTimetable')}
             message={t('timetableSetup.changes.noTimetableHint')}
-            action={{ label: t('timetableSetup.changes.openEditor'), onPress: () => openScreen('TimetableEditor') }}
+            action={{
+                label: t('timetableSetup.changes.openEditor'),
+                onPress: () => openScreen('TimetableEditor'),
+            }}
         />
     );
 }
@@ -34,7 +37,10 @@ function LessonChangeEditor({ timetable }: { timetable: Timetable }): ReactNode 
     const [editedLesson, setEditedLesson] = useState<Lesson | null>(null);
     const upcomingDays = [...new Set(timetable.changes.map(({ date }) => date))]
         .filter((date) => date >= today)
-        .map((date) => ({ date, lessons: getLessonsOnDate(timetable, date).filter(({ change }) => change) }))
+        .map((date) => ({
+            date,
+            lessons: getLessonsOnDate(timetable, date).filter(({ change }) => change),
+        }))
         .filter(({ lessons }) => lessons.length > 0);
     return (
         <>
@@ -43,13 +49,21 @@ function LessonChangeEditor({ timetable }: { timetable: Timetable }): ReactNode 
                 <Section title={t('timetableSetup.changes.upcoming')}>
                     {upcomingDays.map(({ date, lessons }) => (
                         <Column key={date} gap="xs">
-                            <AppText variant="label" color="accent">{formatDay(date, today, 'longWithWeekday')}</AppText>
+                            <AppText variant="label" color="accent">
+                                {formatDay(date, today, 'longWithWeekday')}
+                            </AppText>
                             <SchoolLessonList lessons={lessons} onSelect={setEditedLesson} />
                         </Column>
                     ))}
                 </Section>
             ) : null}
-            {editedLesson ? <LessonChangeForm timetable={timetable} lesson={editedLesson} onClose={() => setEditedLesson(null)} /> : null}
+            {editedLesson ? (
+                <LessonChangeForm
+                    timetable={timetable}
+                    lesson={editedLesson}
+                    onClose={() => setEditedLesson(null)}
+                />
+            ) : null}
         </>
     );
 }
@@ -60,7 +74,13 @@ export default function LessonChanges(): ReactNode {
     if (!yearQuery.data) return <QueryView query={yearQuery}>{() => <NoTimetable />}</QueryView>;
     return (
         <QueryView query={timetableQuery}>
-            {(timetable) => (timetable.slots.length > 0 ? <LessonChangeEditor timetable={timetable} /> : <NoTimetable />)}
+            {(timetable) =>
+                timetable.slots.length > 0 ? (
+                    <LessonChangeEditor timetable={timetable} />
+                ) : (
+                    <NoTimetable />
+                )
+            }
         </QueryView>
     );
 }

@@ -36,7 +36,9 @@ export default function LessonPicker({ timetable, onSelect }: Props): ReactNode 
     const { language, formatDate } = useFormat();
     const today = useToday();
     const classOptions = listFilterOptions(timetable.slots, 'class');
-    const [date, setDate] = useState(() => findNextSchoolDay(timetable, addDays(today, -1)) ?? today);
+    const [date, setDate] = useState(
+        () => findNextSchoolDay(timetable, addDays(today, -1)) ?? today,
+    );
     const [classOrTeacherId, setClassOrTeacherId] = useState(classOptions[0].value);
     const lessons = getLessonsOnDate(timetable, date).filter((lesson) =>
         [lesson.classId, lesson.teacherId, lesson.regularTeacherId].includes(classOrTeacherId),
@@ -44,8 +46,18 @@ export default function LessonPicker({ timetable, onSelect }: Props): ReactNode 
     return (
         <>
             <Row wrap>
-                <SelectChip label={t('common.class')} options={classOptions} value={classOrTeacherId} onChange={setClassOrTeacherId} />
-                <SelectChip label={t('common.teacher')} options={listFilterOptions(timetable.slots, 'teacher')} value={classOrTeacherId} onChange={setClassOrTeacherId} />
+                <SelectChip
+                    label={t('common.class')}
+                    options={classOptions}
+                    value={classOrTeacherId}
+                    onChange={setClassOrTeacherId}
+                />
+                <SelectChip
+                    label={t('common.teacher')}
+                    options={listFilterOptions(timetable.slots, 'teacher')}
+                    value={classOrTeacherId}
+                    onChange={setClassOrTeacherId}
+                />
                 <DateChip value={date} today={today} onChange={setDate} />
             </Row>
             <DateStepper

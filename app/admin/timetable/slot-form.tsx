@@ -45,9 +45,17 @@ type Props = {
 };
 
 /** A new slot's own times start as those of the class's other lessons with that number. */
-function buildDefaultValues({ classId, timetable, cell, slot }: Props): Partial<TimetableSlotInput> {
+function buildDefaultValues({
+    classId,
+    timetable,
+    cell,
+    slot,
+}: Props): Partial<TimetableSlotInput> {
     const timesSource =
-        slot ?? timetable.slots.find((other) => other.classId === classId && other.lessonNo === cell.lessonNo && other.start);
+        slot ??
+        timetable.slots.find(
+            (other) => other.classId === classId && other.lessonNo === cell.lessonNo && other.start,
+        );
     return {
         classId,
         weekday: cell.weekday,
@@ -71,10 +79,11 @@ export default function SlotForm(props: Props): ReactNode {
 
     const form = useSchemaForm(timetableSlotSchema, buildDefaultValues(props));
     const { control } = form;
-    const [weekday, lessonNo, subjectId, studentId = null, room = '', start = null, end = null] = useWatch({
-        control,
-        name: ['weekday', 'lessonNo', 'subjectId', 'studentId', 'room', 'start', 'end'],
-    });
+    const [weekday, lessonNo, subjectId, studentId = null, room = '', start = null, end = null] =
+        useWatch({
+            control,
+            name: ['weekday', 'lessonNo', 'subjectId', 'studentId', 'room', 'start', 'end'],
+        });
     const subject = subjects.find(({ id }) => id === subjectId);
     const students = useStudents(subject ? { subjectId } : null).data ?? [];
 
@@ -85,15 +94,28 @@ export default function SlotForm(props: Props): ReactNode {
 
     const clashes = subject
         ? findSlotClashes(timetable, {
-              id: slot?.id, classId, weekday, lessonNo, subjectId, studentId, room, ...times,
-              teacherId: subject.teacherId, wholeClass: subject.wholeClass,
+              id: slot?.id,
+              classId,
+              weekday,
+              lessonNo,
+              subjectId,
+              studentId,
+              room,
+              ...times,
+              teacherId: subject.teacherId,
+              wholeClass: subject.wholeClass,
           })
         : [];
     // The server refuses this clash, so the button does not offer to save in spite of it.
-    const isLessonTaken = clashes.some(({ kind, other }) => kind === 'student' && other.lessonNo === lessonNo);
+    const isLessonTaken = clashes.some(
+        ({ kind, other }) => kind === 'student' && other.lessonNo === lessonNo,
+    );
 
-    const isAnotherLesson = slot?.weekday !== weekday || slot.subjectId !== subjectId || slot.studentId !== studentId;
-    const losesChanges = isAnotherLesson && timetable.changes.some(({ slotId, date }) => slotId === slot?.id && date >= today);
+    const isAnotherLesson =
+        slot?.weekday !== weekday || slot.subjectId !== subjectId || slot.studentId !== studentId;
+    const losesChanges =
+        isAnotherLesson &&
+        timetable.changes.some(({ slotId, date }) => slotId === slot?.id && date >= today);
 
     function toggleOwnTimes(isEnabled: boolean): void {
         setPrefersOwnTimes(isEnabled);
@@ -112,7 +134,9 @@ export default function SlotForm(props: Props): ReactNode {
             form={form}
             eyebrow={formatCell(t, language, { weekday, lessonNo })}
             title={t(slot ? 'timetableSetup.editor.editLesson' : 'timetableSetup.editor.newLesson')}
-            submitLabel={clashes.length > 0 && !isLessonTaken ? t('timetableSetup.saveAnyway') : undefined}
+            submitLabel={
+                clashes.length > 0 && !isLessonTaken ? t('timetableSetup.saveAnyway') : undefined
+            }
             onSubmit={saveSlot}
             onDelete={slot && (() => deleteSlot(slot.id))}
             deleteMessage={t('timetableSetup.editor.deleteMessage')}
@@ -124,15 +148,27 @@ export default function SlotForm(props: Props): ReactNode {
             {bellTimes.length > 0 ? (
                 <SwitchRow
                     title={t('timetableSetup.editor.ownTimes')}
-                    subtitle={t('timetableSetup.editor.bellTimes', { times: [...new Set(bellTimes.map(formatTimes))].join(' / ') })}
+                    subtitle={t('timetableSetup.editor.bellTimes', {
+                        times: [...new Set(bellTimes.map(formatTimes))].join(' / '),
+                    })}
                     value={prefersOwnTimes}
                     onChange={toggleOwnTimes}
                 />
             ) : null}
             {hasOwnTimes ? (
                 <FieldPair>
-                    <DateTimeField control={control} name="start" mode="time" label={t('timetable.start')} />
-                    <DateTimeField control={control} name="end" mode="time" label={t('timetable.end')} />
+                    <DateTimeField
+                        control={control}
+                        name="start"
+                        mode="time"
+                        label={t('timetable.start')}
+                    />
+                    <DateTimeField
+                        control={control}
+                        name="end"
+                        mode="time"
+                        label={t('timetable.end')}
+                    />
                 </FieldPair>
             ) : null}
             <FieldPair>
@@ -142,8 +178,19 @@ export default function SlotForm(props: Props): ReactNode {
                     name="studentId"
                     label={t('timetableSetup.editor.attendees')}
                     options={[
-                        { value: null, label: t(subject?.wholeClass === false ? 'timetableSetup.editor.wholeGroup' : 'timetableSetup.editor.wholeClass') },
-                        ...students.map(({ id, fullName }) => ({ value: id, label: fullName, description: t('timetableSetup.editor.individual') })),
+                        {
+                            value: null,
+                            label: t(
+                                subject?.wholeClass === false
+                                    ? 'timetableSetup.editor.wholeGroup'
+                                    : 'timetableSetup.editor.wholeClass',
+                            ),
+                        },
+                        ...students.map(({ id, fullName }) => ({
+                            value: id,
+                            label: fullName,
+                            description: t('timetableSetup.editor.individual'),
+                        })),
                     ]}
                 />
             </FieldPair>
@@ -153,13 +200,19 @@ export default function SlotForm(props: Props): ReactNode {
                         control={control}
                         name="weekday"
                         label={t('timetableSetup.editor.day')}
-                        options={SCHOOL_WEEKDAYS.map((value) => ({ value, label: formatWeekday(value, language) }))}
+                        options={SCHOOL_WEEKDAYS.map((value) => ({
+                            value,
+                            label: formatWeekday(value, language),
+                        }))}
                     />
                     <SelectField
                         control={control}
                         name="lessonNo"
                         label={t('timetableSetup.editor.lesson')}
-                        options={LESSON_NUMBERS.map((value) => ({ value, label: t('timetable.lessonNo', { lessonNo: value }) }))}
+                        options={LESSON_NUMBERS.map((value) => ({
+                            value,
+                            label: t('timetable.lessonNo', { lessonNo: value }),
+                        }))}
                     />
                 </FieldPair>
             ) : null}

@@ -20,7 +20,9 @@ export default function SlotSubjectField({ form, subjects, slots }: Props): Reac
     const [isExpanded, setIsExpanded] = useState(!field.value);
 
     function formatSubject(subject: Subject): string {
-        const isNameShared = subjects.some(({ id, name }) => id !== subject.id && name === subject.name);
+        const isNameShared = subjects.some(
+            ({ id, name }) => id !== subject.id && name === subject.name,
+        );
         return joinDetails(subject.name, isNameShared && subject.teacherName);
     }
 
@@ -32,7 +34,8 @@ export default function SlotSubjectField({ form, subjects, slots }: Props): Reac
         setIsExpanded(false);
         if (subjectId === field.value) return;
         const room = form.getValues('room');
-        if (!room || room === findUsualRoom(field.value)) form.setValue('room', findUsualRoom(subjectId));
+        if (!room || room === findUsualRoom(field.value))
+            form.setValue('room', findUsualRoom(subjectId));
         form.setValue('studentId', null);
         field.onChange(subjectId);
     }
@@ -43,7 +46,10 @@ export default function SlotSubjectField({ form, subjects, slots }: Props): Reac
             {isExpanded ? (
                 <ChipGroup
                     label={t('common.subject')}
-                    options={subjects.map((option) => ({ value: option.id, label: formatSubject(option) }))}
+                    options={subjects.map((option) => ({
+                        value: option.id,
+                        label: formatSubject(option),
+                    }))}
                     value={field.value}
                     onChange={selectSubject}
                 />

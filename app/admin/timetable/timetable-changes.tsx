@@ -14,15 +14,32 @@ export default function TimetableChangesScreen(): ReactNode {
     const { t } = useTranslation();
     const [tab, setTab] = useState<(typeof TABS)[number]>('lessons');
     const [form, setForm] = useState<{ exception?: DayException } | null>(null);
-    const tabOptions = TABS.map((value) => ({ value, label: t(`timetableSetup.changes.tabs.${value}`) }));
+    const tabOptions = TABS.map((value) => ({
+        value,
+        label: t(`timetableSetup.changes.tabs.${value}`),
+    }));
     return (
         <Page
             title={t('timetableSetup.changes.title')}
             toolbar={<SegmentedControl options={tabOptions} value={tab} onChange={setTab} />}
-            footer={tab === 'days' ? <Button icon="plus" label={t('timetableSetup.days.add')} onPress={() => setForm({})} /> : null}
+            footer={
+                tab === 'days' ? (
+                    <Button
+                        icon="plus"
+                        label={t('timetableSetup.days.add')}
+                        onPress={() => setForm({})}
+                    />
+                ) : null
+            }
         >
-            {tab === 'lessons' ? <LessonChanges /> : <DayExceptionList onSelect={(exception) => setForm({ exception })} />}
-            {form ? <DayExceptionForm exception={form.exception} onClose={() => setForm(null)} /> : null}
+            {tab === 'lessons' ? (
+                <LessonChanges />
+            ) : (
+                <DayExceptionList onSelect={(exception) => setForm({ exception })} />
+            )}
+            {form ? (
+                <DayExceptionForm exception={form.exception} onClose={() => setForm(null)} />
+            ) : null}
         </Page>
     );
 }

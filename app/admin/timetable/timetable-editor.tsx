@@ -23,28 +23,50 @@ function ClassEditor({ schoolClass, classPicker }: ManagedClassProps): ReactNode
     });
     const hasSaturday =
         isSaturdayAdded ||
-        query.data?.timetable.slots.some((slot) => slot.classId === classId && slot.weekday === SATURDAY);
+        query.data?.timetable.slots.some(
+            (slot) => slot.classId === classId && slot.weekday === SATURDAY,
+        );
     const weekdays = SCHOOL_WEEKDAYS.filter((weekday) => hasSaturday || weekday < SATURDAY);
 
     return (
-        <Page wide title={t('timetable.title')} eyebrow={`${t('common.class')} ${schoolClass.name}`}>
+        <Page
+            wide
+            title={t('timetable.title')}
+            eyebrow={`${t('common.class')} ${schoolClass.name}`}
+        >
             <Row wrap>
                 {classPicker}
-                <Chip icon="bell-ring-outline" label={t('timetableSetup.editor.bells')} onPress={() => openScreen('BellSchedules')} />
+                <Chip
+                    icon="bell-ring-outline"
+                    label={t('timetableSetup.editor.bells')}
+                    onPress={() => openScreen('BellSchedules')}
+                />
                 {hasSaturday ? null : (
-                    <Chip icon="plus" label={t('timetableSetup.editor.saturday')} onPress={() => setIsSaturdayAdded(true)} />
+                    <Chip
+                        icon="plus"
+                        label={t('timetableSetup.editor.saturday')}
+                        onPress={() => setIsSaturdayAdded(true)}
+                    />
                 )}
             </Row>
             <QueryView query={query}>
                 {({ timetable, subjects }) =>
                     subjects.length > 0 ? (
-                        <ClassWeek classId={classId} timetable={timetable} subjects={subjects} weekdays={weekdays} />
+                        <ClassWeek
+                            classId={classId}
+                            timetable={timetable}
+                            subjects={subjects}
+                            weekdays={weekdays}
+                        />
                     ) : (
                         <EmptyState
                             icon="book-open-variant"
                             title={t('timetableSetup.editor.noSubjects')}
                             message={t('timetableSetup.editor.noSubjectsHint')}
-                            action={{ label: t('timetableSetup.editor.openClasses'), onPress: () => openScreen('Classes') }}
+                            action={{
+                                label: t('timetableSetup.editor.openClasses'),
+                                onPress: () => openScreen('Classes'),
+                            }}
                         />
                     )
                 }
@@ -55,5 +77,9 @@ function ClassEditor({ schoolClass, classPicker }: ManagedClassProps): ReactNode
 
 export default function TimetableEditorScreen(): ReactNode {
     const { t } = useTranslation();
-    return <ManagedClassPage title={t('timetable.title')}>{(props) => <ClassEditor {...props} />}</ManagedClassPage>;
+    return (
+        <ManagedClassPage title={t('timetable.title')}>
+            {(props) => <ClassEditor {...props} />}
+        </ManagedClassPage>
+    );
 }

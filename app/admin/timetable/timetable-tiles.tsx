@@ -16,7 +16,11 @@ export function TimetableEditorTile(): ReactNode {
         <MenuTile
             icon="calendar-clock-outline"
             title={t('timetable.title')}
-            subtitle={count ? t('timetableSetup.editor.weeklyCount', { count }) : t('timetableSetup.editor.tileHint')}
+            subtitle={
+                count
+                    ? t('timetableSetup.editor.weeklyCount', { count })
+                    : t('timetableSetup.editor.tileHint')
+            }
             onPress={() => openScreen('TimetableEditor')}
         />
     );
@@ -29,7 +33,9 @@ export function BellSchedulesTile(): ReactNode {
         <MenuTile
             icon="bell-ring-outline"
             title={t('timetableSetup.bells.title')}
-            subtitle={schedules.map(({ name }) => name).join(', ') || t('timetableSetup.bells.tileHint')}
+            subtitle={
+                schedules.map(({ name }) => name).join(', ') || t('timetableSetup.bells.tileHint')
+            }
             onPress={() => openScreen('BellSchedules')}
         />
     );
@@ -44,7 +50,11 @@ export function TimetableChangesTile(): ReactNode {
         <MenuTile
             icon="calendar-sync-outline"
             title={t('timetableSetup.changes.title')}
-            subtitle={nextException ? joinDetails(nextException.name, formatDate(nextException.startDate)) : t('timetableSetup.changes.tileHint')}
+            subtitle={
+                nextException
+                    ? joinDetails(nextException.name, formatDate(nextException.startDate))
+                    : t('timetableSetup.changes.tileHint')
+            }
             onPress={() => openScreen('TimetableChanges')}
         />
     );

@@ -16,7 +16,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DayProps } from '@/app/school/timetable/week-page';
 import Timeline from '@/components/timetable/Timeline';
-import { buildStudentLessonEntry, isTestInLesson, type TimelineEntry } from '@/components/timetable/timelineEntries';
+import {
+    buildStudentLessonEntry,
+    isTestInLesson,
+    type TimelineEntry,
+} from '@/components/timetable/timelineEntries';
 import Banner from '@/components/ui/Banner';
 import Section from '@/components/ui/Section';
 import { useSchoolClock } from '@/hooks/use-clock';
@@ -47,7 +51,11 @@ export default function StudentDay({ timetable, date, tests, activities }: Props
             end: meeting.end,
             icon: 'drama-masks',
             title: meeting.name,
-            subtitle: joinDetails(t('timetable.activity'), formatRoom(t, meeting.room), meeting.leaderName),
+            subtitle: joinDetails(
+                t('timetable.activity'),
+                formatRoom(t, meeting.room),
+                meeting.leaderName,
+            ),
             marks: [],
             onPress: () => openScreen('ActivityDetail', { activityId }),
         }));
@@ -56,7 +64,9 @@ export default function StudentDay({ timetable, date, tests, activities }: Props
     const lessons = getLessonsOnDate(timetable, date);
     const lessonEntries = lessons.map((lesson) => ({
         ...buildStudentLessonEntry(t, lesson, clock, tests),
-        onPress: tests.some((test) => isTestInLesson(test, lesson)) ? () => openScreen('Tests') : undefined,
+        onPress: tests.some((test) => isTestInLesson(test, lesson))
+            ? () => openScreen('Tests')
+            : undefined,
     }));
     const entries = [...lessonEntries, ...listMeetingEntries(date)].sort((first, second) =>
         first.start.localeCompare(second.start),
@@ -64,7 +74,9 @@ export default function StudentDay({ timetable, date, tests, activities }: Props
     const testsOutsideLessons = tests.filter(
         (test) => test.date === date && !lessons.some((lesson) => isTestInLesson(test, lesson)),
     );
-    const meetingDates = listTrailingDates({ timetable, date }).filter((day) => listMeetingEntries(day).length > 0);
+    const meetingDates = listTrailingDates({ timetable, date }).filter(
+        (day) => listMeetingEntries(day).length > 0,
+    );
 
     return (
         <>
@@ -73,7 +85,11 @@ export default function StudentDay({ timetable, date, tests, activities }: Props
                     key={test.id}
                     tone="caution"
                     icon="file-document-edit-outline"
-                    message={joinDetails(localizeText(TEST_KIND_LABELS[test.kind], language), test.subjectName, test.topic)}
+                    message={joinDetails(
+                        localizeText(TEST_KIND_LABELS[test.kind], language),
+                        test.subjectName,
+                        test.topic,
+                    )}
                 />
             ))}
             <Timeline entries={entries} />

@@ -13,6 +13,10 @@ export default function TimetableScreen(): ReactNode {
     const tests = useStudentTests().data ?? [];
     const activities = useStudentActivities().data ?? [];
     return (
-        <WeekPage query={query} classId={classId} renderDay={(day) => <StudentDay {...day} tests={tests} activities={activities} />} />
+        <WeekPage
+            query={query}
+            classId={classId}
+            renderDay={(day) => <StudentDay {...day} tests={tests} activities={activities} />}
+        />
     );
 }

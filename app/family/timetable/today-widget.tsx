@@ -32,18 +32,31 @@ function DaySection({ timetable, date }: DaySectionProps): ReactNode {
         return (
             <Section title={title}>
                 <ListCard>
-                    <ListRow leading={<IconWell icon={notice.icon} />} title={notice.title} subtitle={notice.message} onPress={openTimetable} />
+                    <ListRow
+                        leading={<IconWell icon={notice.icon} />}
+                        title={notice.title}
+                        subtitle={notice.message}
+                        onPress={openTimetable}
+                    />
                 </ListCard>
             </Section>
         );
     }
     const count = lessons.filter((lesson) => !lesson.cancelled).length;
     return (
-        <Section title={title} action={{ label: t('timetable.lessonCount', { count }), onPress: openTimetable }}>
+        <Section
+            title={title}
+            action={{ label: t('timetable.lessonCount', { count }), onPress: openTimetable }}
+        >
             <DayStatus timetable={timetable} date={date} />
             <ListCard>
                 {lessons.map((lesson) => (
-                    <LessonRow key={lesson.slotId} lesson={lesson} marks={buildStudentLessonEntry(t, lesson, clock, tests).marks} onPress={openTimetable} />
+                    <LessonRow
+                        key={lesson.slotId}
+                        lesson={lesson}
+                        marks={buildStudentLessonEntry(t, lesson, clock, tests).marks}
+                        onPress={openTimetable}
+                    />
                 ))}
             </ListCard>
         </Section>
@@ -59,7 +72,9 @@ export default function TodayWidget(): ReactNode {
     if (!timetable) {
         return (
             <Section title={t('common.today')}>
-                <QueryView query={query} hideStaleBanner>{() => null}</QueryView>
+                <QueryView query={query} hideStaleBanner>
+                    {() => null}
+                </QueryView>
             </Section>
         );
     }

@@ -1,4 +1,10 @@
-import { listCalendarEntries, type CalendarEntry, type CalendarEvent, type CalendarSources, type SchoolClass } from '@zvono/contract';
+import {
+    listCalendarEntries,
+    type CalendarEntry,
+    type CalendarEvent,
+    type CalendarSources,
+    type SchoolClass,
+} from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -42,14 +48,18 @@ export default function CalendarPage({ query, classes, editableKind }: Props): R
 
     const classOptions = classes.map(({ id, name }) => ({ value: id, label: name }));
     const entriesQuery = mapQuery(query, (sources) =>
-        listCalendarEntries(sources, timeZone, language).filter((entry) => !classId || !entry.classId || entry.classId === classId),
+        listCalendarEntries(sources, timeZone, language).filter(
+            (entry) => !classId || !entry.classId || entry.classId === classId,
+        ),
     );
 
     function editEntry(entry: CalendarEntry): void {
         setForm({ event: query.data?.events.find(({ id }) => id === entry.id) });
     }
 
-    const addButton = editableKind ? <Button icon="plus" label={t(`calendar.add.${editableKind}`)} onPress={() => setForm({})} /> : null;
+    const addButton = editableKind ? (
+        <Button icon="plus" label={t(`calendar.add.${editableKind}`)} onPress={() => setForm({})} />
+    ) : null;
     return (
         <Page
             wide={isWide}
@@ -58,31 +68,59 @@ export default function CalendarPage({ query, classes, editableKind }: Props): R
                 <RoundButton
                     icon="tray-arrow-down"
                     label={t('calendar.export')}
-                    onPress={() => downloadCalendar(exportFilter, `${t('calendar.title')} - ${fullName}.ics`)}
+                    onPress={() =>
+                        downloadCalendar(exportFilter, `${t('calendar.title')} - ${fullName}.ics`)
+                    }
                 />
             }
             footer={isWide ? null : addButton}
         >
             {classes.length > 1 ? (
                 <Row>
-                    <SelectChip label={t('common.class')} options={[{ value: null, label: t('calendar.allClasses') }, ...classOptions]} value={classId} onChange={setClassId} />
+                    <SelectChip
+                        label={t('common.class')}
+                        options={[
+                            { value: null, label: t('calendar.allClasses') },
+                            ...classOptions,
+                        ]}
+                        value={classId}
+                        onChange={setClassId}
+                    />
                 </Row>
             ) : null}
             <QueryView query={entriesQuery}>
                 {(entries) => (
                     <View style={[styles.panes, isWide && styles.widePanes]}>
                         <Column grow={isWide} gap="sm">
-                            <MonthCard selectedDate={date} today={today} entries={entries} onSelect={setDate} />
+                            <MonthCard
+                                selectedDate={date}
+                                today={today}
+                                entries={entries}
+                                onSelect={setDate}
+                            />
                             {isWide ? addButton : null}
                         </Column>
                         <Column grow={isWide} gap="sm">
-                            <DayAgenda date={date} entries={entries} classes={classes} editableKind={editableKind} onEdit={editEntry} />
+                            <DayAgenda
+                                date={date}
+                                entries={entries}
+                                classes={classes}
+                                editableKind={editableKind}
+                                onEdit={editEntry}
+                            />
                         </Column>
                     </View>
                 )}
             </QueryView>
             {form && editableKind ? (
-                <EventForm kind={editableKind} event={form.event} date={date} classOptions={classOptions} onSaved={setDate} onClose={() => setForm(null)} />
+                <EventForm
+                    kind={editableKind}
+                    event={form.event}
+                    date={date}
+                    classOptions={classOptions}
+                    onSaved={setDate}
+                    onClose={() => setForm(null)}
+                />
             ) : null}
         </Page>
     );

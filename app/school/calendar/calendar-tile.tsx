@@ -14,7 +14,9 @@ function useCalendarSummary(): string {
     const { timeZone } = useMembership();
     const today = useToday();
     const events = useCalendarEvents().data ?? [];
-    const upcomingSpans = events.map((event) => getEventSpan(event, timeZone)).filter(({ endDate }) => endDate >= today);
+    const upcomingSpans = events
+        .map((event) => getEventSpan(event, timeZone))
+        .filter(({ endDate }) => endDate >= today);
     const nextMonday = addDays(getWeekStart(today), 7);
     const count = upcomingSpans.filter(({ startDate }) => startDate < nextMonday).length;
     if (count > 0) return t('calendar.weekCount', { count });
@@ -25,5 +27,12 @@ function useCalendarSummary(): string {
 export default function CalendarTile(): ReactNode {
     const { t } = useTranslation();
     const summary = useCalendarSummary();
-    return <MenuTile icon="calendar-month-outline" title={t('calendar.title')} subtitle={summary} onPress={() => openScreen('Calendar')} />;
+    return (
+        <MenuTile
+            icon="calendar-month-outline"
+            title={t('calendar.title')}
+            subtitle={summary}
+            onPress={() => openScreen('Calendar')}
+        />
+    );
 }

@@ -14,7 +14,13 @@ function StaffCalendar(): ReactNode {
     const { role } = useMembership();
     const query = useStaffCalendar();
     const classes = useCurrentClasses().data ?? [];
-    return <CalendarPage query={query} classes={classes} editableKind={role === 'admin' ? 'event' : undefined} />;
+    return (
+        <CalendarPage
+            query={query}
+            classes={classes}
+            editableKind={role === 'admin' ? 'event' : undefined}
+        />
+    );
 }
 
 export default function CalendarScreen(): ReactNode {

@@ -35,7 +35,14 @@ type Props = {
     onClose: () => void;
 };
 
-export default function EventForm({ kind, event, date, classOptions, onSaved, onClose }: Props): ReactNode {
+export default function EventForm({
+    kind,
+    event,
+    date,
+    classOptions,
+    onSaved,
+    onClose,
+}: Props): ReactNode {
     const { t } = useTranslation();
     const account = useAccount();
     const { schoolId, timeZone } = useMembership();
@@ -43,7 +50,9 @@ export default function EventForm({ kind, event, date, classOptions, onSaved, on
     const updateEvent = useSave(calendarEventsApi.update, RESOURCES);
     const deleteEvent = useSave(calendarEventsApi.remove, RESOURCES);
 
-    const initialSpan = event ? getEventSpan(event, timeZone) : { startDate: date, endDate: date, startTime: null, endTime: null };
+    const initialSpan = event
+        ? getEventSpan(event, timeZone)
+        : { startDate: date, endDate: date, startTime: null, endTime: null };
     const form = useSchemaForm(calendarEventFormSchema, {
         ...initialSpan,
         title: event?.title ?? '',
@@ -53,7 +62,10 @@ export default function EventForm({ kind, event, date, classOptions, onSaved, on
         multiDay: initialSpan.startDate !== initialSpan.endDate,
     });
     const { control } = form;
-    const [allDay, multiDay, startDate] = useWatch({ control, name: ['allDay', 'multiDay', 'startDate'] });
+    const [allDay, multiDay, startDate] = useWatch({
+        control,
+        name: ['allDay', 'multiDay', 'startDate'],
+    });
 
     async function saveEvent({ span, ...details }: CalendarEventFormOutput): Promise<void> {
         const input = { ...details, ...convertSpanToEventTimes(span, timeZone) };
@@ -74,21 +86,56 @@ export default function EventForm({ kind, event, date, classOptions, onSaved, on
         >
             <TextField control={control} name="title" label={t('calendar.eventTitle')} />
             {kind === 'event' ? (
-                <SelectField control={control} name="classId" label={t('calendar.audience')} options={[{ value: null, label: t('calendar.wholeSchool') }, ...classOptions]} />
+                <SelectField
+                    control={control}
+                    name="classId"
+                    label={t('calendar.audience')}
+                    options={[{ value: null, label: t('calendar.wholeSchool') }, ...classOptions]}
+                />
             ) : null}
             <FieldPair>
                 <SwitchField control={control} name="allDay" label={t('calendar.allDay')} />
                 <SwitchField control={control} name="multiDay" label={t('calendar.multiDay')} />
             </FieldPair>
-            <DateTimeField control={control} name="startDate" mode="date" label={t(multiDay ? 'calendar.firstDay' : 'common.date')} />
-            {multiDay ? <DateTimeField control={control} name="endDate" mode="date" minDate={startDate} label={t('calendar.lastDay')} /> : null}
+            <DateTimeField
+                control={control}
+                name="startDate"
+                mode="date"
+                label={t(multiDay ? 'calendar.firstDay' : 'common.date')}
+            />
+            {multiDay ? (
+                <DateTimeField
+                    control={control}
+                    name="endDate"
+                    mode="date"
+                    minDate={startDate}
+                    label={t('calendar.lastDay')}
+                />
+            ) : null}
             {allDay ? null : (
                 <FieldPair>
-                    <DateTimeField control={control} name="startTime" mode="time" label={t('timetable.start')} hint={t('calendar.schoolTime')} />
-                    <DateTimeField control={control} name="endTime" mode="time" label={t('timetable.end')} hint={multiDay ? undefined : t('calendar.optional')} />
+                    <DateTimeField
+                        control={control}
+                        name="startTime"
+                        mode="time"
+                        label={t('timetable.start')}
+                        hint={t('calendar.schoolTime')}
+                    />
+                    <DateTimeField
+                        control={control}
+                        name="endTime"
+                        mode="time"
+                        label={t('timetable.end')}
+                        hint={multiDay ? undefined : t('calendar.optional')}
+                    />
                 </FieldPair>
             )}
-            <TextField control={control} name="description" label={t('calendar.description')} multiline />
+            <TextField
+                control={control}
+                name="description"
+                label={t('calendar.description')}
+                multiline
+            />
         </FormSheet>
     );
 }

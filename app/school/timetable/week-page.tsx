@@ -44,7 +44,12 @@ type Props = {
     renderDay: (day: DayProps) => ReactNode;
 };
 
-function LoadedWeekPage({ query, timetable, classId, renderDay }: Props & { timetable: Timetable }): ReactNode {
+function LoadedWeekPage({
+    query,
+    timetable,
+    classId,
+    renderDay,
+}: Props & { timetable: Timetable }): ReactNode {
     const { t } = useTranslation();
     const { language, formatDate } = useFormat();
     const isWide = useIsWide();
@@ -53,34 +58,55 @@ function LoadedWeekPage({ query, timetable, classId, renderDay }: Props & { time
 
     const date = skipFreeWeekend(timetable, requestedDate);
     const weekDates = listWeekDates(timetable, date);
-    const weekSpan = formatDateSpan({ startDate: weekDates[0], endDate: weekDates[weekDates.length - 1] }, language, 'short');
-    const weekLabelKey = WEEK_LABEL_BY_DAY_OFFSET.get(countDaysBetween(getWeekStart(today), weekDates[0]));
+    const weekSpan = formatDateSpan(
+        { startDate: weekDates[0], endDate: weekDates[weekDates.length - 1] },
+        language,
+        'short',
+    );
+    const weekLabelKey = WEEK_LABEL_BY_DAY_OFFSET.get(
+        countDaysBetween(getWeekStart(today), weekDates[0]),
+    );
     const distantWeekLabel = isWide ? capitalizeText(formatDate(date, 'monthWithYear')) : weekSpan;
     const shift =
         classId && timetable.bellSchedules.length > 1
             ? findBellSchedule(timetable, classId, getWeekRotation(date))
             : undefined;
-    const dayTabs = weekDates.map((value) => ({ value, label: capitalizeText(formatDate(value, 'weekdayShort')) }));
+    const dayTabs = weekDates.map((value) => ({
+        value,
+        label: capitalizeText(formatDate(value, 'weekdayShort')),
+    }));
 
     return (
         <Page
             wide={isWide}
             title={t('timetable.title')}
-            toolbar={isWide ? null : <SegmentedControl options={dayTabs} value={date} onChange={setDate} />}
+            toolbar={
+                isWide ? null : (
+                    <SegmentedControl options={dayTabs} value={date} onChange={setDate} />
+                )
+            }
         >
             <StaleBanner query={query} />
             <DateStepper
                 unit="week"
                 title={isWide ? weekSpan : capitalizeText(formatDate(date, 'longWithWeekday'))}
-                subtitle={joinDetails(weekLabelKey ? t(`timetable.${weekLabelKey}`) : distantWeekLabel, shift?.name)}
+                subtitle={joinDetails(
+                    weekLabelKey ? t(`timetable.${weekLabelKey}`) : distantWeekLabel,
+                    shift?.name,
+                )}
                 onStep={(direction) => setDate(addSchoolWeeks(timetable, date, direction))}
-                onReset={weekDates.includes(skipFreeWeekend(timetable, today)) ? undefined : resetDate}
+                onReset={
+                    weekDates.includes(skipFreeWeekend(timetable, today)) ? undefined : resetDate
+                }
             />
             <Row fill gap="sm">
                 {(isWide ? weekDates : [date]).map((day) => (
                     <Column key={day} grow gap="sm">
                         {isWide ? (
-                            <DayHeading label={capitalizeText(formatDate(day, 'shortWithWeekday'))} highlighted={day === today} />
+                            <DayHeading
+                                label={capitalizeText(formatDate(day, 'shortWithWeekday'))}
+                                highlighted={day === today}
+                            />
                         ) : null}
                         <DayStatus timetable={timetable} date={day} />
                         {renderDay({ timetable, date: day })}

@@ -13,14 +13,28 @@ import { formatRoom } from '@/src/utils/lessonText';
 import { joinDetails } from '@/src/utils/text';
 
 function openRollCall({ subjectId, date, lessonNo, studentId }: Lesson): void {
-    openScreen('RollCall', { subjectId, date, lessonNo: String(lessonNo), studentId: studentId ?? undefined });
+    openScreen('RollCall', {
+        subjectId,
+        date,
+        lessonNo: String(lessonNo),
+        studentId: studentId ?? undefined,
+    });
 }
 
-function buildTeacherEntry(t: TFunction, lesson: Lesson, clock: SchoolClock, staffId: string): TimelineEntry {
+function buildTeacherEntry(
+    t: TFunction,
+    lesson: Lesson,
+    clock: SchoolClock,
+    staffId: string,
+): TimelineEntry {
     const entry = {
         ...buildLessonEntry(t, lesson, clock),
         title: lesson.studentName ?? lesson.className,
-        subtitle: joinDetails(lesson.subjectName, lesson.studentName && lesson.className, formatRoom(t, lesson.room)),
+        subtitle: joinDetails(
+            lesson.subjectName,
+            lesson.studentName && lesson.className,
+            formatRoom(t, lesson.room),
+        ),
     };
     if (lesson.teacherId !== staffId) {
         return {
@@ -36,7 +50,10 @@ function buildTeacherEntry(t: TFunction, lesson: Lesson, clock: SchoolClock, sta
     return {
         ...entry,
         onPress: hasRollCall ? () => openRollCall(lesson) : undefined,
-        note: joinDetails(replacedName && t('timetable.insteadOf', { name: replacedName }), entry.note),
+        note: joinDetails(
+            replacedName && t('timetable.insteadOf', { name: replacedName }),
+            entry.note,
+        ),
     };
 }
 
@@ -45,7 +62,9 @@ function TeacherDay({ timetable, date }: DayProps): ReactNode {
     const { staffId } = useActiveStaff();
     const clock = useSchoolClock();
     const lessons = getLessonsOnDate(timetable, date);
-    return <Timeline entries={lessons.map((lesson) => buildTeacherEntry(t, lesson, clock, staffId))} />;
+    return (
+        <Timeline entries={lessons.map((lesson) => buildTeacherEntry(t, lesson, clock, staffId))} />
+    );
 }
 
 export default function TeacherTimetableScreen(): ReactNode {

@@ -42,28 +42,24 @@ export function listCalendarEntries(
             endDate,
         }),
     );
-    const testEntries = tests.map(
-        (test): CalendarEntry => ({
-            ...ALL_DAY,
-            id: test.id,
-            kind: 'test',
-            title: `${test.subjectName} · ${localizeText(TEST_KIND_LABELS[test.kind], language)}`,
-            description: test.topic,
-            classId: test.classId,
-            startDate: test.date,
-            endDate: test.date,
-        }),
-    );
-    const eventEntries = events.map(
-        (event): CalendarEntry => ({
-            ...getEventSpan(event, timeZone),
-            id: event.id,
-            kind: event.ownerProfileId ? 'reminder' : 'event',
-            title: event.title,
-            description: event.description,
-            classId: event.classId,
-        }),
-    );
+    const testEntries = tests.map((test): CalendarEntry => ({
+        ...ALL_DAY,
+        id: test.id,
+        kind: 'test',
+        title: `${test.subjectName} · ${localizeText(TEST_KIND_LABELS[test.kind], language)}`,
+        description: test.topic,
+        classId: test.classId,
+        startDate: test.date,
+        endDate: test.date,
+    }));
+    const eventEntries = events.map((event): CalendarEntry => ({
+        ...getEventSpan(event, timeZone),
+        id: event.id,
+        kind: event.ownerProfileId ? 'reminder' : 'event',
+        title: event.title,
+        description: event.description,
+        classId: event.classId,
+    }));
     return [...exceptionEntries, ...testEntries, ...eventEntries].sort(
         (first, second) =>
             first.startDate.localeCompare(second.startDate) ||
@@ -72,8 +68,14 @@ export function listCalendarEntries(
 }
 
 /** The entries that cover at least one day from `firstDate` to `lastDate`. */
-export function filterEntriesByDate(entries: CalendarEntry[], firstDate: IsoDate, lastDate: IsoDate = firstDate): CalendarEntry[] {
-    return entries.filter(({ startDate, endDate }) => startDate <= lastDate && firstDate <= endDate);
+export function filterEntriesByDate(
+    entries: CalendarEntry[],
+    firstDate: IsoDate,
+    lastDate: IsoDate = firstDate,
+): CalendarEntry[] {
+    return entries.filter(
+        ({ startDate, endDate }) => startDate <= lastDate && firstDate <= endDate,
+    );
 }
 
 export function listEntryKinds(entries: CalendarEntry[]): CalendarEntryKind[] {

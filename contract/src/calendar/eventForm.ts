@@ -25,7 +25,8 @@ export const calendarEventFormSchema = calendarEventSchema
         const isSameDay = !multiDay || endDate === startDate;
         if (!startTime) refuseField('startTime', 'required');
         if (multiDay && !endTime) refuseField('endTime', 'required');
-        if (isSameDay && startTime && endTime && endTime <= startTime) refuseField('endTime', 'end_before_start');
+        if (isSameDay && startTime && endTime && endTime <= startTime)
+            refuseField('endTime', 'end_before_start');
     })
     .transform(({ allDay, multiDay, startDate, endDate, startTime, endTime, ...details }) => {
         const span: EventSpan = {

@@ -1,10 +1,4 @@
-import {
-    formatDate,
-    localizeText,
-    type AlertTable,
-    type Language,
-    type TextParams,
-} from '../core';
+import { formatDate, localizeText, type AlertTable, type Language, type TextParams } from '../core';
 import { formatDateSpan, formatFollowedWeekday } from './labels';
 
 const TEXTS = {
@@ -42,7 +36,10 @@ export const timetableAlerts: AlertTable = {
         title: localizeText(TEXTS.holiday, language),
         body: formatBody(params.studentName, [
             params.name,
-            formatDateSpan({ startDate: String(params.date), endDate: String(params.endDate) }, language),
+            formatDateSpan(
+                { startDate: String(params.date), endDate: String(params.endDate) },
+                language,
+            ),
         ]),
     }),
     make_up_day: (params, language) => ({

@@ -24,7 +24,10 @@ export function movePeriod({ start, end }: LessonTimes, minuteCount: number): Le
 }
 
 /** A period as long as `previous`, after a break. */
-export function suggestNextPeriod(previous: LessonTimes, breakMinutes = BREAK_MINUTES): LessonTimes {
+export function suggestNextPeriod(
+    previous: LessonTimes,
+    breakMinutes = BREAK_MINUTES,
+): LessonTimes {
     return movePeriod(previous, countMinutesBetween(previous.start, previous.end) + breakMinutes);
 }
 
@@ -32,7 +35,8 @@ export function suggestNextPeriod(previous: LessonTimes, breakMinutes = BREAK_MI
 export function suggestPeriods(start: ClockTime, periodCount: number): LessonTimes[] {
     const periods = [{ start, end: addMinutes(start, LESSON_MINUTES) }];
     while (periods.length < periodCount) {
-        const breakMinutes = periods.length === LESSON_NO_BEFORE_LONG_BREAK ? LONG_BREAK_MINUTES : BREAK_MINUTES;
+        const breakMinutes =
+            periods.length === LESSON_NO_BEFORE_LONG_BREAK ? LONG_BREAK_MINUTES : BREAK_MINUTES;
         periods.push(suggestNextPeriod(periods[periods.length - 1], breakMinutes));
     }
     return periods;

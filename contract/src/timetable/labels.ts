@@ -1,4 +1,11 @@
-import { formatDate, formatWeekday, localizeText, type DateStyle, type IsoDate, type Language } from '../core';
+import {
+    formatDate,
+    formatWeekday,
+    localizeText,
+    type DateStyle,
+    type IsoDate,
+    type Language,
+} from '../core';
 
 // The preposition "за" takes the accusative, which the date locale does not have.
 const SERBIAN_ACCUSATIVE_WEEKDAYS = 'понедјељак уторак сриједу четвртак петак суботу'.split(' ');

@@ -19,7 +19,15 @@ export default defineTexts(
         nextWeek: 'Next week',
         coveredBy: 'Covered by {{name}}',
         insteadOf: 'Instead of {{name}}',
-        marks: { now: 'Now', cancelled: 'Cancelled', substitute: 'Substitute', room: 'Other room', test: 'Test', written: 'Written', exam: 'Exam' },
+        marks: {
+            now: 'Now',
+            cancelled: 'Cancelled',
+            substitute: 'Substitute',
+            room: 'Other room',
+            test: 'Test',
+            written: 'Written',
+            exam: 'Exam',
+        },
         stepper: {
             reset: 'Back to today',
             previous: { day: 'Previous day', week: 'Previous week', month: 'Previous month' },
@@ -58,10 +66,22 @@ export default defineTexts(
         nextWeek: 'Сљедећа седмица',
         coveredBy: 'Мијења вас {{name}}',
         insteadOf: 'Иначе предаје {{name}}',
-        marks: { now: 'Сада', cancelled: 'Отказан', substitute: 'Замјена', room: 'Друга учионица', test: 'Контролни', written: 'Писмени', exam: 'Испит' },
+        marks: {
+            now: 'Сада',
+            cancelled: 'Отказан',
+            substitute: 'Замјена',
+            room: 'Друга учионица',
+            test: 'Контролни',
+            written: 'Писмени',
+            exam: 'Испит',
+        },
         stepper: {
             reset: 'Врати на данас',
-            previous: { day: 'Претходни дан', week: 'Претходна седмица', month: 'Претходни мјесец' },
+            previous: {
+                day: 'Претходни дан',
+                week: 'Претходна седмица',
+                month: 'Претходни мјесец',
+            },
             next: { day: 'Сљедећи дан', week: 'Сљедећа седмица', month: 'Сљедећи мјесец' },
         },
         free: {

@@ -33,15 +33,18 @@ export default defineTexts(
             individual: 'Individual lesson',
             ownTimes: 'Own times',
             bellTimes: 'By the bell: {{times}}',
-            changesLost: 'Saving this also removes the lesson’s upcoming cancellations, substitutes and room changes.',
-            deleteMessage: 'The lesson leaves every week, with its one-day changes. Recorded absences stay.',
+            changesLost:
+                'Saving this also removes the lesson’s upcoming cancellations, substitutes and room changes.',
+            deleteMessage:
+                'The lesson leaves every week, with its one-day changes. Recorded absences stay.',
         },
         bells: {
             title: 'Bell schedules',
             tileHint: 'Lesson times and shifts',
             empty: 'No bell schedule yet',
             emptyHint: 'Enter the lesson times once, and every timetable takes them from here.',
-            singleHint: 'Does the school work in shifts? Add a second schedule, then choose the shift of each class.',
+            singleHint:
+                'Does the school work in shifts? Add a second schedule, then choose the shift of each class.',
             add: 'Add bell schedule',
             new: 'New bell schedule',
             edit: 'Edit bell schedule',
@@ -56,7 +59,8 @@ export default defineTexts(
             removePeriod: 'Remove last',
             shifts: 'Shifts',
             alternating: 'This week {{current}}, next week {{next}}',
-            shiftHint: 'With two different schedules, the class alternates between them every week.',
+            shiftHint:
+                'With two different schedules, the class alternates between them every week.',
         },
         changes: {
             title: 'Changes and holidays',
@@ -64,7 +68,8 @@ export default defineTexts(
             tabs: { lessons: 'Lessons', days: 'Holidays' },
             hint: 'Tap a lesson to change it for this day.',
             upcoming: 'Upcoming changes',
-            noTimetableHint: 'Enter the weekly timetable first. Single lessons can then be changed here.',
+            noTimetableHint:
+                'Enter the weekly timetable first. Single lessons can then be changed here.',
             openEditor: 'Open the timetable',
             cancelLesson: 'Cancel this lesson',
             noSubstitute: 'No substitute',
@@ -77,7 +82,8 @@ export default defineTexts(
         days: {
             add: 'Add holiday or make-up day',
             empty: 'No holidays yet',
-            emptyHint: 'Add breaks, public holidays and working Saturdays. Timetables and the calendar follow them.',
+            emptyHint:
+                'Add breaks, public holidays and working Saturdays. Timetables and the calendar follow them.',
             upcoming: 'Upcoming',
             past: 'Past',
             examples: { holiday: 'Winter break', makeUpDay: 'Working Saturday' },
@@ -120,15 +126,18 @@ export default defineTexts(
             individual: 'Индивидуални час',
             ownTimes: 'Посебно вријеме',
             bellTimes: 'По звоњењу: {{times}}',
-            changesLost: 'Чувањем се бришу и предстојећа отказивања, замјене и промјене учионице за овај час.',
-            deleteMessage: 'Час се уклања из свих седмица, заједно са својим измјенама. Уписани изостанци остају.',
+            changesLost:
+                'Чувањем се бришу и предстојећа отказивања, замјене и промјене учионице за овај час.',
+            deleteMessage:
+                'Час се уклања из свих седмица, заједно са својим измјенама. Уписани изостанци остају.',
         },
         bells: {
             title: 'Распоред звоњења',
             tileHint: 'Сатница и смјене',
             empty: 'Још нема распореда звоњења',
             emptyHint: 'Унесите сатницу једном и сви распореди часова ће је користити.',
-            singleHint: 'Школа ради у смјенама? Додајте још један распоред, па одредите смјену сваког одјељења.',
+            singleHint:
+                'Школа ради у смјенама? Додајте још један распоред, па одредите смјену сваког одјељења.',
             add: 'Додај распоред звоњења',
             new: 'Нови распоред звоњења',
             edit: 'Измјена звоњења',
@@ -151,14 +160,16 @@ export default defineTexts(
             tabs: { lessons: 'Часови', days: 'Нерадни дани' },
             hint: 'Додирните час да га измијените.',
             upcoming: 'Предстојеће измјене',
-            noTimetableHint: 'Прво унесите седмични распоред. Затим овдје можете мијењати поједине часове.',
+            noTimetableHint:
+                'Прво унесите седмични распоред. Затим овдје можете мијењати поједине часове.',
             openEditor: 'Отвори распоред',
             cancelLesson: 'Откажи овај час',
             noSubstitute: 'Без замјене',
             free: 'Нема час у то вријеме',
             busy: 'Има час у одјељењу {{className}}',
             note: 'Напомена',
-            alertHint: 'Ученици, родитељи и наставници овог часа добијају обавјештење и виде напомену.',
+            alertHint:
+                'Ученици, родитељи и наставници овог часа добијају обавјештење и виде напомену.',
             deleteMessage: 'Час ће се одржати по седмичном распореду.',
         },
         days: {

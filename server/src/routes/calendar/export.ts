@@ -52,7 +52,10 @@ async function readCalendarExport(
     return JSON.parse(await db.readRow(request, sql, eventFilter.params));
 }
 
-function convertToIcsEvent(entry: CalendarEntry, { timeZone, classNameById }: CalendarExport): ICalEventData {
+function convertToIcsEvent(
+    entry: CalendarEntry,
+    { timeZone, classNameById }: CalendarExport,
+): ICalEventData {
     const className = entry.classId && classNameById[entry.classId];
     // In iCalendar, the end of an all-day event is the day after its last.
     const times = entry.startTime
@@ -69,7 +72,11 @@ function convertToIcsEvent(entry: CalendarEntry, { timeZone, classNameById }: Ca
 
 export function registerCalendarExportRoute(router: Router, { db }: ServerContext): void {
     router.get('/calendar.ics', async (request, response) => {
-        const source = await readCalendarExport(db, request, parseInput(calendarFilterSchema, request.query));
+        const source = await readCalendarExport(
+            db,
+            request,
+            parseInput(calendarFilterSchema, request.query),
+        );
         const entries = listCalendarEntries(source, source.timeZone, getRequestLanguage(request));
         const calendar = createCalendar({
             // The library writes the name without escaping, so a line break would start a new property.
