@@ -1,4 +1,5 @@
 import type { ScreenTable } from '@/src/navigation/types';
+import NewYearTile from '../admin/rollover/new-year-tile';
 
 declare global {
     interface ScreenParams {
@@ -6,4 +7,11 @@ declare global {
     }
 }
 
-export const rolloverScreens = {} satisfies ScreenTable;
+export const rolloverScreens = {
+    NewYear: {
+        path: 'new-year',
+        audiences: ['admin'],
+        load: () => import('../admin/rollover/new-year'),
+        tile: NewYearTile,
+    },
+} satisfies ScreenTable;

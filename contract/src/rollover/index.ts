@@ -1,1 +1,4 @@
+export * from './classNames';
+export * from './plan';
 export * from './refusals';
+export * from './schemas';

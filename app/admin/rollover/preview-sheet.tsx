@@ -1,0 +1,59 @@
+import type { NextYear, PlannedClass, RolloverSource, SchoolYear } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import ConfirmButton from '@/components/forms/ConfirmButton';
+import Sheet from '@/components/layout/Sheet';
+import RolloverPreview from '@/components/rollover/RolloverPreview';
+import Banner from '@/components/ui/Banner';
+import { useFormat } from '@/src/i18n/useFormat';
+
+type Props = {
+    source: RolloverSource;
+    sourceYear: SchoolYear;
+    year: NextYear;
+    plan: PlannedClass[];
+    onConfirm: () => Promise<void>;
+    onClose: () => void;
+};
+
+export default function PreviewSheet({
+    source,
+    sourceYear,
+    year,
+    plan,
+    onConfirm,
+    onClose,
+}: Props): ReactNode {
+    const { t } = useTranslation();
+    const { formatDate } = useFormat();
+    const run = source.isClosed ? 'laterRun' : 'firstRun';
+    const labels = { sourceLabel: sourceYear.label, label: year.label };
+    const footer = (
+        <ConfirmButton
+            variant="primary"
+            destructive={sourceYear.isOpen}
+            label={t(`rollover.${run}.action`, labels)}
+            title={t(`rollover.${run}.title`, labels)}
+            message={t(`rollover.${run}.message`, labels)}
+            onConfirm={onConfirm}
+        />
+    );
+    return (
+        <Sheet
+            title={t('rollover.preview')}
+            eyebrow={t('common.studentCount', { count: source.students.length })}
+            footer={footer}
+            onClose={onClose}
+        >
+            <RolloverPreview plan={plan} />
+            {sourceYear.isOpen ? (
+                <Banner
+                    message={t('rollover.stillRunning', {
+                        ...labels,
+                        date: formatDate(sourceYear.endDate, 'long'),
+                    })}
+                />
+            ) : null}
+        </Sheet>
+    );
+}

@@ -1,0 +1,41 @@
+import type { NextYear } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/src/i18n/useFormat';
+import Column from '../layout/Column';
+import Row from '../layout/Row';
+import AppText from '../ui/AppText';
+import HeroCard from '../ui/HeroCard';
+import RoundButton from '../ui/RoundButton';
+
+type Props = { sourceLabel: string; year: NextYear; onEdit?: () => void };
+
+export default function NextYearCard({ sourceLabel, year, onEdit }: Props): ReactNode {
+    const { t } = useTranslation();
+    const { formatDate } = useFormat();
+    return (
+        <HeroCard>
+            <Row>
+                <Column grow>
+                    <AppText variant="label" color="gold">
+                        {t('rollover.fromYear', { label: sourceLabel })}
+                    </AppText>
+                    <AppText variant="figure" color="heroText" maxFontSizeMultiplier={1.3}>
+                        {year.label}
+                    </AppText>
+                    <AppText variant="caption" color="heroMuted">
+                        {`${formatDate(year.startDate, 'long')} – ${formatDate(year.endDate, 'long')}`}
+                    </AppText>
+                </Column>
+                {onEdit ? (
+                    <RoundButton
+                        variant="hero"
+                        icon="pencil-outline"
+                        label={t('rollover.editYear')}
+                        onPress={onEdit}
+                    />
+                ) : null}
+            </Row>
+        </HeroCard>
+    );
+}

@@ -1,0 +1,103 @@
+import dayjs from 'dayjs';
+import { addDays, ISO_DATE_FORMAT, type IsoDate } from '../core';
+import type { SchoolClass } from '../school';
+import { findClassLevel, isFinalClass, suggestNextClassName } from './classNames';
+import type { NextYear, RolloverInput, RolloverSource, RolloverStudent } from './schemas';
+
+export type YearDecision =
+    | { outcome: 'promoted' | 'repeated'; className: string }
+    | { outcome: 'graduated' | 'left_after_year' }
+    | { outcome: 'undecided' };
+export type YearOutcome = YearDecision['outcome'];
+
+export const YEAR_OUTCOMES: YearOutcome[] = [
+    'promoted',
+    'repeated',
+    'graduated',
+    'left_after_year',
+    'undecided',
+];
+
+type SourceClass = Pick<SchoolClass, 'id' | 'name'>;
+
+/** The admin's own decisions, by class id or student id. Everything else is suggested. */
+export type RolloverChoices = Partial<Record<string, YearDecision>>;
+
+export type PlannedStudent = RolloverStudent & { decision: YearDecision };
+export type PlannedClass = SourceClass & { decision: YearDecision; students: PlannedStudent[] };
+
+const UNDECIDED: YearDecision = { outcome: 'undecided' };
+
+function addYear(date: IsoDate): IsoDate {
+    return dayjs(date).add(1, 'year').format(ISO_DATE_FORMAT);
+}
+
+export function suggestNextYear(year: NextYear): NextYear {
+    const anniversary = addYear(year.startDate);
+    return {
+        label: year.label.replace(/\d+/g, (digits) =>
+            String(Number(digits) + 1).padStart(digits.length, '0'),
+        ),
+        startDate: anniversary > year.endDate ? anniversary : addDays(year.endDate, 1),
+        termSplit: addYear(year.termSplit),
+        endDate: addYear(year.endDate),
+    };
+}
+
+function suggestClassDecision(name: string): YearDecision {
+    const className = suggestNextClassName(name);
+    if (className) return { outcome: 'promoted', className };
+    return isFinalClass(name) ? { outcome: 'graduated' } : UNDECIDED;
+}
+
+/** A student follows their class, unless they failed a subject or an earlier run left them undecided. */
+export function planRollover(
+    source: RolloverSource,
+    classes: SourceClass[],
+    choices: RolloverChoices,
+): PlannedClass[] {
+    return classes.map(({ id, name }) => {
+        const decision = choices[id] ?? suggestClassDecision(name);
+        const students = source.students
+            .filter(({ classId }) => classId === id)
+            .map((student) => {
+                const suggestion =
+                    source.isClosed || student.hasFailingGrade ? UNDECIDED : decision;
+                return { ...student, decision: choices[student.id] ?? suggestion };
+            });
+        return { id, name, decision, students };
+    });
+}
+
+/** The classes that the run creates. Where two share a name, the first supplies the subjects. */
+export function listClassCopies(
+    source: RolloverSource,
+    plan: PlannedClass[],
+): RolloverInput['classes'] {
+    // A later run must not bring back classes that were renamed or deleted since the first.
+    if (source.isClosed) return [];
+    const continuingClasses = plan.flatMap(({ id, decision }) =>
+        'className' in decision ? [{ sourceClassId: id, name: decision.className }] : [],
+    );
+    const intakeClasses = plan
+        .filter(({ name }) => findClassLevel(name) === 1)
+        .map(({ id, name }) => ({ sourceClassId: id, name }));
+    return [...continuingClasses, ...intakeClasses];
+}
+
+export function buildRolloverInput(
+    source: RolloverSource,
+    plan: PlannedClass[],
+    year: NextYear,
+): RolloverInput {
+    const classes = listClassCopies(source, plan);
+    const decisions: RolloverInput['decisions'] = [];
+    for (const { id, classId, decision } of plan.flatMap(({ students }) => students)) {
+        if (decision.outcome === 'undecided') continue;
+        decisions.push({ studentId: id, ...decision });
+        if ('className' in decision && !classes.some(({ name }) => name === decision.className)) {
+            classes.push({ sourceClassId: classId, name: decision.className });
+        }
+    }
+    return { sourceYearId: source.yearId, year, classes, decisions };
+}
