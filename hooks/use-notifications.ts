@@ -1,6 +1,7 @@
-import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
-import type { List, NotificationFilter, NotificationItem, PushStatus } from '@zvono/contract';
+import { useInfiniteQuery, useMutation, type InfiniteData } from '@tanstack/react-query';
+import type { AlertCategory, List, NotificationFilter, NotificationItem, PushStatus } from '@zvono/contract';
 import { useFormat } from '@/src/i18n/useFormat';
+import { updateAccount } from '@/src/services/accountApi';
 import {
     fetchNotifications,
     fetchPushStatus,
@@ -8,7 +9,9 @@ import {
     markAllNotificationsRead,
 } from '@/src/services/notificationsApi';
 import { queryClient } from '@/src/state/queryClient';
+import { setAccount } from '@/src/state/session';
 import { mapQuery, type QueryState } from '@/src/utils/queryState';
+import { showError } from '@/src/utils/toast';
 import { defineQuery, useApiQuery } from './use-api-query';
 import { useSave, type SaveFunction } from './use-save';
 import { useAccount } from './use-session';
@@ -16,6 +19,7 @@ import { useAccount } from './use-session';
 const RESOURCE = 'notifications';
 
 export type UnreadAlertCounts = { total: number; byMembershipId: Record<string, number> };
+type AlertToggle = { isEnabled: boolean; setEnabled: (isEnabled: boolean) => void };
 type InboxState = QueryState<NotificationItem[]> & { loadNextPage: () => void };
 
 const unreadCountsQuery = defineQuery(
@@ -76,4 +80,20 @@ export function useMarkAllNotificationsRead(): SaveFunction<void, void> {
 
 export function usePushStatus(): QueryState<PushStatus> {
     return useApiQuery(pushStatusQuery, undefined);
+}
+
+/** Shows a new value at once, and the saved one again if the request fails. */
+export function useAlertToggle(category: AlertCategory): AlertToggle {
+    const savedValue = useAccount().pushEnabled[category];
+    const mutation = useMutation({
+        mutationFn: (isEnabled: boolean) => updateAccount({ pushEnabled: { [category]: isEnabled } }),
+        onSuccess: (account) => setAccount(account),
+        onError: (error) => showError(error),
+        // One scope sends quick changes in order, so the last response is the latest account.
+        scope: { id: 'alert-toggles' },
+    });
+    return {
+        isEnabled: mutation.isPending ? mutation.variables : savedValue,
+        setEnabled: (isEnabled) => mutation.mutate(isEnabled),
+    };
 }

@@ -1,5 +1,7 @@
 import type { AbsenceStatus } from '@zvono/contract';
-import { STAFF, type ScreenTable } from '@/src/navigation/types';
+import { FAMILY, STAFF, type ScreenTable } from '@/src/navigation/types';
+import AbsencesTile from '../family/absences/absences-tile';
+import ClassAbsencesTile from '../teacher/absences/class-absences-tile';
 
 declare global {
     interface ScreenParams {
@@ -13,6 +15,10 @@ declare global {
 }
 
 export const absencesScreens = {
+    Absences: { path: 'absences', audiences: FAMILY, tile: AbsencesTile, load: () => import('../family/absences/absences') },
+    ClassAbsences: { path: 'class-absences', audiences: STAFF, tile: ClassAbsencesTile, load: () => import('../teacher/absences/class-absences') },
+    StudentAbsences: { path: 'class-absences/:classId/:studentId', audiences: STAFF, load: () => import('../teacher/absences/student-absences') },
+    Today: { path: 'today', audiences: ['teacher'], load: () => import('../teacher/today/today') },
     RollCall: {
         path: 'roll-call/:subjectId/:date/:lessonNo',
         audiences: STAFF,

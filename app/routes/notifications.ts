@@ -1,4 +1,4 @@
-import type { ScreenTable } from '@/src/navigation/types';
+import { ALL_ROLES, type ScreenTable } from '@/src/navigation/types';
 
 declare global {
     interface ScreenParams {
@@ -6,4 +6,5 @@ declare global {
     }
 }
 
-export const notificationsScreens = {} satisfies ScreenTable;
+export const notificationsScreens = {
+ Notifications: { path: 'notifications', audiences: ALL_ROLES, load: () => import('../inbox/notifications/notifications') } } satisfies ScreenTable;

@@ -1,6 +1,7 @@
 import { LESSON_NUMBERS, type Lesson } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatTimes } from '@/src/utils/lessonText';
 import { joinDetails } from '@/src/utils/text';
 import SelectChip from '../forms/SelectChip';
 
@@ -20,7 +21,7 @@ export default function RollLessonChip({ lessons, value, onChange }: Props): Rea
         (lessonNo) => !lessons.some((lesson) => lesson.lessonNo === lessonNo && !lesson.studentId),
     );
     const choices = [
-        ...lessons.map((lesson) => ({ ...lesson, description: `${lesson.start}–${lesson.end}` })),
+        ...lessons.map((lesson) => ({ ...lesson, description: formatTimes(lesson) })),
         ...unscheduledNumbers.map((lessonNo) => ({
             lessonNo,
             studentId: null,

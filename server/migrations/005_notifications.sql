@@ -25,7 +25,8 @@ call track_changes('notifications', 'notifications', 'profile');
 create type alert as (
     school_id uuid,
     student_id uuid,
-    -- The single recipient, or null for the family of student_id.
+    -- The single recipient, or null for the family of student_id. Of a single recipient's
+    -- memberships, params.role picks one; by default it is the one that matches student_id.
     profile_id uuid,
     category text,
     kind text,
@@ -36,11 +37,13 @@ create type alert as (
 
 -- Every membership that has a login. For security definer functions only.
 create view alert_recipients with (security_invoker) as
-select id as membership_id, parent_profile_id as profile_id, school_id, student_id from guardianships
+select id as membership_id, parent_profile_id as profile_id, school_id, student_id, 'parent' as role
+from guardianships
 union all
-select id, profile_id, school_id, id from students where profile_id is not null
+select id, profile_id, school_id, id, 'student' from students where profile_id is not null
 union all
-select id, profile_id, school_id, null from staff where profile_id is not null and retired_at is null;
+select id, profile_id, school_id, null, role from staff
+where profile_id is not null and retired_at is null;
 
 -- The only writer of notifications: resolves recipients, applies their category toggles, adds
 -- params.studentName and collapses alerts for one target within 60 seconds. Call it once per
@@ -71,7 +74,9 @@ begin
                 select r.profile_id, r.membership_id from alert_recipients r
                 where r.profile_id = a.profile_id and r.school_id = a.school_id
                     and (r.student_id = a.student_id or r.student_id is null or a.student_id is null)
-                order by r.student_id is not distinct from a.student_id desc limit 1
+                order by r.role = a.params ->> 'role' desc,
+                    r.student_id is not distinct from a.student_id desc, r.role = 'admin'
+                limit 1
             )
         ) recipient
         join profiles p on p.id = recipient.profile_id

@@ -9,6 +9,10 @@ export function countAbsences(absences: readonly Pick<Absence, 'status'>[]): Abs
     return totals;
 }
 
+export function sumAbsenceTotals({ excused, unexcused, pending }: AbsenceTotals): number {
+    return excused + unexcused + pending;
+}
+
 export function sumPendingCounts(counts: ClassPendingCount[]): number {
     return counts.reduce((total, { pendingCount }) => total + pendingCount, 0);
 }

@@ -9,8 +9,6 @@ export default defineTexts(
         category: 'Category',
         allCategories: 'All categories',
         markAllRead: 'Mark all as read',
-        unreadCount: 'Unread: {{total}}',
-        allRead: 'Everything is read',
         emptyTitle: 'No notifications yet',
         emptyMessage: 'New grades, absences, messages, tests and news will appear here.',
         noMatchesTitle: 'Nothing here',
@@ -41,7 +39,6 @@ export default defineTexts(
         browserInstructions: 'To turn them on, open the site settings beside the address bar.',
         mayBeLate:
             'Alerts can be late while Zvono is closed. They arrive at once while it is open.',
-        needsOpenTab: 'In a browser, alerts arrive only while Zvono is open in a tab.',
     },
     {
         inbox: 'Примљена',
@@ -51,8 +48,6 @@ export default defineTexts(
         category: 'Врста',
         allCategories: 'Све врсте',
         markAllRead: 'Означи све као прочитано',
-        unreadCount: 'Непрочитано: {{total}}',
-        allRead: 'Све је прочитано',
         emptyTitle: 'Још нема обавјештења',
         emptyMessage: 'Овдје ће стизати нове оцјене, изостанци, поруке, провјере и вијести.',
         noMatchesTitle: 'Овдје нема ничега',
@@ -83,6 +78,5 @@ export default defineTexts(
         openSettings: 'Отвори подешавања уређаја',
         browserInstructions: 'Укључите их у подешавањима сајта, поред адресне траке.',
         mayBeLate: 'Обавјештења могу каснити док је Звоно затворено. Док је отворено, стижу одмах.',
-        needsOpenTab: 'У прегледачу обавјештења стижу само док је Звоно отворено у картици.',
     },
 );

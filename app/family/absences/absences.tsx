@@ -1,0 +1,69 @@
+import { findExcuse, type Absence } from '@zvono/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import AbsenceOverview from '@/components/absences/AbsenceOverview';
+import QueryView from '@/components/layout/QueryView';
+import Button from '@/components/ui/Button';
+import Chip from '@/components/ui/Chip';
+import { useStudentAbsences } from '@/hooks/use-absences';
+import { useExcuses } from '@/hooks/use-excuses';
+import { useYears } from '@/hooks/use-school';
+import { useActiveStudent } from '@/hooks/use-session';
+import { openScreen, useScreenParams, useSetScreenParams } from '@/src/navigation/navigate';
+import { combineQueries } from '@/src/utils/queryState';
+import AbsenceSheet from '../../school/absences/absence-sheet';
+import Page from '../../shell/page';
+
+export default function AbsencesScreen(): ReactNode {
+    const { t } = useTranslation();
+    const { role, studentId, yearId } = useActiveStudent();
+    const params = useScreenParams<'Absences'>();
+    const setParams = useSetScreenParams<'Absences'>();
+    const query = combineQueries({ absences: useStudentAbsences(), years: useYears() });
+    const excuses = useExcuses({ studentId }).data ?? [];
+    const [openAbsenceId, setOpenAbsenceId] = useState<string>();
+    const openAbsence = query.data?.absences.find(({ id }) => id === openAbsenceId);
+    const isParent = role === 'parent';
+
+    /** `absences` are of one day. */
+    function renderExcuseButton(absences: Absence[]): ReactNode {
+        const uncovered = absences.filter((absence) => absence.status === 'pending' && !findExcuse(excuses, absence));
+        if (!isParent || uncovered.length === 0) return null;
+        const lessonNos = uncovered.map(({ lessonNo }) => lessonNo).join(',');
+        return (
+            <Button
+                icon="paperclip"
+                label={t('absences.sendExcuse')}
+                onPress={() => openScreen('NewExcuse', { date: uncovered[0].date, lessonNos })}
+            />
+        );
+    }
+
+    const advanceExcuseChip = <Chip icon="plus" label={t('absences.excuseAhead')} onPress={() => openScreen('NewExcuse')} />;
+    return (
+        <Page title={t('absences.title')}>
+            <QueryView query={query}>
+                {({ absences, years }) => (
+                    <AbsenceOverview
+                        absences={absences}
+                        excuses={excuses}
+                        year={years.find(({ id }) => id === yearId)}
+                        statusFilter={params.status}
+                        onStatusFilterChange={(status) => setParams({ status })}
+                        extraChip={isParent ? advanceExcuseChip : null}
+                        renderDayAction={renderExcuseButton}
+                        onOpen={({ id }) => setOpenAbsenceId(id)}
+                    />
+                )}
+            </QueryView>
+            {openAbsence ? (
+                <AbsenceSheet
+                    absence={openAbsence}
+                    excuses={excuses}
+                    action={renderExcuseButton([openAbsence])}
+                    onClose={() => setOpenAbsenceId(undefined)}
+                />
+            ) : null}
+        </Page>
+    );
+}

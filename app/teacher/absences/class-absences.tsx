@@ -1,0 +1,41 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Column from '@/components/layout/Column';
+import Row from '@/components/layout/Row';
+import SegmentedControl from '@/components/ui/SegmentedControl';
+import { useActiveStaff } from '@/hooks/use-session';
+import Page from '../../shell/page';
+import ManagedClassPage, { type ManagedClassProps } from '../managed-class-page';
+import ClassTotals from './class-totals';
+import PendingAbsences from './pending-absences';
+
+function ClassAbsencesPage({ schoolClass, classPicker }: ManagedClassProps): ReactNode {
+    const { t } = useTranslation();
+    const isAdmin = useActiveStaff().role === 'admin';
+    const [tab, setTab] = useState<'pending' | 'students'>(isAdmin ? 'students' : 'pending');
+    const toolbar = (
+        <Row>
+            {classPicker}
+            <Column grow>
+                <SegmentedControl
+                    options={[
+                        { value: 'pending', label: t('absences.totals.pending') },
+                        { value: 'students', label: t('absences.review.students') },
+                    ]}
+                    value={tab}
+                    onChange={setTab}
+                />
+            </Column>
+        </Row>
+    );
+    return (
+        <Page title={t('absences.review.title')} eyebrow={schoolClass.name} toolbar={toolbar}>
+            {tab === 'pending' ? <PendingAbsences classId={schoolClass.id} canDecide={!isAdmin} /> : <ClassTotals classId={schoolClass.id} />}
+        </Page>
+    );
+}
+
+export default function ClassAbsencesScreen(): ReactNode {
+    const { t } = useTranslation();
+    return <ManagedClassPage title={t('absences.review.title')}>{(props) => <ClassAbsencesPage {...props} />}</ManagedClassPage>;
+}

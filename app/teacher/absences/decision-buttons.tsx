@@ -1,0 +1,51 @@
+import type { Absence } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import ConfirmButton from '@/components/forms/ConfirmButton';
+import Row from '@/components/layout/Row';
+import Button from '@/components/ui/Button';
+import { useDecideAbsences } from '@/hooks/use-absences';
+import { spacing } from '@/src/theme';
+import { joinDetails } from '@/src/utils/text';
+import { showSuccess } from '@/src/utils/toast';
+import { useIsOffline } from '@/src/utils/useIsOffline';
+
+/** `isSelection` is false when `absences` are all of the student's pending ones. */
+type Props = { studentName: string; absences: Absence[]; isSelection: boolean };
+
+export default function DecisionButtons({ studentName, absences, isSelection }: Props): ReactNode {
+    const { t } = useTranslation();
+    const decideAbsences = useDecideAbsences();
+    const isOffline = useIsOffline();
+    const count = absences.length;
+
+    async function saveDecision(status: 'excused' | 'unexcused'): Promise<void> {
+        await decideAbsences({ ids: absences.map(({ id }) => id), status });
+        showSuccess(joinDetails(studentName, t(`absences.counts.${status}`, { count })));
+    }
+
+    return (
+        <Row wrap style={styles.row}>
+            <ConfirmButton
+                compact
+                label={isSelection ? t('absences.review.unexcuseSelected', { total: count }) : t('absences.review.unexcuseAll')}
+                title={t('absences.review.unexcuseTitle')}
+                message={t('absences.review.unexcuseMessage', { name: studentName, lessons: t('absences.lessonCount', { count }) })}
+                disabled={isOffline}
+                onConfirm={() => saveDecision('unexcused')}
+                style={styles.button}
+            />
+            <Button
+                compact
+                icon="check"
+                label={isSelection ? t('absences.review.excuseSelected', { total: count }) : t('absences.review.excuseAll')}
+                disabled={isOffline}
+                onPress={() => saveDecision('excused')}
+                style={styles.button}
+            />
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create({ row: { marginTop: spacing.xs }, button: { flexGrow: 1, maxWidth: '100%' } });

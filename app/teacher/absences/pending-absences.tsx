@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import QueryView from '@/components/layout/QueryView';
+import Banner from '@/components/ui/Banner';
+import EmptyState from '@/components/ui/EmptyState';
+import { useAbsences, useAbsenceTotals } from '@/hooks/use-absences';
+import { useExcuses } from '@/hooks/use-excuses';
+import { combineQueries, mapQuery } from '@/src/utils/queryState';
+import PendingStudentCard from './pending-student-card';
+
+type Props = { classId: string; canDecide: boolean };
+
+export default function PendingAbsences({ classId, canDecide }: Props): ReactNode {
+    const { t } = useTranslation();
+    const query = combineQueries({
+        students: useAbsenceTotals({ classId }),
+        absences: useAbsences({ classId, status: 'pending' }),
+        excuses: useExcuses({ classId }),
+    });
+    const cardsQuery = mapQuery(query, ({ students, absences, excuses }) =>
+        students
+            .map((student) => ({ student, excuses, absences: absences.filter(({ studentId }) => studentId === student.id) }))
+            .filter((card) => card.absences.length > 0),
+    );
+    return (
+        <QueryView
+            query={cardsQuery}
+            empty={<EmptyState icon="check-all" title={t('absences.review.nothingPendingTitle')} message={t('absences.review.nothingPendingMessage')} />}
+        >
+            {(cards) => (
+                <>
+                    {canDecide ? null : <Banner tone="info" message={t('absences.review.adminHint')} />}
+                    {cards.map((card) => (
+                        <PendingStudentCard key={card.student.id} {...card} canDecide={canDecide} />
+                    ))}
+                </>
+            )}
+        </QueryView>
+    );
+}

@@ -1,0 +1,58 @@
+import { findExcuse, formatSurnameFirst, groupAbsencesByDate, groupBy, type Absence, type Excuse, type PersonName } from '@zvono/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import PendingDay from '@/components/absences/PendingDay';
+import Column from '@/components/layout/Column';
+import Avatar from '@/components/ui/Avatar';
+import Button from '@/components/ui/Button';
+import Card from '@/components/ui/Card';
+import ListRow from '@/components/ui/ListRow';
+import { spacing } from '@/src/theme';
+import { joinDetails } from '@/src/utils/text';
+import ExcuseNote from '../../inbox/messages/excuse-note';
+import DecisionButtons from './decision-buttons';
+
+type Props = { student: PersonName; absences: Absence[]; excuses: Excuse[]; canDecide: boolean };
+
+export default function PendingStudentCard({ student, absences, excuses, canDecide }: Props): ReactNode {
+    const { t } = useTranslation();
+    const [selectedIds, setSelectedIds] = useState<string[]>([]);
+    const selectedAbsences = absences.filter(({ id }) => selectedIds.includes(id));
+    const hasSelection = selectedAbsences.length > 0;
+    const days = groupAbsencesByDate(absences);
+    const absencesByExcuse = groupBy(absences, (absence) => findExcuse(excuses, absence));
+
+    return (
+        <Card role="group" aria-label={student.fullName} style={styles.card}>
+            <ListRow
+                title={formatSurnameFirst(student)}
+                subtitle={joinDetails(t('absences.lessonCount', { count: absences.length }), t('absences.dayCount', { count: days.length }))}
+                leading={<Avatar name={student.fullName} variant="gold" />}
+            />
+            {[...absencesByExcuse].map(([excuse, covered]) =>
+                excuse ? (
+                    <Column key={excuse.id}>
+                        <ExcuseNote excuse={excuse} />
+                        {canDecide && covered.length < absences.length ? (
+                            <Button
+                                variant="text"
+                                icon="checkbox-multiple-marked-outline"
+                                label={t('absences.review.selectCovered')}
+                                onPress={() => setSelectedIds(covered.map(({ id }) => id))}
+                            />
+                        ) : null}
+                    </Column>
+                ) : null,
+            )}
+            {days.map((day) => (
+                <PendingDay key={day.key} day={day} selectedIds={selectedIds} onSelectionChange={canDecide ? setSelectedIds : undefined} />
+            ))}
+            {canDecide ? (
+                <DecisionButtons studentName={student.fullName} absences={hasSelection ? selectedAbsences : absences} isSelection={hasSelection} />
+            ) : null}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({ card: { gap: spacing.xs, paddingTop: spacing.xxs } });

@@ -1,0 +1,65 @@
+import { findDayException, findRollCall, getLessonsOnDate, type Lesson, type RollCall, type Timetable } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import CurrentLessonCard from '@/components/today/CurrentLessonCard';
+import { isHeldBy, type DayLessonProps } from '@/components/today/dayLesson';
+import DayLessonRow from '@/components/today/DayLessonRow';
+import NextSchoolDay from '@/components/today/NextSchoolDay';
+import EmptyState from '@/components/ui/EmptyState';
+import ListCard from '@/components/ui/ListCard';
+import Section from '@/components/ui/Section';
+import { useSchoolClock } from '@/hooks/use-clock';
+import { useActiveStaff } from '@/hooks/use-session';
+import { openScreen } from '@/src/navigation/navigate';
+
+type Props = { timetable: Timetable; rollCalls: RollCall[] };
+
+export default function DayLessons({ timetable, rollCalls }: Props): ReactNode {
+    const { t } = useTranslation();
+    const { staffId } = useActiveStaff();
+    const clock = useSchoolClock();
+    const lessons = getLessonsOnDate(timetable, clock.date);
+    const currentLesson = lessons.find((lesson) => isHeldBy(lesson, staffId) && lesson.end > clock.time);
+    const otherLessons = lessons.filter((lesson) => lesson !== currentLesson);
+
+    function buildLessonProps(lesson: Lesson): DayLessonProps {
+        const { subjectId, date, lessonNo, studentId } = lesson;
+        return {
+            lesson,
+            clock,
+            staffId,
+            rollCall: findRollCall(rollCalls, lesson),
+            onOpenRoll: () => openScreen('RollCall', { subjectId, date, lessonNo: String(lessonNo), studentId: studentId ?? undefined }),
+            onOpenGrades: () => openScreen('SubjectBook', { subjectId, tab: 'grades' }),
+        };
+    }
+
+    return (
+        <>
+            {lessons.length === 0 ? (
+                <EmptyState
+                    icon="coffee-outline"
+                    title={t('today.noLessonsTitle')}
+                    message={findDayException(timetable, clock.date)?.name ?? t('today.noLessonsMessage')}
+                    action={{ label: t('today.openClassBook'), variant: 'secondary', onPress: () => openScreen('ClassBook') }}
+                />
+            ) : null}
+            {currentLesson ? <CurrentLessonCard {...buildLessonProps(currentLesson)} /> : null}
+            {otherLessons.length > 0 ? (
+                <Section
+                    title={t(currentLesson ? 'today.otherLessons' : 'today.todaysLessons')}
+                    action={{ label: t('today.week'), onPress: () => openScreen('TeacherTimetable', { date: clock.date }) }}
+                >
+                    <ListCard>
+                        {otherLessons.map((lesson) => (
+                            <DayLessonRow key={lesson.slotId} {...buildLessonProps(lesson)} />
+                        ))}
+                    </ListCard>
+                </Section>
+            ) : null}
+            {currentLesson ? null : (
+                <NextSchoolDay timetable={timetable} staffId={staffId} today={clock.date} onOpen={(date) => openScreen('TeacherTimetable', { date })} />
+            )}
+        </>
+    );
+}

@@ -1,0 +1,72 @@
+import { findRollCall, getLessonsOnDate, sumPendingCounts } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import QueryView from '@/components/layout/QueryView';
+import { isHeldBy } from '@/components/today/dayLesson';
+import IconWell from '@/components/ui/IconWell';
+import ListCard from '@/components/ui/ListCard';
+import ListRow from '@/components/ui/ListRow';
+import Section from '@/components/ui/Section';
+import StatTile from '@/components/ui/StatTile';
+import { usePendingAbsenceCounts } from '@/hooks/use-absences';
+import { useToday } from '@/hooks/use-clock';
+import { useUnreadMessageCount } from '@/hooks/use-conversations';
+import { useRollCalls } from '@/hooks/use-roll-calls';
+import { useActiveStaff } from '@/hooks/use-session';
+import { useTeacherTimetable } from '@/hooks/use-timetable';
+import { openScreen } from '@/src/navigation/navigate';
+import { combineQueries, mapQuery } from '@/src/utils/queryState';
+import HeroPage from '../../shell/hero-page';
+import DayLessons from './day-lessons';
+
+const NO_VALUE = '–';
+
+export default function TodayScreen(): ReactNode {
+    const { t } = useTranslation();
+    const { staffId } = useActiveStaff();
+    const today = useToday();
+    const query = combineQueries({ timetable: useTeacherTimetable(), rollCalls: useRollCalls(today) });
+    const pendingCounts = usePendingAbsenceCounts().data ?? [];
+    const unreadCount = useUnreadMessageCount();
+
+    const counts = mapQuery(query, ({ timetable, rollCalls }) => {
+        const lessons = getLessonsOnDate(timetable, today).filter((lesson) => isHeldBy(lesson, staffId));
+        return { lessons: lessons.length, rolls: lessons.filter((lesson) => findRollCall(rollCalls, lesson)).length };
+    }).data;
+
+    const stats = (
+        <>
+            <StatTile
+                label={t('today.rollsTaken')}
+                value={counts?.lessons ? `${counts.rolls}/${counts.lessons}` : NO_VALUE}
+                onPress={() => openScreen('ClassBook')}
+            />
+            {pendingCounts.length > 0 ? (
+                <StatTile label={t('absences.totals.pending')} value={sumPendingCounts(pendingCounts)} tone="warning" onPress={() => openScreen('ClassAbsences')} />
+            ) : (
+                <StatTile label={t('today.lessons')} value={counts?.lessons ?? NO_VALUE} onPress={() => openScreen('TeacherTimetable', { date: today })} />
+            )}
+            <StatTile label={t('today.unread')} value={unreadCount} tone="info" onPress={() => openScreen('Messages')} />
+        </>
+    );
+    return (
+        <HeroPage stats={stats}>
+            <QueryView query={query}>{(data) => <DayLessons {...data} />}</QueryView>
+            {pendingCounts.length > 0 ? (
+                <Section title={t('today.ownClass')}>
+                    <ListCard>
+                        {pendingCounts.map(({ classId, className, pendingCount }) => (
+                            <ListRow
+                                key={classId}
+                                title={className}
+                                subtitle={pendingCount > 0 ? t('today.waiting', { count: pendingCount }) : t('absences.review.nothingPendingTitle')}
+                                leading={<IconWell icon="account-clock-outline" tone={pendingCount > 0 ? 'warning' : 'success'} />}
+                                onPress={() => openScreen('ClassAbsences', { classId })}
+                            />
+                        ))}
+                    </ListCard>
+                </Section>
+            ) : null}
+        </HeroPage>
+    );
+}

@@ -1,0 +1,60 @@
+import { capitalizeText, findExcuse, groupAbsencesByDate, type Absence, type Excuse } from '@zvono/contract';
+import { Fragment, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { useFormat } from '@/src/i18n/useFormat';
+import { spacing } from '@/src/theme';
+import Button from '../ui/Button';
+import Card from '../ui/Card';
+import Section from '../ui/Section';
+import AbsenceRow from './AbsenceRow';
+
+const DAYS_PER_PAGE = 15;
+
+export type AbsenceDaysProps = {
+    absences: Absence[];
+    excuses: Excuse[];
+    onOpen: (absence: Absence) => void;
+    /** The button below one day's absences, or null. */
+    renderDayAction: (absences: Absence[]) => ReactNode;
+};
+
+export default function AbsenceDays({ absences, excuses, onOpen, renderDayAction }: AbsenceDaysProps): ReactNode {
+    const { t } = useTranslation();
+    const { formatDate } = useFormat();
+    const [dayLimit, setDayLimit] = useState(DAYS_PER_PAGE);
+    const days = groupAbsencesByDate(absences);
+    return (
+        <>
+            {days.slice(0, dayLimit).map((day) => {
+                const action = renderDayAction(day.absences);
+                return (
+                    <Section key={day.key} title={capitalizeText(formatDate(day.key, 'longWithWeekday'))}>
+                        <Card style={styles.card}>
+                            {day.absences.map((absence, index) => (
+                                <Fragment key={absence.id}>
+                                    {index > 0 ? <Divider bold /> : null}
+                                    <AbsenceRow
+                                        absence={absence}
+                                        hasExcuse={findExcuse(excuses, absence) !== undefined}
+                                        onPress={() => onOpen(absence)}
+                                    />
+                                </Fragment>
+                            ))}
+                            {action ? <View style={styles.action}>{action}</View> : null}
+                        </Card>
+                    </Section>
+                );
+            })}
+            {days.length > dayLimit ? (
+                <Button variant="secondary" label={t('absences.showEarlier')} onPress={() => setDayLimit(dayLimit + DAYS_PER_PAGE)} />
+            ) : null}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: 0, paddingVertical: spacing.xxs },
+    action: { paddingTop: spacing.xxs, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,85 @@
+import { ABSENCE_STATUSES, countAbsences, getTerm, type AbsenceStatus, type Period, type SchoolYear } from '@zvono/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import SelectChip from '../forms/SelectChip';
+import Row from '../layout/Row';
+import EmptyState from '../ui/EmptyState';
+import StatTile from '../ui/StatTile';
+import AbsenceBreakdown from './AbsenceBreakdown';
+import AbsenceDays, { type AbsenceDaysProps } from './AbsenceDays';
+import PeriodTabs from './PeriodTabs';
+import { STATUS_TONES } from './statusTones';
+
+const GROUPINGS = ['day', 'subject', 'month'] as const;
+
+type Props = AbsenceDaysProps & {
+    year: SchoolYear | undefined;
+    statusFilter: AbsenceStatus | undefined;
+    onStatusFilterChange: (status: AbsenceStatus | undefined) => void;
+    /** Shown beside the grouping chip. */
+    extraChip?: ReactNode;
+};
+
+/** One student's year of absences: totals that filter, and the list by day, subject or month. */
+export default function AbsenceOverview({
+    absences,
+    year,
+    statusFilter,
+    onStatusFilterChange,
+    extraChip,
+    ...daysProps
+}: Props): ReactNode {
+    const { t } = useTranslation();
+    const [period, setPeriod] = useState<Period>('year');
+    const [grouping, setGrouping] = useState<(typeof GROUPINGS)[number]>('day');
+
+    const periodAbsences = absences.filter(({ date }) => period === 'year' || (year && getTerm(year, date) === period));
+    const totals = countAbsences(periodAbsences);
+    const listedAbsences = periodAbsences.filter(({ status }) => !statusFilter || status === statusFilter);
+
+    function renderList(): ReactNode {
+        if (periodAbsences.length === 0) {
+            return <EmptyState icon="calendar-check-outline" title={t('absences.emptyTitle')} message={t('absences.emptyMessage')} />;
+        }
+        if (listedAbsences.length === 0) {
+            return (
+                <EmptyState
+                    icon="filter-outline"
+                    title={t('common.noResults')}
+                    message={t('absences.noMatchesMessage')}
+                    action={{ label: t('absences.showAll'), onPress: () => onStatusFilterChange(undefined) }}
+                />
+            );
+        }
+        if (grouping === 'day') return <AbsenceDays {...daysProps} absences={listedAbsences} />;
+        return <AbsenceBreakdown absences={listedAbsences} grouping={grouping} />;
+    }
+
+    return (
+        <>
+            <PeriodTabs value={period} onChange={setPeriod} />
+            <Row wrap fill>
+                {ABSENCE_STATUSES.map((status) => (
+                    <StatTile
+                        key={status}
+                        label={t(`absences.totals.${status}`)}
+                        value={totals[status]}
+                        tone={STATUS_TONES[status]}
+                        selected={status === statusFilter}
+                        onPress={() => onStatusFilterChange(status === statusFilter ? undefined : status)}
+                    />
+                ))}
+            </Row>
+            <Row wrap spread>
+                <SelectChip
+                    label={t('absences.view')}
+                    options={GROUPINGS.map((value) => ({ value, label: t(`absences.views.${value}`) }))}
+                    value={grouping}
+                    onChange={setGrouping}
+                />
+                {extraChip}
+            </Row>
+            {renderList()}
+        </>
+    );
+}

@@ -1,0 +1,24 @@
+import type { Absence } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinDetails } from '@/src/utils/text';
+import IconWell from '../ui/IconWell';
+import ListRow from '../ui/ListRow';
+import Pill from '../ui/Pill';
+import { STATUS_TONES } from './statusTones';
+
+type Props = { absence: Absence; hasExcuse: boolean; onPress?: () => void };
+
+export default function AbsenceRow({ absence, hasExcuse, onPress }: Props): ReactNode {
+    const { t } = useTranslation();
+    const { lessonNo, subjectName, status } = absence;
+    return (
+        <ListRow
+            title={subjectName}
+            subtitle={joinDetails(t('absences.lessonNo', { lessonNo }), hasExcuse && t('absences.excuseSent'))}
+            leading={<IconWell text={lessonNo} />}
+            trailing={<Pill tone={STATUS_TONES[status]} label={t(`absences.status.${status}`)} />}
+            onPress={onPress}
+        />
+    );
+}

@@ -1,0 +1,8 @@
+import type { AbsenceStatus } from '@zvono/contract';
+import type { Tone } from '@/src/theme';
+
+export const STATUS_TONES: Record<AbsenceStatus, Tone> = {
+    excused: 'success',
+    unexcused: 'danger',
+    pending: 'warning',
+};

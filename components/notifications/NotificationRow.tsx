@@ -1,0 +1,32 @@
+import type { NotificationItem } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { radii, useColors } from '@/src/theme';
+import AppText from '../ui/AppText';
+import IconWell from '../ui/IconWell';
+import ListRow from '../ui/ListRow';
+import { CATEGORY_STYLES } from './categoryStyles';
+
+type Props = { item: NotificationItem; timeLabel: string; onPress: () => void };
+
+export default function NotificationRow({ item, timeLabel, onPress }: Props): ReactNode {
+    const { t } = useTranslation();
+    const colors = useColors();
+    const unreadDot = <View role="img" aria-label={t('notifications.unread')} style={[styles.dot, { backgroundColor: colors.selected }]} />;
+    return (
+        <ListRow
+            title={item.title}
+            subtitle={item.body}
+            leading={<IconWell {...CATEGORY_STYLES[item.category]} />}
+            trailing={item.read ? null : unreadDot}
+            onPress={onPress}
+        >
+            <AppText variant={item.read ? 'caption' : 'captionStrong'} color={item.read ? 'muted' : 'accent'}>
+                {timeLabel}
+            </AppText>
+        </ListRow>
+    );
+}
+
+const styles = StyleSheet.create({ dot: { width: 10, height: 10, marginHorizontal: 5, borderRadius: radii.pill } });

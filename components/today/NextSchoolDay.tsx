@@ -1,0 +1,35 @@
+import { findNextSchoolDay, getLessonsOnDate, type IsoDate, type Timetable } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/src/i18n/useFormat';
+import IconWell from '../ui/IconWell';
+import ListCard from '../ui/ListCard';
+import ListRow from '../ui/ListRow';
+import Section from '../ui/Section';
+import { formatLessonDetails, formatLessonTitle, isHeldBy } from './dayLesson';
+
+type Props = { timetable: Timetable; staffId: string; today: IsoDate; onOpen: (date: IsoDate) => void };
+
+export default function NextSchoolDay({ timetable, staffId, today, onOpen }: Props): ReactNode {
+    const { t } = useTranslation();
+    const { formatDay } = useFormat();
+    const date = findNextSchoolDay(timetable, today);
+    if (!date) return null;
+    const lessons = getLessonsOnDate(timetable, date).filter((lesson) => isHeldBy(lesson, staffId));
+    if (lessons.length === 0) return null;
+    return (
+        <Section title={formatDay(date, today, 'longWithWeekday')}>
+            <ListCard>
+                {lessons.map((lesson) => (
+                    <ListRow
+                        key={lesson.slotId}
+                        title={formatLessonTitle(lesson)}
+                        subtitle={formatLessonDetails(t, lesson)}
+                        leading={<IconWell text={lesson.lessonNo} />}
+                        onPress={() => onOpen(date)}
+                    />
+                ))}
+            </ListCard>
+        </Section>
+    );
+}
