@@ -1,5 +1,11 @@
 import { useInfiniteQuery, useMutation, type InfiniteData } from '@tanstack/react-query';
-import type { AlertCategory, List, NotificationFilter, NotificationItem, PushStatus } from '@zvono/contract';
+import type {
+    AlertCategory,
+    List,
+    NotificationFilter,
+    NotificationItem,
+    PushStatus,
+} from '@zvono/contract';
 import { useFormat } from '@/src/i18n/useFormat';
 import { updateAccount } from '@/src/services/accountApi';
 import {
@@ -86,7 +92,8 @@ export function usePushStatus(): QueryState<PushStatus> {
 export function useAlertToggle(category: AlertCategory): AlertToggle {
     const savedValue = useAccount().pushEnabled[category];
     const mutation = useMutation({
-        mutationFn: (isEnabled: boolean) => updateAccount({ pushEnabled: { [category]: isEnabled } }),
+        mutationFn: (isEnabled: boolean) =>
+            updateAccount({ pushEnabled: { [category]: isEnabled } }),
         onSuccess: (account) => setAccount(account),
         onError: (error) => showError(error),
         // One scope sends quick changes in order, so the last response is the latest account.

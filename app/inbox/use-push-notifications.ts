@@ -14,7 +14,10 @@ addSessionCleanup(() => getAppServices().pushChannel.unregister());
 function isThreadOnScreen({ targetId }: NotificationItem): boolean {
     if (AppState.currentState !== 'active' || !navigationRef.isReady()) return false;
     const route = navigationRef.getCurrentRoute();
-    return route?.name === 'Thread' && (route.params as ScreenParams['Thread']).conversationId === targetId;
+    return (
+        route?.name === 'Thread' &&
+        (route.params as ScreenParams['Thread']).conversationId === targetId
+    );
 }
 
 function handlePushEvent(event: PushEvent): void {

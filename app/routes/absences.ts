@@ -15,9 +15,23 @@ declare global {
 }
 
 export const absencesScreens = {
-    Absences: { path: 'absences', audiences: FAMILY, tile: AbsencesTile, load: () => import('../family/absences/absences') },
-    ClassAbsences: { path: 'class-absences', audiences: STAFF, tile: ClassAbsencesTile, load: () => import('../teacher/absences/class-absences') },
-    StudentAbsences: { path: 'class-absences/:classId/:studentId', audiences: STAFF, load: () => import('../teacher/absences/student-absences') },
+    Absences: {
+        path: 'absences',
+        audiences: FAMILY,
+        tile: AbsencesTile,
+        load: () => import('../family/absences/absences'),
+    },
+    ClassAbsences: {
+        path: 'class-absences',
+        audiences: STAFF,
+        tile: ClassAbsencesTile,
+        load: () => import('../teacher/absences/class-absences'),
+    },
+    StudentAbsences: {
+        path: 'class-absences/:classId/:studentId',
+        audiences: STAFF,
+        load: () => import('../teacher/absences/student-absences'),
+    },
     Today: { path: 'today', audiences: ['teacher'], load: () => import('../teacher/today/today') },
     RollCall: {
         path: 'roll-call/:subjectId/:date/:lessonNo',

@@ -7,4 +7,9 @@ declare global {
 }
 
 export const notificationsScreens = {
- Notifications: { path: 'notifications', audiences: ALL_ROLES, load: () => import('../inbox/notifications/notifications') } } satisfies ScreenTable;
+    Notifications: {
+        path: 'notifications',
+        audiences: ALL_ROLES,
+        load: () => import('../inbox/notifications/notifications'),
+    },
+} satisfies ScreenTable;

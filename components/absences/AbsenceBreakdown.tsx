@@ -1,4 +1,10 @@
-import { capitalizeText, countAbsences, groupAbsencesByMonth, groupAbsencesBySubject, type Absence } from '@zvono/contract';
+import {
+    capitalizeText,
+    countAbsences,
+    groupAbsencesByMonth,
+    groupAbsencesBySubject,
+    type Absence,
+} from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useFormat } from '@/src/i18n/useFormat';
 import ListCard from '../ui/ListCard';

@@ -1,4 +1,10 @@
-import { capitalizeText, findExcuse, groupAbsencesByDate, type Absence, type Excuse } from '@zvono/contract';
+import {
+    capitalizeText,
+    findExcuse,
+    groupAbsencesByDate,
+    type Absence,
+    type Excuse,
+} from '@zvono/contract';
 import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -20,7 +26,12 @@ export type AbsenceDaysProps = {
     renderDayAction: (absences: Absence[]) => ReactNode;
 };
 
-export default function AbsenceDays({ absences, excuses, onOpen, renderDayAction }: AbsenceDaysProps): ReactNode {
+export default function AbsenceDays({
+    absences,
+    excuses,
+    onOpen,
+    renderDayAction,
+}: AbsenceDaysProps): ReactNode {
     const { t } = useTranslation();
     const { formatDate } = useFormat();
     const [dayLimit, setDayLimit] = useState(DAYS_PER_PAGE);
@@ -30,7 +41,10 @@ export default function AbsenceDays({ absences, excuses, onOpen, renderDayAction
             {days.slice(0, dayLimit).map((day) => {
                 const action = renderDayAction(day.absences);
                 return (
-                    <Section key={day.key} title={capitalizeText(formatDate(day.key, 'longWithWeekday'))}>
+                    <Section
+                        key={day.key}
+                        title={capitalizeText(formatDate(day.key, 'longWithWeekday'))}
+                    >
                         <Card style={styles.card}>
                             {day.absences.map((absence, index) => (
                                 <Fragment key={absence.id}>
@@ -48,7 +62,11 @@ export default function AbsenceDays({ absences, excuses, onOpen, renderDayAction
                 );
             })}
             {days.length > dayLimit ? (
-                <Button variant="secondary" label={t('absences.showEarlier')} onPress={() => setDayLimit(dayLimit + DAYS_PER_PAGE)} />
+                <Button
+                    variant="secondary"
+                    label={t('absences.showEarlier')}
+                    onPress={() => setDayLimit(dayLimit + DAYS_PER_PAGE)}
+                />
             ) : null}
         </>
     );

@@ -1,4 +1,11 @@
-import { ABSENCE_STATUSES, countAbsences, getTerm, type AbsenceStatus, type Period, type SchoolYear } from '@zvono/contract';
+import {
+    ABSENCE_STATUSES,
+    countAbsences,
+    getTerm,
+    type AbsenceStatus,
+    type Period,
+    type SchoolYear,
+} from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import SelectChip from '../forms/SelectChip';
@@ -33,13 +40,23 @@ export default function AbsenceOverview({
     const [period, setPeriod] = useState<Period>('year');
     const [grouping, setGrouping] = useState<(typeof GROUPINGS)[number]>('day');
 
-    const periodAbsences = absences.filter(({ date }) => period === 'year' || (year && getTerm(year, date) === period));
+    const periodAbsences = absences.filter(
+        ({ date }) => period === 'year' || (year && getTerm(year, date) === period),
+    );
     const totals = countAbsences(periodAbsences);
-    const listedAbsences = periodAbsences.filter(({ status }) => !statusFilter || status === statusFilter);
+    const listedAbsences = periodAbsences.filter(
+        ({ status }) => !statusFilter || status === statusFilter,
+    );
 
     function renderList(): ReactNode {
         if (periodAbsences.length === 0) {
-            return <EmptyState icon="calendar-check-outline" title={t('absences.emptyTitle')} message={t('absences.emptyMessage')} />;
+            return (
+                <EmptyState
+                    icon="calendar-check-outline"
+                    title={t('absences.emptyTitle')}
+                    message={t('absences.emptyMessage')}
+                />
+            );
         }
         if (listedAbsences.length === 0) {
             return (
@@ -47,7 +64,10 @@ export default function AbsenceOverview({
                     icon="filter-outline"
                     title={t('common.noResults')}
                     message={t('absences.noMatchesMessage')}
-                    action={{ label: t('absences.showAll'), onPress: () => onStatusFilterChange(undefined) }}
+                    action={{
+                        label: t('absences.showAll'),
+                        onPress: () => onStatusFilterChange(undefined),
+                    }}
                 />
             );
         }
@@ -66,14 +86,19 @@ export default function AbsenceOverview({
                         value={totals[status]}
                         tone={STATUS_TONES[status]}
                         selected={status === statusFilter}
-                        onPress={() => onStatusFilterChange(status === statusFilter ? undefined : status)}
+                        onPress={() =>
+                            onStatusFilterChange(status === statusFilter ? undefined : status)
+                        }
                     />
                 ))}
             </Row>
             <Row wrap spread>
                 <SelectChip
                     label={t('absences.view')}
-                    options={GROUPINGS.map((value) => ({ value, label: t(`absences.views.${value}`) }))}
+                    options={GROUPINGS.map((value) => ({
+                        value,
+                        label: t(`absences.views.${value}`),
+                    }))}
                     value={grouping}
                     onChange={setGrouping}
                 />

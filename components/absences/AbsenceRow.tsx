@@ -15,7 +15,10 @@ export default function AbsenceRow({ absence, hasExcuse, onPress }: Props): Reac
     return (
         <ListRow
             title={subjectName}
-            subtitle={joinDetails(t('absences.lessonNo', { lessonNo }), hasExcuse && t('absences.excuseSent'))}
+            subtitle={joinDetails(
+                t('absences.lessonNo', { lessonNo }),
+                hasExcuse && t('absences.excuseSent'),
+            )}
             leading={<IconWell text={lessonNo} />}
             trailing={<Pill tone={STATUS_TONES[status]} label={t(`absences.status.${status}`)} />}
             onPress={onPress}

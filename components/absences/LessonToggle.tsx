@@ -9,7 +9,11 @@ import Touchable from '../ui/Touchable';
 
 type Props = { absence: Absence; checked: boolean; onPress: () => void };
 
-export default function LessonToggle({ absence: { lessonNo, subjectName }, checked, onPress }: Props): ReactNode {
+export default function LessonToggle({
+    absence: { lessonNo, subjectName },
+    checked,
+    onPress,
+}: Props): ReactNode {
     const { t } = useTranslation();
     const colors = useColors();
     return (
@@ -18,7 +22,11 @@ export default function LessonToggle({ absence: { lessonNo, subjectName }, check
             aria-checked={checked}
             aria-label={joinDetails(t('absences.lessonNo', { lessonNo }), subjectName)}
             onPress={onPress}
-            style={[styles.toggle, { borderColor: colors.border }, checked && { backgroundColor: colors.selected }]}
+            style={[
+                styles.toggle,
+                { borderColor: colors.border },
+                checked && { backgroundColor: colors.selected },
+            ]}
         >
             <AppText variant="strong" color={checked ? 'onSelected' : 'accent'}>
                 {lessonNo}

@@ -31,16 +31,27 @@ export default function PendingDay({ day, selectedIds, onSelectionChange }: Prop
     }
 
     if (!onSelectionChange) {
-        const lessons = day.absences.map(({ lessonNo, subjectName }) => `${lessonNo}. ${subjectName}`);
+        const lessons = day.absences.map(
+            ({ lessonNo, subjectName }) => `${lessonNo}. ${subjectName}`,
+        );
         return <ListRow title={title} subtitle={joinDetails(...lessons)} />;
     }
     return (
         <View>
             <Divider bold />
-            <CheckRow title={title} checked={areSelected(dayIds)} onPress={() => toggleIds(dayIds)} />
+            <CheckRow
+                title={title}
+                checked={areSelected(dayIds)}
+                onPress={() => toggleIds(dayIds)}
+            />
             <Row wrap>
                 {day.absences.map((absence) => (
-                    <LessonToggle key={absence.id} absence={absence} checked={areSelected([absence.id])} onPress={() => toggleIds([absence.id])} />
+                    <LessonToggle
+                        key={absence.id}
+                        absence={absence}
+                        checked={areSelected([absence.id])}
+                        onPress={() => toggleIds([absence.id])}
+                    />
                 ))}
             </Row>
         </View>

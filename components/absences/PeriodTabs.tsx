@@ -9,5 +9,10 @@ type Props = { value: Period; onChange: (period: Period) => void };
 
 export default function PeriodTabs(props: Props): ReactNode {
     const { t } = useTranslation();
-    return <SegmentedControl {...props} options={PERIODS.map((value) => ({ value, label: t(`common.periods.${value}`) }))} />;
+    return (
+        <SegmentedControl
+            {...props}
+            options={PERIODS.map((value) => ({ value, label: t(`common.periods.${value}`) }))}
+        />
+    );
 }

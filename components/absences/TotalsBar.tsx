@@ -15,7 +15,9 @@ export default function TotalsBar({ totals, maxCount }: Props): ReactNode {
     const { t } = useTranslation();
     const colors = useColors();
     const statuses = ABSENCE_STATUSES.filter((status) => totals[status] > 0);
-    const labels = statuses.map((status) => t(`absences.counts.${status}`, { count: totals[status] }));
+    const labels = statuses.map((status) =>
+        t(`absences.counts.${status}`, { count: totals[status] }),
+    );
     return (
         <View style={styles.container}>
             <View style={[styles.track, { backgroundColor: colors.well }]}>
@@ -24,7 +26,10 @@ export default function TotalsBar({ totals, maxCount }: Props): ReactNode {
                         key={status}
                         style={{
                             width: `${(totals[status] / maxCount) * 100}%`,
-                            backgroundColor: status === 'pending' ? colors.gold : colors.tones[STATUS_TONES[status]].text,
+                            backgroundColor:
+                                status === 'pending'
+                                    ? colors.gold
+                                    : colors.tones[STATUS_TONES[status]].text,
                         }}
                     />
                 ))}
@@ -38,5 +43,10 @@ export default function TotalsBar({ totals, maxCount }: Props): ReactNode {
 
 const styles = StyleSheet.create({
     container: { alignSelf: 'stretch', gap: spacing.xxs, paddingTop: spacing.xxs },
-    track: { flexDirection: 'row', height: spacing.xs, borderRadius: radii.pill, overflow: 'hidden' },
+    track: {
+        flexDirection: 'row',
+        height: spacing.xs,
+        borderRadius: radii.pill,
+        overflow: 'hidden',
+    },
 });

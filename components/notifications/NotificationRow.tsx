@@ -13,7 +13,13 @@ type Props = { item: NotificationItem; timeLabel: string; onPress: () => void };
 export default function NotificationRow({ item, timeLabel, onPress }: Props): ReactNode {
     const { t } = useTranslation();
     const colors = useColors();
-    const unreadDot = <View role="img" aria-label={t('notifications.unread')} style={[styles.dot, { backgroundColor: colors.selected }]} />;
+    const unreadDot = (
+        <View
+            role="img"
+            aria-label={t('notifications.unread')}
+            style={[styles.dot, { backgroundColor: colors.selected }]}
+        />
+    );
     return (
         <ListRow
             title={item.title}
@@ -22,11 +28,16 @@ export default function NotificationRow({ item, timeLabel, onPress }: Props): Re
             trailing={item.read ? null : unreadDot}
             onPress={onPress}
         >
-            <AppText variant={item.read ? 'caption' : 'captionStrong'} color={item.read ? 'muted' : 'accent'}>
+            <AppText
+                variant={item.read ? 'caption' : 'captionStrong'}
+                color={item.read ? 'muted' : 'accent'}
+            >
                 {timeLabel}
             </AppText>
         </ListRow>
     );
 }
 
-const styles = StyleSheet.create({ dot: { width: 10, height: 10, marginHorizontal: 5, borderRadius: radii.pill } });
+const styles = StyleSheet.create({
+    dot: { width: 10, height: 10, marginHorizontal: 5, borderRadius: radii.pill },
+});

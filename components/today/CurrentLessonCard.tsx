@@ -25,7 +25,10 @@ export default function CurrentLessonCard(props: DayLessonProps): ReactNode {
             <Column gap="xxs">
                 <Row spread wrap>
                     <AppText variant="label" color="accent">
-                        {joinDetails(t(isRunning ? 'today.now' : 'today.next'), t('absences.lessonNo', { lessonNo: lesson.lessonNo }))}
+                        {joinDetails(
+                            t(isRunning ? 'today.now' : 'today.next'),
+                            t('absences.lessonNo', { lessonNo: lesson.lessonNo }),
+                        )}
                     </AppText>
                     {isRunning ? (
                         <AppText variant="captionStrong" tone="success">
@@ -37,7 +40,9 @@ export default function CurrentLessonCard(props: DayLessonProps): ReactNode {
                 <AppText color="muted">{formatLessonDetails(t, lesson)}</AppText>
                 <LessonStatus {...props} />
             </Column>
-            {isRunning ? <ProgressMeter label={timeLeft} value={now - start} max={end - start} /> : null}
+            {isRunning ? (
+                <ProgressMeter label={timeLeft} value={now - start} max={end - start} />
+            ) : null}
             <Row wrap>
                 <Button
                     variant={rollCall ? 'secondary' : 'primary'}

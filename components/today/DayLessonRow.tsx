@@ -11,13 +11,20 @@ export default function DayLessonRow(props: DayLessonProps): ReactNode {
     const { lesson, staffId, onOpenRoll, onOpenGrades } = props;
     const title = formatLessonTitle(lesson);
     const gradesButton = (
-        <RoundButton variant="well" icon="notebook-edit-outline" label={t('today.openGrades', { lesson: title })} onPress={onOpenGrades} />
+        <RoundButton
+            variant="well"
+            icon="notebook-edit-outline"
+            label={t('today.openGrades', { lesson: title })}
+            onPress={onOpenGrades}
+        />
     );
     return (
         <ListRow
             title={title}
             subtitle={formatLessonDetails(t, lesson)}
-            leading={<IconWell text={lesson.lessonNo} tone={lesson.cancelled ? 'neutral' : 'gold'} />}
+            leading={
+                <IconWell text={lesson.lessonNo} tone={lesson.cancelled ? 'neutral' : 'gold'} />
+            }
             action={lesson.regularTeacherId === staffId ? gradesButton : null}
             onPress={lesson.cancelled ? undefined : onOpenRoll}
         >

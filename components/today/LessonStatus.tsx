@@ -8,24 +8,39 @@ import AppText from '../ui/AppText';
 import Pill from '../ui/Pill';
 import type { DayLessonProps } from './dayLesson';
 
-export default function LessonStatus({ lesson, rollCall, clock, staffId }: DayLessonProps): ReactNode {
+export default function LessonStatus({
+    lesson,
+    rollCall,
+    clock,
+    staffId,
+}: DayLessonProps): ReactNode {
     const { t } = useTranslation();
     const absentCount = rollCall?.absentCount ?? null;
 
     function renderStatusPill(): ReactNode {
         if (lesson.cancelled) return <Pill tone="danger" label={t('today.cancelled')} />;
-        if (lesson.teacherId !== staffId) return <Pill tone="info" label={t('today.substitute', { name: lesson.teacherName })} />;
+        if (lesson.teacherId !== staffId)
+            return <Pill tone="info" label={t('today.substitute', { name: lesson.teacherName })} />;
         if (rollCall) return <Pill tone="success" icon="check" label={t('today.rollTaken')} />;
-        return <Pill tone={isRollDue(lesson, clock) ? 'caution' : 'neutral'} label={t('today.rollNotTaken')} />;
+        return (
+            <Pill
+                tone={isRollDue(lesson, clock) ? 'caution' : 'neutral'}
+                label={t('today.rollNotTaken')}
+            />
+        );
     }
 
     return (
         <Row wrap style={styles.row}>
             {renderStatusPill()}
-            {lesson.regularTeacherId === staffId ? null : <Pill tone="info" label={t('today.substitution')} />}
+            {lesson.regularTeacherId === staffId ? null : (
+                <Pill tone="info" label={t('today.substitution')} />
+            )}
             {absentCount === null ? null : (
                 <AppText variant="caption" color="muted">
-                    {absentCount > 0 ? t('absences.roll.absentCount', { total: absentCount }) : t('today.allPresent')}
+                    {absentCount > 0
+                        ? t('absences.roll.absentCount', { total: absentCount })
+                        : t('today.allPresent')}
                 </AppText>
             )}
         </Row>

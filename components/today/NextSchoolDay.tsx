@@ -8,7 +8,12 @@ import ListRow from '../ui/ListRow';
 import Section from '../ui/Section';
 import { formatLessonDetails, formatLessonTitle, isHeldBy } from './dayLesson';
 
-type Props = { timetable: Timetable; staffId: string; today: IsoDate; onOpen: (date: IsoDate) => void };
+type Props = {
+    timetable: Timetable;
+    staffId: string;
+    today: IsoDate;
+    onOpen: (date: IsoDate) => void;
+};
 
 export default function NextSchoolDay({ timetable, staffId, today, onOpen }: Props): ReactNode {
     const { t } = useTranslation();

@@ -12,8 +12,15 @@ export default function AbsencesTile(): ReactNode {
     const { data: absences } = useStudentAbsences();
     const totals = countAbsences(absences ?? []);
     const status = STATUSES_BY_PRIORITY.find((candidate) => totals[candidate] > 0);
-    const subtitle = status ? t(`absences.counts.${status}`, { count: totals[status] }) : t('absences.emptyTitle');
+    const subtitle = status
+        ? t(`absences.counts.${status}`, { count: totals[status] })
+        : t('absences.emptyTitle');
     return (
-        <MenuTile icon="account-clock-outline" title={t('absences.title')} subtitle={absences && subtitle} onPress={() => openScreen('Absences')} />
+        <MenuTile
+            icon="account-clock-outline"
+            title={t('absences.title')}
+            subtitle={absences && subtitle}
+            onPress={() => openScreen('Absences')}
+        />
     );
 }

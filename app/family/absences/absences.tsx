@@ -27,7 +27,9 @@ export default function AbsencesScreen(): ReactNode {
 
     /** `absences` are of one day. */
     function renderExcuseButton(absences: Absence[]): ReactNode {
-        const uncovered = absences.filter((absence) => absence.status === 'pending' && !findExcuse(excuses, absence));
+        const uncovered = absences.filter(
+            (absence) => absence.status === 'pending' && !findExcuse(excuses, absence),
+        );
         if (!isParent || uncovered.length === 0) return null;
         const lessonNos = uncovered.map(({ lessonNo }) => lessonNo).join(',');
         return (
@@ -39,7 +41,13 @@ export default function AbsencesScreen(): ReactNode {
         );
     }
 
-    const advanceExcuseChip = <Chip icon="plus" label={t('absences.excuseAhead')} onPress={() => openScreen('NewExcuse')} />;
+    const advanceExcuseChip = (
+        <Chip
+            icon="plus"
+            label={t('absences.excuseAhead')}
+            onPress={() => openScreen('NewExcuse')}
+        />
+    );
     return (
         <Page title={t('absences.title')}>
             <QueryView query={query}>

@@ -44,7 +44,9 @@ export default function AlertSettings(): ReactNode {
                     {t('notifications.togglesHint')}
                 </AppText>
             </Section>
-            {mayBeLate ? <Banner tone="info" icon="clock-outline" message={t('notifications.mayBeLate')} /> : null}
+            {mayBeLate ? (
+                <Banner tone="info" icon="clock-outline" message={t('notifications.mayBeLate')} />
+            ) : null}
         </>
     );
 }

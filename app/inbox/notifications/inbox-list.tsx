@@ -1,4 +1,9 @@
-import { ALERT_CATEGORIES, getSchoolClock, type NotificationFilter, type NotificationItem } from '@zvono/contract';
+import {
+    ALERT_CATEGORIES,
+    getSchoolClock,
+    type NotificationFilter,
+    type NotificationItem,
+} from '@zvono/contract';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import ChipGroup from '@/components/forms/ChipGroup';
@@ -12,7 +17,12 @@ import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import { useToday } from '@/hooks/use-clock';
-import { evictOlderInboxPages, useMarkAllNotificationsRead, useNotifications, useUnreadAlertCounts } from '@/hooks/use-notifications';
+import {
+    evictOlderInboxPages,
+    useMarkAllNotificationsRead,
+    useNotifications,
+    useUnreadAlertCounts,
+} from '@/hooks/use-notifications';
 import { useMembership } from '@/hooks/use-session';
 import { useFormat } from '@/src/i18n/useFormat';
 import { joinDetails } from '@/src/utils/text';
@@ -37,7 +47,13 @@ export default function InboxList(): ReactNode {
 
     function renderRow(item: NotificationItem): ReactNode {
         const { date, time } = getSchoolClock(timeZone, item.createdAt);
-        return <NotificationRow item={item} timeLabel={joinDetails(formatDay(date, today), time)} onPress={() => openItem(item)} />;
+        return (
+            <NotificationRow
+                item={item}
+                timeLabel={joinDetails(formatDay(date, today), time)}
+                onPress={() => openItem(item)}
+            />
+        );
     }
 
     const header = (
@@ -58,7 +74,10 @@ export default function InboxList(): ReactNode {
                     label={t('notifications.category')}
                     options={[
                         { value: undefined, label: t('notifications.allCategories') },
-                        ...ALERT_CATEGORIES.map((value) => ({ value, label: t(`notifications.categories.${value}`) })),
+                        ...ALERT_CATEGORIES.map((value) => ({
+                            value,
+                            label: t(`notifications.categories.${value}`),
+                        })),
                     ]}
                     value={filter.category}
                     onChange={(category) => setFilter({ ...filter, category })}
@@ -66,8 +85,14 @@ export default function InboxList(): ReactNode {
             </Row>
             {unreadCount > 0 ? (
                 <Row wrap spread gap="xxs">
-                    <AppText variant="strong">{t('common.newCount', { total: unreadCount })}</AppText>
-                    <Button variant="text" label={t('notifications.markAllRead')} onPress={markAllRead} />
+                    <AppText variant="strong">
+                        {t('common.newCount', { total: unreadCount })}
+                    </AppText>
+                    <Button
+                        variant="text"
+                        label={t('notifications.markAllRead')}
+                        onPress={markAllRead}
+                    />
                 </Row>
             ) : null}
         </>
@@ -81,14 +106,22 @@ export default function InboxList(): ReactNode {
                 action={{ label: t('notifications.showAll'), onPress: () => setFilter({}) }}
             />
         ) : (
-            <EmptyState icon="bell-outline" title={t('notifications.emptyTitle')} message={t('notifications.emptyMessage')} />
+            <EmptyState
+                icon="bell-outline"
+                title={t('notifications.emptyTitle')}
+                message={t('notifications.emptyMessage')}
+            />
         );
     return (
         <VirtualList
             items={query.data ?? []}
             renderRow={renderRow}
             header={header}
-            empty={<QueryView hideStaleBanner query={query}>{() => emptyState}</QueryView>}
+            empty={
+                <QueryView hideStaleBanner query={query}>
+                    {() => emptyState}
+                </QueryView>
+            }
             onEndReached={query.loadNextPage}
         />
     );

@@ -4,7 +4,10 @@ import { markNotificationRead } from '@/src/services/notificationsApi';
 import { invalidateResources } from '@/src/state/queryClient';
 import { getActiveMembership, selectMembership, useSession } from '@/src/state/session';
 
-function openTargetScreen({ targetType, targetId, params }: NotificationItem, membership: Membership): void {
+function openTargetScreen(
+    { targetType, targetId, params }: NotificationItem,
+    membership: Membership,
+): void {
     const isFamily = isFamilyMembership(membership);
     switch (targetType) {
         case 'grade':
@@ -21,9 +24,13 @@ function openTargetScreen({ targetType, targetId, params }: NotificationItem, me
         case 'news':
             return openScreen('NewsItem', { newsId: targetId });
         case 'timetable_change':
-            return openScreen(isFamily ? 'Timetable' : 'TeacherTimetable', { date: String(params.date) });
+            return openScreen(isFamily ? 'Timetable' : 'TeacherTimetable', {
+                date: String(params.date),
+            });
         case 'activity':
-            return openScreen(isFamily ? 'ActivityDetail' : 'ManageActivity', { activityId: String(params.activityId) });
+            return openScreen(isFamily ? 'ActivityDetail' : 'ManageActivity', {
+                activityId: String(params.activityId),
+            });
         default:
             return openScreen('Notifications');
     }
@@ -31,7 +38,9 @@ function openTargetScreen({ targetType, targetId, params }: NotificationItem, me
 
 /** Selects the item's membership and opens the screen of its target. */
 export function openNotification(item: NotificationItem): void {
-    const membership = useSession.getState().account?.memberships.find(({ id }) => id === item.membershipId);
+    const membership = useSession
+        .getState()
+        .account?.memberships.find(({ id }) => id === item.membershipId);
     if (!membership) return;
     selectMembership(membership.id);
     navigateWhenReady(membership.id, () => openTargetScreen(item, membership));

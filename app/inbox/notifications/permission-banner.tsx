@@ -30,7 +30,11 @@ export default function PermissionBanner(): ReactNode {
 
     if (permission === 'prompt') {
         return (
-            <Banner tone="info" icon="bell-ring-outline" message={t('notifications.permissionPrompt')}>
+            <Banner
+                tone="info"
+                icon="bell-ring-outline"
+                message={t('notifications.permissionPrompt')}
+            >
                 <Button compact label={t('notifications.allow')} onPress={askForPermission} />
             </Banner>
         );

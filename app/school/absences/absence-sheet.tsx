@@ -20,7 +20,11 @@ export default function AbsenceSheet({ absence, excuses, action, onClose }: Prop
     useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
 
     return (
-        <Sheet title={capitalizeText(formatDate(absence.date, 'longWithWeekday'))} footer={action} onClose={onClose}>
+        <Sheet
+            title={capitalizeText(formatDate(absence.date, 'longWithWeekday'))}
+            footer={action}
+            onClose={onClose}
+        >
             <AbsenceRow absence={absence} hasExcuse={excuse !== undefined} />
             <AppText color="muted">{t(`absences.statusHints.${absence.status}`)}</AppText>
             {excuse ? <ExcuseNote excuse={excuse} /> : null}

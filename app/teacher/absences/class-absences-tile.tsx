@@ -15,7 +15,11 @@ export default function ClassAbsencesTile(): ReactNode {
         <MenuTile
             icon="account-clock-outline"
             title={t('absences.review.title')}
-            subtitle={isAdmin ? t('absences.review.adminTileHint') : t('absences.counts.pending', { count: sumPendingCounts(pendingCounts) })}
+            subtitle={
+                isAdmin
+                    ? t('absences.review.adminTileHint')
+                    : t('absences.counts.pending', { count: sumPendingCounts(pendingCounts) })
+            }
             onPress={() => openScreen('ClassAbsences')}
         />
     );

@@ -30,12 +30,20 @@ function ClassAbsencesPage({ schoolClass, classPicker }: ManagedClassProps): Rea
     );
     return (
         <Page title={t('absences.review.title')} eyebrow={schoolClass.name} toolbar={toolbar}>
-            {tab === 'pending' ? <PendingAbsences classId={schoolClass.id} canDecide={!isAdmin} /> : <ClassTotals classId={schoolClass.id} />}
+            {tab === 'pending' ? (
+                <PendingAbsences classId={schoolClass.id} canDecide={!isAdmin} />
+            ) : (
+                <ClassTotals classId={schoolClass.id} />
+            )}
         </Page>
     );
 }
 
 export default function ClassAbsencesScreen(): ReactNode {
     const { t } = useTranslation();
-    return <ManagedClassPage title={t('absences.review.title')}>{(props) => <ClassAbsencesPage {...props} />}</ManagedClassPage>;
+    return (
+        <ManagedClassPage title={t('absences.review.title')}>
+            {(props) => <ClassAbsencesPage {...props} />}
+        </ManagedClassPage>
+    );
 }

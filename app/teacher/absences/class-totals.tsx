@@ -1,4 +1,10 @@
-import { ABSENCE_STATUSES, formatSurnameFirst, sumAbsenceTotals, type Period, type StudentAbsenceTotals } from '@zvono/contract';
+import {
+    ABSENCE_STATUSES,
+    formatSurnameFirst,
+    sumAbsenceTotals,
+    type Period,
+    type StudentAbsenceTotals,
+} from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import PeriodTabs from '@/components/absences/PeriodTabs';
@@ -40,7 +46,9 @@ export default function ClassTotals({ classId }: Props): ReactNode {
                             title={formatSurnameFirst(student)}
                             totals={student}
                             maxCount={maxCount}
-                            onPress={() => openScreen('StudentAbsences', { classId, studentId: student.id })}
+                            onPress={() =>
+                                openScreen('StudentAbsences', { classId, studentId: student.id })
+                            }
                         />
                     ))}
                 </ListCard>
@@ -53,7 +61,13 @@ export default function ClassTotals({ classId }: Props): ReactNode {
             <PeriodTabs value={period} onChange={setPeriod} />
             <QueryView
                 query={query}
-                empty={<EmptyState icon="account-group-outline" title={t('absences.roll.noStudentsTitle')} message={t('absences.roll.noStudentsMessage')} />}
+                empty={
+                    <EmptyState
+                        icon="account-group-outline"
+                        title={t('absences.roll.noStudentsTitle')}
+                        message={t('absences.roll.noStudentsMessage')}
+                    />
+                }
             >
                 {renderTotals}
             </QueryView>

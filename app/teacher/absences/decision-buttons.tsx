@@ -29,9 +29,16 @@ export default function DecisionButtons({ studentName, absences, isSelection }: 
         <Row wrap style={styles.row}>
             <ConfirmButton
                 compact
-                label={isSelection ? t('absences.review.unexcuseSelected', { total: count }) : t('absences.review.unexcuseAll')}
+                label={
+                    isSelection
+                        ? t('absences.review.unexcuseSelected', { total: count })
+                        : t('absences.review.unexcuseAll')
+                }
                 title={t('absences.review.unexcuseTitle')}
-                message={t('absences.review.unexcuseMessage', { name: studentName, lessons: t('absences.lessonCount', { count }) })}
+                message={t('absences.review.unexcuseMessage', {
+                    name: studentName,
+                    lessons: t('absences.lessonCount', { count }),
+                })}
                 disabled={isOffline}
                 onConfirm={() => saveDecision('unexcused')}
                 style={styles.button}
@@ -39,7 +46,11 @@ export default function DecisionButtons({ studentName, absences, isSelection }: 
             <Button
                 compact
                 icon="check"
-                label={isSelection ? t('absences.review.excuseSelected', { total: count }) : t('absences.review.excuseAll')}
+                label={
+                    isSelection
+                        ? t('absences.review.excuseSelected', { total: count })
+                        : t('absences.review.excuseAll')
+                }
                 disabled={isOffline}
                 onPress={() => saveDecision('excused')}
                 style={styles.button}
@@ -48,4 +59,7 @@ export default function DecisionButtons({ studentName, absences, isSelection }: 
     );
 }
 
-const styles = StyleSheet.create({ row: { marginTop: spacing.xs }, button: { flexGrow: 1, maxWidth: '100%' } });
+const styles = StyleSheet.create({
+    row: { marginTop: spacing.xs },
+    button: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -19,17 +19,29 @@ export default function PendingAbsences({ classId, canDecide }: Props): ReactNod
     });
     const cardsQuery = mapQuery(query, ({ students, absences, excuses }) =>
         students
-            .map((student) => ({ student, excuses, absences: absences.filter(({ studentId }) => studentId === student.id) }))
+            .map((student) => ({
+                student,
+                excuses,
+                absences: absences.filter(({ studentId }) => studentId === student.id),
+            }))
             .filter((card) => card.absences.length > 0),
     );
     return (
         <QueryView
             query={cardsQuery}
-            empty={<EmptyState icon="check-all" title={t('absences.review.nothingPendingTitle')} message={t('absences.review.nothingPendingMessage')} />}
+            empty={
+                <EmptyState
+                    icon="check-all"
+                    title={t('absences.review.nothingPendingTitle')}
+                    message={t('absences.review.nothingPendingMessage')}
+                />
+            }
         >
             {(cards) => (
                 <>
-                    {canDecide ? null : <Banner tone="info" message={t('absences.review.adminHint')} />}
+                    {canDecide ? null : (
+                        <Banner tone="info" message={t('absences.review.adminHint')} />
+                    )}
                     {cards.map((card) => (
                         <PendingStudentCard key={card.student.id} {...card} canDecide={canDecide} />
                     ))}

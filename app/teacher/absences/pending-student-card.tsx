@@ -1,4 +1,12 @@
-import { findExcuse, formatSurnameFirst, groupAbsencesByDate, groupBy, type Absence, type Excuse, type PersonName } from '@zvono/contract';
+import {
+    findExcuse,
+    formatSurnameFirst,
+    groupAbsencesByDate,
+    groupBy,
+    type Absence,
+    type Excuse,
+    type PersonName,
+} from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,7 +23,12 @@ import DecisionButtons from './decision-buttons';
 
 type Props = { student: PersonName; absences: Absence[]; excuses: Excuse[]; canDecide: boolean };
 
-export default function PendingStudentCard({ student, absences, excuses, canDecide }: Props): ReactNode {
+export default function PendingStudentCard({
+    student,
+    absences,
+    excuses,
+    canDecide,
+}: Props): ReactNode {
     const { t } = useTranslation();
     const [selectedIds, setSelectedIds] = useState<string[]>([]);
     const selectedAbsences = absences.filter(({ id }) => selectedIds.includes(id));
@@ -27,7 +40,10 @@ export default function PendingStudentCard({ student, absences, excuses, canDeci
         <Card role="group" aria-label={student.fullName} style={styles.card}>
             <ListRow
                 title={formatSurnameFirst(student)}
-                subtitle={joinDetails(t('absences.lessonCount', { count: absences.length }), t('absences.dayCount', { count: days.length }))}
+                subtitle={joinDetails(
+                    t('absences.lessonCount', { count: absences.length }),
+                    t('absences.dayCount', { count: days.length }),
+                )}
                 leading={<Avatar name={student.fullName} variant="gold" />}
             />
             {[...absencesByExcuse].map(([excuse, covered]) =>
@@ -46,10 +62,19 @@ export default function PendingStudentCard({ student, absences, excuses, canDeci
                 ) : null,
             )}
             {days.map((day) => (
-                <PendingDay key={day.key} day={day} selectedIds={selectedIds} onSelectionChange={canDecide ? setSelectedIds : undefined} />
+                <PendingDay
+                    key={day.key}
+                    day={day}
+                    selectedIds={selectedIds}
+                    onSelectionChange={canDecide ? setSelectedIds : undefined}
+                />
             ))}
             {canDecide ? (
-                <DecisionButtons studentName={student.fullName} absences={hasSelection ? selectedAbsences : absences} isSelection={hasSelection} />
+                <DecisionButtons
+                    studentName={student.fullName}
+                    absences={hasSelection ? selectedAbsences : absences}
+                    isSelection={hasSelection}
+                />
             ) : null}
         </Card>
     );

@@ -63,7 +63,9 @@ export default function StudentAbsencesScreen(): ReactNode {
             return decided.length > 0 ? <RevertButton absences={decided} /> : null;
         }
         const pending = absences.filter(({ status }) => status === 'pending');
-        return pending.length > 0 ? <DecisionButtons isSelection studentName={studentName} absences={pending} /> : null;
+        return pending.length > 0 ? (
+            <DecisionButtons isSelection studentName={studentName} absences={pending} />
+        ) : null;
     }
 
     return (
@@ -82,7 +84,12 @@ export default function StudentAbsencesScreen(): ReactNode {
                 )}
             </QueryView>
             {openAbsence ? (
-                <AbsenceSheet absence={openAbsence} excuses={excuses} action={renderAction([openAbsence])} onClose={() => setOpenAbsenceId(undefined)} />
+                <AbsenceSheet
+                    absence={openAbsence}
+                    excuses={excuses}
+                    action={renderAction([openAbsence])}
+                    onClose={() => setOpenAbsenceId(undefined)}
+                />
             ) : null}
         </Page>
     );

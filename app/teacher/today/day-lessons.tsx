@@ -1,4 +1,11 @@
-import { findDayException, findRollCall, getLessonsOnDate, type Lesson, type RollCall, type Timetable } from '@zvono/contract';
+import {
+    findDayException,
+    findRollCall,
+    getLessonsOnDate,
+    type Lesson,
+    type RollCall,
+    type Timetable,
+} from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import CurrentLessonCard from '@/components/today/CurrentLessonCard';
@@ -19,7 +26,9 @@ export default function DayLessons({ timetable, rollCalls }: Props): ReactNode {
     const { staffId } = useActiveStaff();
     const clock = useSchoolClock();
     const lessons = getLessonsOnDate(timetable, clock.date);
-    const currentLesson = lessons.find((lesson) => isHeldBy(lesson, staffId) && lesson.end > clock.time);
+    const currentLesson = lessons.find(
+        (lesson) => isHeldBy(lesson, staffId) && lesson.end > clock.time,
+    );
     const otherLessons = lessons.filter((lesson) => lesson !== currentLesson);
 
     function buildLessonProps(lesson: Lesson): DayLessonProps {
@@ -29,7 +38,13 @@ export default function DayLessons({ timetable, rollCalls }: Props): ReactNode {
             clock,
             staffId,
             rollCall: findRollCall(rollCalls, lesson),
-            onOpenRoll: () => openScreen('RollCall', { subjectId, date, lessonNo: String(lessonNo), studentId: studentId ?? undefined }),
+            onOpenRoll: () =>
+                openScreen('RollCall', {
+                    subjectId,
+                    date,
+                    lessonNo: String(lessonNo),
+                    studentId: studentId ?? undefined,
+                }),
             onOpenGrades: () => openScreen('SubjectBook', { subjectId, tab: 'grades' }),
         };
     }
@@ -40,15 +55,24 @@ export default function DayLessons({ timetable, rollCalls }: Props): ReactNode {
                 <EmptyState
                     icon="coffee-outline"
                     title={t('today.noLessonsTitle')}
-                    message={findDayException(timetable, clock.date)?.name ?? t('today.noLessonsMessage')}
-                    action={{ label: t('today.openClassBook'), variant: 'secondary', onPress: () => openScreen('ClassBook') }}
+                    message={
+                        findDayException(timetable, clock.date)?.name ?? t('today.noLessonsMessage')
+                    }
+                    action={{
+                        label: t('today.openClassBook'),
+                        variant: 'secondary',
+                        onPress: () => openScreen('ClassBook'),
+                    }}
                 />
             ) : null}
             {currentLesson ? <CurrentLessonCard {...buildLessonProps(currentLesson)} /> : null}
             {otherLessons.length > 0 ? (
                 <Section
                     title={t(currentLesson ? 'today.otherLessons' : 'today.todaysLessons')}
-                    action={{ label: t('today.week'), onPress: () => openScreen('TeacherTimetable', { date: clock.date }) }}
+                    action={{
+                        label: t('today.week'),
+                        onPress: () => openScreen('TeacherTimetable', { date: clock.date }),
+                    }}
                 >
                     <ListCard>
                         {otherLessons.map((lesson) => (
@@ -58,7 +82,12 @@ export default function DayLessons({ timetable, rollCalls }: Props): ReactNode {
                 </Section>
             ) : null}
             {currentLesson ? null : (
-                <NextSchoolDay timetable={timetable} staffId={staffId} today={clock.date} onOpen={(date) => openScreen('TeacherTimetable', { date })} />
+                <NextSchoolDay
+                    timetable={timetable}
+                    staffId={staffId}
+                    today={clock.date}
+                    onOpen={(date) => openScreen('TeacherTimetable', { date })}
+                />
             )}
         </>
     );

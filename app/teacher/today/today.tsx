@@ -25,13 +25,21 @@ export default function TodayScreen(): ReactNode {
     const { t } = useTranslation();
     const { staffId } = useActiveStaff();
     const today = useToday();
-    const query = combineQueries({ timetable: useTeacherTimetable(), rollCalls: useRollCalls(today) });
+    const query = combineQueries({
+        timetable: useTeacherTimetable(),
+        rollCalls: useRollCalls(today),
+    });
     const pendingCounts = usePendingAbsenceCounts().data ?? [];
     const unreadCount = useUnreadMessageCount();
 
     const counts = mapQuery(query, ({ timetable, rollCalls }) => {
-        const lessons = getLessonsOnDate(timetable, today).filter((lesson) => isHeldBy(lesson, staffId));
-        return { lessons: lessons.length, rolls: lessons.filter((lesson) => findRollCall(rollCalls, lesson)).length };
+        const lessons = getLessonsOnDate(timetable, today).filter((lesson) =>
+            isHeldBy(lesson, staffId),
+        );
+        return {
+            lessons: lessons.length,
+            rolls: lessons.filter((lesson) => findRollCall(rollCalls, lesson)).length,
+        };
     }).data;
 
     const stats = (
@@ -42,11 +50,25 @@ export default function TodayScreen(): ReactNode {
                 onPress={() => openScreen('ClassBook')}
             />
             {pendingCounts.length > 0 ? (
-                <StatTile label={t('absences.totals.pending')} value={sumPendingCounts(pendingCounts)} tone="warning" onPress={() => openScreen('ClassAbsences')} />
+                <StatTile
+                    label={t('absences.totals.pending')}
+                    value={sumPendingCounts(pendingCounts)}
+                    tone="warning"
+                    onPress={() => openScreen('ClassAbsences')}
+                />
             ) : (
-                <StatTile label={t('today.lessons')} value={counts?.lessons ?? NO_VALUE} onPress={() => openScreen('TeacherTimetable', { date: today })} />
+                <StatTile
+                    label={t('today.lessons')}
+                    value={counts?.lessons ?? NO_VALUE}
+                    onPress={() => openScreen('TeacherTimetable', { date: today })}
+                />
             )}
-            <StatTile label={t('today.unread')} value={unreadCount} tone="info" onPress={() => openScreen('Messages')} />
+            <StatTile
+                label={t('today.unread')}
+                value={unreadCount}
+                tone="info"
+                onPress={() => openScreen('Messages')}
+            />
         </>
     );
     return (
@@ -59,8 +81,17 @@ export default function TodayScreen(): ReactNode {
                             <ListRow
                                 key={classId}
                                 title={className}
-                                subtitle={pendingCount > 0 ? t('today.waiting', { count: pendingCount }) : t('absences.review.nothingPendingTitle')}
-                                leading={<IconWell icon="account-clock-outline" tone={pendingCount > 0 ? 'warning' : 'success'} />}
+                                subtitle={
+                                    pendingCount > 0
+                                        ? t('today.waiting', { count: pendingCount })
+                                        : t('absences.review.nothingPendingTitle')
+                                }
+                                leading={
+                                    <IconWell
+                                        icon="account-clock-outline"
+                                        tone={pendingCount > 0 ? 'warning' : 'success'}
+                                    />
+                                }
                                 onPress={() => openScreen('ClassAbsences', { classId })}
                             />
                         ))}
