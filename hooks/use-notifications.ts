@@ -16,7 +16,8 @@ import {
 } from '@/src/services/notificationsApi';
 import { queryClient } from '@/src/state/queryClient';
 import { setAccount } from '@/src/state/session';
-import { mapQuery, type QueryState } from '@/src/utils/queryState';
+import { flattenPages, type PagedQueryState } from '@/src/utils/pagedQuery';
+import type { QueryState } from '@/src/utils/queryState';
 import { showError } from '@/src/utils/toast';
 import { defineQuery, useApiQuery } from './use-api-query';
 import { useSave, type SaveFunction } from './use-save';
@@ -26,7 +27,6 @@ const RESOURCE = 'notifications';
 
 export type UnreadAlertCounts = { total: number; byMembershipId: Record<string, number> };
 type AlertToggle = { isEnabled: boolean; setEnabled: (isEnabled: boolean) => void };
-type InboxState = QueryState<NotificationItem[]> & { loadNextPage: () => void };
 
 const unreadCountsQuery = defineQuery(
     'unread-notification-counts',
@@ -48,7 +48,7 @@ export function useUnreadAlertCounts(): UnreadAlertCounts {
 }
 
 /** The inbox of every membership, newest first. */
-export function useNotifications(filter: NotificationFilter = {}): InboxState {
+export function useNotifications(filter: NotificationFilter = {}): PagedQueryState<NotificationItem> {
     const { language } = useFormat();
     const query = useInfiniteQuery({
         // The server words each item, so the language is part of the key.
@@ -59,13 +59,7 @@ export function useNotifications(filter: NotificationFilter = {}): InboxState {
         getNextPageParam: (page) => page.next,
         meta: { resources: [RESOURCE] },
     });
-    const canLoadNextPage = query.hasNextPage && !query.isFetching;
-    return {
-        ...mapQuery(query, ({ pages }) => pages.flatMap((page) => page.items)),
-        loadNextPage() {
-            if (canLoadNextPage) void query.fetchNextPage();
-        },
-    };
+    return flattenPages(query);
 }
 
 /** Every cached page is refetched on each new alert, so a closed inbox keeps only its first. */

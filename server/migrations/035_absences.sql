@@ -163,6 +163,7 @@ create trigger check_transition before update of status on absences
 
 create function check_absence_withdrawal() returns trigger language plpgsql as $$
 begin
+    perform require_open_year(old.class_id);
     if old.status <> 'pending' and get_profile_id() is not null then
         perform raise_refusal('absence_already_decided');
     end if;
