@@ -48,7 +48,9 @@ export function useUnreadAlertCounts(): UnreadAlertCounts {
 }
 
 /** The inbox of every membership, newest first. */
-export function useNotifications(filter: NotificationFilter = {}): PagedQueryState<NotificationItem> {
+export function useNotifications(
+    filter: NotificationFilter = {},
+): PagedQueryState<NotificationItem> {
     const { language } = useFormat();
     const query = useInfiniteQuery({
         // The server words each item, so the language is part of the key.

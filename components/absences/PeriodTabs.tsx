@@ -12,7 +12,10 @@ export default function PeriodTabs(props: Props): ReactNode {
     return (
         <SegmentedControl
             {...props}
-            options={PERIODS.map((value) => ({ value, label: t(`common.periods.${value}`) }))}
+            options={PERIODS.map((value) => ({
+                value,
+                label: t('common.periods', { returnObjects: true })[value],
+            }))}
         />
     );
 }

@@ -1,4 +1,10 @@
-import { addDays, getLessonsOnDate, type AbsenceStatus, type Lesson, type Timetable } from '@zvono/contract';
+import {
+    addDays,
+    getLessonsOnDate,
+    type AbsenceStatus,
+    type Lesson,
+    type Timetable,
+} from '@zvono/contract';
 import type { SampleClass, SampleContext, SampleSchool } from './types';
 
 const ROLL_HISTORY_DAYS = 10;
@@ -17,7 +23,11 @@ function planChildMiss(lessons: Lesson[], dayIndex: number): Miss | undefined {
     return undefined;
 }
 
-function planClassmateMiss(lessons: Lesson[], dayIndex: number, studentIndex: number): Miss | undefined {
+function planClassmateMiss(
+    lessons: Lesson[],
+    dayIndex: number,
+    studentIndex: number,
+): Miss | undefined {
     if (studentIndex === 3 && dayIndex < 3) return { lessons, status: 'pending' };
     if (dayIndex < 3) return undefined;
     const dayOffset = dayIndex + studentIndex * 17;
@@ -37,22 +47,36 @@ function listPastDays(timetable: Timetable, { year }: SampleClass, today: string
     return days;
 }
 
-function planAbsences(schoolClass: SampleClass, days: Lesson[][], childId: string): SampleAbsence[] {
+function planAbsences(
+    schoolClass: SampleClass,
+    days: Lesson[][],
+    childId: string,
+): SampleAbsence[] {
     const rosters = new Map(schoolClass.subjects.map(({ id, studentIds }) => [id, studentIds]));
     return schoolClass.studentIds.flatMap((studentId, studentIndex) =>
         days.flatMap((dayLessons, dayIndex) => {
             const lessons = dayLessons.filter((lesson) =>
-                lesson.studentId ? lesson.studentId === studentId : rosters.get(lesson.subjectId)?.includes(studentId),
+                lesson.studentId
+                    ? lesson.studentId === studentId
+                    : rosters.get(lesson.subjectId)?.includes(studentId),
             );
-            const miss = studentId === childId ? planChildMiss(lessons, dayIndex) : planClassmateMiss(lessons, dayIndex, studentIndex);
+            const miss =
+                studentId === childId
+                    ? planChildMiss(lessons, dayIndex)
+                    : planClassmateMiss(lessons, dayIndex, studentIndex);
             if (!miss) return [];
-            const status = miss.status === 'pending' && !schoolClass.year.isCurrent ? 'excused' : miss.status;
+            const status =
+                miss.status === 'pending' && !schoolClass.year.isCurrent ? 'excused' : miss.status;
             return miss.lessons.map((lesson) => ({ lesson, studentId, status }));
         }),
     );
 }
 
-async function insertAbsences({ transaction }: SampleContext, schoolClass: SampleClass, absences: SampleAbsence[]): Promise<void> {
+async function insertAbsences(
+    { transaction }: SampleContext,
+    schoolClass: SampleClass,
+    absences: SampleAbsence[],
+): Promise<void> {
     const rows = absences.map(({ lesson, studentId, status }) => ({
         student_id: studentId,
         subject_id: lesson.subjectId,
@@ -70,7 +94,11 @@ async function insertAbsences({ transaction }: SampleContext, schoolClass: Sampl
     );
 }
 
-async function insertRollCalls({ transaction }: SampleContext, schoolId: string, lessons: Lesson[]): Promise<void> {
+async function insertRollCalls(
+    { transaction }: SampleContext,
+    schoolId: string,
+    lessons: Lesson[],
+): Promise<void> {
     await transaction.queryRows(
         `insert into roll_calls (school_id, class_id, subject_id, student_id, date, lesson_no, created_by)
          select $1, lesson.* from json_to_recordset($2) as lesson (
@@ -80,7 +108,11 @@ async function insertRollCalls({ transaction }: SampleContext, schoolId: string,
     );
 }
 
-async function seedClass(context: SampleContext, school: SampleSchool, schoolClass: SampleClass): Promise<void> {
+async function seedClass(
+    context: SampleContext,
+    school: SampleSchool,
+    schoolClass: SampleClass,
+): Promise<void> {
     const { transaction, today } = context;
     const timetable = await transaction.queryRow<Timetable>(
         'select * from build_timetable($1, array[$2::uuid], array(select id from timetable_slots where class_id = $2))',
@@ -97,7 +129,9 @@ async function seedClass(context: SampleContext, school: SampleSchool, schoolCla
     await insertAbsences(context, schoolClass, alerted);
 
     await insertRollCalls(context, school.id, [
-        ...getLessonsOnDate(timetable, today).filter(({ lessonNo }) => lessonNo <= TAKEN_TODAY_LESSON_COUNT),
+        ...getLessonsOnDate(timetable, today).filter(
+            ({ lessonNo }) => lessonNo <= TAKEN_TODAY_LESSON_COUNT,
+        ),
         ...days.slice(0, ROLL_HISTORY_DAYS).flat(),
     ]);
 }

@@ -1,4 +1,10 @@
-import { findRollCall, groupAbsencesByDate, groupAbsencesByMonth, groupAbsencesBySubject, isRollDue } from '@zvono/contract';
+import {
+    findRollCall,
+    groupAbsencesByDate,
+    groupAbsencesByMonth,
+    groupAbsencesBySubject,
+    isRollDue,
+} from '@zvono/contract';
 import { expect, test } from 'vitest';
 
 const ABSENCES = [
@@ -6,25 +12,44 @@ const ABSENCES = [
     { id: 'b', date: '2027-01-11', lessonNo: 5, subjectName: 'Latin', subjectId: 'old-class' },
     { id: 'c', date: '2027-01-11', lessonNo: 2, subjectName: 'Latin', subjectId: 'new-class' },
 ];
-const LESSON = { subjectId: 'piano', date: '2027-01-11', lessonNo: 7, start: '17:10', studentId: 'luka' };
+const LESSON = {
+    subjectId: 'piano',
+    date: '2027-01-11',
+    lessonNo: 7,
+    start: '17:10',
+    studentId: 'luka',
+};
 
 function listGroupIds(groups) {
     return groups.map(({ key, absences }) => [key, absences.map(({ id }) => id).join('')]);
 }
 
 test('days are latest first, each in lesson order', () => {
-    expect(listGroupIds(groupAbsencesByDate(ABSENCES))).toEqual([['2027-01-11', 'cb'], ['2026-12-30', 'a']]);
+    expect(listGroupIds(groupAbsencesByDate(ABSENCES))).toEqual([
+        ['2027-01-11', 'cb'],
+        ['2026-12-30', 'a'],
+    ]);
 });
 
 test('months follow the school year across New Year', () => {
-    expect(listGroupIds(groupAbsencesByMonth(ABSENCES))).toEqual([['2026-12-01', 'a'], ['2027-01-01', 'bc']]);
+    expect(listGroupIds(groupAbsencesByMonth(ABSENCES))).toEqual([
+        ['2026-12-01', 'a'],
+        ['2027-01-01', 'bc'],
+    ]);
 });
 
 test('subjects of one name count as one, most missed first', () => {
-    expect(listGroupIds(groupAbsencesBySubject(ABSENCES))).toEqual([['Latin', 'bc'], ['Art', 'a']]);
+    expect(listGroupIds(groupAbsencesBySubject(ABSENCES))).toEqual([
+        ['Latin', 'bc'],
+        ['Art', 'a'],
+    ]);
 });
 
-test.each([['luka', true], [null, true], ['ana', false]])('a roll for student %s covers Luka’s lesson: %s', (studentId, expected) => {
+test.each([
+    ['luka', true],
+    [null, true],
+    ['ana', false],
+])('a roll for student %s covers Luka’s lesson: %s', (studentId, expected) => {
     expect(findRollCall([{ ...LESSON, studentId }], LESSON) !== undefined).toBe(expected);
 });
 

@@ -19,7 +19,11 @@ export async function listAbsences({ admin, classId }: TestSchool) {
 }
 
 /** Puts maths at 10:00–10:45 as lesson 3 of the latest day that is not a Sunday. */
-export async function createMathsLesson({ database }: Backend, { classId, subjectId, today }: TestSchool, overrides = {}) {
+export async function createMathsLesson(
+    { database }: Backend,
+    { classId, subjectId, today }: TestSchool,
+    overrides = {},
+) {
     const date = getWeekday(today) === 7 ? addDays(today, -1) : today;
     const slotId = await database.insertRow('timetable_slots', {
         classId,

@@ -11,7 +11,11 @@ export function postGrade({ teacher, studentId, subjectId, today }: TestSchool, 
 }
 
 /** Alerts Ana's family of `alertCount` absences, all with one timestamp. */
-export async function fillInbox({ database }: Backend, { schoolId, studentId, today }: TestSchool, alertCount: number) {
+export async function fillInbox(
+    { database }: Backend,
+    { schoolId, studentId, today }: TestSchool,
+    alertCount: number,
+) {
     await database.queryRows(
         `select create_alerts(array(
             select ($1::uuid, $2::uuid, null, 'absences', 'absence_new', 'absence', gen_random_uuid(),

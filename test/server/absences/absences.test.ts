@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@zvono/contract';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createAbsence, createMathsLesson, listAbsences, postAbsence } from '../../support/absences';
+import {
+    createAbsence,
+    createMathsLesson,
+    listAbsences,
+    postAbsence,
+} from '../../support/absences';
 import { listNotifications } from '../../support/notifications';
 import { createSchool, createStudent, type TestSchool } from '../../support/school';
 import { startTestServer } from '../../support/server';
@@ -30,14 +35,25 @@ describeTableAccess(backend, 'absences', {
 describe('recording', () => {
     test('an absence starts as pending, whatever status is sent', async () => {
         const response = await postAbsence(school, { status: 'excused' });
-        expect(response).toMatchObject({ status: 201, body: { status: 'pending', decidedBy: null, subjectName: 'Mathematics', date: school.today } });
+        expect(response).toMatchObject({
+            status: 201,
+            body: {
+                status: 'pending',
+                decidedBy: null,
+                subjectName: 'Mathematics',
+                date: school.today,
+            },
+        });
     });
 
     test.each([0, 10, 2.5, '3'])('lesson number %j is refused', async (lessonNo) => {
         expect((await postAbsence(school, { lessonNo })).body.code).toBe('lesson_no_out_of_range');
     });
 
-    test.each([[1, 'date_in_future'], [-101, 'date_outside_year']])('a date %i days from today is refused with %s', async (dayOffset, code) => {
+    test.each([
+        [1, 'date_in_future'],
+        [-101, 'date_outside_year'],
+    ])('a date %i days from today is refused with %s', async (dayOffset, code) => {
         const response = await postAbsence(school, { date: addDays(school.today, dayOffset) });
         expect(response).toMatchObject({ status: 422, body: { code } });
     });
@@ -80,13 +96,17 @@ describe('transitions', () => {
 
     test('decidedBy is set by a decision and cleared by a revert', async () => {
         const id = await createAbsence(school);
-        expect((await setStatus(school.classTeacher, id, 'excused')).body.decidedBy).toBe(school.classTeacher.staffId);
+        expect((await setStatus(school.classTeacher, id, 'excused')).body.decidedBy).toBe(
+            school.classTeacher.staffId,
+        );
         expect((await setStatus(school.admin, id, 'pending')).body.decidedBy).toBeNull();
     });
 
     test('a batch with one unknown id changes nothing', async () => {
         const ids = [await createAbsence(school), randomUUID()];
-        expect((await school.classTeacher.patch('/absences', { ids, status: 'excused' })).status).toBe(404);
+        expect(
+            (await school.classTeacher.patch('/absences', { ids, status: 'excused' })).status,
+        ).toBe(404);
         expect(await listAbsences(school)).toMatchObject([{ status: 'pending' }]);
     });
 
@@ -100,7 +120,9 @@ describe('transitions', () => {
     test('a decided absence cannot be withdrawn', async () => {
         const id = await createAbsence(school);
         await setStatus(school.classTeacher, id, 'unexcused');
-        expect((await school.teacher.delete(`/absences/${id}`)).body.code).toBe('absence_already_decided');
+        expect((await school.teacher.delete(`/absences/${id}`)).body.code).toBe(
+            'absence_already_decided',
+        );
     });
 });
 
@@ -108,14 +130,25 @@ describe('alerts', () => {
     test('a new absence alerts the parent', async () => {
         const id = await createAbsence(school);
         expect(await listNotifications(school.parent)).toMatchObject([
-            { title: 'New absence', body: expect.stringContaining('Ana Kovač · Mathematics, lesson 3'), targetType: 'absence', targetId: id },
+            {
+                title: 'New absence',
+                body: expect.stringContaining('Ana Kovač · Mathematics, lesson 3'),
+                targetType: 'absence',
+                targetId: id,
+            },
         ]);
     });
 
     test('a week excused in one step raises one alert', async () => {
-        const ids = await Promise.all([0, 1, 2, 3, 4].map((days) => createAbsence(school, { date: addDays(school.today, -days) })));
+        const ids = await Promise.all(
+            [0, 1, 2, 3, 4].map((days) =>
+                createAbsence(school, { date: addDays(school.today, -days) }),
+            ),
+        );
         await school.classTeacher.patch('/absences', { ids, status: 'excused' });
-        const alerts = (await listNotifications(school.parent)).filter(({ title }) => title === 'Absence excused');
+        const alerts = (await listNotifications(school.parent)).filter(
+            ({ title }) => title === 'Absence excused',
+        );
         expect(alerts).toMatchObject([{ body: expect.stringContaining('5 lessons') }]);
     });
 
@@ -127,7 +160,9 @@ describe('alerts', () => {
 
 describe('later changes', () => {
     async function moveStudent() {
-        const response = await school.admin.patch(`/students/${school.studentId}`, { classId: school.otherClassId });
+        const response = await school.admin.patch(`/students/${school.studentId}`, {
+            classId: school.otherClassId,
+        });
         expect(response.status).toBe(200);
     }
 
@@ -136,14 +171,18 @@ describe('later changes', () => {
         const { body: absence } = await postAbsence(school, { date });
         await queryRows('delete from timetable_slots where id = $1', [slotId]);
         await moveStudent();
-        expect((await school.parent.get(`/absences?studentId=${school.studentId}`)).body.items).toEqual([absence]);
+        expect(
+            (await school.parent.get(`/absences?studentId=${school.studentId}`)).body.items,
+        ).toEqual([absence]);
     });
 
     test('the new class teacher sees and decides what is still pending', async () => {
         const { otherTeacher } = school;
         const id = await createAbsence(school);
         await moveStudent();
-        const counts = await otherTeacher.get(`/pending-absence-counts?classTeacherId=${otherTeacher.staffId}`);
+        const counts = await otherTeacher.get(
+            `/pending-absence-counts?classTeacherId=${otherTeacher.staffId}`,
+        );
         expect(counts.body.items).toMatchObject([{ className: 'II-4', pendingCount: 1 }]);
         expect((await setStatus(otherTeacher, id, 'excused')).status).toBe(200);
     });
@@ -156,7 +195,9 @@ describe('later changes', () => {
 
     test('a subject with absences cannot be deleted', async () => {
         await createAbsence(school);
-        expect((await school.admin.delete(`/subjects/${school.subjectId}`)).body.message).toContain('absences');
+        expect((await school.admin.delete(`/subjects/${school.subjectId}`)).body.message).toContain(
+            'absences',
+        );
     });
 });
 
@@ -166,7 +207,10 @@ describe('totals', () => {
     }
 
     test('every student is listed, with counts for the chosen term', async () => {
-        await queryRows('update school_years set term_split = $2 where id = $1', [school.yearId, school.today]);
+        await queryRows('update school_years set term_split = $2 where id = $1', [
+            school.yearId,
+            school.today,
+        ]);
         await createAbsence(school, { date: addDays(school.today, -1) });
         await setStatus(school.classTeacher, await createAbsence(school), 'unexcused');
         expect(await listTotals(school.classTeacher, '&term=2')).toMatchObject([

@@ -20,7 +20,9 @@ const gateway = createServer(async (request, response) => {
 await once(gateway, 'listening');
 afterAll(() => void gateway.close());
 
-const backend = await startTestServer({ PUSH_GATEWAY_URL: `http://127.0.0.1:${(gateway.address() as AddressInfo).port}` });
+const backend = await startTestServer({
+    PUSH_GATEWAY_URL: `http://127.0.0.1:${(gateway.address() as AddressInfo).port}`,
+});
 const { queryRows } = backend.database;
 let school: TestSchool;
 
@@ -36,7 +38,9 @@ async function registerDevice(user, platform = 'android', token = randomUUID()) 
 }
 
 function listPushJobs() {
-    return queryRows("select id, last_error from graphile_worker.jobs where task_identifier = 'send_pushes'");
+    return queryRows(
+        "select id, last_error from graphile_worker.jobs where task_identifier = 'send_pushes'",
+    );
 }
 
 async function waitForPushJobs() {
@@ -58,8 +62,15 @@ test('an iOS push holds only ids and a generic title', async () => {
 
     const [{ id }] = await listNotifications(school.parent);
     const notification = {
-        notif_id: '0', tokens: [token], platform: 1, title: 'New notification', priority: 'high',
-        topic: 'org.zvono.diary', sound: 'default', collapse_id: id, data: { body: { notificationId: id } },
+        notif_id: '0',
+        tokens: [token],
+        platform: 1,
+        title: 'New notification',
+        priority: 'high',
+        topic: 'org.zvono.diary',
+        sound: 'default',
+        collapse_id: id,
+        data: { body: { notificationId: id } },
     };
     expect(requests).toEqual([{ url: '/api/push', body: { notifications: [notification] } }]);
 });
@@ -73,7 +84,11 @@ test('an Android push has a channel, no topic, and the account’s language', as
     const [{ id }] = await listNotifications(school.parent);
     expect(requests[0].body.notifications).toEqual([
         {
-            notif_id: '0', tokens: [token], platform: 2, title: 'Novo obavještenje', priority: 'high',
+            notif_id: '0',
+            tokens: [token],
+            platform: 2,
+            title: 'Novo obavještenje',
+            priority: 'high',
             data: { body: JSON.stringify({ notificationId: id }) },
             android: { priority: 'high', notification: { channel_id: 'grades', tag: id } },
         },
@@ -84,14 +99,18 @@ test('a request holds at most 100 pushes', async () => {
     await registerDevice(school.parent);
     await fillInbox(backend, school, 130);
     await waitForPushJobs();
-    expect(new Set(requests.map(({ body }) => body.notifications.length))).toEqual(new Set([100, 30]));
+    expect(new Set(requests.map(({ body }) => body.notifications.length))).toEqual(
+        new Set([100, 30]),
+    );
 });
 
 test('a failing gateway fails no save, and the push is retried', async () => {
     await registerDevice(school.parent);
     gatewayResponse.status = 503;
     expect((await postGrade(school)).status).toBe(201);
-    await expect.poll(listPushJobs, POLL_OPTIONS).toMatchObject([{ last_error: expect.stringContaining('503') }]);
+    await expect
+        .poll(listPushJobs, POLL_OPTIONS)
+        .toMatchObject([{ last_error: expect.stringContaining('503') }]);
 
     gatewayResponse.status = 200;
     requests = [];
@@ -99,7 +118,10 @@ test('a failing gateway fails no save, and the push is retried', async () => {
     expect(requests).toHaveLength(1);
 });
 
-test.each([['Unregistered', 0], ['BadDeviceToken', 1]])('after the error %s, %i tokens remain', async (error, tokenCount) => {
+test.each([
+    ['Unregistered', 0],
+    ['BadDeviceToken', 1],
+])('after the error %s, %i tokens remain', async (error, tokenCount) => {
     const token = await registerDevice(school.parent);
     gatewayResponse.logs = [{ notif_id: '0', error }];
     await postGrade(school);

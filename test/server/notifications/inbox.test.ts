@@ -22,7 +22,10 @@ beforeEach(async () => {
 });
 
 async function ageInbox(interval: string) {
-    await queryRows('update notifications set created_at = created_at - $2::interval where school_id = $1', [school.schoolId, interval]);
+    await queryRows(
+        'update notifications set created_at = created_at - $2::interval where school_id = $1',
+        [school.schoolId, interval],
+    );
 }
 
 describeTableAccess(backend, 'notifications', {
@@ -54,7 +57,10 @@ describe('reading', () => {
         ]);
     });
 
-    test.each([['sr-Cyrl', 'Нови изостанак'], ['sr-Latn', 'Novi izostanak']])('an item is worded in %s', async (language, title) => {
+    test.each([
+        ['sr-Cyrl', 'Нови изостанак'],
+        ['sr-Latn', 'Novi izostanak'],
+    ])('an item is worded in %s', async (language, title) => {
         await createAbsence(school);
         const { body } = await school.parent.get('/notifications', { 'Accept-Language': language });
         expect(body.items).toMatchObject([{ title }]);
@@ -63,19 +69,27 @@ describe('reading', () => {
     test('pages return each of 70 simultaneous items once', async () => {
         await fillInbox(backend, school, 70);
         const pages = [(await school.parent.get('/notifications')).body];
-        while (pages.at(-1).next) pages.push((await school.parent.get(`/notifications?cursor=${pages.at(-1).next}`)).body);
+        while (pages.at(-1).next)
+            pages.push(
+                (await school.parent.get(`/notifications?cursor=${pages.at(-1).next}`)).body,
+            );
         expect(pages.map(({ items }) => items.length)).toEqual([30, 30, 10]);
         expect(new Set(pages.flatMap(({ items }) => items.map(({ id }) => id))).size).toBe(70);
     });
 
-    test.each(['cursor=x', 'cursor=2027-01-01T00:00:00Z_x', 'category=other', 'unread=maybe'])('%s is refused', async (query) => {
-        expect((await school.parent.get(`/notifications?${query}`)).status).toBe(422);
-    });
+    test.each(['cursor=x', 'cursor=2027-01-01T00:00:00Z_x', 'category=other', 'unread=maybe'])(
+        '%s is refused',
+        async (query) => {
+            expect((await school.parent.get(`/notifications?${query}`)).status).toBe(422);
+        },
+    );
 
     test('the category filter', async () => {
         await postGrade(school);
         await createAbsence(school);
-        expect(await listNotifications(school.parent, 'category=grades')).toMatchObject([{ category: 'grades' }]);
+        expect(await listNotifications(school.parent, 'category=grades')).toMatchObject([
+            { category: 'grades' },
+        ]);
     });
 
     test('a read item leaves the unread filter and the count', async () => {
@@ -84,7 +98,9 @@ describe('reading', () => {
         const [first, second] = await listNotifications(parent);
         await parent.patch(`/notifications/${first.id}`, { read: true });
         expect(await listNotifications(parent, 'unread=true')).toEqual([second]);
-        expect((await parent.get('/unread-notification-counts')).body.items).toEqual([{ membershipId: second.membershipId, unreadCount: 1 }]);
+        expect((await parent.get('/unread-notification-counts')).body.items).toEqual([
+            { membershipId: second.membershipId, unreadCount: 1 },
+        ]);
     });
 
     test('marking all as read changes only the caller’s inbox', async () => {
@@ -120,7 +136,9 @@ describe('collapsing', () => {
         const id = await createAbsence(school);
         const [first] = await listNotifications(school.parent);
         await school.classTeacher.patch(`/absences/${id}`, { status: 'excused' });
-        expect(await listNotifications(school.parent)).toMatchObject([{ id: first.id, title: 'Absence excused' }]);
+        expect(await listNotifications(school.parent)).toMatchObject([
+            { id: first.id, title: 'Absence excused' },
+        ]);
     });
 
     test('a second alert after 60 s is a new item', async () => {
@@ -131,24 +149,45 @@ describe('collapsing', () => {
     });
 
     test('twenty concurrent callers leave one item', async () => {
-        const pool = createPool({ databaseUrl: backend.database.url, size: 20, logger: createLogger('silent') });
+        const pool = createPool({
+            databaseUrl: backend.database.url,
+            size: 20,
+            logger: createLogger('silent'),
+        });
         const clients = await Promise.all(Array.from({ length: 20 }, () => pool.connect()));
         const params = [school.schoolId, school.studentId, null, randomUUID(), '{}'];
         // The sleep keeps each transaction open while the others start.
-        await Promise.all(clients.map((client) => client.query(`${CREATE_ALERT}, pg_sleep(0.03)`, params).finally(() => client.release())));
+        await Promise.all(
+            clients.map((client) =>
+                client
+                    .query(`${CREATE_ALERT}, pg_sleep(0.03)`, params)
+                    .finally(() => client.release()),
+            ),
+        );
         await pool.end();
         expect(await listNotifications(school.parent)).toHaveLength(1);
     });
 });
 
 describe('memberships', () => {
-    test.each(['parent', 'teacher'])('a teacher who is also the parent is alerted as the %s named in params', async (role) => {
-        const { teacher, schoolId, studentId } = school;
-        await addGuardianship(backend, teacher, studentId);
-        await queryRows(CREATE_ALERT, [schoolId, studentId, teacher.profileId, randomUUID(), { role }]);
-        const { memberships } = (await teacher.get('/account')).body;
-        expect(await listNotifications(teacher)).toMatchObject([{ membershipId: memberships.find((membership) => membership.role === role).id }]);
-    });
+    test.each(['parent', 'teacher'])(
+        'a teacher who is also the parent is alerted as the %s named in params',
+        async (role) => {
+            const { teacher, schoolId, studentId } = school;
+            await addGuardianship(backend, teacher, studentId);
+            await queryRows(CREATE_ALERT, [
+                schoolId,
+                studentId,
+                teacher.profileId,
+                randomUUID(),
+                { role },
+            ]);
+            const { memberships } = (await teacher.get('/account')).body;
+            expect(await listNotifications(teacher)).toMatchObject([
+                { membershipId: memberships.find((membership) => membership.role === role).id },
+            ]);
+        },
+    );
 
     test.each([
         ['parent', 'delete from guardianships where parent_profile_id = $1'],
@@ -156,7 +195,13 @@ describe('memberships', () => {
         ['teacher', 'update staff set retired_at = now() where profile_id = $1'],
     ])('a %s who loses access loses the alerts too', async (actor, revokeAccess) => {
         const user = school[actor];
-        await queryRows(CREATE_ALERT, [school.schoolId, school.studentId, user.profileId, randomUUID(), '{}']);
+        await queryRows(CREATE_ALERT, [
+            school.schoolId,
+            school.studentId,
+            user.profileId,
+            randomUUID(),
+            '{}',
+        ]);
         expect(await listNotifications(user)).toHaveLength(1);
         await queryRows(revokeAccess, [user.profileId]);
         expect(await listNotifications(user)).toEqual([]);
