@@ -1,12 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import SegmentedControl from '@/components/ui/SegmentedControl';
+import { useAccount } from '@/hooks/use-session';
 import Page from '../../shell/page';
 import AlertSettings from './alert-settings';
 import InboxList from './inbox-list';
 
 export default function NotificationsScreen(): ReactNode {
     const { t } = useTranslation();
+    // The inbox covers every membership, so the header names the login.
+    const { fullName } = useAccount();
     const [tab, setTab] = useState<'inbox' | 'settings'>('inbox');
     const toolbar = (
         <SegmentedControl
@@ -19,7 +22,12 @@ export default function NotificationsScreen(): ReactNode {
         />
     );
     return (
-        <Page title={t('common.notifications')} toolbar={toolbar} scroll={tab === 'settings'}>
+        <Page
+            title={t('common.notifications')}
+            eyebrow={fullName}
+            toolbar={toolbar}
+            scroll={tab === 'settings'}
+        >
             {tab === 'inbox' ? <InboxList /> : <AlertSettings />}
         </Page>
     );

@@ -19,6 +19,8 @@ export default function DecisionButtons({ studentName, absences, isSelection }: 
     const decideAbsences = useDecideAbsences();
     const isOffline = useIsOffline();
     const count = absences.length;
+    const batchScope = isSelection ? 'selection' : 'all';
+    const scope = count === 1 ? 'single' : batchScope;
 
     async function saveDecision(status: 'excused' | 'unexcused'): Promise<void> {
         await decideAbsences({ ids: absences.map(({ id }) => id), status });
@@ -29,11 +31,7 @@ export default function DecisionButtons({ studentName, absences, isSelection }: 
         <Row wrap style={styles.row}>
             <ConfirmButton
                 compact
-                label={
-                    isSelection
-                        ? t('absences.review.unexcuseSelected', { total: count })
-                        : t('absences.review.unexcuseAll')
-                }
+                label={t(`absences.review.unexcuse.${scope}`, { total: count })}
                 title={t('absences.review.unexcuseTitle')}
                 message={t('absences.review.unexcuseMessage', {
                     name: studentName,
@@ -46,11 +44,7 @@ export default function DecisionButtons({ studentName, absences, isSelection }: 
             <Button
                 compact
                 icon="check"
-                label={
-                    isSelection
-                        ? t('absences.review.excuseSelected', { total: count })
-                        : t('absences.review.excuseAll')
-                }
+                label={t(`absences.review.excuse.${scope}`, { total: count })}
                 disabled={isOffline}
                 onPress={() => saveDecision('excused')}
                 style={styles.button}

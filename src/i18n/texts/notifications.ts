@@ -31,7 +31,7 @@ export default defineTexts(
             tests: 'Announced, moved and cancelled tests',
             news: 'School news, activities and timetable changes',
         },
-        permissionPrompt: 'Allow notifications to hear of news while you are not looking at Zvono.',
+        permissionPrompt: 'Allow notifications to get alerts while Zvono is in the background.',
         allow: 'Allow notifications',
         permissionDenied:
             'Notifications are turned off for Zvono on this device. Your inbox still fills.',
@@ -70,8 +70,7 @@ export default defineTexts(
             tests: 'Најављене, помјерене и отказане провјере',
             news: 'Вијести школе, секције и измјене распореда',
         },
-        permissionPrompt:
-            'Дозволите обавјештења да бисте сазнали новости и када не гледате у Звоно.',
+        permissionPrompt: 'Дозволите обавјештења да би стизала и док је Звоно у позадини.',
         allow: 'Дозволи обавјештења',
         permissionDenied:
             'Обавјештења за Звоно су искључена на овом уређају. Овдје их и даље можете читати.',
