@@ -1,11 +1,38 @@
-import type { ScreenTable } from '@/src/navigation/types';
+import { ALL_ROLES, FAMILY, STAFF, type ScreenTable } from '@/src/navigation/types';
+import RecordBookTile from '../family/record-book/record-book-tile';
+import ClassRecordBooksTile from '../teacher/record-book/class-record-books-tile';
 
 declare global {
     interface ScreenParams {
         RecordBook: undefined;
+        /** Staff pass `studentId`; a family sees the active student. */
+        RecordYear: { yearId: string; studentId?: string };
         StudentRecordBook: { studentId: string };
         ClassRecordBooks: { classId?: string } | undefined;
     }
 }
 
-export const recordBookScreens = {} satisfies ScreenTable;
+export const recordBookScreens = {
+    RecordBook: {
+        path: 'record-book',
+        audiences: FAMILY,
+        load: () => import('../family/record-book/record-book'),
+        tile: RecordBookTile,
+    },
+    RecordYear: {
+        path: 'record-year/:yearId',
+        audiences: ALL_ROLES,
+        load: () => import('../school/record-book/record-year'),
+    },
+    StudentRecordBook: {
+        path: 'record-books/:studentId',
+        audiences: STAFF,
+        load: () => import('../teacher/record-book/student-record-book'),
+    },
+    ClassRecordBooks: {
+        path: 'record-books',
+        audiences: STAFF,
+        load: () => import('../teacher/record-book/class-record-books'),
+        tile: ClassRecordBooksTile,
+    },
+} satisfies ScreenTable;

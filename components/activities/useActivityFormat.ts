@@ -1,5 +1,6 @@
 import {
     formatMeeting,
+    formatMemberDates,
     type Activity,
     type ActivityMembership,
     type IsoDate,
@@ -20,19 +21,13 @@ type ActivityFormatters = {
 
 export function useActivityFormat(): ActivityFormatters {
     const { t } = useTranslation();
-    const { language, formatDate, formatDay } = useFormat();
+    const { language, formatDay } = useFormat();
     return {
         formatSchedule({ meetings, schedule }) {
             const lines = meetings.map((meeting) => formatMeeting(meeting, language));
             return lines.join('\n') || schedule || t('activities.noMeetings');
         },
-        formatMemberDates({ startDate, endDate }) {
-            if (!startDate) return '';
-            const date = formatDate(startDate, 'numeric');
-            return endDate
-                ? `${date} – ${formatDate(endDate, 'numeric')}`
-                : t('activities.since', { date });
-        },
+        formatMemberDates: (membership) => formatMemberDates(membership, language),
         formatNextMeeting({ date, start }, today) {
             return t('activities.nextMeetingAt', { day: formatDay(date, today), time: start });
         },

@@ -1,4 +1,5 @@
 export * from './meetings';
+export * from './memberships';
 export * from './refusals';
 export * from './schemas';
 export * from './timetable';

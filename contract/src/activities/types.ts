@@ -72,10 +72,3 @@ export type StudentActivity = Activity & {
     memberships: ActivityMembership[];
     notes: ActivityNote[];
 };
-
-/** The status of the student's newest membership or request; undefined without any. */
-export function getActivityStatus({
-    memberships,
-}: StudentActivity): ActivityMemberStatus | undefined {
-    return memberships.at(0)?.status;
-}

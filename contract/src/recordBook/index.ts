@@ -1,1 +1,3 @@
 export * from './refusals';
+export * from './summary';
+export * from './types';

@@ -40,7 +40,6 @@ export default defineTexts(
         clashEveryWeek: '{{meeting}} overlaps with: {{subjects}}.',
         clashEveryOtherWeek: '{{meeting}} overlaps every other week with: {{subjects}}.',
         membership: 'Membership',
-        since: 'Since {{date}}',
         requests: 'Requests',
         members: 'Members',
         formerMembers: 'Former members',
@@ -160,7 +159,6 @@ export default defineTexts(
         clashEveryOtherWeek:
             '{{meeting}} се сваке друге седмице преклапа са часовима: {{subjects}}.',
         membership: 'Чланство',
-        since: 'Од {{date}}',
         requests: 'Пријаве',
         members: 'Чланови',
         formerMembers: 'Бивши чланови',

@@ -1,0 +1,52 @@
+import type { RecordBook } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import RecordBookView from '@/app/school/record-book/record-book-view';
+import Page from '@/app/shell/page';
+import QueryView from '@/components/layout/QueryView';
+import Banner from '@/components/ui/Banner';
+import Button from '@/components/ui/Button';
+import { useRecordBook } from '@/hooks/use-record-book';
+import { openScreen } from '@/src/navigation/navigate';
+
+function ReportMistakeButton({
+    book: { studentId, classTeacherId },
+}: {
+    book: RecordBook;
+}): ReactNode {
+    const { t } = useTranslation();
+    if (!classTeacherId) return <Banner tone="neutral" message={t('recordBook.noClassTeacher')} />;
+    const messageParams = {
+        studentId,
+        staffId: classTeacherId,
+        subject: t('recordBook.mistakeSubject'),
+    };
+    return (
+        <Button
+            variant="text"
+            icon="message-alert-outline"
+            label={t('recordBook.reportMistake')}
+            onPress={() => openScreen('NewMessage', messageParams)}
+        />
+    );
+}
+
+export default function RecordBookScreen(): ReactNode {
+    const { t } = useTranslation();
+    const query = useRecordBook();
+    return (
+        <Page title={t('recordBook.title')}>
+            <QueryView query={query}>
+                {(book) => (
+                    <>
+                        <RecordBookView
+                            book={book}
+                            onOpenYear={(yearId) => openScreen('RecordYear', { yearId })}
+                        />
+                        <ReportMistakeButton book={book} />
+                    </>
+                )}
+            </QueryView>
+        </Page>
+    );
+}

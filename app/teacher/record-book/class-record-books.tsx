@@ -1,0 +1,90 @@
+import { formatSurnameFirst } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Page from '@/app/shell/page';
+import QueryView from '@/components/layout/QueryView';
+import Row from '@/components/layout/Row';
+import YearResultRow from '@/components/record-book/YearResultRow';
+import Avatar from '@/components/ui/Avatar';
+import Banner from '@/components/ui/Banner';
+import Button from '@/components/ui/Button';
+import EmptyState from '@/components/ui/EmptyState';
+import ListCard from '@/components/ui/ListCard';
+import Section from '@/components/ui/Section';
+import { useClassRecordBooks } from '@/hooks/use-record-book';
+import { openScreen } from '@/src/navigation/navigate';
+import { downloadClassRecordBooks } from '@/src/services/recordBookApi';
+import { useIsOffline } from '@/src/utils/useIsOffline';
+import ManagedClassPage, { type ManagedClassProps } from '../managed-class-page';
+
+function ClassRecordBooks({ schoolClass, classPicker }: ManagedClassProps): ReactNode {
+    const { t } = useTranslation();
+    const isOffline = useIsOffline();
+    const query = useClassRecordBooks(schoolClass.id);
+    const title = t('recordBook.classTitle');
+    const printButton = (
+        <Button
+            icon="printer-outline"
+            label={t('recordBook.printClass')}
+            disabled={isOffline || !query.data?.length}
+            onPress={() =>
+                downloadClassRecordBooks(schoolClass.id, `${title} - ${schoolClass.name}`)
+            }
+        />
+    );
+    return (
+        <Page
+            title={title}
+            eyebrow={schoolClass.name}
+            toolbar={classPicker ? <Row>{classPicker}</Row> : null}
+            footer={printButton}
+        >
+            <QueryView
+                query={query}
+                empty={
+                    <EmptyState
+                        icon="account-group-outline"
+                        title={t('recordBook.noStudents')}
+                        message={t('recordBook.noStudentsHint')}
+                    />
+                }
+            >
+                {(books) => (
+                    <>
+                        <Banner
+                            tone="gold"
+                            icon="printer-outline"
+                            message={t('recordBook.printClassHint')}
+                        />
+                        <Section title={t('common.studentCount', { count: books.length })}>
+                            <ListCard>
+                                {books.map((book) => (
+                                    <YearResultRow
+                                        key={book.studentId}
+                                        leading={<Avatar name={book.fullName} />}
+                                        title={formatSurnameFirst(book)}
+                                        year={book.years[0]}
+                                        onPress={() =>
+                                            openScreen('StudentRecordBook', {
+                                                studentId: book.studentId,
+                                            })
+                                        }
+                                    />
+                                ))}
+                            </ListCard>
+                        </Section>
+                    </>
+                )}
+            </QueryView>
+        </Page>
+    );
+}
+
+export default function ClassRecordBooksScreen(): ReactNode {
+    const { t } = useTranslation();
+    return (
+        <ManagedClassPage title={t('recordBook.classTitle')}>
+            {(props) => <ClassRecordBooks {...props} />}
+        </ManagedClassPage>
+    );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import RecordBookView from '@/app/school/record-book/record-book-view';
+import Page from '@/app/shell/page';
+import QueryView from '@/components/layout/QueryView';
+import { useStudentRecordBook } from '@/hooks/use-record-book';
+import { openScreen, useScreenParams } from '@/src/navigation/navigate';
+
+export default function StudentRecordBookScreen(): ReactNode {
+    const { t } = useTranslation();
+    const { studentId } = useScreenParams<'StudentRecordBook'>();
+    const query = useStudentRecordBook(studentId);
+    return (
+        <Page title={t('recordBook.title')}>
+            <QueryView query={query}>
+                {(book) => (
+                    <RecordBookView
+                        book={book}
+                        onOpenYear={(yearId) => openScreen('RecordYear', { yearId, studentId })}
+                    />
+                )}
+            </QueryView>
+        </Page>
+    );
+}

@@ -1,0 +1,87 @@
+import { formatAverage, type YearRecordSummary } from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '@/src/i18n/useFormat';
+import { getGradeTone, spacing } from '@/src/theme';
+import Column from '../layout/Column';
+import Row from '../layout/Row';
+import AppText from '../ui/AppText';
+import IconWell from '../ui/IconWell';
+import ListCard from '../ui/ListCard';
+import ListRow from '../ui/ListRow';
+
+const COLUMNS = [
+    { field: 'term1FinalValue', title: 'common.periods.1' },
+    { field: 'finalValue', title: 'common.periods.year' },
+] as const;
+
+type Props = { subjects: YearRecordSummary['subjects'] };
+
+function GradeCell({ title, value }: { title: string; value: number | null }): ReactNode {
+    const { t } = useTranslation();
+    return (
+        <View
+            accessible
+            role="img"
+            aria-label={`${title}: ${value ?? t('common.none')}`}
+            style={styles.cell}
+        >
+            {value === null ? (
+                <AppText color="muted">–</AppText>
+            ) : (
+                <IconWell text={value} tone={getGradeTone(value)} />
+            )}
+        </View>
+    );
+}
+
+export default function FinalGradeTable({ subjects }: Props): ReactNode {
+    const { t } = useTranslation();
+    const { language } = useFormat();
+    return (
+        <ListCard>
+            <Row gap="xxs" style={styles.header}>
+                <Column grow>
+                    <AppText variant="small" color="accent">
+                        {t('common.subject')}
+                    </AppText>
+                </Column>
+                {COLUMNS.map(({ title }) => (
+                    <View key={title} style={styles.cell}>
+                        <AppText
+                            variant="small"
+                            color="accent"
+                            align="center"
+                            maxFontSizeMultiplier={1.3}
+                        >
+                            {t(title)}
+                        </AppText>
+                    </View>
+                ))}
+            </Row>
+            {subjects.map((subject) => (
+                <Row key={subject.name} gap="xxs" style={styles.row}>
+                    <Column grow>
+                        <AppText variant="strong">{subject.name}</AppText>
+                        <AppText variant="caption" color="muted">
+                            {t('recordBook.average', {
+                                average: formatAverage(subject.average, language),
+                            })}
+                        </AppText>
+                    </Column>
+                    {COLUMNS.map(({ field, title }) => (
+                        <GradeCell key={field} title={t(title)} value={subject[field]} />
+                    ))}
+                </Row>
+            ))}
+            {subjects.length === 0 ? <ListRow title={t('recordBook.noSubjects')} /> : null}
+        </ListCard>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { paddingVertical: spacing.sm },
+    row: { paddingVertical: spacing.xs },
+    cell: { width: 58, alignItems: 'center' },
+});

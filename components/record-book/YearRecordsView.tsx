@@ -1,0 +1,113 @@
+import {
+    ABSENCE_STATUSES,
+    formatAverage,
+    formatMemberDates,
+    formatRecordBehaviour,
+    formatRecordSuccess,
+    summarizeYearRecords,
+    type YearRecords,
+} from '@zvono/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/src/i18n/useFormat';
+import { CATEGORY_STYLES } from '../activities/categoryStyles';
+import Row from '../layout/Row';
+import AppText from '../ui/AppText';
+import DetailRow from '../ui/DetailRow';
+import IconWell from '../ui/IconWell';
+import ListCard from '../ui/ListCard';
+import ListRow from '../ui/ListRow';
+import Section from '../ui/Section';
+import StatTile from '../ui/StatTile';
+import FinalGradeTable from './FinalGradeTable';
+import YearHero from './YearHero';
+
+const ABSENCE_TONES = { excused: 'success', unexcused: 'danger', pending: 'warning' } as const;
+const TERMS = [1, 2] as const;
+
+type Props = { records: YearRecords; isInProgress: boolean };
+
+export default function YearRecordsView({ records, isInProgress }: Props): ReactNode {
+    const { t } = useTranslation();
+    const { language, formatDate } = useFormat();
+    const { absences, behaviourByTerm, commendations, activities } = records;
+    const summary = summarizeYearRecords(records);
+    return (
+        <>
+            <YearHero summary={summary} isInProgress={isInProgress} />
+            <ListCard>
+                <DetailRow label={t('common.class')} value={records.className} />
+                <DetailRow
+                    label={t('common.classTeacher')}
+                    value={records.classTeacherName ?? '–'}
+                />
+                <DetailRow
+                    label={t('recordBook.term1Success')}
+                    value={formatRecordSuccess(summary.term1Success, language)}
+                />
+                {summary.yearSuccess ? (
+                    <DetailRow
+                        label={t('recordBook.overallAverage')}
+                        value={formatAverage(summary.overallAverage, language)}
+                    />
+                ) : null}
+            </ListCard>
+            <Section title={t('recordBook.finalGrades')}>
+                <FinalGradeTable subjects={summary.subjects} />
+            </Section>
+            <Section title={t('recordBook.absences')}>
+                <Row wrap fill>
+                    {ABSENCE_STATUSES.map((status) => (
+                        <StatTile
+                            key={status}
+                            label={t(`recordBook.absenceStatuses.${status}`)}
+                            value={absences[status]}
+                            tone={ABSENCE_TONES[status]}
+                        />
+                    ))}
+                </Row>
+            </Section>
+            <Section title={t('recordBook.behaviour')}>
+                <ListCard>
+                    {TERMS.map((term) => (
+                        <DetailRow
+                            key={term}
+                            label={t(`common.periods.${term}`)}
+                            value={formatRecordBehaviour(behaviourByTerm[term], language)}
+                        />
+                    ))}
+                </ListCard>
+            </Section>
+            {commendations.length > 0 ? (
+                <Section title={t('recordBook.commendations')}>
+                    <ListCard>
+                        {commendations.map(({ id, value, reason, date }) => (
+                            <ListRow
+                                key={id}
+                                leading={<IconWell icon="medal-outline" tone="success" />}
+                                title={value}
+                                subtitle={formatDate(date, 'long')}
+                            >
+                                <AppText variant="caption">{reason}</AppText>
+                            </ListRow>
+                        ))}
+                    </ListCard>
+                </Section>
+            ) : null}
+            {activities.length > 0 ? (
+                <Section title={t('activities.title')}>
+                    <ListCard>
+                        {activities.map((activity) => (
+                            <ListRow
+                                key={activity.id}
+                                leading={<IconWell {...CATEGORY_STYLES[activity.category]} />}
+                                title={activity.name}
+                                subtitle={formatMemberDates(activity, language)}
+                            />
+                        ))}
+                    </ListCard>
+                </Section>
+            ) : null}
+        </>
+    );
+}

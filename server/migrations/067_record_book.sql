@@ -1,0 +1,131 @@
+-- One student's records of one year, as YearRecords in the contract. Subjects of one name are merged.
+create function build_year_records(target_student_id uuid, year school_years, last_class classes)
+returns json language plpgsql stable as $$
+begin
+    return json_build_object(
+        'className', last_class.name,
+        'classTeacherName', (select full_name from staff where id = last_class.class_teacher_id),
+        'subjects', (
+            with entries (subject_id, kind, value, created_at) as (
+                select s.id, 'taken', null::smallint, null::timestamptz from subjects s
+                where s.class_id = last_class.id and (s.whole_class or s.id = any(array(
+                    select subject_id from subject_students where student_id = target_student_id
+                )))
+                union all
+                select subject_id, 'grade_term' || get_term(date, year.term_split), value, created_at
+                from grades where student_id = target_student_id and year_id = year.id
+                union all
+                select subject_id, 'final_' || period, value, created_at
+                from final_grades where student_id = target_student_id and year_id = year.id
+            ),
+            keyed_subjects as materialized (
+                select id, name, build_subject_key(name) as key from subjects
+                where id = any(array(select distinct subject_id from entries))
+            )
+            select coalesce(json_agg(subject), '[]') from (
+                select coalesce(min(s.name) filter (where kind = 'taken'), min(s.name)) as name,
+                    coalesce(array_agg(value) filter (where kind = 'grade_term1'), '{}') as "term1Values",
+                    coalesce(array_agg(value) filter (where kind = 'grade_term2'), '{}') as "term2Values",
+                    (array_agg(value order by created_at desc) filter (where kind = 'final_term1'))[1]
+                        as "term1FinalValue",
+                    (array_agg(value order by created_at desc) filter (where kind = 'final_year'))[1]
+                        as "finalValue"
+                from entries e join keyed_subjects s on s.id = e.subject_id
+                group by s.key
+            ) subject
+        ),
+        'absences', (
+            select json_build_object(
+                'excused', count(*) filter (where status = 'excused'),
+                'unexcused', count(*) filter (where status = 'unexcused'),
+                'pending', count(*) filter (where status = 'pending')
+            )
+            from absences where student_id = target_student_id and year_id = year.id
+        ),
+        'behaviourByTerm', (
+            select coalesce(json_object_agg(term, value), '{}') from conduct_entries
+            where student_id = target_student_id and year_id = year.id and kind = 'behaviourGrade'
+        ),
+        'commendations', (
+            select coalesce(json_agg(commendation), '[]') from (
+                select id, value, reason, date from conduct_entries
+                where student_id = target_student_id and year_id = year.id and kind = 'commendation'
+                order by date
+            ) commendation
+        ),
+        'activities', (
+            select coalesce(json_agg(membership), '[]') from (
+                select m.id, a.name, a.category, m.status, m.start_date as "startDate",
+                    m.end_date as "endDate"
+                from activity_members m join activities a on a.id = m.activity_id
+                where m.student_id = target_student_id and m.year_id = year.id
+                    and m.start_date is not null
+                order by m.start_date, a.name
+            ) membership
+        )
+    );
+end $$;
+revoke execute on function build_year_records from public;
+
+-- Whether the record policies show a teacher all of a student's year, and not just the part that
+-- was recorded in their own classes.
+create function can_teacher_read_year(target_student_id uuid, target_year_id uuid) returns boolean
+language plpgsql stable as $$
+begin
+    return target_student_id = any(get_taught_student_ids()) and target_year_id = any(get_open_year_ids())
+        or get_taught_class_ids() @> array(
+            select class_id from enrolments where student_id = target_student_id and year_id = target_year_id
+        );
+end $$;
+revoke execute on function can_teacher_read_year from public;
+
+-- The record books of those student_ids whose family, class teacher or admin the caller is, with
+-- every year or with only_year_id. A year's records are null unless the caller may read all of
+-- them, since totals over a part would be wrong.
+create function list_record_books(student_ids uuid[], only_year_id uuid default null)
+returns table (
+    "studentId" uuid, "fullName" text, surname text, "birthDate" date, "studentNo" text,
+    programme text, "schoolName" text, "timeZone" text, "classTeacherId" uuid,
+    "guardianNames" text[], years json
+)
+language plpgsql stable security definer set search_path = zvono, pg_temp as $$
+begin
+    return query
+    select s.id, s.full_name, s.surname, s.birth_date, s.student_no, s.programme,
+        school.name, school.time_zone,
+        (
+            select t.id from enrolments e
+            join classes c on c.id = e.class_id
+            join staff t on t.id = c.class_teacher_id
+            where e.student_id = s.id and e.end_date is null and t.retired_at is null
+        ),
+        array(
+            select p.full_name from guardianships g join profiles p on p.id = g.parent_profile_id
+            where g.student_id = s.id order by g.created_at
+        ),
+        (
+            select coalesce(json_agg(json_build_object(
+                'yearId', y.id,
+                'label', y.label,
+                'isInProgress', last_enrolment.end_date is null and is_year_open(y),
+                'records', case when access.has_every_year or can_teacher_read_year(s.id, y.id)
+                    then build_year_records(s.id, y, c) end
+            ) order by y.start_date desc), '[]')
+            from (
+                select distinct on (year_id) year_id, class_id, end_date from enrolments
+                where student_id = s.id and year_id = coalesce(only_year_id, year_id)
+                order by year_id, end_date desc nulls first, end_reason = 'moved'
+            ) last_enrolment
+            join school_years y on y.id = last_enrolment.year_id
+            join classes c on c.id = last_enrolment.class_id
+        )
+    from students s
+    join schools school on school.id = s.school_id
+    cross join lateral (
+        select s.id = any((select get_family_student_ids())::uuid[])
+            or s.school_id = any((select get_admin_school_ids())::uuid[]) as has_every_year
+    ) access
+    where s.id = any(student_ids)
+        and (access.has_every_year or s.id = any((select get_homeroom_student_ids())::uuid[]))
+    order by s.sort_key;
+end $$;
