@@ -39,6 +39,12 @@ test('the site name omits www, the port and the path', () => {
 });
 
 test('pinned links form the first group and leave their category', () => {
-    const links = [{ category: 'library', pinned: false }, { category: 'school', pinned: true }];
-    expect(groupLinks(links)).toEqual([{ name: 'pinned', links: [links[1]] }, { name: 'library', links: [links[0]] }]);
+    const links = [
+        { category: 'library', pinned: false },
+        { category: 'school', pinned: true },
+    ];
+    expect(groupLinks(links)).toEqual([
+        { name: 'pinned', links: [links[1]] },
+        { name: 'library', links: [links[0]] },
+    ]);
 });

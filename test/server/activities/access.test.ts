@@ -12,20 +12,30 @@ const FAMILY = ['parent', 'student'];
 
 async function createMember(school, status) {
     const activityId = await createActivity(backend, school);
-    const id = await insertRow('activity_members', { activityId, studentId: school.studentId, status });
+    const id = await insertRow('activity_members', {
+        activityId,
+        studentId: school.studentId,
+        status,
+    });
     return { id, activity_id: activityId };
 }
 
 describeTableAccess(backend, 'activities', {
     createRow: async (school) => ({ id: await createActivity(backend, school) }),
-    select: SCHOOL_MEMBERS, insert: MANAGERS, update: MANAGERS, delete: MANAGERS,
+    select: SCHOOL_MEMBERS,
+    insert: MANAGERS,
+    update: MANAGERS,
+    delete: MANAGERS,
 });
 
 describe('a membership', () => {
     const staff = [...MANAGERS, ...TEACHERS];
     describeTableAccess(backend, 'activity_members', {
         createRow: (school) => createMember(school, 'active'),
-        select: [...staff, ...FAMILY], insert: staff, update: staff, delete: staff,
+        select: [...staff, ...FAMILY],
+        insert: staff,
+        update: staff,
+        delete: staff,
     });
 });
 
@@ -33,14 +43,24 @@ describe('a membership', () => {
 describe('a request to join', () => {
     describeTableAccess(backend, 'activity_members', {
         createRow: (school) => createMember(school, 'requested'),
-        select: [...MANAGERS, ...TEACHERS, ...FAMILY], insert: FAMILY, delete: [...MANAGERS, ...FAMILY],
+        select: [...MANAGERS, ...TEACHERS, ...FAMILY],
+        insert: FAMILY,
+        delete: [...MANAGERS, ...FAMILY],
     });
 });
 
 describeTableAccess(backend, 'activity_notes', {
     async createRow(school) {
         const member = await createMember(school, 'active');
-        return { id: await insertRow('activity_notes', { activityId: member.activity_id, title: 'Concert' }) };
+        return {
+            id: await insertRow('activity_notes', {
+                activityId: member.activity_id,
+                title: 'Concert',
+            }),
+        };
     },
-    select: [...MANAGERS, ...FAMILY], insert: MANAGERS, update: MANAGERS, delete: MANAGERS,
+    select: [...MANAGERS, ...FAMILY],
+    insert: MANAGERS,
+    update: MANAGERS,
+    delete: MANAGERS,
 });

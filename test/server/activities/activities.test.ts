@@ -24,7 +24,10 @@ test('renaming an activity keeps its schedule text', async () => {
 });
 
 test('meetings supply the schedule text in weekday order', async () => {
-    const { body } = await teacher.post('/activities', { name: 'Chess', meetings: [FRIDAY, TUESDAY] });
+    const { body } = await teacher.post('/activities', {
+        name: 'Chess',
+        meetings: [FRIDAY, TUESDAY],
+    });
     expect(body.schedule).toBe('Tue 14:00–15:30 · Hall; Fri 13:00–14:00');
 });
 
@@ -38,12 +41,18 @@ test('a parent cannot create an activity', async () => {
 });
 
 test('a meeting that ends before it starts is refused', async () => {
-    const { body } = await teacher.post('/activities', { name: 'Chess', meetings: [{ ...TUESDAY, end: '13:00' }] });
+    const { body } = await teacher.post('/activities', {
+        name: 'Chess',
+        meetings: [{ ...TUESDAY, end: '13:00' }],
+    });
     expect(body).toMatchObject({ code: 'end_before_start', field: 'meetings.0.end' });
 });
 
 test('a leader from another school is refused', async () => {
-    const { status } = await admin.post('/activities', { name: 'Chess', leaderId: school.foreignAdmin.staffId });
+    const { status } = await admin.post('/activities', {
+        name: 'Chess',
+        leaderId: school.foreignAdmin.staffId,
+    });
     expect(status).toBe(404);
 });
 
@@ -67,7 +76,8 @@ test('archiving finishes the memberships and removes the requests', async () => 
 test('member counts are null for a teacher who does not lead the activity', async () => {
     const activityId = await createActivity(backend, school);
     await leader.post('/activity-members', { activityId, studentId });
-    const getMemberCount = async (user) => (await user.get('/activities')).body.items.find(({ id }) => id === activityId).memberCount;
+    const getMemberCount = async (user) =>
+        (await user.get('/activities')).body.items.find(({ id }) => id === activityId).memberCount;
 
     expect(await getMemberCount(leader)).toBe(1);
     expect(await getMemberCount(teacher)).toBeNull();
@@ -75,5 +85,7 @@ test('member counts are null for a teacher who does not lead the activity', asyn
 
 test('a parent reads nothing under another family’s student id', async () => {
     await createActivity(backend, school);
-    expect((await parent.get(`/student-activities?studentId=${classmateId}`)).body.items).toEqual([]);
+    expect((await parent.get(`/student-activities?studentId=${classmateId}`)).body.items).toEqual(
+        [],
+    );
 });

@@ -28,7 +28,10 @@ async function readFamilyActivity() {
 }
 
 async function listAlertKinds(user) {
-    const rows = await queryRows("select kind from notifications where profile_id = $1 and category = 'news' and params ->> 'activityId' = $2 order by created_at", [user.profileId, activityId]);
+    const rows = await queryRows(
+        "select kind from notifications where profile_id = $1 and category = 'news' and params ->> 'activityId' = $2 order by created_at",
+        [user.profileId, activityId],
+    );
     return rows.map(({ kind }) => kind);
 }
 
@@ -52,22 +55,33 @@ describe('a request to join', () => {
 
     test('becomes a membership from today when it is accepted', async () => {
         await setStatus(leader, (await sendJoinRequest()).body, 'active');
-        expect((await readFamilyActivity()).memberships).toMatchObject([{ status: 'active', startDate: today }]);
+        expect((await readFamilyActivity()).memberships).toMatchObject([
+            { status: 'active', startDate: today },
+        ]);
     });
 
-    test.each([['active', 'activity_joined'], ['declined', 'activity_declined']])('alerts the family when it becomes %s', async (status, expectedKind) => {
+    test.each([
+        ['active', 'activity_joined'],
+        ['declined', 'activity_declined'],
+    ])('alerts the family when it becomes %s', async (status, expectedKind) => {
         await setStatus(leader, (await sendJoinRequest()).body, status);
         expect(await listAlertKinds(parent)).toEqual([expectedKind]);
     });
 
-    test.each(['parent', 'student', 'classTeacher'])('cannot be answered by the %s', async (actor) => {
-        const { body: request } = await sendJoinRequest();
-        expect((await setStatus(school[actor], request, 'active')).status).toBe(403);
-    });
+    test.each(['parent', 'student', 'classTeacher'])(
+        'cannot be answered by the %s',
+        async (actor) => {
+            const { body: request } = await sendJoinRequest();
+            expect((await setStatus(school[actor], request, 'active')).status).toBe(403);
+        },
+    );
 
     test('is saved once when sent concurrently', async () => {
         const responses = await Promise.all([sendJoinRequest(), sendJoinRequest()]);
-        expect(responses.map(({ body }) => body.code).sort()).toEqual(['activity_member_exists', undefined]);
+        expect(responses.map(({ body }) => body.code).sort()).toEqual([
+            'activity_member_exists',
+            undefined,
+        ]);
     });
 
     test('replaces a declined one', async () => {
@@ -76,7 +90,10 @@ describe('a request to join', () => {
         expect((await readFamilyActivity()).memberships).toMatchObject([{ status: 'requested' }]);
     });
 
-    test.each([[{ acceptsRequests: false }, 'activity_requests_closed'], [{ archived: true }, 'activity_archived']])('is refused after the change %o', async (patch, expectedCode) => {
+    test.each([
+        [{ acceptsRequests: false }, 'activity_requests_closed'],
+        [{ archived: true }, 'activity_archived'],
+    ])('is refused after the change %o', async (patch, expectedCode) => {
         await leader.patch(`/activities/${activityId}`, patch);
         expect((await sendJoinRequest()).body.code).toBe(expectedCode);
     });
@@ -84,7 +101,9 @@ describe('a request to join', () => {
 
 describe('a membership', () => {
     test('cannot be created by the family', async () => {
-        expect((await parent.post('/activity-members', { activityId, studentId })).status).toBe(403);
+        expect((await parent.post('/activity-members', { activityId, studentId })).status).toBe(
+            403,
+        );
     });
 
     test('is listed under the class of the teacher who added it', async () => {
@@ -95,38 +114,61 @@ describe('a membership', () => {
 
     test('cannot be created by a teacher for a student of another class', async () => {
         const otherStudentId = await createStudent(backend, school.otherClassId, 'Vuk Zec');
-        const { status } = await teacher.post('/activity-members', { activityId, studentId: otherStudentId });
+        const { status } = await teacher.post('/activity-members', {
+            activityId,
+            studentId: otherStudentId,
+        });
         expect(status).toBe(403);
     });
 
     test('cannot be created for a student of another school', async () => {
         const foreignSchool = await createSchool(backend);
-        const { status } = await leader.post('/activity-members', { activityId, studentId: foreignSchool.studentId });
+        const { status } = await leader.post('/activity-members', {
+            activityId,
+            studentId: foreignSchool.studentId,
+        });
         expect(status).toBe(404);
     });
 
     test('is not duplicated by a batch that includes the member', async () => {
         await leader.post('/activity-members', { activityId, studentId });
-        const { body } = await leader.post('/activity-members/batch', { activityId, studentIds: [studentId, classmateId] });
+        const { body } = await leader.post('/activity-members/batch', {
+            activityId,
+            studentIds: [studentId, classmateId],
+        });
         expect(body.items).toMatchObject([{ studentId: classmateId }]);
     });
 
     test('cannot become active again once finished', async () => {
         const { body: member } = await leader.post('/activity-members', { activityId, studentId });
         await setStatus(leader, member, 'finished');
-        expect((await setStatus(leader, member, 'active')).body.code).toBe('activity_status_changed');
+        expect((await setStatus(leader, member, 'active')).body.code).toBe(
+            'activity_status_changed',
+        );
     });
 
     test('of a closed year cannot be deleted', async () => {
-        const id = await insertRow('activity_members', { activityId, studentId, classId: school.previousClassId, status: 'finished' });
+        const id = await insertRow('activity_members', {
+            activityId,
+            studentId,
+            classId: school.previousClassId,
+            status: 'finished',
+        });
         expect((await leader.delete(`/activity-members/${id}`)).body.code).toBe('year_closed');
     });
 
-    test.each([['promoted', 'finished'], ['left', 'finished'], ['moved', 'active']])('of a student whose enrolment ends as %s is %s', async (endReason, expectedStatus) => {
+    test.each([
+        ['promoted', 'finished'],
+        ['left', 'finished'],
+        ['moved', 'active'],
+    ])('of a student whose enrolment ends as %s is %s', async (endReason, expectedStatus) => {
         const newStudentId = await createStudent(backend, school.classId, 'Iva Tomić');
         await leader.post('/activity-members', { activityId, studentId: newStudentId });
 
-        await queryRows('update enrolments set end_date = $2, end_reason = $3 where student_id = $1', [newStudentId, today, endReason]);
+        await queryRows(
+            'update enrolments set end_date = $2, end_reason = $3 where student_id = $1',
+            [newStudentId, today, endReason],
+        );
 
         const { body } = await admin.get(`/activity-members?studentId=${newStudentId}`);
         expect(body.items).toMatchObject([{ status: expectedStatus }]);
@@ -142,7 +184,11 @@ describe('a leader', () => {
 
     test('reads only the name and class of a candidate', async () => {
         const { body } = await leader.get(`/activity-candidates?activityId=${activityId}`);
-        expect(body.items).toContainEqual({ id: studentId, fullName: 'Ana Kovač', className: 'II-3' });
+        expect(body.items).toContainEqual({
+            id: studentId,
+            fullName: 'Ana Kovač',
+            className: 'II-3',
+        });
     });
 
     test('cannot read the student record of a member', async () => {
@@ -155,7 +201,9 @@ describe('a leader', () => {
 describe.each(['/activity-roster', '/activity-candidates'])('%s', (path) => {
     test.each(['parent', 'teacher', 'foreignAdmin'])('is empty for the %s', async (actor) => {
         await leader.post('/activity-members', { activityId, studentId });
-        expect((await school[actor].get(`${path}?activityId=${activityId}`)).body.items).toEqual([]);
+        expect((await school[actor].get(`${path}?activityId=${activityId}`)).body.items).toEqual(
+            [],
+        );
     });
 });
 
@@ -175,8 +223,17 @@ describe('a note', () => {
 
     test('is hidden from a former member when it was posted later', async () => {
         const dates = { startDate: addDays(today, -20), endDate: addDays(today, -5) };
-        await insertRow('activity_members', { activityId, studentId, status: 'finished', ...dates });
-        await insertRow('activity_notes', { activityId, title: 'Earlier', createdAt: addDays(today, -10) });
+        await insertRow('activity_members', {
+            activityId,
+            studentId,
+            status: 'finished',
+            ...dates,
+        });
+        await insertRow('activity_notes', {
+            activityId,
+            title: 'Earlier',
+            createdAt: addDays(today, -10),
+        });
         await insertRow('activity_notes', { activityId, title: 'Later' });
         expect((await readFamilyActivity()).notes).toMatchObject([{ title: 'Earlier' }]);
     });

@@ -16,8 +16,13 @@ const READERS_BY_AUDIENCE = {
 
 for (const [audience, readers] of Object.entries(READERS_BY_AUDIENCE)) {
     describeTableAccess(backend, 'links', {
-        createRow: async ({ schoolId }) => ({ id: await insertRow('links', { ...LINK, schoolId, audience }) }),
-        select: readers, insert: ['admin'], update: ['admin'], delete: ['admin'],
+        createRow: async ({ schoolId }) => ({
+            id: await insertRow('links', { ...LINK, schoolId, audience }),
+        }),
+        select: readers,
+        insert: ['admin'],
+        update: ['admin'],
+        delete: ['admin'],
     });
 }
 
@@ -43,7 +48,10 @@ test('an address with another scheme is refused with the reason', async () => {
     const { admin } = await createEmptySchool(backend);
     const { status, body } = await admin.post('/links', { ...LINK, url: 'ftp://example.org' });
     expect(status).toBe(422);
-    expect(body).toMatchObject({ field: 'url', message: expect.stringContaining('http:// or https://') });
+    expect(body).toMatchObject({
+        field: 'url',
+        message: expect.stringContaining('http:// or https://'),
+    });
 });
 
 test('links keep the saved order, and a new link comes last', async () => {
@@ -56,10 +64,15 @@ test('links keep the saved order, and a new link comes last', async () => {
     expect((await admin.get('/links')).body.items).toEqual([second, first, third]);
 });
 
-test.each([['teacher', 403], ['foreignAdmin', 404]])('the %s cannot order links', async (actor, expectedStatus) => {
+test.each([
+    ['teacher', 403],
+    ['foreignAdmin', 404],
+])('the %s cannot order links', async (actor, expectedStatus) => {
     const school = await createSchool(backend);
     const { body: link } = await school.admin.post('/links', LINK);
-    expect((await school[actor].put('/links/order', { ids: [link.id] })).status).toBe(expectedStatus);
+    expect((await school[actor].put('/links/order', { ids: [link.id] })).status).toBe(
+        expectedStatus,
+    );
 });
 
 test('a favourite belongs to one login', async () => {
@@ -83,6 +96,9 @@ test('a favourite does not block deleting its link', async () => {
 
 test('a school cannot have more than 200 links', async () => {
     const { admin, schoolId } = await createEmptySchool(backend);
-    await queryRows('insert into links (school_id, title, url) select $1, $2, $3 from generate_series(1, 200)', [schoolId, LINK.title, LINK.url]);
+    await queryRows(
+        'insert into links (school_id, title, url) select $1, $2, $3 from generate_series(1, 200)',
+        [schoolId, LINK.title, LINK.url],
+    );
     expect((await admin.post('/links', LINK)).body.code).toBe('list_full');
 });

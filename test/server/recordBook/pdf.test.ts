@@ -27,16 +27,22 @@ async function downloadPdf(user, path, language = 'en') {
 
 describe.each(['/record-book', '/record-book/pdf'])('access to %s', (path) => {
     const readers = ['admin', 'classTeacher', 'parent', 'student'];
-    const cases = [...SCHOOL_MEMBERS, 'foreignAdmin'].map((actor) => [actor, readers.includes(actor) ? 200 : 404]);
+    const cases = [...SCHOOL_MEMBERS, 'foreignAdmin'].map((actor) => [
+        actor,
+        readers.includes(actor) ? 200 : 404,
+    ]);
     test.each(cases)('the %s gets %i', async (actor, expectedStatus) => {
         const { status } = await school[actor].get(`${path}?studentId=${school.studentId}`);
         expect(status).toBe(expectedStatus);
     });
 });
 
-test.each(['teacher', 'otherTeacher', 'formerTeacher', 'foreignAdmin'])('the %s cannot print the class', async (actor) => {
-    expect((await school[actor].get(classPath)).status).toBe(404);
-});
+test.each(['teacher', 'otherTeacher', 'formerTeacher', 'foreignAdmin'])(
+    'the %s cannot print the class',
+    async (actor) => {
+        expect((await school[actor].get(classPath)).status).toBe(404);
+    },
+);
 
 test('a parent who asks for the class gets only their own child', async () => {
     const { texts } = await downloadPdf(school.parent, classPath);
@@ -50,11 +56,21 @@ test('the class’s PDF has a page per student', async () => {
 
 test('the letterhead has the ministry, the school, the date and the informative mark', async () => {
     const { texts } = await downloadPdf(school.parent, studentPath);
-    expect(texts.slice(0, 4)).toEqual([TEST_ENVIRONMENT.MINISTRY_NAME.toUpperCase(), 'FOR INFORMATION ONLY', 'Riverside Grammar School', formatDate(school.today, 'en', 'long')]);
+    expect(texts.slice(0, 4)).toEqual([
+        TEST_ENVIRONMENT.MINISTRY_NAME.toUpperCase(),
+        'FOR INFORMATION ONLY',
+        'Riverside Grammar School',
+        formatDate(school.today, 'en', 'long'),
+    ]);
 });
 
-test.each([['sr-Cyrl', 'ИЗВОД ИЗ ЂАЧКЕ КЊИЖИЦЕ'], ['sr-Latn', 'IZVOD IZ ĐAČKE KNJIŽICE']])('the title in %s is "%s"', async (language, expectedTitle) => {
-    expect((await downloadPdf(school.parent, studentPath, language)).texts).toContain(expectedTitle);
+test.each([
+    ['sr-Cyrl', 'ИЗВОД ИЗ ЂАЧКЕ КЊИЖИЦЕ'],
+    ['sr-Latn', 'IZVOD IZ ĐAČKE KNJIŽICE'],
+])('the title in %s is "%s"', async (language, expectedTitle) => {
+    expect((await downloadPdf(school.parent, studentPath, language)).texts).toContain(
+        expectedTitle,
+    );
 });
 
 test('averages of 4.75 and 4.20 print an overall average of 4.48', async () => {
@@ -69,9 +85,15 @@ test('a year that the reader may not see is named as omitted and gets no page', 
     expect(pageCount).toBe(1);
 });
 
-test.each([[16, 1], [45, 2]])('a year with %i subjects takes %i pages', async (subjectCount, expectedPageCount) => {
+test.each([
+    [16, 1],
+    [45, 2],
+])('a year with %i subjects takes %i pages', async (subjectCount, expectedPageCount) => {
     const { classId, classmateId, admin } = await createSchool(backend);
-    await backend.database.queryRows("insert into subjects (class_id, name) select $1, 'Subject ' || generate_series(2, $2)", [classId, subjectCount]);
+    await backend.database.queryRows(
+        "insert into subjects (class_id, name) select $1, 'Subject ' || generate_series(2, $2)",
+        [classId, subjectCount],
+    );
     const { pageCount } = await downloadPdf(admin, `/record-book/pdf?studentId=${classmateId}`);
     expect(pageCount).toBe(expectedPageCount);
 });
