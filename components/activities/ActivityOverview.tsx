@@ -2,6 +2,7 @@ import { formatWeekday, type Activity } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/src/i18n/useFormat';
+import { formatRoom } from '@/src/utils/lessonText';
 import AppText from '../ui/AppText';
 import IconWell from '../ui/IconWell';
 import ListCard from '../ui/ListCard';
@@ -37,7 +38,7 @@ export default function ActivityOverview({ activity }: Props): ReactNode {
                         key={index}
                         leading={clockIcon}
                         title={formatWeekday(weekday, language)}
-                        subtitle={room}
+                        subtitle={formatRoom(t, room)}
                         trailing={<AppText variant="strong">{`${start}–${end}`}</AppText>}
                     />
                 ))}

@@ -9,6 +9,7 @@ import {
 } from '@zvono/contract';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/src/i18n/useFormat';
+import { formatRoom } from '@/src/utils/lessonText';
 
 type ActivityFormatters = {
     /** One line per meeting, or the typed schedule of an activity without meetings. */
@@ -24,7 +25,9 @@ export function useActivityFormat(): ActivityFormatters {
     const { language, formatDay } = useFormat();
     return {
         formatSchedule({ meetings, schedule }) {
-            const lines = meetings.map((meeting) => formatMeeting(meeting, language));
+            const lines = meetings.map((meeting) =>
+                formatMeeting({ ...meeting, room: formatRoom(t, meeting.room) }, language),
+            );
             return lines.join('\n') || schedule || t('activities.noMeetings');
         },
         formatMemberDates: (membership) => formatMemberDates(membership, language),

@@ -55,12 +55,12 @@ export default function YearRecordsView({ records, isInProgress }: Props): React
             <Section title={t('recordBook.finalGrades')}>
                 <FinalGradeTable subjects={summary.subjects} />
             </Section>
-            <Section title={t('recordBook.absences')}>
+            <Section title={t('absences.title')}>
                 <Row wrap fill>
                     {ABSENCE_STATUSES.map((status) => (
                         <StatTile
                             key={status}
-                            label={t(`recordBook.absenceStatuses.${status}`)}
+                            label={t(`absences.totals.${status}`)}
                             value={absences[status]}
                             tone={ABSENCE_TONES[status]}
                         />

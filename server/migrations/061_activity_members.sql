@@ -91,6 +91,9 @@ begin
     ) then
         perform zvono.raise_refusal('activity_status_changed');
     end if;
+    if old.status = 'requested' and new.status = 'active' then
+        perform zvono.require_open_year(new.class_id);
+    end if;
     if new.status in ('active', 'finished') then
         new.start_date := coalesce(new.start_date, today);
     end if;

@@ -1,6 +1,7 @@
 import { getSiteName, groupLinks, type Link } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Page from '@/app/shell/page';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
@@ -14,6 +15,7 @@ import RoundButton from '@/components/ui/RoundButton';
 import { useSchoolLinks } from '@/hooks/use-links';
 import { useSave } from '@/hooks/use-save';
 import { saveLinkOrder } from '@/src/services/linksApi';
+import { spacing } from '@/src/theme';
 import { mapQuery } from '@/src/utils/queryState';
 import { useIsOffline } from '@/src/utils/useIsOffline';
 import LinkForm from './link-form';
@@ -59,7 +61,7 @@ export default function ManageLinksScreen(): ReactNode {
                 onPress={() => setFormState({ link })}
             >
                 {audience === 'everyone' ? null : (
-                    <Row>
+                    <Row style={styles.pillRow}>
                         <Pill
                             tone="info"
                             icon="eye-outline"
@@ -101,3 +103,7 @@ export default function ManageLinksScreen(): ReactNode {
         </Page>
     );
 }
+
+const styles = StyleSheet.create({
+    pillRow: { marginTop: spacing.xxs },
+});

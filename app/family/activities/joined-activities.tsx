@@ -20,6 +20,7 @@ import Pill from '@/components/ui/Pill';
 import Section from '@/components/ui/Section';
 import { useSchoolClock } from '@/hooks/use-clock';
 import { useFormat } from '@/src/i18n/useFormat';
+import { formatRoom } from '@/src/utils/lessonText';
 import { openScreen } from '@/src/navigation/navigate';
 import { joinDetails } from '@/src/utils/text';
 
@@ -108,7 +109,7 @@ export default function JoinedActivities({
                     category={nextMeeting.category}
                     eyebrow={t('activities.nextMeeting')}
                     title={`${formatDay(nextMeeting.date, clock.date)}, ${nextMeeting.start}`}
-                    subtitle={joinDetails(nextMeeting.name, nextMeeting.room)}
+                    subtitle={joinDetails(nextMeeting.name, formatRoom(t, nextMeeting.room))}
                 />
             ) : null}
             {activitiesByStatus.get('active')?.map(renderActiveCard)}

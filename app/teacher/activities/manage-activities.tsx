@@ -1,6 +1,7 @@
 import { groupBy, type ActivitySummary } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Page from '@/app/shell/page';
 import { CATEGORY_STYLES } from '@/components/activities/categoryStyles';
 import { useActivityFormat } from '@/components/activities/useActivityFormat';
@@ -17,6 +18,7 @@ import Section from '@/components/ui/Section';
 import { useSchoolActivities } from '@/hooks/use-activities';
 import { useActiveStaff } from '@/hooks/use-session';
 import { openScreen } from '@/src/navigation/navigate';
+import { spacing } from '@/src/theme';
 import { joinDetails } from '@/src/utils/text';
 import ActivityForm from './activity-form';
 
@@ -40,7 +42,7 @@ function ActivityRow({ activity }: { activity: ActivitySummary }): ReactNode {
                 {formatSchedule(activity)}
             </AppText>
             {requestCount ? (
-                <Row>
+                <Row style={styles.pillRow}>
                     <Pill
                         tone="warning"
                         icon="timer-sand"
@@ -103,3 +105,7 @@ export default function ManageActivitiesScreen(): ReactNode {
         </Page>
     );
 }
+
+const styles = StyleSheet.create({
+    pillRow: { marginTop: spacing.xxs },
+});

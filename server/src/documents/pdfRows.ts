@@ -3,7 +3,7 @@ import { PDF_COLORS, PDF_FONTS, PDF_MARGIN, type PdfDocument } from './pdf';
 const CELL_PADDING = 8;
 
 const TEXT_STYLES = {
-    title: { font: PDF_FONTS.heavy, size: 19, color: PDF_COLORS.text },
+    title: { font: PDF_FONTS.heavy, size: 18, color: PDF_COLORS.text },
     heading: { font: PDF_FONTS.heavy, size: 12, color: PDF_COLORS.text },
     label: { font: PDF_FONTS.heavy, size: 8, color: PDF_COLORS.accent },
     strong: { font: PDF_FONTS.bold, size: 9.5, color: PDF_COLORS.text },

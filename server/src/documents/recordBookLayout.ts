@@ -32,10 +32,10 @@ export type RecordPage = {
 type RowGroup = PdfRow[];
 
 const GRADE_COLUMN_FLEX = [3.3, 1.2, 2.1, 2.1];
-const SPACER: PdfRow = { cells: [], paddingTop: 12 };
+const SPACER: PdfRow = { cells: [], paddingTop: 10 };
 
 function buildTableRow(cells: PdfCell[]): PdfRow {
-    return { cells, paddingTop: 2.5, paddingBottom: 2.5, borderColor: PDF_COLORS.border };
+    return { cells, paddingTop: 2, paddingBottom: 2, borderColor: PDF_COLORS.border };
 }
 
 function buildGradeRow(style: PdfCell['style'], values: string[]): PdfRow {
@@ -152,10 +152,8 @@ function buildDatedRow(text: string, dates: string): PdfRow {
 function buildOmissionNotice({ book, texts }: RecordPage): RowGroup {
     const labels = book.years.filter(({ records }) => !records).map(({ label }) => label);
     if (labels.length === 0) return [];
-    return [
-        SPACER,
-        { cells: [{ text: `${texts.omittedYears}: ${labels.join(', ')}`, style: 'caption' }] },
-    ];
+    const text = `${texts.omittedYears}: ${labels.join(', ')}`;
+    return [{ cells: [{ text, style: 'caption' }], paddingTop: 4 }];
 }
 
 /** The content of one student's year, from top to bottom. */
@@ -176,10 +174,10 @@ export function buildRecordPage(page: RecordPage): RowGroup[] {
     return [
         buildLetterhead(page),
         buildIdentity(page),
+        buildOmissionNotice(page),
         ...buildGradeTable(page),
         ...buildTitledSection(texts.absences, [absenceRow]),
         ...buildTitledSection(texts.activities, activityRows),
         ...buildTitledSection(texts.commendations, commendationRows),
-        buildOmissionNotice(page),
     ];
 }
