@@ -31,7 +31,7 @@ export default function StatTile({ label, value, tone, onPress, selected }: Prop
             <AppText variant="display" tone={tone}>
                 {value}
             </AppText>
-            <AppText variant="caption" color="muted">
+            <AppText variant="caption" color="muted" style={styles.label}>
                 {label}
             </AppText>
         </Card>
@@ -45,6 +45,8 @@ const styles = StyleSheet.create({
         gap: 0,
         paddingVertical: spacing.sm,
         paddingLeft: spacing.sm,
-        paddingRight: spacing.xs,
+        paddingRight: 2,
     },
+    // Small enough for „Нерегулисани“ in a third of a 360-point screen.
+    label: { fontSize: 12.5 },
 });
