@@ -34,7 +34,7 @@ export default function BehaviourCard({ entry }: Props): ReactNode {
                     <AppText variant="label" color="gold">
                         {joinDetails(
                             t('conduct.behaviour'),
-                            entry && t(`conduct.term${entry.term}`),
+                            entry && t(`common.periods.${entry.term}`),
                         )}
                     </AppText>
                     <AppText variant="display" color="heroText" maxFontSizeMultiplier={1.2}>

@@ -10,7 +10,7 @@ import { useFormat } from '@/src/i18n/useFormat';
 import { joinDetails } from '@/src/utils/text';
 
 const KIND_STYLES = {
-    commendation: { icon: 'star-four-points', tone: 'success' },
+    commendation: { icon: 'trophy-outline', tone: 'success' },
     measure: { icon: 'alert-outline', tone: 'danger' },
 } as const;
 

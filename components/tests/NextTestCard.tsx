@@ -82,12 +82,14 @@ export default function NextTestCard({ test, testDates, today }: Props): ReactNo
                     <AppText variant="title" color="heroText" maxFontSizeMultiplier={1.4}>
                         {test.subjectName}
                     </AppText>
-                    <AppText color="heroMuted" numberOfLines={3}>
-                        {joinDetails(
-                            localizeText(TEST_KIND_LABELS[test.kind], language),
-                            test.topic,
-                        )}
-                    </AppText>
+                    <View>
+                        <AppText color="heroText" numberOfLines={3}>
+                            {test.topic}
+                        </AppText>
+                        <AppText variant="caption" color="heroMuted">
+                            {localizeText(TEST_KIND_LABELS[test.kind], language)}
+                        </AppText>
+                    </View>
                 </Column>
                 {dayCount > 1 ? (
                     <View style={styles.countdown}>

@@ -9,12 +9,13 @@ import {
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import IconWell from '@/components/ui/IconWell';
 import ListRow from '@/components/ui/ListRow';
 import Pill from '@/components/ui/Pill';
 import { useFormat } from '@/src/i18n/useFormat';
-import type { IconName } from '@/src/theme';
+import { spacing, type IconName } from '@/src/theme';
 import { joinDetails } from '@/src/utils/text';
 
 const MAX_SOON_DAYS = 3;
@@ -42,19 +43,34 @@ export default function TestRow({ test, today, compact, onPress }: Props): React
     const kind = localizeText(TEST_KIND_LABELS[test.kind], language);
     const countdown =
         dayCount > 1 ? t('tests.inDays', { count: dayCount }) : formatDay(test.date, today);
+    const pill = isPast ? null : (
+        <Pill label={countdown} tone={dayCount <= MAX_SOON_DAYS ? 'caution' : 'gold'} />
+    );
+    const row = {
+        title: test.subjectName,
+        leading: <IconWell icon={KIND_ICONS[test.kind]} tone={isPast ? 'neutral' : 'gold'} />,
+        onPress,
+    };
+    if (compact)
+        return <ListRow {...row} subtitle={joinDetails(date, test.topic)} trailing={pill} />;
+
+    const schedule = (
+        <View style={styles.schedule}>
+            {pill}
+            <AppText variant="captionStrong" color="muted">
+                {date}
+            </AppText>
+        </View>
+    );
     return (
-        <ListRow
-            title={test.subjectName}
-            subtitle={joinDetails(date, compact ? test.topic : kind)}
-            leading={<IconWell icon={KIND_ICONS[test.kind]} tone={isPast ? 'neutral' : 'gold'} />}
-            trailing={
-                isPast ? null : (
-                    <Pill label={countdown} tone={dayCount <= MAX_SOON_DAYS ? 'caution' : 'gold'} />
-                )
-            }
-            onPress={onPress}
-        >
-            {compact ? null : <AppText variant="captionStrong">{test.topic}</AppText>}
+        <ListRow {...row} subtitle={test.topic} trailing={schedule}>
+            <AppText variant="captionStrong" color="accent">
+                {kind}
+            </AppText>
         </ListRow>
     );
 }
+
+const styles = StyleSheet.create({
+    schedule: { alignItems: 'center', gap: spacing.xxs },
+});

@@ -13,6 +13,6 @@ export function useNewsTimeFormatter(): (createdAt: Timestamp) => string {
         const isSameYear = date.slice(0, 4) === today.slice(0, 4);
         return isSameYear
             ? `${formatDay(date, today, 'short')}, ${time}`
-            : formatDay(date, today, 'long');
+            : formatDay(date, today, 'numeric');
     };
 }

@@ -33,7 +33,7 @@ export default defineTexts(
         classAudience: 'Одјељење {{className}}',
         edited: 'измијењено',
         nothingNew: 'Нема ништа ново',
-        markAllRead: 'Означи све као прочитано',
+        markAllRead: 'Све је прочитано',
         empty: 'Још нема вијести',
         emptyHint: 'Овдје стижу обавјештења школе и одјељењског старјешине.',
         write: 'Напиши вијест',
