@@ -27,14 +27,13 @@ type Props = {
     item: ReadingItem;
     roster: Student[];
     readers: Student[];
-    footer?: ReactNode;
     onClose: () => void;
 };
 
-export default function ReadersSheet({ item, roster, readers, footer, onClose }: Props): ReactNode {
+export default function ReadersSheet({ item, roster, readers, onClose }: Props): ReactNode {
     const { t } = useTranslation();
     return (
-        <Sheet title={item.title} eyebrow={item.author} footer={footer} onClose={onClose}>
+        <Sheet title={item.title} eyebrow={item.author} onClose={onClose}>
             <StudentGroup title={t('reading.read')} students={readers} tone="success" />
             <StudentGroup
                 title={t('reading.unread')}

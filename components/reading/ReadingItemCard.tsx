@@ -1,43 +1,71 @@
 import type { ReadingItem, ReadingProgress } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import Column from '@/components/layout/Column';
+import { StyleSheet } from 'react-native';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
-import Card from '@/components/ui/Card';
 import Icon from '@/components/ui/Icon';
 import IconWell from '@/components/ui/IconWell';
+import ListCard from '@/components/ui/ListCard';
+import ListRow from '@/components/ui/ListRow';
 import ProgressMeter from '@/components/ui/ProgressMeter';
+import RoundButton from '@/components/ui/RoundButton';
+import Touchable from '@/components/ui/Touchable';
+import { spacing } from '@/src/theme';
 import ReadingKindPill from './ReadingKindPill';
 
-type Props = { item: ReadingItem; progress: ReadingProgress; onPress: () => void };
+type Props = {
+    item: ReadingItem;
+    progress: ReadingProgress;
+    onShowReaders: () => void;
+    onEdit?: () => void;
+};
 
-export default function ReadingItemCard({ item, progress, onPress }: Props): ReactNode {
+export default function ReadingItemCard({
+    item,
+    progress,
+    onShowReaders,
+    onEdit,
+}: Props): ReactNode {
     const { t } = useTranslation();
     const progressLabel = t('reading.progress', progress);
+    const editLabel = `${t('common.edit')}: ${item.title}`;
     return (
-        <Card onPress={onPress}>
-            <Row gap="sm">
-                <IconWell icon="book-open-page-variant-outline" />
-                <Column grow>
-                    <AppText variant="strong">{item.title}</AppText>
-                    {item.author ? (
-                        <AppText variant="caption" color="muted">
-                            {item.author}
-                        </AppText>
-                    ) : null}
-                </Column>
-                <Icon name="chevron-right" />
-            </Row>
-            <ProgressMeter
-                label={progressLabel}
-                value={progress.readCount}
-                max={progress.totalCount}
+        <ListCard>
+            <ListRow
+                title={item.title}
+                subtitle={item.author}
+                leading={<IconWell icon="book-open-page-variant-outline" />}
+                action={
+                    onEdit ? (
+                        <RoundButton
+                            icon="pencil-outline"
+                            variant="well"
+                            label={editLabel}
+                            onPress={onEdit}
+                        />
+                    ) : null
+                }
             />
-            <Row spread wrap>
-                <AppText variant="captionStrong">{progressLabel}</AppText>
-                <ReadingKindPill mandatory={item.mandatory} />
-            </Row>
-        </Card>
+            <Touchable onPress={onShowReaders} style={styles.progress}>
+                <Row spread wrap>
+                    <ReadingKindPill mandatory={item.mandatory} />
+                    <Row gap="xxs" style={styles.count}>
+                        <AppText variant="captionStrong">{progressLabel}</AppText>
+                        <Icon name="chevron-right" />
+                    </Row>
+                </Row>
+                <ProgressMeter
+                    label={item.title}
+                    value={progress.readCount}
+                    max={progress.totalCount}
+                />
+            </Touchable>
+        </ListCard>
     );
 }
+
+const styles = StyleSheet.create({
+    progress: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.md },
+    count: { flexShrink: 1 },
+});

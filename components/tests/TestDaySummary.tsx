@@ -15,14 +15,26 @@ import { joinDetails } from '@/src/utils/text';
 
 type Props = {
     plan: TestPlan;
+    /** Empty until a date is picked. */
     date: IsoDate;
     /** The subjects that already have a test on `date`. */
     subjectNames: string[];
 };
 
+/** Has two lines in every state, so that picking a date does not move the picker above it. */
 export default function TestDaySummary({ plan, date, subjectNames }: Props): ReactNode {
     const { t } = useTranslation();
     const { formatDate } = useFormat();
+    if (!date) {
+        return (
+            <Banner tone="neutral" icon="calendar-blank-outline" message={t('common.chooseDate')}>
+                <AppText variant="caption" tone="neutral">
+                    {t('tests.picker.hint')}
+                </AppText>
+            </Banner>
+        );
+    }
+
     const { timetable, subjectId, testDates } = plan;
     const { dayCount, isFull } = getTestLoad(testDates, date);
     const isLessonMissing =
@@ -45,11 +57,9 @@ export default function TestDaySummary({ plan, date, subjectNames }: Props): Rea
                 isFull && t('tests.picker.full'),
             )}
         >
-            {details ? (
-                <AppText variant="caption" tone={tone}>
-                    {details}
-                </AppText>
-            ) : null}
+            <AppText variant="caption" tone={tone}>
+                {details || t(isFull ? 'tests.picker.weekFull' : 'tests.picker.noOtherTests')}
+            </AppText>
         </Banner>
     );
 }

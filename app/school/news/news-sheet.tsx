@@ -2,6 +2,7 @@ import { newsSchema, type NewsItem } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import FieldFrame from '@/components/forms/FieldFrame';
 import FormSheet from '@/components/forms/FormSheet';
 import SelectField from '@/components/forms/SelectField';
@@ -64,7 +65,13 @@ export default function NewsSheet({ item, onClose }: Props): ReactNode {
                 />
             )}
             <TextField control={form.control} name="title" label={t('news.headline')} />
-            <TextField multiline control={form.control} name="body" label={t('news.body')} />
+            <TextField
+                multiline
+                control={form.control}
+                name="body"
+                label={t('news.body')}
+                style={styles.body}
+            />
             <FieldFrame label={t('news.preview')}>
                 <NewsCard
                     item={preview}
@@ -75,3 +82,7 @@ export default function NewsSheet({ item, onClose }: Props): ReactNode {
         </FormSheet>
     );
 }
+
+const styles = StyleSheet.create({
+    body: { minHeight: 160 },
+});

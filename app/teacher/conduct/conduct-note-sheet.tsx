@@ -3,6 +3,7 @@ import {
     conductEntrySchema,
     formatSurnameFirst,
     localizeText,
+    type ConductKind,
     type ConductNote,
     type SchoolYear,
     type Student,
@@ -10,8 +11,9 @@ import {
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import ChoiceField from '@/components/forms/ChoiceField';
+import ChipGroup from '@/components/forms/ChipGroup';
 import DateTimeField from '@/components/forms/DateTimeField';
+import FieldFrame from '@/components/forms/FieldFrame';
 import FormSheet from '@/components/forms/FormSheet';
 import SelectField from '@/components/forms/SelectField';
 import TextField from '@/components/forms/TextField';
@@ -54,6 +56,16 @@ export default function ConductNoteSheet({ note, students, year, onClose }: Prop
         t(`conduct.names.${name}`),
     );
 
+    function selectKind(newKind: ConductKind): void {
+        form.setValue('kind', newKind);
+        // A suggested name applies to one kind only.
+        if (newKind !== kind && suggestedNames.includes(value)) form.setValue('value', '');
+    }
+
+    function selectName(name: string): void {
+        form.setValue('value', name, { shouldDirty: true, shouldValidate: true });
+    }
+
     return (
         <FormSheet
             title={t(note ? 'conduct.edit' : 'conduct.add')}
@@ -76,15 +88,17 @@ export default function ConductNoteSheet({ note, students, year, onClose }: Prop
                             label: formatSurnameFirst(student),
                         }))}
                     />
-                    <ChoiceField
-                        control={control}
-                        name="kind"
-                        label={t('conduct.kind')}
-                        options={NOTE_KINDS.map((noteKind) => ({
-                            value: noteKind,
-                            label: localizeText(CONDUCT_KIND_LABELS[noteKind], language),
-                        }))}
-                    />
+                    <FieldFrame label={t('conduct.kind')}>
+                        <ChipGroup
+                            label={t('conduct.kind')}
+                            options={NOTE_KINDS.map((noteKind) => ({
+                                value: noteKind,
+                                label: localizeText(CONDUCT_KIND_LABELS[noteKind], language),
+                            }))}
+                            value={kind}
+                            onChange={selectKind}
+                        />
+                    </FieldFrame>
                 </>
             )}
             <TextField control={control} name="value" label={t('conduct.name')} />
@@ -95,12 +109,7 @@ export default function ConductNoteSheet({ note, students, year, onClose }: Prop
                             key={name}
                             icon="plus"
                             label={name}
-                            onPress={() =>
-                                form.setValue('value', name, {
-                                    shouldDirty: true,
-                                    shouldValidate: true,
-                                })
-                            }
+                            onPress={() => selectName(name)}
                         />
                     ))}
                 </Row>

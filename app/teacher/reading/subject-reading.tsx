@@ -11,26 +11,33 @@ import QueryView from '@/components/layout/QueryView';
 import ReadersSheet from '@/components/reading/ReadersSheet';
 import ReadingItemCard from '@/components/reading/ReadingItemCard';
 import ReadingProgressCard from '@/components/reading/ReadingProgressCard';
+import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
+import { useSubjectBook } from '@/hooks/use-grades';
 import { useReadingItems, useReadingMarks } from '@/hooks/use-reading';
-import { useStudents, useSubjects } from '@/hooks/use-school';
-import { useActiveStaff } from '@/hooks/use-session';
+import { useStudents } from '@/hooks/use-school';
 import { useScreenParams } from '@/src/navigation/navigate';
 import { combineQueries } from '@/src/utils/queryState';
 import { joinDetails } from '@/src/utils/text';
 import Page from '../../shell/page';
-import ReadingItemButton from './reading-item-button';
+import ReadingItemSheet from './reading-item-sheet';
 
 type ListProps = {
     items: ReadingItem[];
     marks: ReadingMark[];
     roster: Student[];
-    canEdit: boolean;
+    /** Undefined for a caller who can only read. */
+    onEdit?: (item: ReadingItem) => void;
 };
 
-function SubjectItems({ items, marks, roster, canEdit }: ListProps): ReactNode {
+function SubjectItems({ items, marks, roster, onEdit }: ListProps): ReactNode {
     const { t } = useTranslation();
     const [selectedId, setSelectedId] = useState<string | null>(null);
+    if (items.length === 0) {
+        const message = t(onEdit ? 'reading.teacherEmptyHint' : 'reading.emptyHint');
+        return <EmptyState icon="bookshelf" title={t('reading.empty')} message={message} />;
+    }
+
     const rows = items.map((item) => ({ item, readers: listReaders(roster, marks, item.id) }));
     const selected = rows.find(({ item }) => item.id === selectedId);
     const progress = {
@@ -53,23 +60,12 @@ function SubjectItems({ items, marks, roster, canEdit }: ListProps): ReactNode {
                     key={item.id}
                     item={item}
                     progress={{ readCount: readers.length, totalCount: roster.length }}
-                    onPress={() => setSelectedId(item.id)}
+                    onShowReaders={() => setSelectedId(item.id)}
+                    onEdit={onEdit && (() => onEdit(item))}
                 />
             ))}
             {selected ? (
-                <ReadersSheet
-                    {...selected}
-                    roster={roster}
-                    footer={
-                        canEdit ? (
-                            <ReadingItemButton
-                                subjectId={selected.item.subjectId}
-                                item={selected.item}
-                            />
-                        ) : null
-                    }
-                    onClose={() => setSelectedId(null)}
-                />
+                <ReadersSheet {...selected} roster={roster} onClose={() => setSelectedId(null)} />
             ) : null}
         </>
     );
@@ -78,33 +74,41 @@ function SubjectItems({ items, marks, roster, canEdit }: ListProps): ReactNode {
 export default function SubjectReadingScreen(): ReactNode {
     const { t } = useTranslation();
     const { subjectId } = useScreenParams<'SubjectReading'>();
-    const { role, staffId, schoolId } = useActiveStaff();
-    const subject = useSubjects({ schoolId }).data?.find(({ id }) => id === subjectId);
     const query = combineQueries({
+        book: useSubjectBook(subjectId),
         items: useReadingItems(subjectId),
         marks: useReadingMarks(subjectId),
         roster: useStudents({ subjectId }),
     });
-    const canEdit = role === 'admin' || subject?.teacherId === staffId;
+    const [editor, setEditor] = useState<{ item?: ReadingItem } | null>(null);
+    const { subject, canGrade: canEdit } = query.data?.book ?? {};
     return (
         <Page
             title={t('reading.title')}
             eyebrow={subject && joinDetails(subject.className, subject.name)}
-            footer={canEdit ? <ReadingItemButton subjectId={subjectId} /> : null}
+            footer={
+                canEdit ? (
+                    <Button icon="plus" label={t('reading.add')} onPress={() => setEditor({})} />
+                ) : null
+            }
         >
             <QueryView query={query}>
-                {(data) =>
-                    data.items.length > 0 ? (
-                        <SubjectItems {...data} canEdit={canEdit} />
-                    ) : (
-                        <EmptyState
-                            icon="bookshelf"
-                            title={t('reading.empty')}
-                            message={t(canEdit ? 'reading.teacherEmptyHint' : 'reading.emptyHint')}
-                        />
-                    )
-                }
+                {({ items, marks, roster }) => (
+                    <SubjectItems
+                        items={items}
+                        marks={marks}
+                        roster={roster}
+                        onEdit={canEdit ? (item) => setEditor({ item }) : undefined}
+                    />
+                )}
             </QueryView>
+            {editor ? (
+                <ReadingItemSheet
+                    subjectId={subjectId}
+                    item={editor.item}
+                    onClose={() => setEditor(null)}
+                />
+            ) : null}
         </Page>
     );
 }

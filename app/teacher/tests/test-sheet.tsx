@@ -132,9 +132,9 @@ export default function TestSheet({
                 </Banner>
             ) : null}
             <TestDatePicker plan={plan} today={today} value={date} onChange={setDate} />
-            {date && !dateError ? (
+            {dateError ? null : (
                 <TestDaySummary plan={plan} date={date} subjectNames={sameDaySubjectNames} />
-            ) : null}
+            )}
             {test && test.date >= today ? (
                 <ConfirmButton
                     compact

@@ -1,15 +1,18 @@
 import { splitTestsByDate, type Subject, type TestAnnouncement } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Column from '@/components/layout/Column';
 import QueryView from '@/components/layout/QueryView';
 import ClassLoadCard from '@/components/tests/ClassLoadCard';
 import TestSection from '@/components/tests/TestSection';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import { useToday } from '@/hooks/use-clock';
-import { useActiveStaff } from '@/hooks/use-session';
+import { useSubjectBook } from '@/hooks/use-grades';
 import { useTests } from '@/hooks/use-tests';
 import { useClassTimetable } from '@/hooks/use-timetable';
+import { useIsWide } from '@/src/theme';
 import { combineQueries } from '@/src/utils/queryState';
 import Page from '../../shell/page';
 import type { ClassBookPanelProps } from '../class-book-panel';
@@ -25,6 +28,7 @@ type ListProps = {
 function ClassTests({ subject, tests, onEdit }: ListProps): ReactNode {
     const { t } = useTranslation();
     const today = useToday();
+    const isWide = useIsWide();
     const own = splitTestsByDate(
         tests.filter(({ subjectId }) => subjectId === subject.id),
         today,
@@ -34,40 +38,52 @@ function ClassTests({ subject, tests, onEdit }: ListProps): ReactNode {
         today,
     );
     return (
-        <>
-            <ClassLoadCard
-                className={subject.className}
-                testDates={tests.map(({ date }) => date)}
-                today={today}
-            />
-            {own.upcoming.length === 0 ? (
-                <EmptyState
-                    icon="file-document-edit-outline"
-                    title={t('tests.noUpcoming')}
-                    message={t(onEdit ? 'tests.noSubjectTestsHint' : 'tests.readOnly')}
+        <Column gap={isWide ? 'xl' : 'sm'} style={isWide && styles.columns}>
+            <Column gap="sm" grow={isWide}>
+                <ClassLoadCard
+                    className={subject.className}
+                    testDates={tests.map(({ date }) => date)}
+                    today={today}
                 />
-            ) : null}
-            <TestSection
-                title={t('tests.upcoming')}
-                tests={own.upcoming}
-                today={today}
-                onSelect={onEdit}
-            />
-            <TestSection title={t('tests.past')} tests={own.past} today={today} onSelect={onEdit} />
-            <TestSection title={t('tests.otherSubjects')} tests={others.upcoming} today={today} />
-        </>
+                {own.upcoming.length === 0 ? (
+                    <EmptyState
+                        icon="file-document-edit-outline"
+                        title={t('tests.noUpcoming')}
+                        message={t(onEdit ? 'tests.noSubjectTestsHint' : 'tests.noUpcomingHint')}
+                    />
+                ) : null}
+                <TestSection
+                    title={t('tests.upcoming')}
+                    tests={own.upcoming}
+                    today={today}
+                    onSelect={onEdit}
+                />
+                <TestSection
+                    title={t('tests.past')}
+                    tests={own.past}
+                    today={today}
+                    onSelect={onEdit}
+                />
+            </Column>
+            <Column grow={isWide}>
+                <TestSection
+                    title={t('tests.otherSubjects')}
+                    tests={others.upcoming}
+                    today={today}
+                />
+            </Column>
+        </Column>
     );
 }
 
 export default function TestsPanel({ subject, frame }: ClassBookPanelProps): ReactNode {
     const { t } = useTranslation();
-    const { role, staffId } = useActiveStaff();
     const query = combineQueries({
         tests: useTests({ classId: subject.classId }),
         timetable: useClassTimetable(subject.classId),
     });
     const [editor, setEditor] = useState<{ test?: TestAnnouncement } | null>(null);
-    const canEdit = role === 'admin' || subject.teacherId === staffId;
+    const canEdit = useSubjectBook(subject.id).data?.canGrade;
 
     const footer = canEdit ? (
         <Button
@@ -102,3 +118,7 @@ export default function TestsPanel({ subject, frame }: ClassBookPanelProps): Rea
         </Page>
     );
 }
+
+const styles = StyleSheet.create({
+    columns: { flexDirection: 'row' },
+});

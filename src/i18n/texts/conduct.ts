@@ -23,7 +23,7 @@ export default defineTexts(
         add: 'Add an entry',
         edit: 'Correct the entry',
         kind: 'Kind',
-        name: 'Name',
+        name: 'Title',
         reason: 'Reason',
         optionalReason: 'Reason (optional)',
         names: {

@@ -1,10 +1,9 @@
 import { readingItemSchema, type ReadingItem } from '@zvono/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import ChoiceField from '@/components/forms/ChoiceField';
 import FormSheet from '@/components/forms/FormSheet';
 import TextField from '@/components/forms/TextField';
-import Button from '@/components/ui/Button';
 import { useReadingItemActions } from '@/hooks/use-reading';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 
@@ -12,14 +11,10 @@ type Props = {
     subjectId: string;
     /** Undefined for a new item. */
     item?: ReadingItem;
+    onClose: () => void;
 };
 
-function ReadingItemSheet({
-    subjectId,
-    item,
-    title,
-    onClose,
-}: Props & { title: string; onClose: () => void }): ReactNode {
+export default function ReadingItemSheet({ subjectId, item, onClose }: Props): ReactNode {
     const { t } = useTranslation();
     const { createItem, updateItem, deleteItem } = useReadingItemActions();
     const form = useSchemaForm(
@@ -28,7 +23,7 @@ function ReadingItemSheet({
     );
     return (
         <FormSheet
-            title={title}
+            title={t(item ? 'reading.edit' : 'reading.add')}
             form={form}
             onSubmit={(input) => (item ? updateItem({ ...input, id: item.id }) : createItem(input))}
             onDelete={item && (() => deleteItem(item.id))}
@@ -52,29 +47,5 @@ function ReadingItemSheet({
                 ]}
             />
         </FormSheet>
-    );
-}
-
-/** Opens the form that adds or edits an item. */
-export default function ReadingItemButton({ subjectId, item }: Props): ReactNode {
-    const { t } = useTranslation();
-    const [isOpen, setIsOpen] = useState(false);
-    const label = t(item ? 'reading.edit' : 'reading.add');
-    return (
-        <>
-            <Button
-                icon={item ? 'pencil-outline' : 'plus'}
-                label={label}
-                onPress={() => setIsOpen(true)}
-            />
-            {isOpen ? (
-                <ReadingItemSheet
-                    subjectId={subjectId}
-                    item={item}
-                    title={label}
-                    onClose={() => setIsOpen(false)}
-                />
-            ) : null}
-        </>
     );
 }
