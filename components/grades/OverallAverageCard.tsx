@@ -93,6 +93,6 @@ export default function OverallAverageCard({ subjects }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    months: { columnGap: 0, paddingTop: spacing.sm, borderTopWidth: 1 },
-    month: { minWidth: '20%', paddingRight: spacing.xs },
+    months: { gap: 0, paddingTop: spacing.xxs, borderTopWidth: 1 },
+    month: { minWidth: '20%', paddingTop: spacing.xs, paddingRight: spacing.xs },
 });

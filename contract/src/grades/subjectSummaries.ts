@@ -52,6 +52,12 @@ export function listGradeValues(grades: readonly { value: number }[]): number[] 
     return grades.map(({ value }) => value);
 }
 
+/** The server writes every timestamp in UTC, so they compare as text, microseconds included. */
+function compareTimestamps(first: Timestamp, second: Timestamp): number {
+    if (first === second) return 0;
+    return first < second ? -1 : 1;
+}
+
 function mergeSubjectGroup(subjects: GradedSubject[], records: StudentGrades): MergedSubject {
     const subjectIds = subjects.map(({ id }) => id);
     const isInGroup = ({ subjectId }: { subjectId: string }): boolean =>
@@ -59,15 +65,14 @@ function mergeSubjectGroup(subjects: GradedSubject[], records: StudentGrades): M
     const grades = records.grades.filter(isInGroup);
     const changes = records.changes.filter(isInGroup);
 
-    // The server writes every timestamp in UTC, so they compare and sort as text.
     const entries = [
         ...grades.map(({ id, createdAt }) => ({ gradeId: id, time: createdAt })),
         ...changes.map(({ gradeId, changedAt }) => ({ gradeId, time: changedAt })),
     ];
     const unseenEntries = entries.filter(({ time }) =>
-        subjectIds.every((id) => time > (records.seenUntil[id] ?? '')),
+        subjectIds.every((id) => compareTimestamps(time, records.seenUntil[id] ?? '') > 0),
     );
-    const entryTimes = entries.map(({ time }) => time).sort();
+    const entryTimes = entries.map(({ time }) => time).sort(compareTimestamps);
     return {
         ...(subjects.find(({ isTaken }) => isTaken) ?? subjects[0]),
         subjectIds,
@@ -130,9 +135,6 @@ export function listRecentGrades(
 ): { grade: GradeEntry; subject: MergedSubject }[] {
     return subjects
         .flatMap((subject) => subject.grades.map((grade) => ({ grade, subject })))
-        .sort(
-            (first, second) =>
-                Date.parse(second.grade.createdAt) - Date.parse(first.grade.createdAt),
-        )
+        .sort((first, second) => compareTimestamps(second.grade.createdAt, first.grade.createdAt))
         .slice(0, maxCount);
 }
