@@ -61,6 +61,7 @@ function Plot({ values, width }: { values: number[]; width: number }): ReactNode
             noOfSections={MAX_GRADE - MIN_GRADE}
             yAxisLabelWidth={Y_AXIS_WIDTH}
             yAxisThickness={0}
+            overflowBottom={spacing.xs}
             yAxisExtraHeight={spacing.sm}
             yAxisTextStyle={{ ...typography.caption, color: colors.muted }}
             xAxisColor={colors.border}
@@ -120,7 +121,7 @@ export default function GradeChart({ grades }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    plot: { height: PLOT_HEIGHT + spacing.lg, overflow: 'hidden', pointerEvents: 'none' },
+    plot: { height: PLOT_HEIGHT + spacing.xl, overflow: 'hidden', pointerEvents: 'none' },
     dates: { marginLeft: Y_AXIS_WIDTH },
     singleDate: { justifyContent: 'center' },
     legend: { marginTop: spacing.xs },

@@ -30,7 +30,7 @@ export default function GradeTargetCard({ subjectName, values }: Props): ReactNo
                 <ListRow
                     leading={icon}
                     title={summary}
-                    subtitle={`${t('grades.target.title')} ${t('grades.target.tryGrades')}`}
+                    subtitle={t('grades.target.hint')}
                     onPress={() => setIsOpen(true)}
                 />
             </ListCard>

@@ -56,6 +56,7 @@ export default function OverviewCell({ cell, studentName, width }: Props): React
 
 const styles = StyleSheet.create({
     cell: {
+        flexGrow: 1,
         marginVertical: 2,
         borderRadius: radii.well,
         alignItems: 'center',

@@ -1,9 +1,8 @@
 import {
     formatAverage,
     formatSurnameFirst,
-    GRADE_LABELS,
-    localizeText,
-    type ClassGrades,
+    MIN_GRADE,
+    type ClassOverviewCell,
     type ClassOverviewRow,
 } from '@zvono/contract';
 import { useRef, type ReactNode } from 'react';
@@ -12,44 +11,45 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import Icon from '@/components/ui/Icon';
+import Touchable from '@/components/ui/Touchable';
 import { useFormat } from '@/src/i18n/useFormat';
 import { spacing, useColors, useIsWide } from '@/src/theme';
-import { joinDetails } from '@/src/utils/text';
 import OverviewCell from './OverviewCell';
 
 // The names and the cells scroll separately, so both need fixed sizes. They grow with the text.
 const ROW_HEIGHT = 48;
-const CELL_WIDTH = 56;
-const HEADER_HEIGHT = 108;
+const CELL_WIDTH = 52;
+const HEADER_HEIGHT = 104;
 const MAX_FONT_SCALE = 2;
 
-type Props = { subjects: ClassGrades['subjects']; rows: ClassOverviewRow[] };
+/** `rows` is not empty. */
+type Props = { rows: ClassOverviewRow[]; onOpenStudent: (studentId: string) => void };
 
 function StudentLabel({ row }: { row: ClassOverviewRow }): ReactNode {
     const { language } = useFormat();
-    const { overallAverage, success, failingSubjectNames } = row;
+    const tone = row.failingSubjectNames.length > 0 ? 'danger' : undefined;
     return (
         <>
-            <View style={styles.fill}>
-                <AppText variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
-                    {formatSurnameFirst(row)}
-                </AppText>
-                <AppText variant="caption" color="muted" numberOfLines={1} adjustsFontSizeToFit>
-                    {joinDetails(
-                        formatAverage(overallAverage, language),
-                        success && localizeText(GRADE_LABELS[success.grade], language),
-                    )}
+            <AppText
+                variant="captionStrong"
+                tone={tone}
+                maxFontSizeMultiplier={1.2}
+                style={styles.name}
+            >
+                {formatSurnameFirst(row)}
+            </AppText>
+            <View style={styles.centered}>
+                {tone ? <Icon name="alert-circle" size={16} tone={tone} /> : null}
+                <AppText variant="small" color="accent" maxFontSizeMultiplier={1.2}>
+                    {formatAverage(row.overallAverage, language)}
                 </AppText>
             </View>
-            {failingSubjectNames.length > 0 ? (
-                <Icon name="alert-circle" size={16} tone="danger" />
-            ) : null}
         </>
     );
 }
 
 /** Subjects by students, with the subject names and the student names fixed. Fills its parent. */
-export default function OverviewMatrix({ subjects, rows }: Props): ReactNode {
+export default function OverviewMatrix({ rows, onOpenStudent }: Props): ReactNode {
     const { t } = useTranslation();
     const colors = useColors();
     const headerScroll = useRef<ScrollView>(null);
@@ -61,6 +61,18 @@ export default function OverviewMatrix({ subjects, rows }: Props): ReactNode {
         { borderColor: colors.border },
     ];
     const rowStyle = [styles.row, { height: ROW_HEIGHT * scale, borderColor: colors.border }];
+    const hasSuccessColumn = rows.some(({ success }) => success !== null);
+
+    function listCells({ cells, success }: ClassOverviewRow): ClassOverviewCell[] {
+        if (!hasSuccessColumn) return cells;
+        return cells.concat({
+            subjectName: t('grades.overallSuccess'),
+            average: success?.average ?? null,
+            finalValue: success?.grade ?? null,
+            isFailing: success?.grade === MIN_GRADE,
+        });
+    }
+
     return (
         <Card style={styles.card}>
             <View style={[styles.columns, { backgroundColor: colors.well }]}>
@@ -77,20 +89,22 @@ export default function OverviewMatrix({ subjects, rows }: Props): ReactNode {
                     horizontal
                     scrollEnabled={false}
                     showsHorizontalScrollIndicator={false}
+                    contentContainerStyle={styles.grow}
                 >
-                    {subjects.map(({ key, name }) => (
+                    {listCells(rows[0]).map(({ subjectName }) => (
                         <View
-                            key={key}
-                            style={[styles.headerCell, { width: cellWidth, height: headerHeight }]}
+                            key={subjectName}
+                            style={[
+                                styles.centered,
+                                styles.grow,
+                                { width: cellWidth, height: headerHeight },
+                            ]}
                         >
-                            <AppText
-                                variant="small"
-                                color="accent"
-                                numberOfLines={3}
-                                style={[styles.subjectName, { width: headerHeight - spacing.lg }]}
-                            >
-                                {name}
-                            </AppText>
+                            <View style={[styles.rotated, { width: headerHeight - spacing.lg }]}>
+                                <AppText variant="small" color="accent" numberOfLines={3}>
+                                    {subjectName}
+                                </AppText>
+                            </View>
                         </View>
                     ))}
                 </ScrollView>
@@ -98,15 +112,20 @@ export default function OverviewMatrix({ subjects, rows }: Props): ReactNode {
             <ScrollView contentContainerStyle={styles.columns}>
                 <View style={nameColumn}>
                     {rows.map((row) => (
-                        <View key={row.id} style={[rowStyle, styles.studentLabel]}>
+                        <Touchable
+                            key={row.id}
+                            onPress={() => onOpenStudent(row.id)}
+                            style={[rowStyle, styles.studentLabel]}
+                        >
                             <StudentLabel row={row} />
-                        </View>
+                        </Touchable>
                     ))}
                 </View>
                 <ScrollView
                     horizontal
                     tabIndex={0}
                     bounces={false}
+                    contentContainerStyle={styles.grow}
                     scrollEventThrottle={16}
                     onScroll={({ nativeEvent }) =>
                         headerScroll.current?.scrollTo({
@@ -115,14 +134,14 @@ export default function OverviewMatrix({ subjects, rows }: Props): ReactNode {
                         })
                     }
                 >
-                    <View>
-                        {rows.map(({ id, fullName, cells }) => (
-                            <View key={id} style={rowStyle}>
-                                {cells.map((cell) => (
+                    <View style={styles.grow}>
+                        {rows.map((row) => (
+                            <View key={row.id} style={rowStyle}>
+                                {listCells(row).map((cell) => (
                                     <OverviewCell
                                         key={cell.subjectName}
                                         cell={cell}
-                                        studentName={fullName}
+                                        studentName={row.fullName}
                                         width={cellWidth}
                                     />
                                 ))}
@@ -137,13 +156,14 @@ export default function OverviewMatrix({ subjects, rows }: Props): ReactNode {
 
 const styles = StyleSheet.create({
     card: { flexShrink: 1, gap: 0, padding: 0, marginBottom: spacing.sm, overflow: 'hidden' },
-    fill: { flex: 1 },
+    grow: { flexGrow: 1 },
+    centered: { alignItems: 'center', justifyContent: 'center' },
+    rotated: { transform: [{ rotate: '-90deg' }] },
     columns: { flexDirection: 'row' },
     names: { width: '44%', borderRightWidth: 1 },
     wideNames: { width: 240, borderRightWidth: 1 },
     corner: { justifyContent: 'flex-end', padding: spacing.sm },
-    headerCell: { alignItems: 'center', justifyContent: 'center' },
-    subjectName: { transform: [{ rotate: '-90deg' }] },
     row: { flexDirection: 'row', borderTopWidth: 1 },
-    studentLabel: { alignItems: 'center', paddingLeft: spacing.sm, paddingRight: spacing.xxs },
+    studentLabel: { alignItems: 'center', paddingLeft: spacing.sm, paddingRight: spacing.xs },
+    name: { flex: 1 },
 });

@@ -28,13 +28,13 @@ function RosterRow({
     return (
         <View style={onDraftChange && styles.withPicker}>
             <Touchable onPress={() => onOpenStudent(student.id)} style={styles.heading}>
-                <AppText variant="strong" style={styles.name}>
-                    {student.listName}
-                </AppText>
-                {isUngraded ? (
-                    <Pill tone="caution" label={t('classBook.entry.noneThisTerm')} />
-                ) : null}
-                <Row style={styles.summary}>
+                <Row wrap gap="xxs" style={styles.summary}>
+                    <AppText variant="strong" style={styles.name}>
+                        {student.listName}
+                    </AppText>
+                    {isUngraded ? (
+                        <Pill tone="caution" label={t('classBook.entry.noneThisTerm')} />
+                    ) : null}
                     {grades.length > 0 ? (
                         <AppText variant="caption" color="muted" align="right">
                             {listGradeValues(grades).join(', ')}
@@ -47,8 +47,8 @@ function RosterRow({
                             </AppText>
                         </AppText>
                     ) : null}
-                    <Icon name="chevron-right" size={18} color="muted" />
                 </Row>
+                <Icon name="chevron-right" size={18} color="muted" />
             </Touchable>
             {onDraftChange ? (
                 <DraftGradePicker
@@ -81,14 +81,11 @@ const styles = StyleSheet.create({
     withPicker: { paddingBottom: spacing.sm },
     heading: {
         flexDirection: 'row',
-        flexWrap: 'wrap',
         alignItems: 'center',
-        alignContent: 'center',
-        columnGap: spacing.xs,
-        rowGap: spacing.xxs,
+        gap: 2,
         minHeight: TOUCH_TARGET,
         paddingVertical: spacing.xs,
     },
     name: { flexGrow: 1 },
-    summary: { flexShrink: 1, gap: 2 },
+    summary: { flex: 1 },
 });

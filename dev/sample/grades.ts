@@ -13,11 +13,12 @@ import {
 } from '@zvono/contract';
 import { insertRow, updateRow } from '../../server/src/db/rows';
 import { GRADE_TOPICS } from './gradeTopics';
+import { runWithMutedAlerts } from './mutedAlerts';
 import type { SampleClass, SampleContext, SampleSchool } from './types';
 
 const KIND_CYCLE: GradeKind[] = ['oral', 'test', 'written', 'oral', 'test', 'other'];
 /** The mean grade of each student by index. The sample parent's child is the first. */
-const STUDENT_LEVELS = [4.2, 4.9, 3.4, 2.8, 4.4, 3.8, 2.1, 4.6, 3.1, 3.9, 3.5];
+const STUDENT_LEVELS = [4.2, 4.9, 3.4, 2.8, 4.4, 3.8, 1.9, 4.6, 3.1, 3.9, 3.5];
 const IMPROVEMENT_PER_GRADE = 0.07;
 const TEACHING_DAY_COUNT = 280;
 
@@ -29,7 +30,7 @@ function getLatestSchoolDay(date: IsoDate): IsoDate {
 
 /** A repeatable value from -1 to 1. */
 function getNoise(seed: number): number {
-    return (Math.sin(seed + 1) * 10_000) % 1;
+    return (Math.sin(seed + 5) * 10_000) % 1;
 }
 
 function getGradeValue(studentIndex: number, subjectIndex: number, gradeIndex: number): number {
@@ -136,9 +137,8 @@ async function seedCorrection(context: SampleContext): Promise<void> {
     ]);
 }
 
-export async function seedGrades(context: SampleContext): Promise<void> {
+async function seedGradeHistory(context: SampleContext): Promise<void> {
     const { transaction, today, grammarSchool, musicSchool } = context;
-    await transaction.queryRows('select mute_alerts()');
     for (const { classes, previousClass } of [grammarSchool, musicSchool]) {
         for (const sampleClass of [...classes, previousClass])
             await seedClassGrades(context, sampleClass);
@@ -150,7 +150,11 @@ export async function seedGrades(context: SampleContext): Promise<void> {
          from family_profiles f join grades g on g.student_id = f.student_id`,
         [addDays(today, -3)],
     );
-    await transaction.queryRows("set local zvono.alerts_muted = 'off'");
+}
+
+export async function seedGrades(context: SampleContext): Promise<void> {
+    const { transaction, today, grammarSchool, musicSchool } = context;
+    await runWithMutedAlerts(transaction, () => seedGradeHistory(context));
 
     const newGrade = {
         value: 5,

@@ -23,9 +23,9 @@ import Section from '@/components/ui/Section';
 import { useStudentGrades, type YearGrades } from '@/hooks/use-grades';
 import { useFormat } from '@/src/i18n/useFormat';
 import { openScreen, useScreenParams } from '@/src/navigation/navigate';
-import { joinDetails } from '@/src/utils/text';
 import Page from '../../shell/page';
 import { useGradePeriod } from './use-grade-period';
+import { useYearEyebrow } from './use-year-eyebrow';
 
 function SubjectList({
     grades: { subjects, year },
@@ -114,9 +114,11 @@ export default function GradesScreen(): ReactNode {
     const { yearId } = useScreenParams<'YearGrades'>();
     const query = useStudentGrades(yearId);
     const [period, setPeriod] = useGradePeriod(query.data?.year);
+    const eyebrow = useYearEyebrow(query.data?.year);
     return (
         <Page
-            title={joinDetails(t('grades.title'), yearId && query.data?.year.label)}
+            title={t('grades.title')}
+            eyebrow={eyebrow}
             toolbar={<PeriodControl value={period} onChange={setPeriod} />}
         >
             <QueryView query={query}>

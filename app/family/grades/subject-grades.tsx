@@ -27,6 +27,7 @@ import { openScreen, useScreenParams } from '@/src/navigation/navigate';
 import Page from '../../shell/page';
 import { useGradePeriod } from './use-grade-period';
 import { useNewGradeIds } from './use-new-grade-ids';
+import { useYearEyebrow } from './use-year-eyebrow';
 
 type DetailsProps = { subject: MergedSubject; grades: YearGrades; period: Period };
 
@@ -119,10 +120,12 @@ export default function SubjectGradesScreen(): ReactNode {
     const { subjectId, yearId } = useScreenParams<'SubjectGrades'>();
     const query = useStudentGrades(yearId);
     const [period, setPeriod] = useGradePeriod(query.data?.year);
+    const eyebrow = useYearEyebrow(query.data?.year);
     const subject = query.data?.subjects.find(({ subjectIds }) => subjectIds.includes(subjectId));
     return (
         <Page
             title={subject?.name ?? t('grades.title')}
+            eyebrow={eyebrow}
             toolbar={<PeriodControl value={period} onChange={setPeriod} />}
         >
             <QueryView query={query}>

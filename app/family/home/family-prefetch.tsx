@@ -11,6 +11,7 @@ import { useLinks } from '@/hooks/use-links';
 import { useNews } from '@/hooks/use-news';
 import { useNotifications } from '@/hooks/use-notifications';
 import { useReadingList } from '@/hooks/use-reading';
+import { useRecordBook } from '@/hooks/use-record-book';
 import { SessionContext, useAccount, useActiveStudent } from '@/hooks/use-session';
 import { useStudentTests } from '@/hooks/use-tests';
 import { useStudentTimetable } from '@/hooks/use-timetable';
@@ -26,6 +27,7 @@ function StudentQueries(): null {
     useStudentConduct();
     useStudentActivities();
     useReadingList();
+    useRecordBook();
     useLinks();
     useNews();
     useNotifications();

@@ -18,6 +18,7 @@ import LatestNewsWidget from '../../school/news/latest-news-widget';
 import HeroPage from '../../shell/hero-page';
 import RecentGradesWidget from '../grades/recent-grades-widget';
 import NextTestsWidget from '../tests/next-tests-widget';
+import TodayWidget from '../timetable/today-widget';
 import FamilyPrefetch from './family-prefetch';
 
 function AverageTile(): ReactNode {
@@ -75,6 +76,7 @@ export default function HomeScreen(): ReactNode {
     return (
         <HeroPage stats={stats}>
             <StaleBanner query={gradesQuery} />
+            <TodayWidget />
             <NextTestsWidget />
             <RecentGradesWidget />
             <LatestNewsWidget />

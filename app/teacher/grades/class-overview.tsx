@@ -10,6 +10,7 @@ import Pill from '@/components/ui/Pill';
 import RoundButton from '@/components/ui/RoundButton';
 import { useClassGrades } from '@/hooks/use-grades';
 import { useCurrentYear } from '@/hooks/use-school';
+import { openScreen } from '@/src/navigation/navigate';
 import { downloadClassOverview } from '@/src/services/gradesApi';
 import { joinDetails } from '@/src/utils/text';
 import Page from '../../shell/page';
@@ -35,7 +36,10 @@ function OverviewContent({ classGrades }: { classGrades: ClassGrades }): ReactNo
                     <Pill tone="success" icon="check" label={t('classBook.overview.noneFailing')} />
                 )}
             </Row>
-            <OverviewMatrix subjects={classGrades.subjects} rows={rows} />
+            <OverviewMatrix
+                rows={rows}
+                onOpenStudent={(studentId) => openScreen('StudentRecordBook', { studentId })}
+            />
         </>
     );
 }

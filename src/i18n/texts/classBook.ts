@@ -60,7 +60,6 @@ export default defineTexts(
         },
         finals: {
             title: 'Final grades',
-            column: 'Final',
             gradeFor: 'Final grade for {{name}}',
             suggested: 'Suggested {{value}}',
             applySuggestions: 'Use suggestions',
@@ -131,7 +130,7 @@ export default defineTexts(
             noteHint: 'Породица је види уз оцјену.',
             newGrade: 'Нова оцјена',
             newGradeFor: 'Нова оцјена: {{name}}',
-            noneThisTerm: 'Без оцјене у полугодишту',
+            noneThisTerm: 'Без оцјене у полуг.',
             ungradedCount: 'Без оцјене у овом полугодишту: {{total}}',
             classAverage: 'Просјек одјељења {{average}}',
             tapHint: 'Додирните име да додате, исправите или обришете једну оцјену.',
@@ -154,7 +153,6 @@ export default defineTexts(
         },
         finals: {
             title: 'Закључне оцјене',
-            column: 'Закљ.',
             gradeFor: 'Закључна оцјена: {{name}}',
             suggested: 'Приједлог {{value}}',
             applySuggestions: 'Прихвати приједлоге',
