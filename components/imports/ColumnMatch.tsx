@@ -72,7 +72,7 @@ export default function ColumnMatch({
                 onPress={() => setIsExpanded(!isExpanded)}
             />
             {(isExpanded ? filledColumns : []).map((column) => (
-                <Row key={column.letter} wrap style={styles.column}>
+                <Row key={column.letter} wrap gap="sm" style={styles.column}>
                     <IconWell text={column.letter} tone={column.field ? 'success' : 'neutral'} />
                     <Column style={styles.texts}>
                         <AppText variant="strong" numberOfLines={2}>
@@ -95,6 +95,6 @@ export default function ColumnMatch({
 }
 
 const styles = StyleSheet.create({
-    column: { paddingVertical: spacing.xs, columnGap: spacing.sm },
+    column: { paddingVertical: spacing.xs },
     texts: { flexGrow: 1, flexBasis: 80 },
 });

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/src/theme';
 import Column from '../layout/Column';
-import Row from '../layout/Row';
 import AppText from '../ui/AppText';
 
 type Props = { facts: { label: string; value: string }[] };
@@ -10,7 +9,7 @@ type Props = { facts: { label: string; value: string }[] };
 /** Labelled values for a HeroCard. Empty values are left out. */
 export default function HeroFacts({ facts }: Props): ReactNode {
     return (
-        <Row wrap style={styles.facts}>
+        <View style={styles.facts}>
             {facts
                 .filter(({ value }) => value)
                 .map(({ label, value }) => (
@@ -23,11 +22,11 @@ export default function HeroFacts({ facts }: Props): ReactNode {
                         </AppText>
                     </Column>
                 ))}
-        </Row>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
-    facts: { columnGap: spacing.xl },
+    facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
     fact: { maxWidth: '100%' },
 });

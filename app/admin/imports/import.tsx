@@ -2,9 +2,13 @@ import { findCurrentYear, IMPORT_KINDS, type ImportKind, type SchoolYear } from 
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import SaveButton from '@/components/forms/SaveButton';
+import SelectChip from '@/components/forms/SelectChip';
 import ImportGuide from '@/components/imports/ImportGuide';
 import ImportProgress from '@/components/imports/ImportProgress';
+import Column from '@/components/layout/Column';
 import QueryView from '@/components/layout/QueryView';
+import Row from '@/components/layout/Row';
+import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
 import EmptyState from '@/components/ui/EmptyState';
 import SegmentedControl from '@/components/ui/SegmentedControl';
@@ -13,6 +17,7 @@ import { useYears } from '@/hooks/use-school';
 import { useMembership } from '@/hooks/use-session';
 import { openScreen, useScreenParams, useSetScreenParams } from '@/src/navigation/navigate';
 import { downloadImportTemplate } from '@/src/services/importsApi';
+import { useIsWide } from '@/src/theme';
 import { joinDetails } from '@/src/utils/text';
 import Page from '../../shell/page';
 import NoYearState from '../years/no-year-state';
@@ -91,6 +96,7 @@ export default function ImportScreen(): ReactNode {
     const { t } = useTranslation();
     const params = useScreenParams<'Import'>();
     const setParams = useSetScreenParams<'Import'>();
+    const isWide = useIsWide();
     const query = useYears();
     const kind = IMPORT_KINDS.find((candidate) => candidate === params.kind) ?? 'students';
     const openYears = query.data?.filter(({ isOpen }) => isOpen) ?? [];
@@ -103,22 +109,30 @@ export default function ImportScreen(): ReactNode {
             </Page>
         );
     }
+    const kindPicker = {
+        options: IMPORT_KINDS.map((value) => ({ value, label: t(`imports.kinds.${value}`) })),
+        value: kind,
+        onChange: (value: ImportKind): void => setParams({ kind: value }),
+    };
+    // The four segments do not fit on one line of a phone.
     const toolbar = (
-        <>
-            <SegmentedControl
-                options={IMPORT_KINDS.map((value) => ({
-                    value,
-                    label: t(`imports.kinds.${value}`),
-                }))}
-                value={kind}
-                onChange={(value) => setParams({ kind: value })}
-            />
+        <Row wrap>
+            {isWide ? (
+                <Column grow>
+                    <SegmentedControl {...kindPicker} />
+                </Column>
+            ) : (
+                <>
+                    <AppText variant="strong">{t('imports.kind')}</AppText>
+                    <SelectChip label={t('imports.kind')} {...kindPicker} />
+                </>
+            )}
             <YearChip
                 years={openYears}
                 yearId={year.id}
                 onChange={(yearId) => setParams({ yearId })}
             />
-        </>
+        </Row>
     );
     return <ImportPage key={`${kind} ${year.id}`} kind={kind} year={year} toolbar={toolbar} />;
 }

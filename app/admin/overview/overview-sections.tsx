@@ -15,8 +15,13 @@ import { joinDetails } from '@/src/utils/text';
 
 type ClassesProps = { classes: ClassSummary[] };
 
-function openRollCall({ subjectId, date, lessonNo }: Lesson): void {
-    openScreen('SubjectBook', { subjectId, tab: 'roll-call', date, lessonNo: String(lessonNo) });
+function openRollCall({ subjectId, date, lessonNo, studentId }: Lesson): void {
+    openScreen('RollCall', {
+        subjectId,
+        date,
+        lessonNo: String(lessonNo),
+        studentId: studentId ?? undefined,
+    });
 }
 
 export function MissingRolls({ query }: { query: QueryState<SchoolAttendance> }): ReactNode {

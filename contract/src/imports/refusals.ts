@@ -65,6 +65,14 @@ export const importsRefusals = {
         en: '"{{value}}" can be read as more than one date. Write it with dots and the full year, as 03.04.2010.',
         sr: '„{{value}}“ може значити више датума. Упишите га с тачкама и пуном годином, у облику 03.04.2010.',
     },
+    import_date_is_number: {
+        en: '"{{value}}" is a number, not a date. Format the column as dates and save the file again.',
+        sr: '„{{value}}“ је број, а не датум. Форматирајте колону као датум и поново сачувајте датотеку.',
+    },
+    import_hidden_characters: {
+        en: 'This cell contains invisible control characters. Type it again.',
+        sr: 'Ова ћелија садржи невидљиве контролне знакове. Упишите је поново.',
+    },
     import_number_rounded: {
         en: 'The spreadsheet has shortened this number to "{{value}}". Format the column as text and enter it again.',
         sr: 'Табела је скратила овај број на „{{value}}“. Форматирајте колону као текст и упишите га поново.',

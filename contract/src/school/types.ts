@@ -71,7 +71,7 @@ export type StudentEnrolment = {
     yearLabel: string;
     startDate: IsoDate;
     endDate: IsoDate | null;
-    endReason: 'moved' | 'left' | 'promoted' | 'repeated' | 'graduated' | null;
+    endReason: 'moved' | 'left' | 'promoted' | 'repeated' | 'graduated' | 'left_after_year' | null;
 };
 
 /** `enrolments` is newest first. */

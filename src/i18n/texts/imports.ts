@@ -4,6 +4,7 @@ export default defineTexts(
     {
         title: 'Import',
         tileHint: 'From XLSX or CSV',
+        kind: 'What to import',
         kinds: {
             students: 'Students',
             staff: 'Staff',
@@ -64,6 +65,7 @@ export default defineTexts(
     {
         title: 'Увоз',
         tileHint: 'Из XLSX или CSV датотеке',
+        kind: 'Шта увозите',
         kinds: {
             students: 'Ученици',
             staff: 'Запослени',

@@ -193,3 +193,13 @@ test('arbitrary cell values are saved or refused, never a server error', async (
     });
     await fc.assert(property, { seed: 8, numRuns: 80 });
 });
+
+test.each([
+    ['1;Iva Lukić;40271;II-3', 'C2 import_date_is_number'],
+    ['3,04E+12;Iva Lukić;3.4.2010;II-3', 'A2 import_number_rounded'],
+    ['1;Iva Luki?;3.4.2010;II-3', 'B2 import_name_garbled'],
+    ['1;Iva\0 Lukić;3.4.2010;II-3', 'B2 import_hidden_characters'],
+    ['1;Iva Lukić;3.4.2010;02-Mar', 'D2 import_class_invalid'],
+])('a value damaged by a spreadsheet is named: %j', async (row, expectedError) => {
+    expect(listRowErrors(await previewStudents([HEADER, row]))).toEqual([expectedError]);
+});

@@ -69,3 +69,23 @@ test('copying subjects twice adds each one once', async () => {
     const { body } = await admin.get(`/subjects?classId=${otherClassId}`);
     expect(body.items).toMatchObject([{ name: 'Mathematics', teacherId: teacher.staffId }]);
 });
+
+test('a class summary counts students, joined families and subjects without a teacher', async () => {
+    const { admin, schoolId, classId } = await createSchool(backend);
+    await createStudent(backend, classId, 'Iva Lukić');
+    await admin.post('/subjects', { classId, name: 'Art' });
+    const { body } = await admin.get(`/class-summaries?schoolId=${schoolId}`);
+    expect(body.items.find(({ id }) => id === classId)).toMatchObject({
+        studentCount: 3,
+        joinedFamilyCount: 2,
+        subjectCount: 2,
+        unassignedSubjectNames: ['Art'],
+    });
+});
+
+test('a teacher gets no class summaries', async () => {
+    const { classTeacher, schoolId } = await createSchool(backend);
+    expect((await classTeacher.get(`/class-summaries?schoolId=${schoolId}`)).body.items).toEqual(
+        [],
+    );
+});

@@ -121,3 +121,21 @@ test('a student without records can be deleted', async () => {
     const studentId = await createStudent(backend, classId, 'Iva Lukić');
     expect((await admin.delete(`/students/${studentId}`)).status).toBe(204);
 });
+
+test('the family keeps the grades of a student who moves and then leaves', async () => {
+    const { admin, teacher, parent, studentId, subjectId, otherClassId, today } =
+        await createSchool(backend);
+    await teacher.post('/grades', { studentId, subjectId, value: 5, kind: 'oral', date: today });
+    await admin.patch(`/students/${studentId}`, { classId: otherClassId });
+    await admin.post(`/students/${studentId}/leave`);
+    expect((await parent.get(`/grades?studentId=${studentId}`)).body.items).toMatchObject([
+        { value: 5 },
+    ]);
+});
+
+test('deleting a student with a grade says what is in the way', async () => {
+    const { admin, teacher, classId, subjectId, today } = await createSchool(backend);
+    const studentId = await createStudent(backend, classId, 'Iva Lukić');
+    await teacher.post('/grades', { studentId, subjectId, value: 5, kind: 'oral', date: today });
+    expect((await admin.delete(`/students/${studentId}`)).body.message).toContain('grades');
+});

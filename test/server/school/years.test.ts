@@ -80,3 +80,33 @@ test('a mistyped end date of the latest year can be corrected', async () => {
     expect(ended.body.isOpen).toBe(false);
     expect((await admin.patch(path, year)).body.isOpen).toBe(true);
 });
+
+test.each([
+    [{ startDate: -5 }, 'year_excludes_records', 'startDate'],
+    [{ termSplit: -30, endDate: -20 }, 'year_excludes_records', 'endDate'],
+    [{ termSplit: -10 }, 'term_split_moves_records', 'termSplit'],
+])('with a grade ten days old, the day offsets %o are refused', async (dayOffsets, code, field) => {
+    const { admin, teacher, studentId, subjectId, yearId, today } = await createSchool(backend);
+    await teacher.post('/grades', {
+        studentId,
+        subjectId,
+        value: 5,
+        kind: 'oral',
+        date: addDays(today, -10),
+    });
+    const dates = Object.entries(dayOffsets).map(([name, offset]) => [
+        name,
+        addDays(today, offset),
+    ]);
+    const response = await admin.patch(`/school-years/${yearId}`, Object.fromEntries(dates));
+    expect(response.body).toMatchObject({ code, field });
+});
+
+test('enrolments follow a corrected first day', async () => {
+    const { admin, yearId, year, studentId } = await createSchool(backend);
+    const startDate = addDays(year.startDate, -7);
+    await admin.patch(`/school-years/${yearId}`, { startDate });
+    expect((await admin.get(`/students/${studentId}`)).body.enrolments[0].startDate).toBe(
+        startDate,
+    );
+});

@@ -19,6 +19,7 @@ export function parseOptionalCell<Value>(
     const text = row.cells[field];
     if (!text) return undefined;
     try {
+        if (/\p{Cc}/u.test(text)) throw new Refusal('import_hidden_characters');
         return parse(text);
     } catch (error) {
         if (!(error instanceof Refusal)) throw error;

@@ -43,6 +43,7 @@ function splitSlashDate([first, second, year]: string[], order: SlashDateOrder):
 
 function splitDate(text: string, slashOrder: SlashDateOrder): DateParts {
     if (/^\d{8}$/.test(text)) return splitCompactDate(text);
+    if (/^\d{5}$/.test(text)) throw new Refusal('import_date_is_number');
     const tokens = text.match(/\d+|[a-z]+/g) ?? [];
     if (tokens.length !== 3) throw new Refusal('import_date_invalid');
     const [first, second, third] = tokens.map(

@@ -1,9 +1,10 @@
 import { normalizeForSearch, parseInput, Refusal, studentSchema } from '@zvono/contract';
 
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 // Spreadsheets keep leading zeros by writing ="0042" or '0042.
 const TEXT_MARKER = /^="(.*)"$|^'(?=\d)/;
-const EMPTY_PLACEHOLDER = /^(?:[-–—/]|#?n\/a)$/i;
+// Includes formula errors such as #REF!, which read-excel-file reports as empty cells too.
+const EMPTY_PLACEHOLDER = /^(?:[-–—/]|#?n\/a|#[a-z/0]+[!?])$/i;
 
 export function cleanCellText(text: string): string {
     if (!text) return text;
