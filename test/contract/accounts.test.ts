@@ -1,13 +1,13 @@
 import { codeSchema, parseInput } from '@zvono/contract';
 import { expect, test } from 'vitest';
 
-test.each(['ABEK2HPX', 'abek-2hpx', ' ABEK – 2HPX\n', 'АВЕК-2НРХ', 'авек 2нрх'])(
-    '%j is the code ABEK2HPX',
+test.each(['ACEK2HPX', 'acek-2hpx', ' ACEK – 2HPX\n', 'АСЕК-2НРХ', 'асек 2нрх'])(
+    '%j is the code ACEK2HPX',
     (text) => {
-        expect(parseInput(codeSchema, text)).toBe('ABEK2HPX');
+        expect(parseInput(codeSchema, text)).toBe('ACEK2HPX');
     },
 );
 
-test.each(['ABEK2HP', 'ABEK2HPXX', 'ABEK2HP0', 'ABEK2HPЖ'])('%j is not a code', (text) => {
+test.each(['ACEK2HP', 'ACEK2HPXX', 'ACEK2HP0', 'ACEK2HPЖ'])('%j is not a code', (text) => {
     expect(() => parseInput(codeSchema, text)).toThrow('invalid_code');
 });

@@ -78,7 +78,7 @@ export default function AccountSection({ linkedCode }: Props): ReactNode {
             {sheetName === 'code' ? <AddCodeSheet code={linkedCode} onClose={closeSheet} /> : null}
             {sheetName === 'name' ? <NameSheet onClose={closeSheet} /> : null}
             {sheetName === 'email' ? (
-                <EmailSheet onCodeSent={setEmailToConfirm} onClose={closeSheet} />
+                <EmailSheet onClose={closeSheet} />
             ) : null}
             {sheetName === 'password' ? <PasswordSheet onClose={closeSheet} /> : null}
             {emailToConfirm ? (

@@ -1,41 +1,43 @@
-import { changeEmailSchema, type ChangeEmailInput } from '@zvono/contract';
-import type { ReactNode } from 'react';
+import { changeEmailSchema, type ChangeEmailInput, type EmailCodeInput } from '@zvono/contract';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmailField from '@/components/account/EmailField';
-import FormSheet from '@/components/forms/FormSheet';
+import FormError from '@/components/forms/FormError';
 import PasswordField from '@/components/forms/PasswordField';
+import SaveButton from '@/components/forms/SaveButton';
+import { submitForm } from '@/components/forms/submitForm';
+import Sheet from '@/components/layout/Sheet';
 import AppText from '@/components/ui/AppText';
 import { useSchemaForm } from '@/hooks/use-schema-form';
-import { requestEmailChange } from '@/src/services/accountApi';
+import { confirmEmail, requestEmailChange } from '@/src/services/accountApi';
+import { setAccount } from '@/src/state/session';
+import EmailCodeSheet from '../email-code-sheet';
 
-type Props = { onCodeSent: (email: string) => void; onClose: () => void };
+type Props = { onClose: () => void };
 
-export default function EmailSheet({ onCodeSent, onClose }: Props): ReactNode {
+export default function EmailSheet({ onClose }: Props): ReactNode {
     const { t } = useTranslation();
     const form = useSchemaForm(changeEmailSchema, { email: '', password: '' });
+    const [newEmail, setNewEmail] = useState<string | null>(null);
 
     async function sendCode(input: ChangeEmailInput): Promise<void> {
         await requestEmailChange(input);
-        onCodeSent(input.email);
+        setNewEmail(input.email);
     }
 
+    async function confirmNewEmail(input: EmailCodeInput): Promise<void> {
+        setAccount(await confirmEmail(input));
+        onClose();
+    }
+
+    const footer = <SaveButton label={t('account.sendCode')} onPress={() => submitForm(form, sendCode)} />;
     return (
-        <FormSheet
-            title={t('settings.changeEmail')}
-            form={form}
-            submitLabel={t('account.sendCode')}
-            successMessage={t('account.checkEmail')}
-            onSubmit={sendCode}
-            onClose={onClose}
-        >
+        <Sheet title={t('settings.changeEmail')} footer={footer} onClose={onClose}>
             <AppText color="muted">{t('settings.changeEmailMessage')}</AppText>
             <EmailField control={form.control} name="email" />
-            <PasswordField
-                control={form.control}
-                name="password"
-                label={t('account.password')}
-                autoComplete="current-password"
-            />
-        </FormSheet>
+            <PasswordField control={form.control} name="password" label={t('account.password')} autoComplete="current-password" />
+            <FormError control={form.control} />
+            {newEmail ? <EmailCodeSheet email={newEmail} onSubmit={confirmNewEmail} onClose={() => setNewEmail(null)} /> : null}
+        </Sheet>
     );
 }

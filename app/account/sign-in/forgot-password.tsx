@@ -1,106 +1,77 @@
-import {
-    forgotPasswordSchema,
-    resetPasswordSchema,
-    type ForgotPasswordInput,
-    type ResetPasswordInput,
-} from '@zvono/contract';
+import { forgotPasswordSchema, resetPasswordSchema } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import CodeField from '@/components/account/CodeField';
 import EmailField from '@/components/account/EmailField';
-import FormSheet from '@/components/forms/FormSheet';
+import FormError from '@/components/forms/FormError';
 import PasswordField from '@/components/forms/PasswordField';
+import { submitForm } from '@/components/forms/submitForm';
 import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { requestPasswordReset, resetPassword } from '@/src/services/accountApi';
 import { startSession } from '@/src/state/session';
+import { showSuccess } from '@/src/utils/toast';
 
-type StepProps<Input> = {
-    email: string;
-    onSubmit: (input: Input) => Promise<void>;
-    onClose: () => void;
-};
+type RequestCodeProps = { email: string; onCodeSent: (email: string) => void };
 
-function RequestCodeSheet({ email, ...sheet }: StepProps<ForgotPasswordInput>): ReactNode {
+function RequestCodeForm({ email, onCodeSent }: RequestCodeProps): ReactNode {
     const { t } = useTranslation();
     const form = useSchemaForm(forgotPasswordSchema, { email });
-    return (
-        <FormSheet
-            {...sheet}
-            title={t('account.forgotPassword')}
-            form={form}
-            submitLabel={t('account.sendCode')}
-            successMessage={t('account.checkEmail')}
-        >
-            <AppText color="muted">{t('account.forgotPasswordHint')}</AppText>
-            <EmailField control={form.control} name="email" />
-        </FormSheet>
-    );
-}
 
-function NewPasswordSheet({ email, ...sheet }: StepProps<ResetPasswordInput>): ReactNode {
-    const { t } = useTranslation();
-    const form = useSchemaForm(resetPasswordSchema, { email, emailCode: '', password: '' });
-    return (
-        <FormSheet
-            {...sheet}
-            title={t('account.setPassword')}
-            form={form}
-            successMessage={t('account.passwordChanged')}
-        >
-            <AppText color="muted">{t('account.resetCodeSentTo', { email })}</AppText>
-            <CodeField control={form.control} name="emailCode" label={t('account.emailCode')} />
-            <PasswordField
-                control={form.control}
-                name="password"
-                label={t('account.newPassword')}
-                hint={t('account.newPasswordHint')}
-                autoComplete="new-password"
-            />
-            <Banner tone="gold" message={t('account.noResetMail')} />
-        </FormSheet>
-    );
-}
-
-type Props = { getEmail: () => string; keepSignedIn: boolean };
-
-export default function ForgotPassword({ getEmail, keepSignedIn }: Props): ReactNode {
-    const { t } = useTranslation();
-    const [typedEmail, setTypedEmail] = useState<string | null>(null);
-    const [recipientEmail, setRecipientEmail] = useState<string | null>(null);
-
-    async function sendCode(input: ForgotPasswordInput): Promise<void> {
-        await requestPasswordReset(input);
-        setRecipientEmail(input.email);
-    }
-
-    async function savePassword(input: ResetPasswordInput): Promise<void> {
-        await startSession(await resetPassword(input), keepSignedIn);
+    function sendCode(): Promise<unknown> {
+        return submitForm(form, async (input) => {
+            await requestPasswordReset(input);
+            onCodeSent(input.email);
+        });
     }
 
     return (
         <>
-            <Button
-                variant="text"
-                label={t('account.forgotPassword')}
-                onPress={() => setTypedEmail(getEmail())}
-            />
-            {typedEmail !== null ? (
-                <RequestCodeSheet
-                    email={typedEmail}
-                    onSubmit={sendCode}
-                    onClose={() => setTypedEmail(null)}
-                />
-            ) : null}
-            {recipientEmail !== null ? (
-                <NewPasswordSheet
-                    email={recipientEmail}
-                    onSubmit={savePassword}
-                    onClose={() => setRecipientEmail(null)}
-                />
-            ) : null}
+            <AppText color="muted">{t('account.forgotPasswordHint')}</AppText>
+            <EmailField control={form.control} name="email" enterKeyHint="send" onSubmitEditing={sendCode} />
+            <FormError control={form.control} />
+            <Button label={t('account.sendCode')} onPress={sendCode} />
+        </>
+    );
+}
+
+type NewPasswordProps = { email: string; keepSignedIn: boolean };
+
+function NewPasswordForm({ email, keepSignedIn }: NewPasswordProps): ReactNode {
+    const { t } = useTranslation();
+    const form = useSchemaForm(resetPasswordSchema, { email, emailCode: '', password: '' });
+
+    function savePassword(): Promise<unknown> {
+        return submitForm(form, async (input) => {
+            await startSession(await resetPassword(input), keepSignedIn);
+            showSuccess(t('account.passwordChanged'));
+        });
+    }
+
+    return (
+        <>
+            <AppText color="muted">{t('account.resetCodeSentTo', { email })}</AppText>
+            <CodeField control={form.control} name="emailCode" label={t('account.emailCode')} />
+            <PasswordField control={form.control} name="password" label={t('account.newPassword')} hint={t('account.newPasswordHint')} autoComplete="new-password" enterKeyHint="go" onSubmitEditing={savePassword} />
+            <FormError control={form.control} />
+            <Button label={t('account.saveAndSignIn')} onPress={savePassword} />
+            <Banner tone="gold" message={t('account.noResetMail')} />
+        </>
+    );
+}
+
+type Props = { email: string; keepSignedIn: boolean; onCancel: () => void };
+
+export default function ForgotPassword({ email, keepSignedIn, onCancel }: Props): ReactNode {
+    const { t } = useTranslation();
+    const [recipientEmail, setRecipientEmail] = useState<string | null>(null);
+    return (
+        <>
+            <AppText variant="title" role="heading" aria-level={2}>{t('account.setPassword')}</AppText>
+            {recipientEmail ? <NewPasswordForm email={recipientEmail} keepSignedIn={keepSignedIn} /> : <RequestCodeForm email={email} onCodeSent={setRecipientEmail} />}
+            <Button variant="text" icon="chevron-left" label={t('common.back')} onPress={onCancel} />
         </>
     );
 }

@@ -10,7 +10,6 @@ import Column from '@/components/layout/Column';
 import Button from '@/components/ui/Button';
 import { createSession } from '@/src/services/accountApi';
 import { startSession } from '@/src/state/session';
-import ForgotPassword from './forgot-password';
 
 type Props = { form: UseFormReturn<SignInInput>; keepSignedIn: boolean; children: ReactNode };
 
@@ -45,13 +44,7 @@ export default function PasswordForm({ form, keepSignedIn, children }: Props): R
                 {children}
             </Column>
             <FormError control={form.control} />
-            <Column gap="xxs">
-                <Button label={t('account.signInAction')} onPress={signIn} />
-                <ForgotPassword
-                    getEmail={() => form.getValues('email')}
-                    keepSignedIn={keepSignedIn}
-                />
-            </Column>
+            <Button label={t('account.signInAction')} onPress={signIn} />
         </>
     );
 }

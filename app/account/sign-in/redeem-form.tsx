@@ -16,7 +16,6 @@ import { convertToApiError } from '@/src/services/apiError';
 import { selectMembership, startSession } from '@/src/state/session';
 import EmailCodeSheet from '../email-code-sheet';
 import { markCodeRedeemed } from '../invite-link';
-import ForgotPassword from './forgot-password';
 
 type Props = { form: UseFormReturn<RedeemCodeInput>; keepSignedIn: boolean; children: ReactNode };
 
@@ -75,13 +74,7 @@ export default function RedeemForm({ form, keepSignedIn, children }: Props): Rea
                     />
                 </Banner>
             ) : null}
-            <Column gap="xxs">
-                <Button label={t('account.join')} onPress={() => submitForm(form, redeemInvite)} />
-                <ForgotPassword
-                    getEmail={() => form.getValues('email')}
-                    keepSignedIn={keepSignedIn}
-                />
-            </Column>
+            <Button label={t('account.join')} onPress={() => submitForm(form, redeemInvite)} />
             {pendingClaim ? (
                 <EmailCodeSheet
                     email={pendingClaim.email}

@@ -2,12 +2,14 @@ import { formatCode, redeemCodeSchema, signInSchema } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import Button from '@/components/ui/Button';
 import CheckRow from '@/components/ui/CheckRow';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useScreenParams } from '@/src/navigation/navigate';
 import BrandPage from '../brand-page';
 import { getUnredeemedCode } from '../invite-link';
+import ForgotPassword from './forgot-password';
 import PasswordForm from './password-form';
 import RedeemForm from './redeem-form';
 
@@ -17,6 +19,7 @@ function SignInForms({ linkedCode }: { linkedCode: string }): ReactNode {
     const { t } = useTranslation();
     const [method, setMethod] = useState<Method>(linkedCode ? 'code' : 'password');
     const [keepSignedIn, setKeepSignedIn] = useState(false);
+    const [resetEmail, setResetEmail] = useState<string | null>(null);
     // Both forms live here, so that switching between them keeps what was typed.
     const passwordForm = useSchemaForm(signInSchema, { email: '', password: '' });
     const redeemForm = useSchemaForm(redeemCodeSchema, {
@@ -25,6 +28,15 @@ function SignInForms({ linkedCode }: { linkedCode: string }): ReactNode {
         email: '',
         password: '',
     });
+
+    function startPasswordReset(): void {
+        const activeForm = method === 'password' ? passwordForm : redeemForm;
+        setResetEmail(activeForm.getValues().email);
+    }
+
+    if (resetEmail !== null) {
+        return <ForgotPassword email={resetEmail} keepSignedIn={keepSignedIn} onCancel={() => setResetEmail(null)} />;
+    }
 
     // A phone always keeps the session.
     const keepSignedInRow =
@@ -55,6 +67,7 @@ function SignInForms({ linkedCode }: { linkedCode: string }): ReactNode {
                     {keepSignedInRow}
                 </RedeemForm>
             )}
+ <Button variant="text" label={t('account.forgotPassword')} onPress={startPasswordReset} />
         </>
     );
 }

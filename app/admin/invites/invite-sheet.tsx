@@ -32,10 +32,6 @@ export default function InviteSheet({ person, invitee, onClose }: Props): ReactN
         onClose,
     };
 
-    if (formName === 'guardian')
-        return <GuardianForm person={person} invitee={invitee} onClose={onClose} />;
-    if (formName === 'mail')
-        return <MailInviteForm {...sheet} invite={invite} email={invitee.email} />;
     if (issuedCode) {
         return (
             <Sheet
@@ -85,6 +81,8 @@ export default function InviteSheet({ person, invitee, onClose }: Props): ReactN
                     onPress={() => setFormName('guardian')}
                 />
             ) : null}
+{formName === 'guardian' ? <GuardianForm person={person} invitee={invitee} onClose={onClose} /> : null}
+{formName === 'mail' ? <MailInviteForm {...sheet} invite={invite} email={invitee.email} /> : null}
         </Sheet>
     );
 }

@@ -1,5 +1,5 @@
 import {
-    nextClassSchema,
+    formatSurnameFirst, nextClassSchema,
     suggestNextClassName,
     type PlannedClass,
     type YearDecision,
@@ -93,7 +93,7 @@ export default function ClassPlanSheet({
                     {students.map((student) => (
                         <ListRow
                             key={student.id}
-                            title={student.fullName}
+                            title={formatSurnameFirst(student)}
                             subtitle={student.hasFailingGrade ? t('rollover.failingGrade') : null}
                             trailing={<DecisionPill decision={student.decision} />}
                             onPress={() => setSelectedStudentId(student.id)}

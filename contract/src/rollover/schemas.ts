@@ -8,6 +8,7 @@ const MAX_DECISION_COUNT = 4000;
 export type RolloverStudent = {
     id: string;
     fullName: string;
+    surname: string;
     classId: string;
     /** True when one of the year's final grades is 1. */
     hasFailingGrade: boolean;
@@ -25,7 +26,7 @@ export type RolloverResult = { yearId: string; settledCount: number };
 
 export const rolloverSourceQuerySchema = z.object({ schoolId: idSchema });
 
-export const nextYearSchema = schoolYearSchema.omit({ schoolId: true });
+const nextYearSchema = schoolYearSchema.omit({ schoolId: true });
 export type NextYear = z.infer<typeof nextYearSchema>;
 
 export const nextClassSchema = classSchema.pick({ name: true });

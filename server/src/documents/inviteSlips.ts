@@ -65,7 +65,8 @@ function drawDescription(
 ): void {
     const width = document.page.width - 2 * PDF_MARGIN - CODE_COLUMN_WIDTH - COLUMN_GAP;
     const bottom = top + document.page.height / SLIPS_PER_PAGE - SLIP_PADDING;
-    const details = [slip.guardianName, slip.className, slip.schoolName].filter(Boolean);
+    const addressee = [slip.guardianName, getRoleLabel(slip.role, language)].filter(Boolean);
+const details = [slip.className, slip.schoolName].filter(Boolean);
     const { host } = new URL(publicUrl);
 
     function drawParagraph(text: string, style: TextStyle, marginBottom: number): void {
@@ -77,7 +78,7 @@ function drawDescription(
 
     document.y = top;
     drawParagraph(localizeText(TEXTS.title, language).toUpperCase(), TEXT_STYLES.label, 10);
-    drawParagraph(getRoleLabel(slip.role, language), TEXT_STYLES.strong, 0);
+    drawParagraph(addressee.join(' · '), TEXT_STYLES.strong, 0);
     drawParagraph(slip.personName, TEXT_STYLES.title, 0);
     drawParagraph(details.join(' · '), TEXT_STYLES.strong, 10);
     drawParagraph(localizeText(TEXTS.instructions, language, { host }), TEXT_STYLES.body, 0);

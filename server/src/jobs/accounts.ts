@@ -108,6 +108,13 @@ async function deleteExpiredCodes({ ownerPool }: ServerContext): Promise<void> {
     await ownerPool.query("delete from invite_codes where expires_at < now() - interval '30 days'");
     await ownerPool.query('delete from email_codes where expires_at < now()');
     await ownerPool.query('delete from attempt_counters where expire < $1', [Date.now()]);
+    // A mail job that has used up its retries would otherwise keep its address forever.
+    await ownerPool.query(
+        `select graphile_worker.complete_jobs(array(
+            select id from graphile_worker.jobs
+            where task_identifier in ('send_invite', 'send_email_code') and attempts >= max_attempts
+        ))`,
+    );
 }
 
 export const accountsJobs: JobTable = {

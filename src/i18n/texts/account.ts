@@ -20,7 +20,7 @@ export default defineTexts(
         forgotPassword: 'Forgot your password?',
         forgotPasswordHint: 'We will e-mail you a code for setting a new one.',
         sendCode: 'Send code',
-        checkEmail: 'Check your e-mail',
+        saveAndSignIn: 'Save and sign in',
         setPassword: 'Set a new password',
         resetCodeSentTo:
             'If {{email}} is the confirmed address of an account, a code is on its way.',
@@ -61,7 +61,7 @@ export default defineTexts(
         forgotPassword: 'Заборавили сте лозинку?',
         forgotPasswordHint: 'Послаћемо вам имејлом код за постављање нове.',
         sendCode: 'Пошаљи код',
-        checkEmail: 'Провјерите имејл',
+        saveAndSignIn: 'Сачувај и пријави се',
         setPassword: 'Поставите нову лозинку',
         resetCodeSentTo: 'Ако је {{email}} потврђена адреса неког налога, код ускоро стиже.',
         noResetMail:

@@ -6,12 +6,6 @@ export default defineTexts(
         tileSubtitle: 'Promote the classes',
         fromYear: 'From {{label}} to',
         editYear: 'Edit the name and dates',
-        fields: {
-            label: 'Name',
-            startDate: 'First day',
-            termSplit: 'Term 2 begins',
-            endDate: 'Last day',
-        },
         classes: 'Classes',
         classesHint:
             'Classes move up with their teachers, subjects and groups, and first-year classes are set up again, empty. Open a class to change it or to decide for single students.',
@@ -61,12 +55,6 @@ export default defineTexts(
         tileSubtitle: 'Пренос одјељења',
         fromYear: 'Из {{label}} у',
         editYear: 'Измијени назив и датуме',
-        fields: {
-            label: 'Назив',
-            startDate: 'Први дан',
-            termSplit: 'Почетак 2. полугодишта',
-            endDate: 'Посљедњи дан',
-        },
         classes: 'Одјељења',
         classesHint:
             'Одјељења прелазе у наредни разред са наставницима, предметима и групама, а за први разред отварају се нова, празна. Отворите одјељење за измјене или одлуке о појединим ученицима.',

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { createCredentials, issueCode, readMailbox, readMailedCode } from '../../support/accounts';
 import { createApiClient } from '../../support/apiClient';
 import { createSchool } from '../../support/school';
@@ -38,7 +38,7 @@ describe('issuing a code', () => {
 
         const { code, ...invite } = body;
         expect(status).toBe(201);
-        expect(code).toMatch(/^[2-9A-HJKMNP-Z]{8}$/);
+        expect(code).toMatch(/^[2-9AC-HJKMNPQRTUWXY]{8}$/);
         expect((await admin.get('/invite-codes')).body.items).toEqual([
             { ...invite, expiresAt: expect.any(String) },
         ]);
@@ -140,6 +140,17 @@ describe('a mailed code', () => {
         const { email, code } = await mailInvite();
 
         expect((await redeemCode(code, { email })).body.account.emailConfirmed).toBe(true);
+    });
+
+    test('is sent again after the mail server fails', async () => {
+        const pushSpy = vi.spyOn(backend.sentMail, 'push').mockImplementationOnce(() => {
+            throw new Error('SMTP connection refused');
+        });
+
+        const { code } = await mailInvite();
+
+        expect(pushSpy).toHaveBeenCalledTimes(2);
+        expect((await redeemCode(code)).status).toBe(200);
     });
 
     test('does not confirm another address', async () => {

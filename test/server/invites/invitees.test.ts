@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createCredentials, issueCode } from '../../support/accounts';
 import { createApiClient } from '../../support/apiClient';
 import { createSchool } from '../../support/school';
@@ -105,10 +105,7 @@ describe.each(['parent', 'student', 'teacher'])('unlinking a %s', (actor) => {
         await school.admin.delete(await getLinkPath());
 
         expect((await school[actor].get('/students')).body.items).toEqual([]);
-        await vi.waitFor(
-            () => expect(frames).toContainEqual({ type: 'changed', resource: 'access' }),
-            { timeout: 10_000 },
-        );
+        await expect.poll(() => frames).toContainEqual({ type: 'changed', resource: 'access' });
     });
 
     test("is refused to anyone but the school's admin", async () => {

@@ -1,5 +1,5 @@
 import { buildRolloverInput, planRollover, suggestNextYear } from '@zvono/contract';
-import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createSchool, createStudent } from '../../support/school';
 import { startTestServer } from '../../support/server';
 import { openSocket } from '../../support/socketClient';
@@ -88,9 +88,7 @@ test('a signed-in parent gets the new class', async () => {
 
     await runRollover();
 
-    await vi.waitFor(() => expect(frames).toContainEqual({ type: 'changed', resource: 'access' }), {
-        timeout: 10_000,
-    });
+    await expect.poll(() => frames).toContainEqual({ type: 'changed', resource: 'access' });
     expect(await readClassName(school.parent)).toBe('III-3');
 });
 

@@ -8,13 +8,15 @@ import { hashSecret } from '../../http/tokens';
 
 const QUARTER_HOUR_SECONDS = 900;
 const HOUR_SECONDS = 3600;
+const DAY_SECONDS = 86_400;
 
 /** The limits per network are high because a whole school shares one address. */
-export const ATTEMPT_LIMITS = {
+const ATTEMPT_LIMITS = {
     passwordPerLoginAndNetwork: { points: 10, duration: QUARTER_HOUR_SECONDS },
     passwordPerLogin: { points: 100, duration: HOUR_SECONDS },
     passwordPerNetwork: { points: 1000, duration: QUARTER_HOUR_SECONDS },
     inviteCodePerNetwork: { points: 100, duration: QUARTER_HOUR_SECONDS },
+    inviteCodePerNetworkDaily: { points: 500, duration: DAY_SECONDS },
     emailCodePerLogin: { points: 10, duration: QUARTER_HOUR_SECONDS },
     emailCodePerNetwork: { points: 300, duration: QUARTER_HOUR_SECONDS },
     mailPerRecipient: { points: 5, duration: QUARTER_HOUR_SECONDS },

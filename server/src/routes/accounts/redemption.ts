@@ -39,7 +39,8 @@ async function verifyInviteCode(
     request: Request,
     code: string,
 ): Promise<void> {
-    const limitKeys = { inviteCodePerNetwork: getNetworkKey(request) };
+    const networkKey = getNetworkKey(request);
+ const limitKeys = { inviteCodePerNetwork: networkKey, inviteCodePerNetworkDaily: networkKey };
     const invite = await attemptLimiter.countFailure(limitKeys, async () => {
         const sql = `select id from invite_codes where ${IS_REDEEMABLE}`;
         return (await ownerPool.query(sql, [hashSecret(code)])).rows.at(0);

@@ -16,7 +16,7 @@ import { sendJson } from '../../http/response';
 const SELECT_SOURCE = `
     select y.id as "yearId", y.closed_at is not null as "isClosed", array(
         select json_build_object(
-            'id', s.id, 'fullName', s.full_name, 'classId', e.class_id,
+            'id', s.id, 'fullName', s.full_name, 'surname', s.surname, 'classId', e.class_id,
             'hasFailingGrade', s.id in (
                 select student_id from final_grades
                 where school_id = $1 and year_id = y.id and period = 'year' and value = 1

@@ -1,0 +1,38 @@
+import { issueCode, readMailbox } from '../support/accounts';
+import { createSchool, createStudent } from '../support/school';
+import { fillField, findText, pressButton } from './support/actions';
+import { expect, test } from './support/fixtures';
+
+test("an admin mails a class's invites and prints slips for the rest", async ({ backend, openApp }) => {
+    const { admin, classId } = await createSchool(backend);
+    const email = 'mirjana.zec@example.org';
+    await admin.post('/guardian-contacts', { studentId: await createStudent(backend, classId, 'Iva Zec'), fullName: 'Mirjana Zec', email });
+    await createStudent(backend, classId, 'Vuk Erić');
+    const page = await openApp(admin, `/setup/invites?classId=${classId}`);
+
+    await pressButton(page, 'Invite everyone');
+    await pressButton(page, 'Send 1 e-mail');
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await pressButton(page, 'Invite everyone');
+    const download = page.waitForEvent('download');
+    await pressButton(page, 'Print 1 slip');
+
+    expect((await download).suggestedFilename()).toMatch(/\.pdf$/);
+    expect(await readMailbox(backend, email)).toHaveLength(1);
+    await expect(findText(page, 'Invited: 2')).toBeVisible();
+});
+
+test("unlinking takes the child off the parent's open screen until a new code is added", async ({ backend, openApp }) => {
+    const { admin, parent, studentId } = await createSchool(backend);
+    const parentPage = await openApp(parent);
+    await expect(findText(parentPage, 'Ana · II-3')).toBeVisible();
+    const adminPage = await openApp(admin, `/people/students/${studentId}`);
+
+    await pressButton(adminPage, 'Unlink: Milica Kovač');
+    await pressButton(adminPage, 'Unlink');
+    await expect(findText(parentPage, 'No school linked')).toBeVisible();
+
+    await fillField(parentPage, 'Invite code', await issueCode(admin, { role: 'parent', studentId }));
+    await pressButton(parentPage, 'Add a code');
+    await expect(findText(parentPage, 'Ana · II-3')).toBeVisible();
+});
