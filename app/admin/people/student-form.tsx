@@ -60,6 +60,7 @@ export default function StudentForm({ studentId, initialValues, onClose }: Props
                     control={control}
                     name="classId"
                     label={t('common.class')}
+                    hint={classOptions.length === 0 ? t('setup.students.needsClass') : undefined}
                     options={classOptions}
                 />
             )}
