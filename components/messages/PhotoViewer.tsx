@@ -1,6 +1,6 @@
 import { Image, type ImageSource } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,11 +24,24 @@ export default function PhotoViewer({ name, source, onDownload, onClose }: Props
     const { t } = useTranslation();
     const colors = useColors();
     const insets = useSafeAreaInsets();
+    const verticalRef = useRef<ScrollView>(null);
+    const horizontalRef = useRef<ScrollView>(null);
     const [viewport, setViewport] = useState({ width: 0, height: 0 });
     const [isZoomed, setIsZoomed] = useState(false);
     // A toast would be hidden behind the modal.
     const [errorMessage, setErrorMessage] = useState<string>();
     const scale = isZoomed ? ZOOM_SCALE : 1;
+
+    function centerPhoto(contentWidth: number, contentHeight: number): void {
+        horizontalRef.current?.scrollTo({
+            x: (contentWidth - viewport.width) / 2,
+            animated: false,
+        });
+        verticalRef.current?.scrollTo({
+            y: (contentHeight - viewport.height) / 2,
+            animated: false,
+        });
+    }
 
     async function downloadPhoto(): Promise<void> {
         setErrorMessage(undefined);
@@ -85,11 +98,17 @@ export default function PhotoViewer({ name, source, onDownload, onClose }: Props
                 </Row>
                 {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
                 <ScrollView
+                    ref={verticalRef}
                     maximumZoomScale={ZOOM_SCALE}
                     onLayout={(event) => setViewport(event.nativeEvent.layout)}
                     style={styles.fill}
                 >
-                    <ScrollView horizontal tabIndex={0}>
+                    <ScrollView
+                        ref={horizontalRef}
+                        horizontal
+                        tabIndex={0}
+                        onContentSizeChange={centerPhoto}
+                    >
                         <Image
                             source={source}
                             accessibilityLabel={name}

@@ -11,8 +11,8 @@ import {
 import type { TFunction } from 'i18next';
 import { joinDetails } from '@/src/utils/text';
 
-/** "Excuse · 16 Nov, lessons 5–6". */
-export function formatExcuseLabel(
+/** "16 Nov, lessons 5–6". */
+export function formatExcusePeriod(
     { fromDate, toDate, lessonNos }: ExcusePeriod,
     t: TFunction,
     language: Language,
@@ -26,14 +26,18 @@ export function formatExcuseLabel(
             count: lessonNos.length,
             numbers: formatNumberRanges(lessonNos),
         });
-    return joinDetails(t('messages.excuse.label'), lessons ? `${days}, ${lessons}` : days);
+    return lessons ? `${days}, ${lessons}` : days;
+}
+
+export function formatExcuseLabel(period: ExcusePeriod, t: TFunction, language: Language): string {
+    return joinDetails(t('messages.excuse.label'), formatExcusePeriod(period, t, language));
 }
 
 export function formatRole(
     { role, isClassTeacher }: Pick<Participant, 'role' | 'isClassTeacher'>,
     t: TFunction,
 ): string {
-    return t(isClassTeacher ? 'common.classTeacher' : `common.roles.${role}`);
+    return t(isClassTeacher ? 'messages.classTeacher' : `common.roles.${role}`);
 }
 
 /** The family members for a teacher, and the teachers, class teacher first, for a family member. */

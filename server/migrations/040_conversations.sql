@@ -5,6 +5,8 @@ create table conversations (
     subject text not null,
     -- Shared by the conversations that one message to a class's parents started.
     class_message_id uuid,
+    -- The name of that class, which the student may later leave.
+    class_name text,
     message_count integer not null default 0,
     last_message_at timestamptz not null default now(),
     unique (id, student_id),
@@ -159,8 +161,11 @@ create function insert_conversation(
 declare
     recipient constant contact := recipients[1];
 begin
-    insert into conversations (id, school_id, student_id, subject, class_message_id)
-    values (new_id, recipient.school_id, recipient.student_id, new_subject, new_class_message_id)
+    insert into conversations (id, school_id, student_id, subject, class_message_id, class_name)
+    values (
+        new_id, recipient.school_id, recipient.student_id, new_subject, new_class_message_id,
+        case when new_class_message_id is not null then recipient.class_name end
+    )
     on conflict do nothing;
     if found then
         insert into conversation_participants (school_id, conversation_id, student_id, role, staff_id, profile_id)

@@ -35,8 +35,9 @@ begin
     select
         coalesce(json_agg(json_build_object(
             'id', c.id, 'schoolId', c.school_id, 'studentId', c.student_id, 'studentName', student.full_name,
-            'classId', student.class_id, 'className', student.class_name, 'subject', c.subject,
-            'role', c.role, 'participantIds', participants.ids, 'participants', participants.items,
+            'classId', student.class_id, 'className', coalesce(c.class_name, student.class_name),
+            'subject', c.subject, 'role', c.role,
+            'participantIds', participants.ids, 'participants', participants.items,
             'classMessageId', c.class_message_id, 'unreadCount', c.unread_count,
             'isExcuse', (select count(*) > 0 from excuses x where x.conversation_id = c.id),
             'lastMessageAt', c.last_message_at,

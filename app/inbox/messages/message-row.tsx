@@ -1,4 +1,4 @@
-import { getSchoolClock, type Conversation, type Message } from '@zvono/contract';
+import { getSchoolClock, type Message, type Participant } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import ExcusePill from '@/components/messages/ExcusePill';
@@ -10,7 +10,7 @@ import DeliveryDetails from './delivery-details';
 
 type Props = {
     message: Message | QueuedMessage;
-    participants: Conversation['participants'] | undefined;
+    participants: Participant[] | undefined;
 };
 
 export default function MessageRow({ message, participants = [] }: Props): ReactNode {

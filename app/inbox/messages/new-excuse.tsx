@@ -1,23 +1,11 @@
-import {
-    dateSchema,
-    excusePeriodCheck,
-    excusePeriodShape,
-    LESSON_NUMBERS,
-    messageBodySchema,
-    Refusal,
-    type Contact,
-} from '@zvono/contract';
+import { dateSchema, LESSON_NUMBERS, type Contact } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import * as z from 'zod';
-import DateTimeField from '@/components/forms/DateTimeField';
 import TextField from '@/components/forms/TextField';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
 import { formatExcuseLabel } from '@/components/messages/labels';
-import LessonPicker from '@/components/messages/LessonPicker';
 import NotJoinedBanner from '@/components/messages/NotJoinedBanner';
 import AppText from '@/components/ui/AppText';
 import Avatar from '@/components/ui/Avatar';
@@ -35,13 +23,10 @@ import { useFormat } from '@/src/i18n/useFormat';
 import { useScreenParams } from '@/src/navigation/navigate';
 import Page from '../../shell/page';
 import ComposePage, { type NewAddress } from './compose-page';
+import { createExcuseFormSchema, type ExcuseFormValues } from './excuse-form';
+import ExcusePeriodFields from './excuse-period-fields';
 
 const REASONS = ['illness', 'doctor', 'family'] as const;
-const DATE_FIELDS = ['fromDate', 'toDate'] as const;
-
-const formSchema = z
-    .object({ ...excusePeriodShape, body: messageBodySchema })
-    .check(excusePeriodCheck);
 
 function parseLessonNos(text = ''): number[] | null {
     const lessonNos = LESSON_NUMBERS.filter((lessonNo) =>
@@ -57,23 +42,17 @@ function NewExcuseForm({ classTeacher }: { classTeacher: Contact }): ReactNode {
     const today = useToday();
     const { yearId } = useActiveStudent();
     const year = useYears().data?.find(({ id }) => id === yearId);
-    const initialDate = dateSchema.safeParse(params.date).data ?? today;
-    const form = useSchemaForm(formSchema, {
-        fromDate: initialDate,
-        toDate: initialDate,
+    const linkedDate = dateSchema.safeParse(params.date).data;
+    const form = useSchemaForm(createExcuseFormSchema(year), {
+        fromDate: linkedDate ?? today,
+        toDate: linkedDate ?? today,
         lessonNos: parseLessonNos(params.lessonNos),
         body: '',
     });
     const { control, setValue } = form;
-    const { fromDate, toDate, lessonNos, body } = useWatch({ control });
+    const body = useWatch({ control, name: 'body' });
 
-    function buildAddress(values: z.infer<typeof formSchema>): NewAddress {
-        // Checked here because a queued excuse that the server refuses can no longer be edited.
-        for (const field of DATE_FIELDS) {
-            const isOutsideYear =
-                year && (values[field] < year.startDate || values[field] > year.endDate);
-            if (isOutsideYear) throw new Refusal('date_outside_year', { field });
-        }
+    function buildAddress(values: ExcuseFormValues): NewAddress {
         const period = {
             fromDate: values.fromDate,
             toDate: values.toDate,
@@ -99,30 +78,13 @@ function NewExcuseForm({ classTeacher }: { classTeacher: Contact }): ReactNode {
                     subtitle={t('common.classTeacher')}
                     leading={<Avatar variant="gold" name={classTeacher.fullName} />}
                 />
+                <ExcusePeriodFields
+                    form={form}
+                    year={year}
+                    isPrefilled={linkedDate !== undefined}
+                />
             </ListCard>
             <NotJoinedBanner recipient={classTeacher} />
-            <Card>
-                <Row wrap fill>
-                    {DATE_FIELDS.map((name) => (
-                        <View key={name} style={styles.dateField}>
-                            <DateTimeField
-                                mode="date"
-                                control={control}
-                                name={name}
-                                label={t(`messages.excuse.${name}`)}
-                                minDate={year?.startDate}
-                                maxDate={year?.endDate}
-                            />
-                        </View>
-                    ))}
-                </Row>
-                {fromDate === toDate ? (
-                    <LessonPicker
-                        value={lessonNos ?? null}
-                        onChange={(value) => setValue('lessonNos', value, { shouldDirty: true })}
-                    />
-                ) : null}
-            </Card>
             <Card>
                 <TextField multiline control={control} name="body" label={t('messages.message')} />
                 {body ? null : (
@@ -169,7 +131,3 @@ export default function NewExcuseScreen(): ReactNode {
         </Page>
     );
 }
-
-const styles = StyleSheet.create({
-    dateField: { flexGrow: 1, flexBasis: 155 },
-});

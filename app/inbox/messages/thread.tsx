@@ -82,20 +82,23 @@ function ThreadPage({ conversationId }: { conversationId: string }): ReactNode {
     // While this message is queued, the server may not know the conversation.
     const openingMessage = unsentMessages.find(({ target }) => target.kind !== 'reply');
     const conversationQuery = useConversation(conversationId, !openingMessage);
-    const messagesQuery = useThreadMessages(conversationId, !openingMessage);
+    const conversation = conversationQuery.data;
+    const messagesQuery = useThreadMessages(
+        conversationId,
+        !openingMessage || conversation !== undefined,
+    );
     useReadReceipt(conversationId, messagesQuery.data?.at(0)?.sequenceNo);
 
-    const conversation = conversationQuery.data;
     const address = conversation
         ? buildReplyAddress(conversation, t)
         : openingMessage && buildFollowUpAddress(openingMessage);
-    const { title = t('messages.title'), subject } = address ?? unsentMessages.at(0) ?? {};
+    const heading = address ?? unsentMessages.at(0);
     const isClosed =
         conversation && !listCounterparts(conversation).some(({ isActive }) => isActive);
 
     const messageList = (
         <MessageList
-            subject={subject}
+            subject={heading?.subject}
             participants={conversation?.participants}
             query={messagesQuery}
             unsentMessages={unsentMessages}
@@ -109,7 +112,7 @@ function ThreadPage({ conversationId }: { conversationId: string }): ReactNode {
     const hasMessages = messagesQuery.data !== undefined || unsentMessages.length > 0;
     return (
         <Page
-            title={title}
+            title={heading?.title ?? t('messages.title')}
             eyebrow={conversation && formatCounterpart(conversation, t)}
             scroll={false}
             footer={footer}

@@ -23,16 +23,11 @@ export const excuseFilterSchema = z
         error: 'required',
     });
 
-export const excusePeriodShape = {
-    fromDate: dateSchema,
-    toDate: dateSchema,
-    lessonNos: z
-        .array(lessonNoSchema)
-        .min(1, 'required')
-        .max(LESSON_NUMBERS.length)
-        .nullable()
-        .default(null),
-};
+export const excuseLessonNosSchema = z
+    .array(lessonNoSchema)
+    .min(1, 'required')
+    .max(LESSON_NUMBERS.length)
+    .nullable();
 
 export const excusePeriodCheck = z.refine<ExcusePeriod>(
     ({ fromDate, toDate }) => fromDate <= toDate,
@@ -44,7 +39,9 @@ export const excuseInputSchema = z
         studentId: idSchema,
         conversationId: idSchema.optional(),
         subject: conversationSubjectSchema,
-        ...excusePeriodShape,
+        fromDate: dateSchema,
+        toDate: dateSchema,
+        lessonNos: excuseLessonNosSchema.default(null),
         ...messageContentShape,
     })
     .check(excusePeriodCheck, messageContentCheck);

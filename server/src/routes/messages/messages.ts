@@ -14,6 +14,7 @@ import { buildFilter } from '../../db/filter';
 import type { Transaction } from '../../db/transaction';
 import { sendJson } from '../../http/response';
 
+// Only the first message of a conversation can be an excuse, so the others skip the look-up.
 const SELECT_MESSAGES = `
     select m.id, m.conversation_id as "conversationId", m.sequence_no as "sequenceNo",
         m.sender_id as "senderId", m.client_id as "clientId", m.body, m.attachments,
