@@ -269,6 +269,8 @@ test('New excuse starts with the lessons of the absence', async () => {
     await renderApp(createMessagingBackend(), 'parent');
     await navigateTo('NewExcuse', { date: TODAY, lessonNos: '5,6' });
 
+    await pressButton('Change the days or lessons');
+
     expect(await screen.findByLabelText('Lesson 5')).toBeChecked();
     expect(screen.getByLabelText('Lesson 4')).not.toBeChecked();
 });

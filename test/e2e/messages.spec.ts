@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { addDays, MESSAGE_PAGE_SIZE } from '@zvono/contract';
+import { ACCOUNT_KEY_PREFIX } from '../../src/services/accountStorageTypes';
 import {
     buildPdf,
     createSchoolWithThread,
@@ -9,6 +10,7 @@ import {
     uploadFile,
 } from '../support/messages';
 import { createSchool } from '../support/school';
+import { BUILT_ENTRY, startServerProcess } from '../support/serverProcess';
 import {
     fillField,
     findButton,
@@ -18,6 +20,7 @@ import {
     selectOption,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { createSignedInState } from './support/storageState';
 
 async function attachFile(
     page,
@@ -214,4 +217,57 @@ test('a thread of 5,000 messages fetches and mounts one page until it is scrolle
             timeout: 1000,
         });
     }).toPass();
+});
+
+test('the outbox delivers 200 messages once and in order although the server is killed', async ({
+    backend,
+    browser,
+}) => {
+    const { parent, conversationId } = await createSchoolWithThread(backend);
+    const bodies = Array.from({ length: 200 }, (_value, index) => `Message ${index + 1}`);
+    const outbox = bodies.map((body) => ({
+        conversationId,
+        clientId: body,
+        body,
+        attachments: [],
+        target: { kind: 'reply' },
+    }));
+    const listStoredBodies = async () => {
+        const rows = await backend.database.queryRows(
+            'select body from messages where conversation_id = $1 order by sequence_no',
+            [conversationId],
+        );
+        return rows.map(({ body }) => body);
+    };
+    const environment = { DATABASE_URL: backend.database.url };
+    let server = await startServerProcess(BUILT_ENTRY, environment);
+    const storageState = createSignedInState(
+        server.url,
+        parent.token,
+        (await parent.get('/account')).body,
+    );
+    storageState.origins[0].localStorage.push({
+        name: `${ACCOUNT_KEY_PREFIX}outbox`,
+        value: JSON.stringify(outbox),
+    });
+    const page = await browser.newPage({ storageState });
+
+    try {
+        const socketEvent = page.waitForEvent('websocket');
+        await page.goto(`${server.url}/app/more`, { waitUntil: 'commit' });
+        await (
+            await socketEvent
+        ).waitForEvent('framesent', {
+            predicate: ({ payload }) => payload.includes('Message 100'),
+            timeout: 60_000,
+        });
+        await server.stop('SIGKILL');
+        expect((await listStoredBodies()).length).toBeLessThan(bodies.length);
+        server = await startServerProcess(BUILT_ENTRY, { ...environment, PORT: server.port });
+
+        await expect.poll(listStoredBodies, { timeout: 60_000 }).toEqual(bodies);
+    } finally {
+        await page.close();
+        await server.stop();
+    }
 });
