@@ -13,14 +13,24 @@ import { useFormat } from '@/src/i18n/useFormat';
 import { joinDetails } from '@/src/utils/text';
 import { describeFreeDay } from './dayNotices';
 
-type Props = { timetable: Timetable; date: IsoDate };
+type Props = {
+    timetable: Timetable;
+    date: IsoDate;
+    /** For a narrow column. */
+    compact?: boolean;
+};
 
 /** Explains a day without lessons or a make-up day. Renders nothing on an ordinary day. */
-export default function DayStatus({ timetable, date }: Props): ReactNode {
+export default function DayStatus({ timetable, date, compact }: Props): ReactNode {
     const { t } = useTranslation();
     const { language } = useFormat();
     if (getLessonsOnDate(timetable, date).length === 0) {
-        return <EmptyState {...describeFreeDay(t, language, timetable, date)} />;
+        const notice = describeFreeDay(t, language, timetable, date);
+        return compact ? (
+            <Banner tone="neutral" icon={notice.icon} message={notice.title} />
+        ) : (
+            <EmptyState {...notice} />
+        );
     }
     const exception = findDayException(timetable, date);
     if (!exception?.followsWeekday) return null;

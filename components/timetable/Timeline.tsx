@@ -6,7 +6,6 @@ import Column from '@/components/layout/Column';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Icon from '@/components/ui/Icon';
-import { useIsWide } from '@/src/theme';
 import TimelineCard from './TimelineCard';
 import type { TimelineEntry } from './timelineEntries';
 
@@ -21,7 +20,8 @@ function Gap({ previous, next }: GapProps): ReactNode {
     const { t } = useTranslation();
     const minutes = countMinutesBetween(previous.end, next.start);
     if (minutes < MIN_LONG_BREAK_MINUTES || previous.cancelled || next.cancelled) return null;
-    const isBetweenLessons = previous.lessonNo !== undefined && next.lessonNo !== undefined;
+    const isBetweenLessons =
+        previous.lessonNo !== undefined && next.lessonNo === previous.lessonNo + 1;
     const isLongBreak = isBetweenLessons && minutes <= MAX_LONG_BREAK_MINUTES;
     return (
         <Row gap="xxs" style={styles.gap}>
@@ -35,12 +35,16 @@ function Gap({ previous, next }: GapProps): ReactNode {
     );
 }
 
-type Props = { entries: TimelineEntry[] };
+type Props = {
+    entries: TimelineEntry[];
+    /** For a narrow column. */
+    compact?: boolean;
+};
 
 /** One day's entries, with the longer gaps between them. */
-export default function Timeline({ entries }: Props): ReactNode {
+export default function Timeline({ entries, compact }: Props): ReactNode {
     const { fontScale } = useWindowDimensions();
-    const isStacked = useIsWide() || fontScale > STACKED_FONT_SCALE;
+    const isStacked = compact || fontScale > STACKED_FONT_SCALE;
     return (
         <Column gap={isStacked ? 'xs' : 'sm'}>
             {entries.map((entry, index) => (

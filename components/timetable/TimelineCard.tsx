@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
+import Icon from '@/components/ui/Icon';
 import IconWell from '@/components/ui/IconWell';
 import { spacing } from '@/src/theme';
 import { formatTimes } from '@/src/utils/lessonText';
@@ -64,6 +65,9 @@ export default function TimelineCard({ entry, stacked }: Props): ReactNode {
                     </View>
                     <LessonMarks marks={entry.marks} />
                 </Row>
+                {entry.onPress && !stacked && entry.marks.length === 0 ? (
+                    <Icon name="chevron-right" />
+                ) : null}
             </Row>
             {entry.note ? (
                 <AppText variant="captionStrong" color="accent">

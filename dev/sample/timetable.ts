@@ -143,10 +143,12 @@ async function insertLessonChanges({
             ({ classId }) => classId === schoolClass.id,
         );
 
-    const [substitutedLesson] = listLessonsAfter(addDays(today, -1), seniorClass).filter((lesson) =>
-        [lesson, ...listSimultaneousLessons(timetable, lesson)].every(
-            ({ teacherId }) => teacherId !== substituteId,
-        ),
+    const [substitutedLesson] = listLessonsAfter(addDays(today, -1), seniorClass).filter(
+        (lesson) =>
+            lesson.wholeClass &&
+            [lesson, ...listSimultaneousLessons(timetable, lesson)].every(
+                ({ teacherId }) => teacherId !== substituteId,
+            ),
     );
     await insertChange(transaction, substitutedLesson, { substituteId });
 

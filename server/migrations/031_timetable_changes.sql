@@ -1,3 +1,26 @@
+-- Deletes the alerts of deleted rows. A recipient who may have acted on one, because it was read or
+-- is older than the collapse window, is told that the change no longer applies.
+create function withdraw_timetable_alerts() returns trigger
+language plpgsql security definer set search_path = zvono, pg_temp as $$
+declare
+    withdrawals alert[];
+begin
+    with deleted_alerts as (
+        delete from notifications where target_id = any(array(select id from deleted_rows)) returning *
+    )
+    select array(
+        select (
+            school_id, student_id, profile_id, category, 'timetable_change_withdrawn',
+            target_type, target_id, params
+        )::alert
+        from deleted_alerts
+        where (read or created_at < now() - interval '60 seconds')
+            and coalesce(params ->> 'endDate', params ->> 'date')::date >= get_school_today(school_id)
+    ) into withdrawals;
+    perform create_alerts(withdrawals);
+    return null;
+end $$;
+
 -- Days without school or, with follows_weekday, one day that has another weekday's lessons.
 create table day_exceptions (
     id uuid primary key default gen_random_uuid(),
@@ -69,8 +92,8 @@ begin
 end $$;
 create trigger create_alerts after insert or update on day_exceptions
     for each row execute function create_day_exception_alerts();
-create trigger delete_alerts after delete on day_exceptions
-    referencing old table as deleted_rows for each statement execute function delete_target_alerts();
+create trigger withdraw_alerts after delete on day_exceptions
+    referencing old table as deleted_rows for each statement execute function withdraw_timetable_alerts();
 
 -- One occurrence of a slot that is cancelled, moved to another room or given a substitute.
 create table lesson_changes (
@@ -172,8 +195,8 @@ begin
 end $$;
 create trigger create_alerts after insert or update on lesson_changes
     for each row execute function create_lesson_change_alerts();
-create trigger delete_alerts after delete on lesson_changes
-    referencing old table as deleted_rows for each statement execute function delete_target_alerts();
+create trigger withdraw_alerts after delete on lesson_changes
+    referencing old table as deleted_rows for each statement execute function withdraw_timetable_alerts();
 
 -- A slot with another weekday, subject or student is another lesson, which the changes do not describe.
 create function delete_slot_changes() returns trigger language plpgsql as $$

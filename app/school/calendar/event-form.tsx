@@ -15,6 +15,7 @@ import SelectField from '@/components/forms/SelectField';
 import SwitchField from '@/components/forms/SwitchField';
 import TextField from '@/components/forms/TextField';
 import FieldPair from '@/components/timetable/FieldPair';
+import Button from '@/components/ui/Button';
 import type { Option } from '@/components/ui/option';
 import { useSave } from '@/hooks/use-save';
 import { useSchemaForm } from '@/hooks/use-schema-form';
@@ -62,9 +63,9 @@ export default function EventForm({
         multiDay: initialSpan.startDate !== initialSpan.endDate,
     });
     const { control } = form;
-    const [allDay, multiDay, startDate] = useWatch({
+    const [allDay, multiDay, startDate, endTime] = useWatch({
         control,
-        name: ['allDay', 'multiDay', 'startDate'],
+        name: ['allDay', 'multiDay', 'startDate', 'endTime'],
     });
 
     async function saveEvent({ span, ...details }: CalendarEventFormOutput): Promise<void> {
@@ -93,16 +94,13 @@ export default function EventForm({
                     options={[{ value: null, label: t('calendar.wholeSchool') }, ...classOptions]}
                 />
             ) : null}
-            <FieldPair>
-                <SwitchField control={control} name="allDay" label={t('calendar.allDay')} />
-                <SwitchField control={control} name="multiDay" label={t('calendar.multiDay')} />
-            </FieldPair>
             <DateTimeField
                 control={control}
                 name="startDate"
                 mode="date"
                 label={t(multiDay ? 'calendar.firstDay' : 'common.date')}
             />
+            <SwitchField control={control} name="multiDay" label={t('calendar.multiDay')} />
             {multiDay ? (
                 <DateTimeField
                     control={control}
@@ -112,6 +110,7 @@ export default function EventForm({
                     label={t('calendar.lastDay')}
                 />
             ) : null}
+            <SwitchField control={control} name="allDay" label={t('calendar.allDay')} />
             {allDay ? null : (
                 <FieldPair>
                     <DateTimeField
@@ -130,6 +129,14 @@ export default function EventForm({
                     />
                 </FieldPair>
             )}
+            {/* A phone's time picker cannot be cleared. */}
+            {endTime && !allDay && !multiDay ? (
+                <Button
+                    variant="text"
+                    label={t('calendar.removeEnd')}
+                    onPress={() => form.setValue('endTime', null, { shouldDirty: true })}
+                />
+            ) : null}
             <TextField
                 control={control}
                 name="description"

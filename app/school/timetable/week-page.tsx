@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
     addSchoolWeeks,
     capitalizeText,
@@ -11,7 +12,7 @@ import {
     type IsoDate,
     type Timetable,
 } from '@zvono/contract';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Page from '@/app/shell/page';
 import Column from '@/components/layout/Column';
@@ -24,7 +25,6 @@ import DayStatus from '@/components/timetable/DayStatus';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useToday } from '@/hooks/use-clock';
 import { useFormat } from '@/src/i18n/useFormat';
-import { useIsWide } from '@/src/theme';
 import type { QueryState } from '@/src/utils/queryState';
 import { joinDetails } from '@/src/utils/text';
 import { useDateParam } from './use-date-param';
@@ -41,6 +41,8 @@ type Props = {
     query: QueryState<Timetable>;
     /** The class whose shift is named beside the week. */
     classId?: string;
+    /** Shows the days side by side instead of as tabs. */
+    showsAllDays?: boolean;
     renderDay: (day: DayProps) => ReactNode;
 };
 
@@ -48,13 +50,16 @@ function LoadedWeekPage({
     query,
     timetable,
     classId,
+    showsAllDays,
     renderDay,
 }: Props & { timetable: Timetable }): ReactNode {
     const { t } = useTranslation();
     const { language, formatDate } = useFormat();
-    const isWide = useIsWide();
     const today = useToday();
     const { date: requestedDate, setDate, resetDate } = useDateParam();
+    const tabNavigation = useNavigation().getParent();
+    // The tab stays mounted, so it would otherwise reopen on the last date viewed instead of today.
+    useEffect(() => tabNavigation?.addListener('blur', resetDate), [tabNavigation, resetDate]);
 
     const date = skipFreeWeekend(timetable, requestedDate);
     const weekDates = listWeekDates(timetable, date);
@@ -66,7 +71,9 @@ function LoadedWeekPage({
     const weekLabelKey = WEEK_LABEL_BY_DAY_OFFSET.get(
         countDaysBetween(getWeekStart(today), weekDates[0]),
     );
-    const distantWeekLabel = isWide ? capitalizeText(formatDate(date, 'monthWithYear')) : weekSpan;
+    const distantWeekLabel = showsAllDays
+        ? capitalizeText(formatDate(date, 'monthWithYear'))
+        : weekSpan;
     const shift =
         classId && timetable.bellSchedules.length > 1
             ? findBellSchedule(timetable, classId, getWeekRotation(date))
@@ -78,10 +85,10 @@ function LoadedWeekPage({
 
     return (
         <Page
-            wide={isWide}
+            wide={showsAllDays}
             title={t('timetable.title')}
             toolbar={
-                isWide ? null : (
+                showsAllDays ? null : (
                     <SegmentedControl options={dayTabs} value={date} onChange={setDate} />
                 )
             }
@@ -89,7 +96,9 @@ function LoadedWeekPage({
             <StaleBanner query={query} />
             <DateStepper
                 unit="week"
-                title={isWide ? weekSpan : capitalizeText(formatDate(date, 'longWithWeekday'))}
+                title={
+                    showsAllDays ? weekSpan : capitalizeText(formatDate(date, 'longWithWeekday'))
+                }
                 subtitle={joinDetails(
                     weekLabelKey ? t(`timetable.${weekLabelKey}`) : distantWeekLabel,
                     shift?.name,
@@ -100,15 +109,15 @@ function LoadedWeekPage({
                 }
             />
             <Row fill gap="sm">
-                {(isWide ? weekDates : [date]).map((day) => (
+                {(showsAllDays ? weekDates : [date]).map((day) => (
                     <Column key={day} grow gap="sm">
-                        {isWide ? (
+                        {showsAllDays ? (
                             <DayHeading
                                 label={capitalizeText(formatDate(day, 'shortWithWeekday'))}
                                 highlighted={day === today}
                             />
                         ) : null}
-                        <DayStatus timetable={timetable} date={day} />
+                        <DayStatus timetable={timetable} date={day} compact={showsAllDays} />
                         {renderDay({ timetable, date: day })}
                     </Column>
                 ))}
@@ -117,7 +126,7 @@ function LoadedWeekPage({
     );
 }
 
-/** A week of a timetable: day tabs on a phone, and all days side by side on a wide screen. */
+/** A week of a timetable, with the controls that select a week and a day. */
 export default function WeekPage(props: Props): ReactNode {
     const { t } = useTranslation();
     if (props.query.data) return <LoadedWeekPage {...props} timetable={props.query.data} />;

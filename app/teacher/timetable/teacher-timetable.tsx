@@ -2,6 +2,7 @@ import { getLessonsOnDate, type Lesson, type SchoolClock } from '@zvono/contract
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import WeekPage, { type DayProps } from '@/app/school/timetable/week-page';
 import Timeline from '@/components/timetable/Timeline';
 import { buildLessonEntry, type TimelineEntry } from '@/components/timetable/timelineEntries';
@@ -11,6 +12,8 @@ import { useTeacherTimetable } from '@/hooks/use-timetable';
 import { openScreen } from '@/src/navigation/navigate';
 import { formatRoom } from '@/src/utils/lessonText';
 import { joinDetails } from '@/src/utils/text';
+
+const MIN_WIDTH_FOR_ALL_DAYS = 1200;
 
 function openRollCall({ subjectId, date, lessonNo, studentId }: Lesson): void {
     openScreen('RollCall', {
@@ -57,17 +60,28 @@ function buildTeacherEntry(
     };
 }
 
-function TeacherDay({ timetable, date }: DayProps): ReactNode {
+function TeacherDay({ timetable, date, compact }: DayProps & { compact: boolean }): ReactNode {
     const { t } = useTranslation();
     const { staffId } = useActiveStaff();
     const clock = useSchoolClock();
     const lessons = getLessonsOnDate(timetable, date);
     return (
-        <Timeline entries={lessons.map((lesson) => buildTeacherEntry(t, lesson, clock, staffId))} />
+        <Timeline
+            compact={compact}
+            entries={lessons.map((lesson) => buildTeacherEntry(t, lesson, clock, staffId))}
+        />
     );
 }
 
 export default function TeacherTimetableScreen(): ReactNode {
     const query = useTeacherTimetable();
-    return <WeekPage query={query} renderDay={(day) => <TeacherDay {...day} />} />;
+    const { width, fontScale } = useWindowDimensions();
+    const showsAllDays = width >= MIN_WIDTH_FOR_ALL_DAYS * fontScale;
+    return (
+        <WeekPage
+            query={query}
+            showsAllDays={showsAllDays}
+            renderDay={(day) => <TeacherDay {...day} compact={showsAllDays} />}
+        />
+    );
 }

@@ -6,6 +6,7 @@ const TEXTS = {
     makeUpDay: { en: 'Make-up day', sr: 'Надокнада наставе' },
     lessonCancelled: { en: 'Lesson cancelled', sr: 'Час је отказан' },
     lessonChanged: { en: 'Timetable change', sr: 'Измјена распореда' },
+    changeWithdrawn: { en: 'Timetable change withdrawn', sr: 'Измјена распореда је повучена' },
     lessonNo: { en: 'lesson {{lessonNo}}', sr: '{{lessonNo}}. час' },
     substitute: { en: 'substitute: {{substituteName}}', sr: 'замјена: {{substituteName}}' },
     room: { en: 'room: {{room}}', sr: 'учионица: {{room}}' },
@@ -48,6 +49,13 @@ export const timetableAlerts: AlertTable = {
             params.name,
             formatAlertDate(params.date, language),
             formatFollowedWeekday(Number(params.followsWeekday), language),
+        ]),
+    }),
+    timetable_change_withdrawn: (params, language) => ({
+        title: localizeText(TEXTS.changeWithdrawn, language),
+        body: formatBody(params.studentName ?? params.className, [
+            params.subjectName ?? params.name,
+            formatAlertDate(params.date, language),
         ]),
     }),
     lesson_cancelled: (params, language) => ({

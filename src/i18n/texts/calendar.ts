@@ -33,6 +33,7 @@ export default defineTexts(
         lastDay: 'Last day',
         schoolTime: 'School’s local time',
         optional: 'Optional',
+        removeEnd: 'Remove the end time',
     },
     {
         title: 'Календар',
@@ -67,5 +68,6 @@ export default defineTexts(
         lastDay: 'Посљедњи дан',
         schoolTime: 'По времену школе',
         optional: 'Није обавезно',
+        removeEnd: 'Уклони вријеме краја',
     },
 );

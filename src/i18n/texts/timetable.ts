@@ -3,7 +3,7 @@ import { defineTexts } from '../defineTexts';
 export default defineTexts(
     {
         title: 'Timetable',
-        roomNo: 'Room {{room}}',
+        roomNo: 'Room\u00a0{{room}}',
         start: 'Start',
         end: 'End',
         activity: 'Activity',
@@ -48,7 +48,7 @@ export default defineTexts(
     },
     {
         title: 'Распоред часова',
-        roomNo: 'Учионица {{room}}',
+        roomNo: 'Учионица\u00a0{{room}}',
         start: 'Почетак',
         end: 'Крај',
         activity: 'Секција',

@@ -176,6 +176,19 @@ describe('alerts', () => {
         expect(await fetchAlerts(parent)).toEqual([]);
     });
 
+    test('a family that read a cancellation is told when it is withdrawn', async () => {
+        const { admin, parent, postChange } = await createSchoolWithLesson();
+        const { body: change } = await postChange({ cancelled: true });
+        await backend.database.queryRows(
+            'update notifications set read = true where target_id = $1',
+            [change.id],
+        );
+        await admin.delete(`/lesson-changes/${change.id}`);
+        expect(await fetchAlerts(parent)).toMatchObject([
+            { title: 'Timetable change withdrawn', read: false },
+        ]);
+    });
+
     test('a holiday alerts the family with its name', async () => {
         const { admin, parent } = await createSchool(backend);
         await admin.post('/day-exceptions', { name: 'School day', startDate: MONDAY });

@@ -140,6 +140,15 @@ test('of German and French in lesson 3, a German pupil sees German only', async 
     ]);
 });
 
+test('an individual lesson needs a pupil of the subject', async () => {
+    const school = await createSchool(backend);
+    const subjectId = await createGroupSubject(backend, school, 'Piano', [school.studentId]);
+    const input = buildSlotInput(school, { subjectId, studentId: school.classmateId });
+    expect((await school.admin.post('/timetable-slots', input)).body.code).toBe(
+        'student_not_on_roster',
+    );
+});
+
 /** Both students take piano, and the only slot is the individual lesson of `studentId`. */
 async function createSchoolWithPianoLesson() {
     const school = await createSchool(backend);
