@@ -41,3 +41,12 @@ export function addSubject(
         ...overrides,
     });
 }
+
+/** Inserts `gradeCount` grades for Ana in Mathematics, without alerts. */
+export function insertManyGrades({ database }: Backend, school: TestSchool, gradeCount: number) {
+    return database.queryRows(
+        `insert into grades (subject_id, student_id, value, kind, date)
+         select $1, $2, 5, 'oral', $3 from mute_alerts(), generate_series(1, $4::integer)`,
+        [school.subjectId, school.studentId, school.today, gradeCount],
+    );
+}

@@ -1,6 +1,12 @@
 import readXlsxFile from 'read-excel-file/node';
 import { expect, test } from 'vitest';
-import { addGrade, addGrades, addSubject, buildFinalGradesBody } from '../../support/grades';
+import {
+    addGrade,
+    addGrades,
+    addSubject,
+    buildFinalGradesBody,
+    insertManyGrades,
+} from '../../support/grades';
 import { createSchool, createStudent } from '../../support/school';
 import { startTestServer } from '../../support/server';
 
@@ -45,14 +51,12 @@ test("grades are worded in the reader's language", async () => {
 });
 
 test('a large export, which a worker process writes, has every row', async () => {
-    const { admin, yearId, subjectId, studentId, today } = await createSchool(backend);
-    await backend.database.queryRows(
-        `insert into grades (subject_id, student_id, value, kind, date)
-         select $1, $2, 5, 'oral', $3 from mute_alerts(), generate_series(1, 1000)`,
-        [subjectId, studentId, today],
-    );
+    const school = await createSchool(backend);
+    await insertManyGrades(backend, school, 1000);
 
-    expect((await downloadSheets(admin, `grades?yearId=${yearId}`)).Grades).toHaveLength(1001);
+    const sheets = await downloadSheets(school.admin, `grades?yearId=${school.yearId}`);
+
+    expect(sheets.Grades).toHaveLength(1001);
 });
 
 test('absences have their lesson, subject and status', async () => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, getSchoolClock } from '@zvono/contract';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { addGrade, addSubject, buildGradeBody } from '../../support/grades';
+import { addGrade, addSubject, buildGradeBody, insertManyGrades } from '../../support/grades';
 import { createSchool, createStudent, type TestSchool } from '../../support/school';
 import { startTestServer } from '../../support/server';
 
@@ -140,11 +140,7 @@ describe('a whole class', () => {
 });
 
 test('the pages of the list hold each grade once', async () => {
-    await queryRows(
-        `insert into grades (subject_id, student_id, value, kind, date)
-         select $1, $2, 5, 'oral', $3 from mute_alerts(), generate_series(1, 2005)`,
-        [school.subjectId, school.studentId, school.today],
-    );
+    await insertManyGrades(backend, school, 2005);
 
     const firstPage = (await school.parent.get('/grades')).body;
     const lastPage = (await school.parent.get(`/grades?cursor=${firstPage.next}`)).body;
