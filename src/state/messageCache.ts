@@ -13,10 +13,11 @@ export function getThreadKey(profileId: string, conversationId: string): QueryKe
     return [profileId, 'messages', conversationId];
 }
 
-/** setQueryData marks a query fresh, and a fetch in progress would overwrite `thread`. */
 function writeThread(queryKey: QueryKey, thread: ThreadData | undefined): void {
     const state = queryClient.getQueryState(queryKey);
-    queryClient.setQueryData(queryKey, thread);
+    // A local edit must not move the "Last updated" time.
+    queryClient.setQueryData(queryKey, thread, { updatedAt: state?.dataUpdatedAt || Date.now() });
+    // setQueryData clears the invalidated flag, and a fetch in progress would overwrite `thread`.
     if (!thread || state?.isInvalidated || state?.fetchStatus === 'fetching') {
         void invalidateQueries({ queryKey });
     }
