@@ -9,12 +9,12 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import SelectChip from '../forms/SelectChip';
+import PeriodControl from '../grades/PeriodControl';
 import Row from '../layout/Row';
 import EmptyState from '../ui/EmptyState';
 import StatTile from '../ui/StatTile';
 import AbsenceBreakdown from './AbsenceBreakdown';
 import AbsenceDays, { type AbsenceDaysProps } from './AbsenceDays';
-import PeriodTabs from './PeriodTabs';
 import { STATUS_TONES } from './statusTones';
 
 const GROUPINGS = ['day', 'subject', 'month'] as const;
@@ -77,7 +77,7 @@ export default function AbsenceOverview({
 
     return (
         <>
-            <PeriodTabs value={period} onChange={setPeriod} />
+            <PeriodControl value={period} onChange={setPeriod} />
             <Row wrap fill>
                 {ABSENCE_STATUSES.map((status) => (
                     <StatTile

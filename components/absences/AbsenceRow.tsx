@@ -1,7 +1,6 @@
 import type { Absence } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '@/src/utils/text';
 import IconWell from '../ui/IconWell';
 import ListRow from '../ui/ListRow';
 import Pill from '../ui/Pill';
@@ -15,10 +14,7 @@ export default function AbsenceRow({ absence, hasExcuse, onPress }: Props): Reac
     return (
         <ListRow
             title={subjectName}
-            subtitle={joinDetails(
-                t('absences.lessonNo', { lessonNo }),
-                hasExcuse && t('absences.excuseSent'),
-            )}
+            subtitle={hasExcuse ? t('absences.excuseSent') : t('timetable.lessonNo', { lessonNo })}
             leading={<IconWell text={lessonNo} />}
             trailing={<Pill tone={STATUS_TONES[status]} label={t(`absences.status.${status}`)} />}
             onPress={onPress}

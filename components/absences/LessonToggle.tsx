@@ -20,7 +20,7 @@ export default function LessonToggle({
         <Touchable
             role="checkbox"
             aria-checked={checked}
-            aria-label={joinDetails(t('absences.lessonNo', { lessonNo }), subjectName)}
+            aria-label={joinDetails(t('timetable.lessonNo', { lessonNo }), subjectName)}
             onPress={onPress}
             style={[
                 styles.toggle,

@@ -34,7 +34,7 @@ export default function RollLessonChip({ lessons, value, onChange }: Props): Rea
             label={t('absences.lesson')}
             options={choices.map(({ lessonNo, studentName, description }, index) => ({
                 value: index,
-                label: joinDetails(t('absences.lessonNo', { lessonNo }), studentName),
+                label: joinDetails(t('timetable.lessonNo', { lessonNo }), studentName),
                 description,
             }))}
             value={choices.findIndex(

@@ -19,15 +19,15 @@ export default function CurrentLessonCard(props: DayLessonProps): ReactNode {
     const { lesson, rollCall, clock, staffId, onOpenRoll, onOpenGrades } = props;
     const isRunning = isLessonRunning(lesson, clock);
     const [start, now, end] = [lesson.start, clock.time, lesson.end].map(convertToMinutes);
-    const timeLeft = t('today.minutesLeft', { minutes: end - now });
+    const timeLeft = t('timetable.minutesLeft', { count: end - now });
     return (
         <Card highlighted style={styles.card}>
             <Column gap="xxs">
                 <Row spread wrap>
                     <AppText variant="label" color="accent">
                         {joinDetails(
-                            t(isRunning ? 'today.now' : 'today.next'),
-                            t('absences.lessonNo', { lessonNo: lesson.lessonNo }),
+                            t(isRunning ? 'timetable.marks.now' : 'today.next'),
+                            t('timetable.lessonNo', { lessonNo: lesson.lessonNo }),
                         )}
                     </AppText>
                     {isRunning ? (

@@ -18,9 +18,11 @@ export default function LessonStatus({
     const absentCount = rollCall?.absentCount ?? null;
 
     function renderStatusPill(): ReactNode {
-        if (lesson.cancelled) return <Pill tone="danger" label={t('today.cancelled')} />;
+        if (lesson.cancelled) return <Pill tone="danger" label={t('timetable.marks.cancelled')} />;
         if (lesson.teacherId !== staffId)
-            return <Pill tone="info" label={t('today.substitute', { name: lesson.teacherName })} />;
+            return (
+                <Pill tone="info" label={t('timetable.coveredBy', { name: lesson.teacherName })} />
+            );
         if (rollCall) return <Pill tone="success" icon="check" label={t('today.rollTaken')} />;
         return (
             <Pill
@@ -34,7 +36,7 @@ export default function LessonStatus({
         <Row wrap style={styles.row}>
             {renderStatusPill()}
             {lesson.regularTeacherId === staffId ? null : (
-                <Pill tone="info" label={t('today.substitution')} />
+                <Pill tone="info" label={t('timetable.marks.substitute')} />
             )}
             {absentCount === null ? null : (
                 <AppText variant="caption" color="muted">

@@ -3,6 +3,7 @@ import { navigateWhenReady, openScreen } from '@/src/navigation/navigate';
 import { markNotificationRead } from '@/src/services/notificationsApi';
 import { invalidateResources } from '@/src/state/queryClient';
 import { getActiveMembership, selectMembership, useSession } from '@/src/state/session';
+import { runAfterDiscard } from '@/src/state/unsavedChanges';
 
 function openTargetScreen(
     { targetType, targetId, params }: NotificationItem,
@@ -12,7 +13,10 @@ function openTargetScreen(
     switch (targetType) {
         case 'grade':
         case 'final_grade':
-            return openScreen('SubjectGrades', { subjectId: String(params.subjectId) });
+            return openScreen('SubjectGrades', {
+                subjectId: String(params.subjectId),
+                yearId: String(params.yearId),
+            });
         case 'absence':
             return openScreen('Absences');
         case 'conversation':
@@ -38,12 +42,16 @@ function openTargetScreen(
 
 /** Selects the item's membership and opens the screen of its target. */
 export function openNotification(item: NotificationItem): void {
-    const membership = useSession
-        .getState()
-        .account?.memberships.find(({ id }) => id === item.membershipId);
+    const session = useSession.getState();
+    const membership = session.account?.memberships.find(({ id }) => id === item.membershipId);
     if (!membership) return;
-    selectMembership(membership.id);
-    navigateWhenReady(membership.id, () => openTargetScreen(item, membership));
+
+    const switchAndOpen = (): void => {
+        selectMembership(membership.id);
+        navigateWhenReady(membership.id, () => openTargetScreen(item, membership));
+    };
+    if (membership === getActiveMembership(session)) switchAndOpen();
+    else runAfterDiscard(switchAndOpen);
 }
 
 /** Resolves with undefined when the request fails; the item then stays unread. */

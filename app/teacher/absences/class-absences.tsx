@@ -29,7 +29,7 @@ function ClassAbsencesPage({ schoolClass, classPicker }: ManagedClassProps): Rea
         </Row>
     );
     return (
-        <Page title={t('absences.review.title')} eyebrow={schoolClass.name} toolbar={toolbar}>
+        <Page title={t('absences.title')} eyebrow={schoolClass.name} toolbar={toolbar}>
             {tab === 'pending' ? (
                 <PendingAbsences classId={schoolClass.id} canDecide={!isAdmin} />
             ) : (
@@ -42,7 +42,7 @@ function ClassAbsencesPage({ schoolClass, classPicker }: ManagedClassProps): Rea
 export default function ClassAbsencesScreen(): ReactNode {
     const { t } = useTranslation();
     return (
-        <ManagedClassPage title={t('absences.review.title')}>
+        <ManagedClassPage title={t('absences.title')}>
             {(props) => <ClassAbsencesPage {...props} />}
         </ManagedClassPage>
     );

@@ -7,9 +7,9 @@ import {
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import PeriodTabs from '@/components/absences/PeriodTabs';
 import { STATUS_TONES } from '@/components/absences/statusTones';
 import TotalsRow from '@/components/absences/TotalsRow';
+import PeriodControl from '@/components/grades/PeriodControl';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
 import EmptyState from '@/components/ui/EmptyState';
@@ -58,7 +58,7 @@ export default function ClassTotals({ classId }: Props): ReactNode {
 
     return (
         <>
-            <PeriodTabs value={period} onChange={setPeriod} />
+            <PeriodControl value={period} onChange={setPeriod} />
             <QueryView
                 query={query}
                 empty={

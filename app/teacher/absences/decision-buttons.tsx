@@ -35,7 +35,7 @@ export default function DecisionButtons({ studentName, absences, isSelection }: 
                 title={t('absences.review.unexcuseTitle')}
                 message={t('absences.review.unexcuseMessage', {
                     name: studentName,
-                    lessons: t('absences.lessonCount', { count }),
+                    lessons: t('timetable.lessonCount', { count }),
                 })}
                 disabled={isOffline}
                 onConfirm={() => saveDecision('unexcused')}

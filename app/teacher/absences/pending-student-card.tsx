@@ -41,7 +41,7 @@ export default function PendingStudentCard({
             <ListRow
                 title={formatSurnameFirst(student)}
                 subtitle={joinDetails(
-                    t('absences.lessonCount', { count: absences.length }),
+                    t('timetable.lessonCount', { count: absences.length }),
                     t('absences.dayCount', { count: days.length }),
                 )}
                 leading={<Avatar name={student.fullName} variant="gold" />}

@@ -107,7 +107,7 @@ export default function RollCallPanel({
                                     label={t('absences.lesson')}
                                     options={LESSON_NUMBERS.map((lessonNo) => ({
                                         value: lessonNo,
-                                        label: t('absences.lessonNo', { lessonNo }),
+                                        label: t('timetable.lessonNo', { lessonNo }),
                                     }))}
                                     value={undefined}
                                     onChange={(lessonNo) =>

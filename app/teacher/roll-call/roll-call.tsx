@@ -31,7 +31,7 @@ export default function RollCallScreen(): ReactNode {
         <AppText variant="strong" color="muted" align="center">
             {joinDetails(
                 formatDay(date, today, 'longWithWeekday'),
-                t('absences.lessonNo', { lessonNo }),
+                t('timetable.lessonNo', { lessonNo }),
             )}
         </AppText>
     );

@@ -70,7 +70,7 @@ export default function DayLessons({ timetable, rollCalls }: Props): ReactNode {
                 <Section
                     title={t(currentLesson ? 'today.otherLessons' : 'today.todaysLessons')}
                     action={{
-                        label: t('today.week'),
+                        label: t('timetable.thisWeek'),
                         onPress: () => openScreen('TeacherTimetable', { date: clock.date }),
                     }}
                 >

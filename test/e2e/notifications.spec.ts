@@ -1,0 +1,88 @@
+import { createAbsence } from '../support/absences';
+import { fillInbox, listNotifications, postGrade } from '../support/notifications';
+import { addGuardianship, createSchool } from '../support/school';
+import { findButton, findText, openTab, pressButton } from './support/actions';
+import { expect, test } from './support/fixtures';
+
+/** Resolves once the app has read the inbox, after which every new item is pushed. */
+async function waitForPushChannel(page) {
+    await page.waitForFunction(() => localStorage.getItem('zvono.account.claimedAlerts'));
+}
+
+function findToast(page) {
+    return page.getByRole('alert');
+}
+
+test('acceptance check 2: the parent receives a "New grade" push that opens the subject', async ({
+    backend,
+    openApp,
+}) => {
+    const school = await createSchool(backend);
+    const page = await openApp(school.parent, '/more');
+    await waitForPushChannel(page);
+
+    for (const value of [5, 4, 4]) await postGrade(school, value);
+    await pressButton(findToast(page), /New grade/);
+
+    await expect(page.getByRole('heading', { name: 'Mathematics' })).toBeVisible();
+    await expect(findText(page, '4.33').first()).toBeVisible();
+});
+
+test('acceptance check 10: with grades off, also after a restart, there is no push and no inbox item', async ({
+    backend,
+    openApp,
+}) => {
+    const school = await createSchool(backend);
+    const page = await openApp(school.parent, '/more/notifications');
+    const gradesToggle = page.getByRole('switch', { name: 'Grades' });
+    await openTab(page, 'Settings');
+    await gradesToggle.click();
+    await expect
+        .poll(async () => (await school.parent.get('/account')).body.pushEnabled.grades)
+        .toBe(false);
+    await page.reload();
+    await openTab(page, 'Settings');
+    await expect(gradesToggle).not.toBeChecked();
+
+    await openTab(page, 'Grades');
+    await postGrade(school);
+
+    await expect(findText(page, '5.00').first()).toBeVisible();
+    expect(await findToast(page).count()).toBe(0);
+    expect(await listNotifications(school.parent)).toEqual([]);
+});
+
+for (const [actor, description] of [
+    ['parent', 'child'],
+    ['otherTeacher', 'role'],
+]) {
+    test(`a tap on an inbox item switches to its ${description}`, async ({ backend, openApp }) => {
+        const school = await createSchool(backend);
+        await addGuardianship(backend, school[actor], school.classmateId);
+        await createAbsence(school, { studentId: school.classmateId });
+        const page = await openApp(school[actor], '/more/notifications');
+
+        await pressButton(page, /New absence/);
+
+        await expect(page.getByRole('checkbox', { name: 'Pending: 1' })).toBeVisible();
+        await expect(findText(page, 'Luka · II-3')).toBeVisible();
+        await expect.poll(() => listNotifications(school[actor])).toMatchObject([{ read: true }]);
+    });
+}
+
+test('an inbox of 2,000 mounts one screenful and is marked read in one step', async ({
+    backend,
+    openApp,
+}) => {
+    const school = await createSchool(backend);
+    for (let batch = 0; batch < 4; batch += 1) await fillInbox(backend, school, 500);
+    const page = await openApp(school.parent, '/more/notifications');
+    const rows = page.getByRole('button', { name: /New absence/ });
+    await expect(rows.first()).toBeVisible();
+    expect(await rows.count()).toBeLessThan(25);
+
+    await pressButton(page, 'Mark all as read');
+
+    await expect(findButton(page, 'Mark all as read')).toBeHidden();
+    expect(await listNotifications(school.parent, 'unread=true')).toEqual([]);
+});
