@@ -23,14 +23,14 @@ export type AbsenceDaysProps = {
     excuses: Excuse[];
     onOpen: (absence: Absence) => void;
     /** The button below one day's absences, or null. */
-    renderDayAction: (absences: Absence[]) => ReactNode;
+    renderAction: (absences: Absence[]) => ReactNode;
 };
 
 export default function AbsenceDays({
     absences,
     excuses,
     onOpen,
-    renderDayAction,
+    renderAction,
 }: AbsenceDaysProps): ReactNode {
     const { t } = useTranslation();
     const { formatDate } = useFormat();
@@ -39,7 +39,7 @@ export default function AbsenceDays({
     return (
         <>
             {days.slice(0, dayLimit).map((day) => {
-                const action = renderDayAction(day.absences);
+                const action = renderAction(day.absences);
                 return (
                     <Section
                         key={day.key}

@@ -12,6 +12,7 @@ import { signOut } from '@/src/state/session';
 import { IDS } from './support/accounts';
 import { createFakeBackend, navigateTo, renderApp } from './support/renderApp';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({

@@ -86,3 +86,19 @@ test('an inbox of 2,000 mounts one screenful and is marked read in one step', as
     await expect(findButton(page, 'Mark all as read')).toBeHidden();
     expect(await listNotifications(school.parent, 'unread=true')).toEqual([]);
 });
+
+test('scrolling the inbox reaches the second page', async ({ backend, openApp }) => {
+    const school = await createSchool(backend);
+    await postGrade(school);
+    await fillInbox(backend, school, 40);
+    const page = await openApp(school.parent, '/more/notifications');
+    await page
+        .getByRole('button', { name: /New absence/ })
+        .first()
+        .hover();
+
+    await expect(async () => {
+        await page.mouse.wheel(0, 5000);
+        expect(await findText(page, 'New grade').count()).toBe(1);
+    }).toPass();
+});

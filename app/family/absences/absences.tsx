@@ -1,7 +1,6 @@
 import { findExcuse, type Absence } from '@zvono/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import AbsenceOverview from '@/components/absences/AbsenceOverview';
 import QueryView from '@/components/layout/QueryView';
 import Button from '@/components/ui/Button';
 import Chip from '@/components/ui/Chip';
@@ -11,7 +10,7 @@ import { useYears } from '@/hooks/use-school';
 import { useActiveStudent } from '@/hooks/use-session';
 import { openScreen, useScreenParams, useSetScreenParams } from '@/src/navigation/navigate';
 import { combineQueries } from '@/src/utils/queryState';
-import AbsenceSheet from '../../school/absences/absence-sheet';
+import AbsenceHistory from '../../school/absences/absence-history';
 import Page from '../../shell/page';
 
 export default function AbsencesScreen(): ReactNode {
@@ -21,8 +20,6 @@ export default function AbsencesScreen(): ReactNode {
     const setParams = useSetScreenParams<'Absences'>();
     const query = combineQueries({ absences: useStudentAbsences(), years: useYears() });
     const excuses = useExcuses({ studentId }).data ?? [];
-    const [openAbsenceId, setOpenAbsenceId] = useState<string>();
-    const openAbsence = query.data?.absences.find(({ id }) => id === openAbsenceId);
     const isParent = role === 'parent';
 
     /** `absences` are of one day. */
@@ -52,26 +49,17 @@ export default function AbsencesScreen(): ReactNode {
         <Page title={t('absences.title')}>
             <QueryView query={query}>
                 {({ absences, years }) => (
-                    <AbsenceOverview
+                    <AbsenceHistory
                         absences={absences}
                         excuses={excuses}
                         year={years.find(({ id }) => id === yearId)}
                         statusFilter={params.status}
                         onStatusFilterChange={(status) => setParams({ status })}
                         extraChip={isParent ? advanceExcuseChip : null}
-                        renderDayAction={renderExcuseButton}
-                        onOpen={({ id }) => setOpenAbsenceId(id)}
+                        renderAction={renderExcuseButton}
                     />
                 )}
             </QueryView>
-            {openAbsence ? (
-                <AbsenceSheet
-                    absence={openAbsence}
-                    excuses={excuses}
-                    action={renderExcuseButton([openAbsence])}
-                    onClose={() => setOpenAbsenceId(undefined)}
-                />
-            ) : null}
         </Page>
     );
 }

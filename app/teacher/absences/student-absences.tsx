@@ -1,7 +1,6 @@
 import type { Absence, AbsenceStatus } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import AbsenceOverview from '@/components/absences/AbsenceOverview';
 import ConfirmButton from '@/components/forms/ConfirmButton';
 import QueryView from '@/components/layout/QueryView';
 import { useAbsences, useAbsenceTotals, useDecideAbsences } from '@/hooks/use-absences';
@@ -12,7 +11,7 @@ import { useScreenParams } from '@/src/navigation/navigate';
 import { combineQueries } from '@/src/utils/queryState';
 import { showSuccess } from '@/src/utils/toast';
 import { useIsOffline } from '@/src/utils/useIsOffline';
-import AbsenceSheet from '../../school/absences/absence-sheet';
+import AbsenceHistory from '../../school/absences/absence-history';
 import Page from '../../shell/page';
 import DecisionButtons from './decision-buttons';
 
@@ -52,8 +51,6 @@ export default function StudentAbsencesScreen(): ReactNode {
     });
     const excuses = useExcuses({ classId }).data ?? [];
     const [statusFilter, setStatusFilter] = useState<AbsenceStatus>();
-    const [openAbsenceId, setOpenAbsenceId] = useState<string>();
-    const openAbsence = query.data?.absences.find(({ id }) => id === openAbsenceId);
     const studentName = query.data?.students.find(({ id }) => id === studentId)?.fullName ?? '';
 
     /** An admin reverts the decided absences; the class teacher decides the pending ones. */
@@ -72,25 +69,16 @@ export default function StudentAbsencesScreen(): ReactNode {
         <Page title={t('absences.title')} eyebrow={studentName}>
             <QueryView query={query}>
                 {({ absences, year }) => (
-                    <AbsenceOverview
+                    <AbsenceHistory
                         absences={absences}
                         excuses={excuses}
                         year={year ?? undefined}
                         statusFilter={statusFilter}
                         onStatusFilterChange={setStatusFilter}
-                        renderDayAction={renderAction}
-                        onOpen={({ id }) => setOpenAbsenceId(id)}
+                        renderAction={renderAction}
                     />
                 )}
             </QueryView>
-            {openAbsence ? (
-                <AbsenceSheet
-                    absence={openAbsence}
-                    excuses={excuses}
-                    action={renderAction([openAbsence])}
-                    onClose={() => setOpenAbsenceId(undefined)}
-                />
-            ) : null}
         </Page>
     );
 }

@@ -18,6 +18,7 @@ import Section from '@/components/ui/Section';
 import { useSchoolClock } from '@/hooks/use-clock';
 import { useActiveStaff } from '@/hooks/use-session';
 import { openScreen } from '@/src/navigation/navigate';
+import { openRollCall } from '../roll-call/open-roll-call';
 
 type Props = { timetable: Timetable; rollCalls: RollCall[] };
 
@@ -32,20 +33,14 @@ export default function DayLessons({ timetable, rollCalls }: Props): ReactNode {
     const otherLessons = lessons.filter((lesson) => lesson !== currentLesson);
 
     function buildLessonProps(lesson: Lesson): DayLessonProps {
-        const { subjectId, date, lessonNo, studentId } = lesson;
         return {
             lesson,
             clock,
             staffId,
             rollCall: findRollCall(rollCalls, lesson),
-            onOpenRoll: () =>
-                openScreen('RollCall', {
-                    subjectId,
-                    date,
-                    lessonNo: String(lessonNo),
-                    studentId: studentId ?? undefined,
-                }),
-            onOpenGrades: () => openScreen('SubjectBook', { subjectId, tab: 'grades' }),
+            onOpenRoll: () => openRollCall(lesson),
+            onOpenGrades: () =>
+                openScreen('SubjectBook', { subjectId: lesson.subjectId, tab: 'grades' }),
         };
     }
 

@@ -12,8 +12,8 @@ import { getPushPermission, requestPushPermission } from './permission';
 import type { PushChannel, PushChannelOptions } from './types';
 
 async function presentAlert({ id, title, body, category }: NotificationItem): Promise<void> {
-    // Outside the foreground, the system shows the gateway's copy.
-    if (AppState.currentState !== 'active' && (await isGatewayActive())) return;
+    // In the background, the system shows the gateway's copy.
+    if (AppState.currentState === 'background' && (await isGatewayActive())) return;
     if ((await getPushPermission()) !== 'granted') return;
     await Notifications.scheduleNotificationAsync({
         identifier: id,

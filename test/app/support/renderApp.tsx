@@ -8,6 +8,9 @@ import { setDefaultHandlers } from './defaults';
 import { createFakeApi } from './fakeApi';
 import { createFakeSocketServer } from './fakeSocketServer';
 
+// jest-expo imitates Expo Go, where importing expo-notifications prints a warning.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+
 const SILENT_PUSH_CHANNEL = {
     register: async () => {},
     unregister: async () => {},
