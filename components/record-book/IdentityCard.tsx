@@ -9,11 +9,14 @@ import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
 import HeroCard from '../ui/HeroCard';
 
+const MAX_DISPLAY_NAME_LENGTH = 14;
+
 type Props = { book: RecordBook };
 
 export default function IdentityCard({ book }: Props): ReactNode {
     const { t } = useTranslation();
     const latestYear = book.years.at(0);
+    const nameVariant = book.fullName.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display';
     const fields = [
         { label: t('recordBook.studentNo'), value: book.studentNo },
         { label: t('common.class'), value: latestYear?.records?.className },
@@ -27,7 +30,7 @@ export default function IdentityCard({ book }: Props): ReactNode {
             <Row gap="sm">
                 <Avatar name={book.fullName} size={64} variant="gold" />
                 <Column grow>
-                    <AppText variant="display" color="heroText" maxFontSizeMultiplier={1.3}>
+                    <AppText variant={nameVariant} color="heroText" maxFontSizeMultiplier={1.3}>
                         {book.fullName}
                     </AppText>
                     {book.programme ? <AppText color="heroMuted">{book.programme}</AppText> : null}

@@ -10,6 +10,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/src/i18n/useFormat';
+import { STATUS_TONES } from '../absences/statusTones';
 import { CATEGORY_STYLES } from '../activities/categoryStyles';
 import Row from '../layout/Row';
 import AppText from '../ui/AppText';
@@ -22,7 +23,6 @@ import StatTile from '../ui/StatTile';
 import FinalGradeTable from './FinalGradeTable';
 import YearHero from './YearHero';
 
-const ABSENCE_TONES = { excused: 'success', unexcused: 'danger', pending: 'warning' } as const;
 const TERMS = [1, 2] as const;
 
 type Props = { records: YearRecords; isInProgress: boolean };
@@ -62,7 +62,7 @@ export default function YearRecordsView({ records, isInProgress }: Props): React
                             key={status}
                             label={t(`absences.totals.${status}`)}
                             value={absences[status]}
-                            tone={ABSENCE_TONES[status]}
+                            tone={STATUS_TONES[status]}
                         />
                     ))}
                 </Row>

@@ -15,7 +15,14 @@ import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
 import ListRow from '../ui/ListRow';
 
-type Props = { title: string; leading: ReactNode; year: RecordYear; onPress: () => void };
+type Props = {
+    title: string;
+    /** Replaces the line with the success and the behaviour grade. */
+    subtitle?: string;
+    leading: ReactNode;
+    year: RecordYear;
+    onPress: () => void;
+};
 
 /** Shows the overall success of a year once it has one, and the overall average until then. */
 export default function YearResultRow({
@@ -32,15 +39,18 @@ export default function YearResultRow({
     return (
         <ListRow
             {...row}
-            subtitle={joinDetails(
-                yearSuccess
-                    ? localizeText(GRADE_LABELS[yearSuccess.grade], language)
-                    : progressLabel,
-                behaviour &&
-                    t('recordBook.conduct', {
-                        behaviour: formatRecordBehaviour(behaviour, language),
-                    }),
-            )}
+            subtitle={
+                row.subtitle ??
+                joinDetails(
+                    yearSuccess
+                        ? localizeText(GRADE_LABELS[yearSuccess.grade], language)
+                        : progressLabel,
+                    behaviour &&
+                        t('recordBook.conduct', {
+                            behaviour: formatRecordBehaviour(behaviour, language),
+                        }),
+                )
+            }
             trailing={
                 <Row gap="xxs">
                     <AppText variant="heading">

@@ -5,17 +5,25 @@ import {
     GRAMMAR_SCHOOL_ACTIVITIES,
     MUSIC_SCHOOL_ACTIVITIES,
     type ActivityPlan,
+    type NotePlan,
 } from './activityPlans';
+import { runWithMutedAlerts } from './mutedAlerts';
 import type { SampleContext, SampleSchool } from './types';
 
 const DAYS_UNTIL_FIRST_MEETING = 14;
 const DAYS_UNTIL_LAST_MEETING = 280;
 const FIRST_MEMBER_STATUSES: ActivityMemberStatus[] = ['active', 'requested', 'active', 'finished'];
 
-function setAlertsMuted(transaction: Transaction, isMuted: boolean): Promise<unknown> {
-    return transaction.queryRows("select set_config('zvono.alerts_muted', $1, true)", [
-        isMuted ? 'on' : 'off',
-    ]);
+async function insertNote(
+    transaction: Transaction,
+    activityId: string,
+    { kind, title, body, ageInDays }: NotePlan,
+): Promise<void> {
+    await transaction.queryRows(
+        `insert into activity_notes (activity_id, kind, title, body, created_at)
+         values ($1, $2, $3, $4, now() - make_interval(days => $5))`,
+        [activityId, kind, title, body, ageInDays],
+    );
 }
 
 /** A finished membership is one of last year. */
@@ -57,22 +65,20 @@ async function insertActivity(
         studentIds.map((id, index) => [id, FIRST_MEMBER_STATUSES[index] ?? 'active']),
     );
     if (childStatus) statusByStudentId.set(school.childId, childStatus);
-    await setAlertsMuted(transaction, true);
-    for (const [studentId, status] of statusByStudentId) {
-        await insertRow(transaction, 'activity_members', {
-            activityId,
-            studentId,
-            ...buildMemberValues(school, status),
-        });
-    }
-
-    for (const { kind, title, body, ageInDays } of notes) {
-        await setAlertsMuted(transaction, ageInDays > 0);
-        await transaction.queryRows(
-            `insert into activity_notes (activity_id, kind, title, body, created_at)
-             values ($1, $2, $3, $4, now() - make_interval(days => $5))`,
-            [activityId, kind, title, body, ageInDays],
-        );
+    await runWithMutedAlerts(transaction, async () => {
+        for (const [studentId, status] of statusByStudentId) {
+            await insertRow(transaction, 'activity_members', {
+                activityId,
+                studentId,
+                ...buildMemberValues(school, status),
+            });
+        }
+        for (const note of notes.filter(({ ageInDays }) => ageInDays > 0)) {
+            await insertNote(transaction, activityId, note);
+        }
+    });
+    for (const note of notes.filter(({ ageInDays }) => ageInDays === 0)) {
+        await insertNote(transaction, activityId, note);
     }
 }
 
@@ -100,5 +106,4 @@ export async function seedActivities({
 }: SampleContext): Promise<void> {
     await insertActivities(transaction, grammarSchool, GRAMMAR_SCHOOL_ACTIVITIES);
     await insertActivities(transaction, musicSchool, MUSIC_SCHOOL_ACTIVITIES);
-    await setAlertsMuted(transaction, false);
 }

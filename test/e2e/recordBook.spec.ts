@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { createActivity } from '../support/activities';
 import { createGradedSubject } from '../support/recordBook';
 import { createSchool } from '../support/school';
 import { findText, pressButton } from './support/actions';
@@ -54,4 +55,37 @@ test('a class teacher prints the class and cannot open a year they did not teach
     await pressButton(page, /^Kovač Ana/);
     await pressButton(page, '2025/26 Not available to you');
     await expect(findText(page, /administrator can open this year/)).toBeVisible();
+});
+
+test('the record book, activities and links read offline after only Home was opened', async ({
+    backend,
+    openApp,
+}) => {
+    const school = await createSchool(backend);
+    const activityId = await createActivity(backend, school, { schedule: 'By arrangement' });
+    await school.admin.post('/activity-members', { activityId, studentId: school.studentId });
+    await school.admin.post('/links', { title: 'Library', url: 'library.example.org' });
+    const expectedTextByPath = {
+        'record-book': 'General programme',
+        activities: 'By arrangement',
+        links: 'Library',
+    };
+    const page = await openApp(school.parent);
+    for (const storedText of [...Object.values(expectedTextByPath), 'bellSchedules']) {
+        await expect
+            .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+            .toContain(storedText);
+    }
+
+    await page.route(
+        (url) => !url.pathname.startsWith('/app'),
+        (route) => route.abort(),
+    );
+    await page.routeWebSocket('**/socket', (socket) => socket.close());
+
+    for (const [path, expectedText] of Object.entries(expectedTextByPath)) {
+        await page.goto(`/app/more/${path}`);
+        await expect(findText(page, expectedText)).toBeVisible();
+        await expect(findText(page, /Last updated/)).toBeVisible();
+    }
 });

@@ -1,4 +1,4 @@
-import { formatSurnameFirst } from '@zvono/contract';
+import { formatSurnameFirst, sumAbsenceTotals, type RecordYear } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Page from '@/app/shell/page';
@@ -21,6 +21,12 @@ function ClassRecordBooks({ schoolClass, classPicker }: ManagedClassProps): Reac
     const { t } = useTranslation();
     const isOffline = useIsOffline();
     const query = useClassRecordBooks(schoolClass.id);
+
+    function formatAbsenceCount({ records }: RecordYear): string | undefined {
+        if (!records) return undefined;
+        return t('recordBook.absenceCount', { count: sumAbsenceTotals(records.absences) });
+    }
+
     const title = t('recordBook.classTitle');
     const printButton = (
         <Button
@@ -63,6 +69,7 @@ function ClassRecordBooks({ schoolClass, classPicker }: ManagedClassProps): Reac
                                         key={book.studentId}
                                         leading={<Avatar name={book.fullName} />}
                                         title={formatSurnameFirst(book)}
+                                        subtitle={formatAbsenceCount(book.years[0])}
                                         year={book.years[0]}
                                         onPress={() =>
                                             openScreen('StudentRecordBook', {

@@ -1,5 +1,5 @@
 import { addDays, getWeekday, type SchoolClock } from '../core';
-import { findDayException, getLessonsOnDate, hasTimeOverlap, type Timetable } from '../timetable';
+import { getLessonsOnDate, hasTimeOverlap, isSchoolOpen, type Timetable } from '../timetable';
 import { listMeetingsOnDate, type StudentMeeting } from './meetings';
 import type { ActivityMeeting, StudentActivity } from './types';
 
@@ -44,7 +44,7 @@ export function findNextMeeting(
     if (!year) return undefined;
     const firstDate = clock.date > year.startDate ? clock.date : year.startDate;
     for (let date = firstDate; date <= year.endDate; date = addDays(date, 1)) {
-        if (findDayException(timetable, date)?.followsWeekday === null) continue;
+        if (!isSchoolOpen(timetable, date)) continue;
         const meeting = listMeetingsOnDate(activities, date).find(
             ({ end }) => date > clock.date || end > clock.time,
         );

@@ -138,7 +138,7 @@ export default defineTexts(
         emptyCatalogueHint: 'Секције ће се појавити овдје када их школа дода.',
         unavailable: 'Ова секција више није доступна',
         nextMeeting: 'Сљедећи термин',
-        nextMeetingAt: 'Сљедећи термин: {{day}}, {{time}}',
+        nextMeetingAt: 'Сљедећи: {{day}}, {{time}}',
         meetings: 'Термини',
         noMeetings: 'Термини још нису одређени',
         leader: 'Руководилац',

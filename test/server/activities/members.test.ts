@@ -76,6 +76,21 @@ describe('a request to join', () => {
         },
     );
 
+    test('cannot be accepted after the school year is closed', async () => {
+        const closedSchool = await createSchool(backend);
+        const id = await insertRow('activity_members', {
+            activityId: await createActivity(backend, closedSchool),
+            studentId: closedSchool.studentId,
+            status: 'requested',
+        });
+        await queryRows('update school_years set closed_at = now() where id = $1', [
+            closedSchool.yearId,
+        ]);
+        expect((await setStatus(closedSchool.admin, { id }, 'active')).body.code).toBe(
+            'year_closed',
+        );
+    });
+
     test('is saved once when sent concurrently', async () => {
         const responses = await Promise.all([sendJoinRequest(), sendJoinRequest()]);
         expect(responses.map(({ body }) => body.code).sort()).toEqual([
