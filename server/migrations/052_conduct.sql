@@ -73,7 +73,11 @@ begin
     end if;
     new.class_id := coalesce(
         new.class_id,
-        (select class_id from enrolments where student_id = new.student_id and end_date is null),
+        (
+            select class_id from enrolments
+            where student_id = new.student_id and end_date is null
+                and (tg_op = 'INSERT' or year_id = old.year_id)
+        ),
         old.class_id
     );
 

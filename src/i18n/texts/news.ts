@@ -33,7 +33,7 @@ export default defineTexts(
         classAudience: 'Одјељење {{className}}',
         edited: 'измијењено',
         nothingNew: 'Нема ништа ново',
-        markAllRead: 'Све је прочитано',
+        markAllRead: 'Означи прочитаним',
         empty: 'Још нема вијести',
         emptyHint: 'Овдје стижу обавјештења школе и одјељењског старјешине.',
         write: 'Напиши вијест',
