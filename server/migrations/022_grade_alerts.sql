@@ -1,18 +1,10 @@
--- `grade` is a row of grades or final_grades. previous_value is null unless the value was corrected.
-create function build_grade_alert(kind text, target_type text, grade jsonb, previous_value integer)
-returns alert language sql stable
-return row(
-    (grade ->> 'school_id')::uuid, (grade ->> 'student_id')::uuid, null, 'grades', kind, target_type,
-    (grade ->> 'id')::uuid,
-    jsonb_strip_nulls(jsonb_build_object(
-        'subjectId', grade -> 'subject_id',
-        'yearId', grade -> 'year_id',
-        'subjectName', (select name from subjects where id = (grade ->> 'subject_id')::uuid),
-        'period', grade -> 'period',
-        'value', grade -> 'value',
-        'previousValue', previous_value
-    ))
-)::alert;
+-- `grade` is a row of grades or final_grades.
+create function build_grade_alert_params(grade jsonb, subject_name text) returns jsonb
+language sql stable parallel safe
+return jsonb_build_object(
+    'subjectId', grade -> 'subject_id', 'subjectName', subject_name, 'yearId', grade -> 'year_id',
+    'period', grade -> 'period', 'value', grade -> 'value'
+);
 
 -- The arguments of both trigger functions are the alert's kind and its target type.
 create function alert_inserted_grades() returns trigger
@@ -21,7 +13,11 @@ begin
     -- Checked here too, so that a muted bulk load builds no array of alerts.
     if current_setting('zvono.alerts_muted', true) is distinct from 'on' then
         perform create_alerts(array(
-            select build_grade_alert(tg_argv[0], tg_argv[1], to_jsonb(n), null) from new_rows n
+            select (
+                n.school_id, n.student_id, null, 'grades', tg_argv[0], tg_argv[1], n.id,
+                build_grade_alert_params(to_jsonb(n), (select name from subjects where id = n.subject_id))
+            )::alert
+            from new_rows n
         ));
     end if;
     return null;
@@ -31,7 +27,11 @@ create function alert_updated_grades() returns trigger
 language plpgsql security definer set search_path = zvono, pg_temp as $$
 begin
     perform create_alerts(array(
-        select build_grade_alert(tg_argv[0], tg_argv[1], to_jsonb(n), nullif(o.value, n.value))
+        select (
+            n.school_id, n.student_id, null, 'grades', tg_argv[0], tg_argv[1], n.id,
+            build_grade_alert_params(to_jsonb(n), (select name from subjects where id = n.subject_id))
+                || jsonb_build_object('previousValue', nullif(o.value, n.value))
+        )::alert
         from new_rows n join old_rows o on o.id = n.id
         where to_jsonb(n) <> to_jsonb(o)
     ));

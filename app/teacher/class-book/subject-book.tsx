@@ -25,7 +25,8 @@ export default function SubjectBookScreen(): ReactNode {
     const query = useSubjectBook(params.subjectId);
     const [isDirty, setIsDirty] = useState(false);
     const [blockedTab, setBlockedTab] = useState<Tab | null>(null);
-    const tab = TABS.find((name) => name === params.tab) ?? 'grades';
+    const tabs = TABS.filter((name) => name !== 'roll-call' || query.data?.year.isOpen);
+    const tab = tabs.find((name) => name === params.tab) ?? 'grades';
 
     function openTab(newTab: Tab): void {
         setIsDirty(false);
@@ -47,7 +48,7 @@ export default function SubjectBookScreen(): ReactNode {
         );
     }
 
-    const tabOptions = TABS.map((name) => ({ value: name, label: t(`classBook.tabs.${name}`) }));
+    const tabOptions = tabs.map((name) => ({ value: name, label: t(`classBook.tabs.${name}`) }));
     const panel: ClassBookPanelProps = {
         subject: book.subject,
         onDirtyChange: setIsDirty,

@@ -87,8 +87,6 @@ export const typedGradeSchema = z
     .transform(Number)
     .pipe(valueSchema);
 
-export const gradeNoteFormSchema = z.object({ note: noteSchema });
-
 /** Lets a form refuse a date before sending it. The database checks the same two rules. */
 export function createGradeDateSchema(year: SchoolYear, today: IsoDate): typeof dateSchema {
     return dateSchema

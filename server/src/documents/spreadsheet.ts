@@ -1,5 +1,6 @@
 import { fork } from 'node:child_process';
 import { Refusal } from '@zvono/contract';
+import pLimit from 'p-limit';
 import { SPREADSHEET_WORKER_PATH } from '../paths';
 import { writeWorkbook, type Worksheet } from './workbook';
 
@@ -9,8 +10,8 @@ const MAX_IN_PROCESS_CELLS = 5000;
 const MAX_QUEUED_WORKBOOKS = 5;
 const WORKER_TIMEOUT_MS = 120_000;
 
-let queuedCount = 0;
-let lastWrite: Promise<unknown> = Promise.resolve();
+// One worker at a time bounds the memory that exports take.
+const workerQueue = pLimit(1);
 
 function writeInWorker(worksheets: Worksheet[]): Promise<Buffer> {
     return new Promise((resolve, reject) => {
@@ -32,26 +33,13 @@ function writeInWorker(worksheets: Worksheet[]): Promise<Buffer> {
     });
 }
 
-/** Runs one worker at a time, which bounds the memory that exports take. */
-function enqueueWorkerWrite(worksheets: Worksheet[]): Promise<Buffer> {
-    if (queuedCount >= MAX_QUEUED_WORKBOOKS) throw new Refusal('too_many_requests');
-    queuedCount += 1;
-    const write = lastWrite
-        .then(() => writeInWorker(worksheets))
-        .finally(() => {
-            queuedCount -= 1;
-        });
-    lastWrite = Promise.allSettled([write]).then(() => undefined);
-    return write;
-}
-
 /** An XLSX file. Each worksheet starts with a fixed row of column titles. */
 export async function createSpreadsheet(worksheets: Worksheet[]): Promise<Buffer> {
     const cellCount = worksheets.reduce(
         (total, { columns, rows }) => total + columns.length * rows.length,
         0,
     );
-    return cellCount > MAX_IN_PROCESS_CELLS
-        ? enqueueWorkerWrite(worksheets)
-        : writeWorkbook(worksheets);
+    if (cellCount <= MAX_IN_PROCESS_CELLS) return writeWorkbook(worksheets);
+    if (workerQueue.pendingCount >= MAX_QUEUED_WORKBOOKS) throw new Refusal('too_many_requests');
+    return workerQueue(writeInWorker, worksheets);
 }

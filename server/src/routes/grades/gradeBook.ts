@@ -26,7 +26,7 @@ const SELECT_GRADE_BOOK = `
     ${buildRecordCtes(
         `
         student_id = any(array(select id from roster)) and year_id = (select "yearId" from subject)
-        and subject_id = any(array(select id from same_name_subjects))`,
+        and subject_id in (select id from same_name_subjects)`,
         ['student_id as "studentId"'],
     )}
     select to_json(subject) as subject, ${RECORD_COLUMNS},
