@@ -1,10 +1,4 @@
-import {
-    listGradeValues,
-    listRunningAverages,
-    MAX_GRADE,
-    MIN_GRADE,
-    type GradeEntry,
-} from '@zvono/contract';
+import { listGradeValues, listRunningAverages, MAX_GRADE, type GradeEntry } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +8,7 @@ import AppText from '@/components/ui/AppText';
 import { useFormat } from '@/src/i18n/useFormat';
 import { radii, spacing, typography, useColors } from '@/src/theme';
 
-const PLOT_HEIGHT = 120;
+const PLOT_HEIGHT = 130;
 const Y_AXIS_WIDTH = 20;
 const EDGE_SPACING = 22;
 const MAX_DOT_RADIUS = 6;
@@ -56,12 +50,12 @@ function Plot({ values, width }: { values: number[]; width: number }): ReactNode
             spacing={pointSpacing}
             initialSpacing={values.length === 1 ? width / 2 : EDGE_SPACING}
             endSpacing={0}
-            yAxisOffset={MIN_GRADE}
-            maxValue={MAX_GRADE - MIN_GRADE}
-            noOfSections={MAX_GRADE - MIN_GRADE}
+            // The axis starts at an unlabelled 0, because a point on the baseline would be clipped.
+            hideOrigin
+            maxValue={MAX_GRADE}
+            noOfSections={MAX_GRADE}
             yAxisLabelWidth={Y_AXIS_WIDTH}
             yAxisThickness={0}
-            overflowBottom={spacing.xs}
             yAxisExtraHeight={spacing.sm}
             yAxisTextStyle={{ ...typography.caption, color: colors.muted }}
             xAxisColor={colors.border}
@@ -121,7 +115,7 @@ export default function GradeChart({ grades }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    plot: { height: PLOT_HEIGHT + spacing.xl, overflow: 'hidden', pointerEvents: 'none' },
+    plot: { height: PLOT_HEIGHT + spacing.lg, overflow: 'hidden', pointerEvents: 'none' },
     dates: { marginLeft: Y_AXIS_WIDTH },
     singleDate: { justifyContent: 'center' },
     legend: { marginTop: spacing.xs },

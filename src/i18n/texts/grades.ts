@@ -32,7 +32,7 @@ export default defineTexts(
         target: {
             title: 'What do I need?',
             summary_one: 'One more 5 makes it {{average}}',
-            summary_other: '{{count}} more 5s make it {{average}}',
+            summary_other: '{{count}} more fives make it {{average}}',
             band: 'That average suggests a final {{value}}. The teacher decides.',
             topBand: 'The average already suggests a 5',
             hint: 'What do I need? Try other grades',
