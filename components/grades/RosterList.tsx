@@ -29,14 +29,14 @@ function RosterRow({
         <View style={onDraftChange && styles.withPicker}>
             <Touchable onPress={() => onOpenStudent(student.id)} style={styles.heading}>
                 <Row wrap gap="xxs" style={styles.summary}>
-                    <AppText variant="strong" style={styles.name}>
+                    <AppText variant="strong" style={styles.grow}>
                         {student.listName}
                     </AppText>
                     {isUngraded ? (
                         <Pill tone="caution" label={t('classBook.entry.noneThisTerm')} />
                     ) : null}
                     {grades.length > 0 ? (
-                        <AppText variant="caption" color="muted" align="right">
+                        <AppText variant="caption" color="muted" align="right" style={styles.grow}>
                             {listGradeValues(grades).join(', ')}
                             {' · '}
                             <AppText
@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
         minHeight: TOUCH_TARGET,
         paddingVertical: spacing.xs,
     },
-    name: { flexGrow: 1 },
+    grow: { flexGrow: 1 },
     summary: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { addGrade, addSubject, buildGradeBody, insertManyGrades } from '../../support/grades';
 import { createSchool, createStudent, type TestSchool } from '../../support/school';
 import { startTestServer } from '../../support/server';
+import { createGroupSubject } from '../../support/timetable';
 
 const backend = await startTestServer();
 const { queryRows, insertRow } = backend.database;
@@ -109,6 +110,14 @@ describe('one grade', () => {
 });
 
 describe('a whole class', () => {
+    test("a group's grade book lists only its students", async () => {
+        const subjectId = await createGroupSubject(backend, school, 'French', [school.classmateId]);
+
+        const { body } = await school.admin.get(`/grade-book?subjectId=${subjectId}`);
+
+        expect(body.students).toMatchObject([{ fullName: 'Luka Babić' }]);
+    });
+
     test('one save grades every listed student', async () => {
         await postBatch([school.studentId, school.classmateId]);
 
