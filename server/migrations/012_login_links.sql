@@ -50,6 +50,18 @@ begin
     end if;
 end $$;
 
+-- Without this, the next bulk invite would mail a new code to a guardian whom an admin unlinked.
+create function delete_unlinked_contact() returns trigger
+language plpgsql security definer set search_path = zvono, pg_temp as $$
+begin
+    delete from guardian_contacts c using profiles p
+    where p.id = old.parent_profile_id and c.student_id = old.student_id
+        and (c.guardianship_id = old.id or lower(c.email) = p.email);
+    return old;
+end $$;
+create trigger delete_unlinked_contact before delete on guardianships
+    for each row when (get_profile_id() is not null) execute function delete_unlinked_contact();
+
 -- Everyone who has or could have a login for a Student or a Staff row (person_id).
 -- For security definer functions only.
 create view invitees with (security_invoker) as

@@ -16,7 +16,9 @@ async function signIn() {
 
 function createBackendWithInvitees() {
     const backend = createFakeBackend();
-    backend.api.setRows('/invitees', [{ id: IDS.student, kind: 'student', fullName: 'Ana Kovač', invitees: [] }]);
+    backend.api.setRows('/invitees', [
+        { id: IDS.student, kind: 'student', fullName: 'Ana Kovač', invitees: [] },
+    ]);
     return backend;
 }
 
@@ -29,7 +31,10 @@ test('sign-in names the ministry and does not offer "Keep me signed in"', async 
 
 test('signing in puts the token in the secure store', async () => {
     const backend = createFakeBackend();
-    backend.api.setHandler('POST /auth/sign-in', () => ({ token: 'new token', account: buildAccount('parent') }));
+    backend.api.setHandler('POST /auth/sign-in', () => ({
+        token: 'new token',
+        account: buildAccount('parent'),
+    }));
     backend.api.setHandler('GET /account', () => buildAccount('parent'));
     await renderApp(backend, null);
 
@@ -102,8 +107,16 @@ test('a class teacher sees who has joined but cannot invite', async () => {
 
 test("the new year's preview names a student who failed a subject as undecided", async () => {
     const backend = createFakeBackend();
-    const student = { id: IDS.student, fullName: 'Ana Kovač', surname: 'Kovač', classId: IDS.class, hasFailingGrade: true };
-    backend.api.setRows('/rollover-sources', [{ yearId: IDS.year, isClosed: false, students: [student] }]);
+    const student = {
+        id: IDS.student,
+        fullName: 'Ana Kovač',
+        surname: 'Kovač',
+        classId: IDS.class,
+        hasFailingGrade: true,
+    };
+    backend.api.setRows('/rollover-sources', [
+        { yearId: IDS.year, isClosed: false, students: [student] },
+    ]);
     await renderApp(backend, 'admin');
     await navigateTo('NewYear');
 

@@ -7,12 +7,16 @@ import { fillCredentials, redeemCode } from './support/signIn';
 
 async function saveForm(page, buttonName, valuesByLabel = {}) {
     await pressButton(page, buttonName);
-    for (const [label, value] of Object.entries<string>(valuesByLabel)) await fillField(page, label, value);
+    for (const [label, value] of Object.entries<string>(valuesByLabel))
+        await fillField(page, label, value);
     await pressButton(page, 'Save');
     await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-test("acceptance check 1: a new school's admin invites a parent, who joins on another device", async ({ backend, openApp }) => {
+test("acceptance check 1: a new school's admin invites a parent, who joins on another device", async ({
+    backend,
+    openApp,
+}) => {
     const adminCredentials = createCredentials();
     const adminCode = await runCreateSchool(backend, ['server/dist/create-school.js'], {
         name: 'Riverside Grammar School',
@@ -33,11 +37,17 @@ test("acceptance check 1: a new school's admin invites a parent, who joins on an
     await openTab(adminPage, 'Subjects');
     await saveForm(adminPage, 'Add subject', { 'Subject name': 'Mathematics' });
     await openTab(adminPage, 'Students');
-    await saveForm(adminPage, 'Add student', { 'Full name': 'Ana Kovač', 'Date of birth': '2010-03-04', 'Student number': '0142' });
+    await saveForm(adminPage, 'Add student', {
+        'Full name': 'Ana Kovač',
+        'Date of birth': '2010-03-04',
+        'Student number': '0142',
+    });
     await pressButton(adminPage, /Kovač/);
     await pressButton(adminPage, /^Parent or guardian/);
     await pressButton(adminPage, 'Show a new code');
-    const parentCode = await findText(adminPage, /^\w{4}-\w{4}$/).last().innerText();
+    const parentCode = await findText(adminPage, /^\w{4}-\w{4}$/)
+        .last()
+        .innerText();
 
     const parentPage = await openApp(null);
     await redeemCode(parentPage, parentCode, createCredentials(), 'Milica Kovač');
@@ -47,7 +57,10 @@ test("acceptance check 1: a new school's admin invites a parent, who joins on an
     await expect(findButton(adminPage, 'Unlink: Milica Kovač')).toBeVisible();
 });
 
-test('by default a session survives a reload but is not shared with a new tab', async ({ backend, openApp }) => {
+test('by default a session survives a reload but is not shared with a new tab', async ({
+    backend,
+    openApp,
+}) => {
     const { parent } = await createSchool(backend);
     const page = await openApp(null);
     await fillCredentials(page, parent);
@@ -62,9 +75,15 @@ test('by default a session survives a reload but is not shared with a new tab', 
     await expect(findButton(newTab, 'Sign in')).toBeVisible();
 });
 
-test('an invite link fills in the form, and "Keep me signed in" outlives the tab', async ({ backend, openApp }) => {
+test('an invite link fills in the form, and "Keep me signed in" outlives the tab', async ({
+    backend,
+    openApp,
+}) => {
     const { admin, studentId } = await createSchool(backend);
-    const page = await openApp(null, `/sign-in?code=${await issueCode(admin, { role: 'parent', studentId })}`);
+    const page = await openApp(
+        null,
+        `/sign-in?code=${await issueCode(admin, { role: 'parent', studentId })}`,
+    );
 
     await fillCredentials(page, createCredentials());
     await page.getByRole('checkbox', { name: 'Keep me signed in' }).click();
@@ -78,7 +97,10 @@ test('an invite link fills in the form, and "Keep me signed in" outlives the tab
 
 test('an invite link adds a second child to a signed-in parent', async ({ backend, openApp }) => {
     const { admin, parent, classmateId } = await createSchool(backend);
-    const page = await openApp(parent, `/sign-in?code=${await issueCode(admin, { role: 'parent', studentId: classmateId })}`);
+    const page = await openApp(
+        parent,
+        `/sign-in?code=${await issueCode(admin, { role: 'parent', studentId: classmateId })}`,
+    );
 
     await pressButton(page, 'Add');
 
@@ -86,7 +108,10 @@ test('an invite link adds a second child to a signed-in parent', async ({ backen
     await expect(page.getByRole('dialog')).toBeHidden();
 });
 
-test('after confirming the address, a parent resets a forgotten password', async ({ backend, openApp }) => {
+test('after confirming the address, a parent resets a forgotten password', async ({
+    backend,
+    openApp,
+}) => {
     const { parent } = await createSchool(backend);
     const oldDevice = await openApp(parent, '/more/settings');
     await pressButton(oldDevice, 'Confirm your e-mail');
@@ -107,11 +132,17 @@ test('after confirming the address, a parent resets a forgotten password', async
     await expect(findButton(oldDevice, 'Sign in')).toBeVisible();
 });
 
-test('the owner of a mailbox claims its unconfirmed address with a new invite', async ({ backend, openApp }) => {
+test('the owner of a mailbox claims its unconfirmed address with a new invite', async ({
+    backend,
+    openApp,
+}) => {
     const { admin, otherParent, studentId } = await createSchool(backend);
     const { email } = otherParent;
     const page = await openApp(null);
-    await redeemCode(page, await issueCode(admin, { role: 'parent', studentId }), { ...createCredentials(), email });
+    await redeemCode(page, await issueCode(admin, { role: 'parent', studentId }), {
+        ...createCredentials(),
+        email,
+    });
 
     await pressButton(page, 'This address is mine');
     await expect(findButton(page, 'Confirm')).toBeVisible();
@@ -121,7 +152,10 @@ test('the owner of a mailbox claims its unconfirmed address with a new invite', 
     await expect(findText(page, 'Ana · II-3')).toBeVisible();
 });
 
-test('the chosen script applies at once and is stored on the device and the account', async ({ backend, openApp }) => {
+test('the chosen script applies at once and is stored on the device and the account', async ({
+    backend,
+    openApp,
+}) => {
     const { parent } = await createSchool(backend);
     const page = await openApp(parent, '/more/settings');
 

@@ -3,10 +3,17 @@ import { createSchool, createStudent } from '../support/school';
 import { fillField, findText, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
-test("an admin mails a class's invites and prints slips for the rest", async ({ backend, openApp }) => {
+test("an admin mails a class's invites and prints slips for the rest", async ({
+    backend,
+    openApp,
+}) => {
     const { admin, classId } = await createSchool(backend);
     const email = 'mirjana.zec@example.org';
-    await admin.post('/guardian-contacts', { studentId: await createStudent(backend, classId, 'Iva Zec'), fullName: 'Mirjana Zec', email });
+    await admin.post('/guardian-contacts', {
+        studentId: await createStudent(backend, classId, 'Iva Zec'),
+        fullName: 'Mirjana Zec',
+        email,
+    });
     await createStudent(backend, classId, 'Vuk Erić');
     const page = await openApp(admin, `/setup/invites?classId=${classId}`);
 
@@ -22,7 +29,10 @@ test("an admin mails a class's invites and prints slips for the rest", async ({ 
     await expect(findText(page, 'Invited: 2')).toBeVisible();
 });
 
-test("unlinking takes the child off the parent's open screen until a new code is added", async ({ backend, openApp }) => {
+test("unlinking takes the child off the parent's open screen until a new code is added", async ({
+    backend,
+    openApp,
+}) => {
     const { admin, parent, studentId } = await createSchool(backend);
     const parentPage = await openApp(parent);
     await expect(findText(parentPage, 'Ana · II-3')).toBeVisible();
@@ -32,7 +42,11 @@ test("unlinking takes the child off the parent's open screen until a new code is
     await pressButton(adminPage, 'Unlink');
     await expect(findText(parentPage, 'No school linked')).toBeVisible();
 
-    await fillField(parentPage, 'Invite code', await issueCode(admin, { role: 'parent', studentId }));
+    await fillField(
+        parentPage,
+        'Invite code',
+        await issueCode(admin, { role: 'parent', studentId }),
+    );
     await pressButton(parentPage, 'Add a code');
     await expect(findText(parentPage, 'Ana · II-3')).toBeVisible();
 });

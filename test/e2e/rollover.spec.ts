@@ -13,10 +13,14 @@ async function decideOutcomes(page, outcomesByName) {
     await pressButton(page, 'Preview');
 }
 
-test('the preview accounts for 30 students, and the undecided one is settled in a second run', async ({ backend, openApp }) => {
+test('the preview accounts for 30 students, and the undecided one is settled in a second run', async ({
+    backend,
+    openApp,
+}) => {
     const { admin, parent, classId } = await createSchool(backend);
     await createStudent(backend, classId, 'Vuk Erić');
-    for (let index = 0; index < 27; index += 1) await createStudent(backend, classId, `Iva Zec${index}`);
+    for (let index = 0; index < 27; index += 1)
+        await createStudent(backend, classId, `Iva Zec${index}`);
     const parentPage = await openApp(parent);
     await expect(findText(parentPage, 'Ana · II-3')).toBeVisible();
     const page = await openApp(admin, '/setup/new-year');
@@ -24,7 +28,9 @@ test('the preview accounts for 30 students, and the undecided one is settled in 
     await decideOutcomes(page, { Babić: 'Repeats', Erić: 'Leaves', Kovač: 'Undecided' });
     const preview = page.getByRole('dialog');
     await expect(preview).toContainText('30 students');
-    await expect(preview).toContainText(/27\s*Promoted\s*1\s*Repeats.*1\s*Leaves.*1\s*Undecided\s*Ana Kovač/);
+    await expect(preview).toContainText(
+        /27\s*Promoted\s*1\s*Repeats.*1\s*Leaves.*1\s*Undecided\s*Ana Kovač/,
+    );
     await pressButton(page, 'Start 2027/28');
     await expect(findText(page, 'Close 2026/27?')).toBeVisible();
     await pressButton(page, 'Start 2027/28');

@@ -77,9 +77,7 @@ export default function AccountSection({ linkedCode }: Props): ReactNode {
             </ListCard>
             {sheetName === 'code' ? <AddCodeSheet code={linkedCode} onClose={closeSheet} /> : null}
             {sheetName === 'name' ? <NameSheet onClose={closeSheet} /> : null}
-            {sheetName === 'email' ? (
-                <EmailSheet onClose={closeSheet} />
-            ) : null}
+            {sheetName === 'email' ? <EmailSheet onClose={closeSheet} /> : null}
             {sheetName === 'password' ? <PasswordSheet onClose={closeSheet} /> : null}
             {emailToConfirm ? (
                 <EmailCodeSheet

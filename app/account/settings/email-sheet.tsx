@@ -30,14 +30,27 @@ export default function EmailSheet({ onClose }: Props): ReactNode {
         onClose();
     }
 
-    const footer = <SaveButton label={t('account.sendCode')} onPress={() => submitForm(form, sendCode)} />;
+    const footer = (
+        <SaveButton label={t('account.sendCode')} onPress={() => submitForm(form, sendCode)} />
+    );
     return (
         <Sheet title={t('settings.changeEmail')} footer={footer} onClose={onClose}>
             <AppText color="muted">{t('settings.changeEmailMessage')}</AppText>
             <EmailField control={form.control} name="email" />
-            <PasswordField control={form.control} name="password" label={t('account.password')} autoComplete="current-password" />
+            <PasswordField
+                control={form.control}
+                name="password"
+                label={t('account.password')}
+                autoComplete="current-password"
+            />
             <FormError control={form.control} />
-            {newEmail ? <EmailCodeSheet email={newEmail} onSubmit={confirmNewEmail} onClose={() => setNewEmail(null)} /> : null}
+            {newEmail ? (
+                <EmailCodeSheet
+                    email={newEmail}
+                    onSubmit={confirmNewEmail}
+                    onClose={() => setNewEmail(null)}
+                />
+            ) : null}
         </Sheet>
     );
 }

@@ -30,7 +30,12 @@ function RequestCodeForm({ email, onCodeSent }: RequestCodeProps): ReactNode {
     return (
         <>
             <AppText color="muted">{t('account.forgotPasswordHint')}</AppText>
-            <EmailField control={form.control} name="email" enterKeyHint="send" onSubmitEditing={sendCode} />
+            <EmailField
+                control={form.control}
+                name="email"
+                enterKeyHint="send"
+                onSubmitEditing={sendCode}
+            />
             <FormError control={form.control} />
             <Button label={t('account.sendCode')} onPress={sendCode} />
         </>
@@ -54,7 +59,15 @@ function NewPasswordForm({ email, keepSignedIn }: NewPasswordProps): ReactNode {
         <>
             <AppText color="muted">{t('account.resetCodeSentTo', { email })}</AppText>
             <CodeField control={form.control} name="emailCode" label={t('account.emailCode')} />
-            <PasswordField control={form.control} name="password" label={t('account.newPassword')} hint={t('account.newPasswordHint')} autoComplete="new-password" enterKeyHint="go" onSubmitEditing={savePassword} />
+            <PasswordField
+                control={form.control}
+                name="password"
+                label={t('account.newPassword')}
+                hint={t('account.newPasswordHint')}
+                autoComplete="new-password"
+                enterKeyHint="go"
+                onSubmitEditing={savePassword}
+            />
             <FormError control={form.control} />
             <Button label={t('account.saveAndSignIn')} onPress={savePassword} />
             <Banner tone="gold" message={t('account.noResetMail')} />
@@ -69,9 +82,20 @@ export default function ForgotPassword({ email, keepSignedIn, onCancel }: Props)
     const [recipientEmail, setRecipientEmail] = useState<string | null>(null);
     return (
         <>
-            <AppText variant="title" role="heading" aria-level={2}>{t('account.setPassword')}</AppText>
-            {recipientEmail ? <NewPasswordForm email={recipientEmail} keepSignedIn={keepSignedIn} /> : <RequestCodeForm email={email} onCodeSent={setRecipientEmail} />}
-            <Button variant="text" icon="chevron-left" label={t('common.back')} onPress={onCancel} />
+            <AppText variant="title" role="heading" aria-level={2}>
+                {t('account.setPassword')}
+            </AppText>
+            {recipientEmail ? (
+                <NewPasswordForm email={recipientEmail} keepSignedIn={keepSignedIn} />
+            ) : (
+                <RequestCodeForm email={email} onCodeSent={setRecipientEmail} />
+            )}
+            <Button
+                variant="text"
+                icon="chevron-left"
+                label={t('common.back')}
+                onPress={onCancel}
+            />
         </>
     );
 }

@@ -35,7 +35,13 @@ function SignInForms({ linkedCode }: { linkedCode: string }): ReactNode {
     }
 
     if (resetEmail !== null) {
-        return <ForgotPassword email={resetEmail} keepSignedIn={keepSignedIn} onCancel={() => setResetEmail(null)} />;
+        return (
+            <ForgotPassword
+                email={resetEmail}
+                keepSignedIn={keepSignedIn}
+                onCancel={() => setResetEmail(null)}
+            />
+        );
     }
 
     // A phone always keeps the session.
@@ -67,7 +73,11 @@ function SignInForms({ linkedCode }: { linkedCode: string }): ReactNode {
                     {keepSignedInRow}
                 </RedeemForm>
             )}
- <Button variant="text" label={t('account.forgotPassword')} onPress={startPasswordReset} />
+            <Button
+                variant="text"
+                label={t('account.forgotPassword')}
+                onPress={startPasswordReset}
+            />
         </>
     );
 }

@@ -81,8 +81,12 @@ export default function InviteSheet({ person, invitee, onClose }: Props): ReactN
                     onPress={() => setFormName('guardian')}
                 />
             ) : null}
-{formName === 'guardian' ? <GuardianForm person={person} invitee={invitee} onClose={onClose} /> : null}
-{formName === 'mail' ? <MailInviteForm {...sheet} invite={invite} email={invitee.email} /> : null}
+            {formName === 'guardian' ? (
+                <GuardianForm person={person} invitee={invitee} onClose={onClose} />
+            ) : null}
+            {formName === 'mail' ? (
+                <MailInviteForm {...sheet} invite={invite} email={invitee.email} />
+            ) : null}
         </Sheet>
     );
 }

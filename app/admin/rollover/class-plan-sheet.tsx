@@ -1,5 +1,6 @@
 import {
-    formatSurnameFirst, nextClassSchema,
+    formatSurnameFirst,
+    nextClassSchema,
     suggestNextClassName,
     type PlannedClass,
     type YearDecision,

@@ -19,6 +19,7 @@ export default function NextYearForm({ year, onSubmit, onClose }: Props): ReactN
             onSubmit={onSubmit}
             onClose={onClose}
         >
-            <YearFields control={form.control} /></FormSheet>
+            <YearFields control={form.control} />
+        </FormSheet>
     );
 }

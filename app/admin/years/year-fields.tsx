@@ -15,7 +15,14 @@ export default function YearFields({ control }: Props): ReactNode {
         <>
             <TextField control={control} name="label" label={t('setup.years.label')} />
             {DATE_FIELDS.map((name) => (
-                <DateTimeField key={name} control={control} name={name} mode="date" label={t(`setup.years.${name}`)} hint={name === 'endDate' ? t('setup.years.endDateHint') : undefined} />
+                <DateTimeField
+                    key={name}
+                    control={control}
+                    name={name}
+                    mode="date"
+                    label={t(`setup.years.${name}`)}
+                    hint={name === 'endDate' ? t('setup.years.endDateHint') : undefined}
+                />
             ))}
         </>
     );

@@ -66,7 +66,7 @@ function drawDescription(
     const width = document.page.width - 2 * PDF_MARGIN - CODE_COLUMN_WIDTH - COLUMN_GAP;
     const bottom = top + document.page.height / SLIPS_PER_PAGE - SLIP_PADDING;
     const addressee = [slip.guardianName, getRoleLabel(slip.role, language)].filter(Boolean);
-const details = [slip.className, slip.schoolName].filter(Boolean);
+    const details = [slip.className, slip.schoolName].filter(Boolean);
     const { host } = new URL(publicUrl);
 
     function drawParagraph(text: string, style: TextStyle, marginBottom: number): void {

@@ -15,7 +15,7 @@ export default defineTexts(
         join: 'Join',
         redeemPasswordHint: `At least ${MIN_PASSWORD_LENGTH} characters. If you already use Zvono, enter your current password.`,
         claimHint:
-            'Lost the password and never confirmed this address? Prove that it is yours to start a new account with this code.',
+            'Lost the password and never confirmed this address? Prove that it is yours to start a new account with this code and the password above.',
         claimEmail: 'This address is mine',
         forgotPassword: 'Forgot your password?',
         forgotPasswordHint: 'We will e-mail you a code for setting a new one.',
@@ -56,7 +56,7 @@ export default defineTexts(
         join: 'Придружи се',
         redeemPasswordHint: `Најмање ${MIN_PASSWORD_LENGTH} знакова. Ако већ користите Звоно, унесите постојећу лозинку.`,
         claimHint:
-            'Не знате лозинку, а адресу никада нисте потврдили? Докажите да је ваша и отворите нови налог са овим кодом.',
+            'Не знате лозинку, а адресу никада нисте потврдили? Докажите да је ваша и отворите нови налог са овим кодом и унесеном лозинком.',
         claimEmail: 'Ово је моја адреса',
         forgotPassword: 'Заборавили сте лозинку?',
         forgotPasswordHint: 'Послаћемо вам имејлом код за постављање нове.',

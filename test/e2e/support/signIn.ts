@@ -8,7 +8,12 @@ export async function fillCredentials(page: Page, { email, password }: Credentia
     await fillField(page, 'Password', password);
 }
 
-export async function redeemCode(page: Page, code: string, credentials: Credentials, fullName = '') {
+export async function redeemCode(
+    page: Page,
+    code: string,
+    credentials: Credentials,
+    fullName = '',
+) {
     await openTab(page, 'I have a code');
     await fillField(page, 'Invite code', code);
     await fillField(page, 'Your name', fullName);

@@ -30,8 +30,16 @@ describe('deleting an account', () => {
     test('removes the profile, guardianships, push tokens and reminders', async () => {
         const { parent, schoolId } = school;
         const deviceToken = randomUUID();
-        await queryRows("select set_push_token(sha256($1), 'ios', $2)", [parent.token, deviceToken]);
-        await insertRow('calendar_events', { schoolId, ownerProfileId: parent.profileId, title: 'Dentist', startAt: school.today });
+        await queryRows("select set_push_token(sha256($1), 'ios', $2)", [
+            parent.token,
+            deviceToken,
+        ]);
+        await insertRow('calendar_events', {
+            schoolId,
+            ownerProfileId: parent.profileId,
+            title: 'Dentist',
+            startAt: school.today,
+        });
         const listRows = () =>
             queryRows(
                 `select from profiles where id = $1
@@ -60,30 +68,40 @@ describe('deleting an account', () => {
 
         await deleteAccount(school.parent);
 
-        expect(await listMessages(school.classTeacher, school.conversationId)).toMatchObject([{ body: 'Ana is ill.', senderId: null }]);
+        expect(await listMessages(school.classTeacher, school.conversationId)).toMatchObject([
+            { body: 'Ana is ill.', senderId: null },
+        ]);
     });
 
-    test("removes the parent's name from the recipient's conversations and alerts", async () => {
+    test.each(['/conversations', '/notifications'])("removes its name from a teacher's %s", async (path) => {
+        const readText = async () => JSON.stringify((await school.classTeacher.get(path)).body);
         await postMessage(school.parent, school.conversationId, 'Ana is ill.');
+        expect(await readText()).toContain('Milica');
 
         await deleteAccount(school.parent);
 
-        for (const path of ['/conversations', '/notifications']) {
-            const { status, body } = await school.classTeacher.get(path);
-            expect(status).toBe(200);
-            expect(JSON.stringify(body)).not.toContain('Milica');
-        }
+        expect(await readText()).not.toContain('Milica');
     });
 
     test("keeps the school's staff, student and grade records", async () => {
         const { admin, teacher, student, studentId, subjectId, today } = school;
-        await teacher.post('/grades', { studentId, subjectId, value: 5, kind: 'oral', date: today });
+        await teacher.post('/grades', {
+            studentId,
+            subjectId,
+            value: 5,
+            kind: 'oral',
+            date: today,
+        });
 
         await deleteAccount(teacher);
         await deleteAccount(student);
 
-        expect((await admin.get('/staff')).body.items).toContainEqual(expect.objectContaining({ id: teacher.staffId, profileId: null }));
-        expect((await admin.get('/students')).body.items).toContainEqual(expect.objectContaining({ id: studentId, profileId: null }));
+        expect((await admin.get('/staff')).body.items).toContainEqual(
+            expect.objectContaining({ id: teacher.staffId, profileId: null }),
+        );
+        expect((await admin.get('/students')).body.items).toContainEqual(
+            expect.objectContaining({ id: studentId, profileId: null }),
+        );
         expect((await admin.get(`/grades?studentId=${studentId}`)).body.items).toHaveLength(1);
     });
 });
@@ -100,13 +118,19 @@ describe("a school's last admin", () => {
     });
 
     test('cannot be retired', async () => {
-        const { status } = await school.admin.patch(`/staff/${school.admin.staffId}`, { retired: true });
+        const { status } = await school.admin.patch(`/staff/${school.admin.staffId}`, {
+            retired: true,
+        });
 
         expect(status).toBe(422);
     });
 
     test('is not relieved by an admin who has no login', async () => {
-        await insertRow('staff', { schoolId: school.schoolId, fullName: 'Dejan Lukić', role: 'admin' });
+        await insertRow('staff', {
+            schoolId: school.schoolId,
+            fullName: 'Dejan Lukić',
+            role: 'admin',
+        });
 
         expect((await deleteAccount(school.admin)).body.code).toBe('last_admin');
     });

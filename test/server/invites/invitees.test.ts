@@ -66,6 +66,15 @@ describe('the invitee list', () => {
         expect(await listGuardians()).toMatchObject([{ status: 'joined' }]);
     });
 
+    test('drops an unlinked guardian, so that a bulk invite skips them', async () => {
+        await addContact('Milica K.', school.parent.email);
+        const [guardian] = await listGuardians();
+
+        await school.admin.delete(`/guardianships/${guardian.id}`);
+
+        expect(await listGuardians()).toEqual([]);
+    });
+
     test('has no addresses for the class teacher', async () => {
         expect(await listGuardians(school.classTeacher)).toMatchObject([
             { status: 'joined', email: null },

@@ -40,7 +40,7 @@ async function verifyInviteCode(
     code: string,
 ): Promise<void> {
     const networkKey = getNetworkKey(request);
- const limitKeys = { inviteCodePerNetwork: networkKey, inviteCodePerNetworkDaily: networkKey };
+    const limitKeys = { inviteCodePerNetwork: networkKey, inviteCodePerNetworkDaily: networkKey };
     const invite = await attemptLimiter.countFailure(limitKeys, async () => {
         const sql = `select id from invite_codes where ${IS_REDEEMABLE}`;
         return (await ownerPool.query(sql, [hashSecret(code)])).rows.at(0);

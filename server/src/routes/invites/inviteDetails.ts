@@ -38,7 +38,7 @@ const ROLE_LABELS: Record<Role, LocalizedText> = {
     admin: { en: 'Administrator', sr: 'Администратор' },
 };
 
-/** The label that precedes `personName`. */
+/** Returns the label that precedes `personName`. */
 export function getRoleLabel(role: Role, language: Language): string {
     return localizeText(ROLE_LABELS[role], language);
 }
