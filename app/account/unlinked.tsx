@@ -5,7 +5,6 @@ import CodeField from '@/components/account/CodeField';
 import FormError from '@/components/forms/FormError';
 import { submitForm } from '@/components/forms/submitForm';
 import Column from '@/components/layout/Column';
-import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
 import { useSchemaForm } from '@/hooks/use-schema-form';
@@ -41,15 +40,14 @@ export default function UnlinkedScreen(): ReactNode {
             <FormError control={form.control} />
             <Column gap="xxs">
                 <Button label={t('account.addCode')} onPress={submitCode} />
-                <Row wrap spread>
-                    <Button
-                        variant="text"
-                        icon="cog-outline"
-                        label={t('settings.title')}
-                        onPress={() => openScreen('Settings')}
-                    />
-                    <SignOutButton variant="text" />
-                </Row>
+
+                <Button
+                    variant="text"
+                    icon="cog-outline"
+                    label={t('settings.title')}
+                    onPress={() => openScreen('Settings')}
+                />
+                <SignOutButton variant="text" />
             </Column>
         </BrandPage>
     );

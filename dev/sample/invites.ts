@@ -69,19 +69,17 @@ export async function seedInvites(context: SampleContext): Promise<void> {
         email: 'ivan.kovac@zvono.test',
     });
 
-    const classmates = await transaction.queryRows<{
+    const students = await transaction.queryRows<{
         schoolId: string;
         studentId: string;
         surname: string;
     }>(
         `select school_id as "schoolId", id as "studentId", surname from students
-         where school_id = any($1) and id <> all($2) order by student_no, sort_key`,
-        [
-            [grammarSchool.id, musicSchool.id],
-            [grammarSchool.childId, musicSchool.childId],
-        ],
+         where school_id = any($1) and id not in (select student_id from guardianships)
+         order by student_no, sort_key`,
+        [[grammarSchool.id, musicSchool.id]],
     );
-    for (const [index, { surname, ...student }] of classmates.entries()) {
+    for (const [index, { surname, ...student }] of students.entries()) {
         const fullName = `${GUARDIAN_GIVEN_NAMES[index % GUARDIAN_GIVEN_NAMES.length]} ${surname}`;
         const guardian = { ...student, fullName, email: buildEmail(fullName, index) };
         await insertGuardian(context, guardian, STATUS_CYCLE[index % STATUS_CYCLE.length]);

@@ -50,7 +50,7 @@ export default function PreviewSheet({
                 <Banner
                     message={t('rollover.stillRunning', {
                         ...labels,
-                        date: formatDate(sourceYear.endDate, 'long'),
+                        date: formatDate(sourceYear.endDate, 'numeric'),
                     })}
                 />
             ) : null}

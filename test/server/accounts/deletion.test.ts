@@ -73,15 +73,18 @@ describe('deleting an account', () => {
         ]);
     });
 
-    test.each(['/conversations', '/notifications'])("removes its name from a teacher's %s", async (path) => {
-        const readText = async () => JSON.stringify((await school.classTeacher.get(path)).body);
-        await postMessage(school.parent, school.conversationId, 'Ana is ill.');
-        expect(await readText()).toContain('Milica');
+    test.each(['/conversations', '/notifications'])(
+        "removes its name from a teacher's %s",
+        async (path) => {
+            const readText = async () => JSON.stringify((await school.classTeacher.get(path)).body);
+            await postMessage(school.parent, school.conversationId, 'Ana is ill.');
+            expect(await readText()).toContain('Milica');
 
-        await deleteAccount(school.parent);
+            await deleteAccount(school.parent);
 
-        expect(await readText()).not.toContain('Milica');
-    });
+            expect(await readText()).not.toContain('Milica');
+        },
+    );
 
     test("keeps the school's staff, student and grade records", async () => {
         const { admin, teacher, student, studentId, subjectId, today } = school;
