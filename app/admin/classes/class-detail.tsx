@@ -58,9 +58,9 @@ export default function ClassDetailScreen(): ReactNode {
     const isEditable = year?.isOpen ?? false;
     const Panel = tab === 'subjects' ? ClassSubjectsPanel : ClassStudentsPanel;
 
-    const header = summary ? (
+    const renderHeader = (actions: ReactNode): ReactNode => (
         <>
-            <ClassCard summary={summary} />
+            {summary ? <ClassCard summary={summary} /> : null}
             {isEditable ? null : (
                 <Banner tone="neutral" icon="lock-outline" message={t('setup.years.closedHint')} />
             )}
@@ -69,8 +69,9 @@ export default function ClassDetailScreen(): ReactNode {
                 value={tab}
                 onChange={setTab}
             />
+            {isEditable ? actions : null}
         </>
-    ) : null;
+    );
 
     return (
         <Page
@@ -96,7 +97,7 @@ export default function ClassDetailScreen(): ReactNode {
                             subjects={subjects}
                             students={students}
                             isEditable={isEditable}
-                            header={header}
+                            renderHeader={renderHeader}
                         />
                     ) : (
                         <EmptyState icon="human-male-board" title={t('setup.classes.missing')} />

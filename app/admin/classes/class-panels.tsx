@@ -20,7 +20,8 @@ type ClassPanelProps = {
     subjects: Subject[];
     students: Student[];
     isEditable: boolean;
-    header: ReactNode;
+    /** The class's card and tabs, followed by the panel's own buttons. */
+    renderHeader: (actions: ReactNode) => ReactNode;
 };
 
 export function ClassSubjectsPanel({
@@ -28,7 +29,7 @@ export function ClassSubjectsPanel({
     subjects,
     students,
     isEditable,
-    header,
+    renderHeader,
 }: ClassPanelProps): ReactNode {
     const { t } = useTranslation();
     const [editor, setEditor] = useState<{ subject?: Subject }>();
@@ -85,12 +86,7 @@ export function ClassSubjectsPanel({
             <RecordList
                 view={view}
                 items={subjects}
-                header={
-                    <>
-                        {header}
-                        {isEditable ? actions : null}
-                    </>
-                }
+                header={renderHeader(actions)}
                 empty={
                     <EmptyState
                         icon="book-open-variant"
@@ -118,7 +114,7 @@ export function ClassStudentsPanel({
     schoolClass,
     students,
     isEditable,
-    header,
+    renderHeader,
 }: ClassPanelProps): ReactNode {
     const { t } = useTranslation();
     const view = useStudentView();
@@ -132,12 +128,7 @@ export function ClassStudentsPanel({
         <RecordList
             view={view}
             items={students}
-            header={
-                <>
-                    {header}
-                    {isEditable ? actions : null}
-                </>
-            }
+            header={renderHeader(actions)}
             empty={
                 <EmptyState
                     icon="account-school-outline"

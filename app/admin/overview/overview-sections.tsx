@@ -1,4 +1,4 @@
-import type { ClassSummary, Lesson } from '@zvono/contract';
+import type { ClassSummary } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
@@ -12,17 +12,9 @@ import type { SchoolAttendance } from '@/hooks/use-absences';
 import { openScreen } from '@/src/navigation/navigate';
 import { mapQuery, type QueryState } from '@/src/utils/queryState';
 import { joinDetails } from '@/src/utils/text';
+import { openRollCall } from '../../teacher/roll-call/open-roll-call';
 
 type ClassesProps = { classes: ClassSummary[] };
-
-function openRollCall({ subjectId, date, lessonNo, studentId }: Lesson): void {
-    openScreen('RollCall', {
-        subjectId,
-        date,
-        lessonNo: String(lessonNo),
-        studentId: studentId ?? undefined,
-    });
-}
 
 export function MissingRolls({ query }: { query: QueryState<SchoolAttendance> }): ReactNode {
     const { t } = useTranslation();

@@ -1,15 +1,19 @@
-import { schoolYearSchema, suggestSchoolYear, type SchoolYear } from '@zvono/contract';
+import {
+    schoolYearSchema,
+    suggestFirstYear,
+    suggestNextYear,
+    type SchoolYear,
+} from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import DateTimeField from '@/components/forms/DateTimeField';
 import FormSheet from '@/components/forms/FormSheet';
-import TextField from '@/components/forms/TextField';
 import { useToday } from '@/hooks/use-clock';
 import { useSave } from '@/hooks/use-save';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useYears } from '@/hooks/use-school';
 import { useMembership } from '@/hooks/use-session';
 import { yearsApi } from '@/src/services/schoolApi';
+import YearFields from './year-fields';
 
 const RESOURCES = ['school-years'];
 
@@ -18,12 +22,13 @@ type Props = { year?: SchoolYear; onClose: () => void };
 export default function YearForm({ year, onClose }: Props): ReactNode {
     const { t } = useTranslation();
     const { schoolId } = useMembership();
-    const suggestedYear = suggestSchoolYear(useYears().data ?? [], useToday());
+    const today = useToday();
+    const latestYear = useYears().data?.at(0);
+    const suggestedYear = latestYear ? suggestNextYear(latestYear) : suggestFirstYear(today);
     const createYear = useSave(yearsApi.create, RESOURCES);
     const updateYear = useSave(yearsApi.update, RESOURCES);
     const deleteYear = useSave(yearsApi.remove, RESOURCES);
     const form = useSchemaForm(schoolYearSchema, year ?? { ...suggestedYear, schoolId });
-    const { control } = form;
     return (
         <FormSheet
             title={t(year ? 'setup.years.edit' : 'setup.years.add')}
@@ -34,26 +39,7 @@ export default function YearForm({ year, onClose }: Props): ReactNode {
             onDelete={year && (() => deleteYear(year.id))}
             onClose={onClose}
         >
-            <TextField control={control} name="label" label={t('setup.years.label')} />
-            <DateTimeField
-                control={control}
-                name="startDate"
-                mode="date"
-                label={t('setup.years.startDate')}
-            />
-            <DateTimeField
-                control={control}
-                name="termSplit"
-                mode="date"
-                label={t('setup.years.termSplit')}
-            />
-            <DateTimeField
-                control={control}
-                name="endDate"
-                mode="date"
-                label={t('setup.years.endDate')}
-                hint={t('setup.years.endDateHint')}
-            />
+            <YearFields control={form.control} />
         </FormSheet>
     );
 }

@@ -1,20 +1,12 @@
-import { addDays, type IsoDate } from '../core';
+import type { IsoDate } from '../core';
 import type { SchoolYearInput } from './schemas';
-import type { SchoolYear } from './types';
 
-/** September to August: the year after the latest one, or else the one that `today` prepares or is in. */
-export function suggestSchoolYear(years: SchoolYear[], today: IsoDate): SchoolYearInput {
-    const latestEndDate = years
-        .map(({ endDate }) => endDate)
-        .sort()
-        .at(-1);
-    const currentStartYear = Number(today.slice(0, 4)) - (today.slice(5) < '07-01' ? 1 : 0);
-    const startYear = Math.max(currentStartYear, Number(latestEndDate?.slice(0, 4) ?? 0));
-    const september = `${startYear}-09-01`;
+/** September to August. From July on it is the coming year. */
+export function suggestFirstYear(today: IsoDate): SchoolYearInput {
+    const startYear = Number(today.slice(0, 4)) - (today.slice(5) < '07-01' ? 1 : 0);
     return {
         label: `${startYear}/${String(startYear + 1).slice(2)}`,
-        startDate:
-            latestEndDate && latestEndDate >= september ? addDays(latestEndDate, 1) : september,
+        startDate: `${startYear}-09-01`,
         termSplit: `${startYear + 1}-01-20`,
         endDate: `${startYear + 1}-08-31`,
     };

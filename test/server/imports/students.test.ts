@@ -206,3 +206,14 @@ test('a finished year takes no import', async () => {
             .code,
     ).toBe('year_closed');
 });
+
+test('an exported list imports as unchanged', async () => {
+    const school = await createImportedSchool();
+    const exported = await school.admin.get(`/exports/students?yearId=${school.yearId}`);
+    expect((await postImport(school, 'students', exported.body)).body.counts).toEqual({
+        new: 0,
+        changed: 0,
+        unchanged: 5,
+        invalid: 0,
+    });
+});
