@@ -43,7 +43,7 @@ export default defineTexts(
             noTimetable: 'No timetable yet',
             noTimetableHint: 'Lessons appear here as soon as the school enters them.',
             noLessons: 'No lessons',
-            noLessonsHint: 'The timetable has none on this day.',
+            noLessonsHint: 'Nothing is scheduled.',
         },
     },
     {
