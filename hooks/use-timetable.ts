@@ -10,7 +10,7 @@ import { defineQuery, useApiQuery } from './use-api-query';
 import { useActiveStaff, useActiveStudent, useMembership } from './use-session';
 
 /** Every resource that a Timetable is built from. */
-export const TIMETABLE_RESOURCES = [
+const TIMETABLE_RESOURCES = [
     'timetable-slots',
     'bell-schedules',
     'class-shifts',

@@ -26,7 +26,9 @@ begin
     end;
     result."teacherId" := target_teacher_id;
     result.slots := (select coalesce(json_agg(item), '[]') from (
-        select s.id, s.class_id as "classId", c.name as "className", s.weekday,
+        select s.id, s.class_id as "classId", s.weekday,
+            -- As a join, this is planned as a scan of every school's classes.
+            (select name from classes where id = s.class_id) as "className",
             s.lesson_no as "lessonNo", to_char(s.start_time, 'HH24:MI') as start,
             to_char(s.end_time, 'HH24:MI') as "end", s.room,
             s.subject_id as "subjectId", subjects.name as "subjectName",
@@ -36,9 +38,8 @@ begin
             (select full_name from students where id = s.student_id) as "studentName"
         from timetable_slots s
         join subjects on subjects.id = s.subject_id
-        join classes c on c.id = s.class_id
         where s.id = any(slot_ids)
-        order by s.weekday, s.lesson_no, c.name, subjects.name, s.start_time
+        order by s.weekday, s.lesson_no, "className", subjects.name, s.start_time
     ) item);
     result."bellSchedules" := (select coalesce(json_agg(item), '[]') from (
         select id, name, periods from bell_schedules
@@ -61,7 +62,7 @@ begin
             x.substitute_id as "substituteId",
             (select full_name from staff where id = x.substitute_id) as "substituteName"
         from lesson_changes x
-        where x.slot_id = any(slot_ids) and (
+        where x.class_id = any(class_ids) and x.slot_id = any(slot_ids) and (
             target_teacher_id is null or target_teacher_id in (x.substitute_id, (
                 select subjects.teacher_id
                 from timetable_slots s join subjects on subjects.id = s.subject_id
