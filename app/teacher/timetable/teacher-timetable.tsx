@@ -9,20 +9,11 @@ import { buildLessonEntry, type TimelineEntry } from '@/components/timetable/tim
 import { useSchoolClock } from '@/hooks/use-clock';
 import { useActiveStaff } from '@/hooks/use-session';
 import { useTeacherTimetable } from '@/hooks/use-timetable';
-import { openScreen } from '@/src/navigation/navigate';
 import { formatRoom } from '@/src/utils/lessonText';
 import { joinDetails } from '@/src/utils/text';
+import { openRollCall } from '../roll-call/open-roll-call';
 
 const MIN_WIDTH_FOR_ALL_DAYS = 1200;
-
-function openRollCall({ subjectId, date, lessonNo, studentId }: Lesson): void {
-    openScreen('RollCall', {
-        subjectId,
-        date,
-        lessonNo: String(lessonNo),
-        studentId: studentId ?? undefined,
-    });
-}
 
 function buildTeacherEntry(
     t: TFunction,
