@@ -7,13 +7,17 @@ export type SpreadsheetColumn = {
     title: string;
     /** In characters. */
     width: number;
-    /** A `date` column holds ISO dates. A `decimal` column shows two decimals. */
-    type?: 'date' | 'decimal';
+    /**
+     * A `date` column holds ISO dates. A `decimal` column shows two decimals. A `text` column also
+     * formats its empty cells, so that Excel keeps a typed 0042 as it is.
+     */
+    type?: 'date' | 'decimal' | 'text';
 };
 
 export type Worksheet = { name: string; columns: SpreadsheetColumn[]; rows: SpreadsheetValue[][] };
 
 function createCell(value: SpreadsheetValue, { type }: SpreadsheetColumn): Cell {
+    if (type === 'text') return { value: value?.toString(), type: String, format: '@' };
     if (value === null || !type) return value;
     return type === 'date'
         ? { value: new Date(value), format: 'dd.mm.yyyy' }
