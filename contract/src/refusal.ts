@@ -17,9 +17,6 @@ import { importsRefusals } from './imports/refusals';
 import { invitesRefusals } from './invites/refusals';
 import { linksRefusals } from './links/refusals';
 import { messagesRefusals } from './messages/refusals';
-import { newsRefusals } from './news/refusals';
-import { notificationsRefusals } from './notifications/refusals';
-import { readingRefusals } from './reading/refusals';
 import { recordBookRefusals } from './recordBook/refusals';
 import { rolloverRefusals } from './rollover/refusals';
 import { schoolRefusals } from './school/refusals';
@@ -38,9 +35,6 @@ export const REFUSALS = {
     ...invitesRefusals,
     ...linksRefusals,
     ...messagesRefusals,
-    ...newsRefusals,
-    ...notificationsRefusals,
-    ...readingRefusals,
     ...recordBookRefusals,
     ...rolloverRefusals,
     ...schoolRefusals,

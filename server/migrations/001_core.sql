@@ -82,3 +82,18 @@ language plpgsql security definer set search_path = zvono, pg_temp as $$
 begin
     perform graphile_worker.add_job(task_name, payload, max_attempts => 12);
 end $$;
+
+-- AFTER INSERT trigger that limits the rows sharing one value. Arguments: the column and the limit.
+create function enforce_row_limit() returns trigger
+language plpgsql security definer set search_path = zvono, pg_temp as $$
+declare
+    max_row_count constant integer := tg_argv[1];
+    row_count integer;
+begin
+    execute format('select count(*) from %I where %2$I = ($1).%2$I', tg_table_name, tg_argv[0])
+    into row_count using new;
+    if row_count > max_row_count then
+        perform raise_refusal('list_full', params => jsonb_build_object('max', max_row_count));
+    end if;
+    return null;
+end $$;

@@ -25,6 +25,8 @@ create policy manage_as_staff on reading_items using (
     subject_id = any((select get_taught_subject_ids())::uuid[])
     or school_id = any((select get_admin_school_ids())::uuid[])
 );
+create trigger enforce_row_limit after insert on reading_items
+    for each row execute function enforce_row_limit('subject_id', 100);
 call track_changes('reading_items', 'reading-items', 'class');
 
 create trigger copy_school_id before insert on reading_items

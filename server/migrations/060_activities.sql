@@ -1,18 +1,3 @@
--- AFTER INSERT trigger that limits the rows sharing one value. Arguments: the column and the limit.
-create function enforce_row_limit() returns trigger
-language plpgsql security definer set search_path = zvono, pg_temp as $$
-declare
-    max_row_count constant integer := tg_argv[1];
-    row_count integer;
-begin
-    execute format('select count(*) from %I where %2$I = ($1).%2$I', tg_table_name, tg_argv[0])
-    into row_count using new;
-    if row_count > max_row_count then
-        perform raise_refusal('list_full', params => jsonb_build_object('max', max_row_count));
-    end if;
-    return null;
-end $$;
-
 create table activities (
     id uuid primary key default gen_random_uuid(),
     school_id uuid not null default get_default_school_id() references schools,

@@ -1,3 +1,2 @@
 export * from './alerts';
 export * from './inbox';
-export * from './refusals';

@@ -1,3 +1,0 @@
-import type { RefusalTable } from '../core';
-
-export const notificationsRefusals = {} satisfies RefusalTable;

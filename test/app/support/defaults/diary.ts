@@ -1,1 +1,0 @@
-export function setDiaryDefaults(_api) {}

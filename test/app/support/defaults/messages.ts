@@ -1,1 +1,0 @@
-export function setMessagesDefaults(_api) {}
