@@ -1,9 +1,4 @@
-import {
-    ALL_ROLES,
-    type ScreenDefinition,
-    type ScreenName,
-    type ScreenTable,
-} from '@/src/navigation/types';
+import { ALL_ROLES, type ScreenDefinition, type ScreenName } from '@/src/navigation/types';
 import { absencesScreens } from './absences';
 import { accountScreens } from './account';
 import { activitiesScreens } from './activities';
@@ -25,7 +20,7 @@ import { setupScreens } from './setup';
 import { testsScreens } from './tests';
 import { timetableScreens } from './timetable';
 
-export const SCREENS = {
+export const SCREENS: Record<ScreenName, ScreenDefinition> = {
     ...absencesScreens,
     ...accountScreens,
     ...activitiesScreens,
@@ -47,4 +42,4 @@ export const SCREENS = {
     ...testsScreens,
     ...timetableScreens,
     More: { path: 'more', audiences: ALL_ROLES, load: () => import('../shell/more') },
-} as ScreenTable as Record<ScreenName, ScreenDefinition>;
+};

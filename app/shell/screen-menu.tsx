@@ -9,7 +9,7 @@ export default function ScreenMenu({ screens }: Props): ReactNode {
     return (
         <TileGrid>
             {screens.map((screen) => {
-                const Tile = SCREENS[screen]?.tile;
+                const Tile = SCREENS[screen].tile;
                 return Tile ? <Tile key={screen} /> : null;
             })}
         </TileGrid>

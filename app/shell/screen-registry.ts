@@ -19,7 +19,7 @@ export function listScreens(audience: Audience): ScreenName[] {
 }
 
 export function listTabs(audience: Audience): TabDefinition[] {
-    return NAVIGATION_BY_AUDIENCE[audience].tabs.filter((tab) => tab.screen in SCREENS);
+    return NAVIGATION_BY_AUDIENCE[audience].tabs;
 }
 
 /** The screens that can be pushed on any tab's stack. */
