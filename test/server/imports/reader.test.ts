@@ -203,3 +203,9 @@ test.each([
 ])('a value damaged by a spreadsheet is named: %j', async (row, expectedError) => {
     expect(listRowErrors(await previewStudents([HEADER, row]))).toEqual([expectedError]);
 });
+
+test('the template formats student numbers as text', async () => {
+    const entries = unzipSync((await school.admin.get('/imports/students/template')).body);
+    expect(strFromU8(entries['xl/worksheets/sheet1.xml'])).toMatch(/<c r="A900" s="\d+"\/>/);
+    expect(strFromU8(entries['xl/styles.xml'])).toMatch(/numFmtId="49"|formatCode="@"/);
+});
