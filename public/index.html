@@ -24,6 +24,10 @@
             * {
                 scrollbar-width: thin;
             }
+            :focus-visible {
+                outline: 2px solid var(--focus-ring);
+                outline-offset: 2px;
+            }
         </style>
     </head>
     <body>

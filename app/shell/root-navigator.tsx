@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { enableScreens } from 'react-native-screens';
 import { SessionContext } from '@/hooks/use-session';
 import { flushPendingNavigation, navigationRef } from '@/src/navigation/navigate';
 import { getTabRouteName } from '@/src/navigation/roleNavigation';
@@ -16,6 +17,9 @@ import ScreenHost from './screen-host';
 import { preloadScreens } from './screen-loader';
 import { createLinking, listScreens, listStackScreens, listTabs } from './screen-registry';
 import SessionEffects from './session-effects';
+
+// Off by default in a browser, where the controls of inactive tabs would then stay focusable.
+enableScreens();
 
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();

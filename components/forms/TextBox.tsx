@@ -2,7 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import Icon from '@/components/ui/Icon';
-import { CONTROL_HEIGHT, radii, spacing, TOUCH_TARGET, type IconName } from '@/src/theme';
+import {
+    CONTROL_HEIGHT,
+    MAX_FONT_SCALE,
+    radii,
+    scaleTextStyle,
+    spacing,
+    TOUCH_TARGET,
+    type IconName,
+} from '@/src/theme';
 
 export type TextBoxProps = Omit<TextInputProps, 'label'> & {
     /** The accessible name. */
@@ -18,8 +26,12 @@ export default function TextBox({ label, icon, action, style, ...props }: TextBo
             <TextInput
                 mode="outlined"
                 aria-label={label}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 {...props}
-                style={[props.multiline ? styles.multiline : styles.singleLine, style]}
+                style={scaleTextStyle(
+                    [styles.input, props.multiline ? styles.multiline : styles.singleLine, style],
+                    MAX_FONT_SCALE,
+                )}
                 outlineStyle={styles.outline}
                 contentStyle={[icon && styles.afterIcon, action ? styles.beforeAction : null]}
             />
@@ -35,6 +47,7 @@ export default function TextBox({ label, icon, action, style, ...props }: TextBo
 
 const styles = StyleSheet.create({
     box: { justifyContent: 'center' },
+    input: { fontSize: 16 },
     singleLine: { height: CONTROL_HEIGHT },
     multiline: { minHeight: 104 },
     outline: { borderRadius: radii.control },

@@ -7,20 +7,19 @@ import {
 } from '@zvono/contract';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import Icon from '@/components/ui/Icon';
 import Touchable from '@/components/ui/Touchable';
 import { useFormat } from '@/src/i18n/useFormat';
-import { spacing, useColors, useIsWide } from '@/src/theme';
+import { MAX_FONT_SCALE, spacing, useColors, useFontScale, useIsWide } from '@/src/theme';
 import OverviewCell from './OverviewCell';
 
 // The names and the cells scroll separately, so both need fixed sizes. They grow with the text.
 const ROW_HEIGHT = 48;
 const CELL_WIDTH = 52;
 const HEADER_HEIGHT = 104;
-const MAX_FONT_SCALE = 2;
 
 /** `rows` is not empty. */
 type Props = { rows: ClassOverviewRow[]; onOpenStudent: (studentId: string) => void };
@@ -53,7 +52,7 @@ export default function OverviewMatrix({ rows, onOpenStudent }: Props): ReactNod
     const { t } = useTranslation();
     const colors = useColors();
     const headerScroll = useRef<ScrollView>(null);
-    const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+    const scale = Math.min(Math.max(useFontScale(), 1), MAX_FONT_SCALE);
     const cellWidth = CELL_WIDTH * scale;
     const headerHeight = HEADER_HEIGHT * scale;
     const nameColumn = [

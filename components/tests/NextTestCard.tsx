@@ -43,7 +43,7 @@ function WeekStrip({ test, testDates, today }: Props): ReactNode {
                         <AppText
                             variant="small"
                             color={isTestDate ? 'onGold' : 'heroMuted'}
-                            allowFontScaling={false}
+                            maxFontSizeMultiplier={1}
                         >
                             {capitalizeText(formatDate(date, 'weekdayShort'))}
                         </AppText>

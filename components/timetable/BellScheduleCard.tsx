@@ -1,13 +1,13 @@
 import type { BellSchedule } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import Column from '@/components/layout/Column';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import Icon from '@/components/ui/Icon';
 import IconWell from '@/components/ui/IconWell';
+import { useFontScale } from '@/src/theme';
 import { formatTimes } from '@/src/utils/lessonText';
 import { joinDetails } from '@/src/utils/text';
 
@@ -17,7 +17,7 @@ type Props = { schedule: BellSchedule; isDefault: boolean; onPress: () => void }
 
 export default function BellScheduleCard({ schedule, isDefault, onPress }: Props): ReactNode {
     const { t } = useTranslation();
-    const minWidth = PERIOD_WIDTH * useWindowDimensions().fontScale;
+    const minWidth = PERIOD_WIDTH * useFontScale();
     const { name, periods } = schedule;
     return (
         <Card onPress={onPress}>

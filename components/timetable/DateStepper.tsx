@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import RoundButton from '@/components/ui/RoundButton';
+import { useFontScale } from '@/src/theme';
 
 const MIN_TITLE_WIDTH = 140;
 
@@ -18,7 +19,7 @@ type Props = {
 
 export default function DateStepper({ unit, title, subtitle, onStep, onReset }: Props): ReactNode {
     const { t } = useTranslation();
-    const { fontScale } = useWindowDimensions();
+    const fontScale = useFontScale();
     return (
         <Row wrap>
             <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>

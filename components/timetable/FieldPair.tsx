@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Row from '@/components/layout/Row';
+import { useFontScale } from '@/src/theme';
 
 const MIN_FIELD_WIDTH = 130;
 
@@ -8,7 +9,7 @@ type Props = { children: ReactNode };
 
 /** Two fields side by side, or one below the other when the text is large. */
 export default function FieldPair({ children }: Props): ReactNode {
-    const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
+    const flexBasis = MIN_FIELD_WIDTH * useFontScale();
     return (
         <Row wrap fill gap="sm">
             {Children.map(children, (child) => (

@@ -1,11 +1,12 @@
 import { countMinutesBetween } from '@zvono/contract';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Column from '@/components/layout/Column';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Icon from '@/components/ui/Icon';
+import { useFontScale } from '@/src/theme';
 import TimelineCard from './TimelineCard';
 import type { TimelineEntry } from './timelineEntries';
 
@@ -43,7 +44,7 @@ type Props = {
 
 /** One day's entries, with the longer gaps between them. */
 export default function Timeline({ entries, compact }: Props): ReactNode {
-    const { fontScale } = useWindowDimensions();
+    const fontScale = useFontScale();
     const isStacked = compact || fontScale > STACKED_FONT_SCALE;
     return (
         <Column gap={isStacked ? 'xs' : 'sm'}>

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import Icon from '@/components/ui/Icon';
 import IconWell from '@/components/ui/IconWell';
-import { spacing } from '@/src/theme';
+import { spacing, useFontScale } from '@/src/theme';
 import { formatTimes } from '@/src/utils/lessonText';
 import LessonMarks from './LessonMarks';
 import type { TimelineEntry } from './timelineEntries';
@@ -21,7 +21,7 @@ type Props = {
 
 export default function TimelineCard({ entry, stacked }: Props): ReactNode {
     const { t } = useTranslation();
-    const { fontScale } = useWindowDimensions();
+    const fontScale = useFontScale();
     const { cancelled, minutesLeft } = entry;
     const well = (
         <IconWell

@@ -1,13 +1,22 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { typography, useColors, type ColorName, type TextVariant, type Tone } from '@/src/theme';
+import {
+    MAX_FONT_SCALE,
+    scaleTextStyle,
+    typography,
+    useColors,
+    type ColorName,
+    type TextVariant,
+    type Tone,
+} from '@/src/theme';
 
-type Props = TextProps & {
+type Props = Omit<TextProps, 'allowFontScaling'> & {
     variant?: TextVariant;
     color?: ColorName;
     /** Overrides `color`. */
     tone?: Tone;
     align?: 'center' | 'right';
+    maxFontSizeMultiplier?: number;
 };
 
 export default function AppText({
@@ -15,6 +24,7 @@ export default function AppText({
     color = 'text',
     tone,
     align,
+    maxFontSizeMultiplier = MAX_FONT_SCALE,
     style,
     ...props
 }: Props): ReactNode {
@@ -22,13 +32,12 @@ export default function AppText({
     const textColor = tone ? colors.tones[tone].text : colors[color];
     return (
         <Text
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
             {...props}
-            style={[
-                typography[variant],
-                { color: textColor, textAlign: align, flexShrink: 1 },
-                style,
-            ]}
+            style={scaleTextStyle(
+                [typography[variant], { color: textColor, textAlign: align, flexShrink: 1 }, style],
+                maxFontSizeMultiplier,
+            )}
         />
     );
 }

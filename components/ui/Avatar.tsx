@@ -16,7 +16,7 @@ export default function Avatar({ name, size = 40, variant = 'well' }: Props): Re
             <AppText
                 variant="small"
                 color={variant === 'gold' ? 'onGold' : 'accent'}
-                allowFontScaling={false}
+                maxFontSizeMultiplier={1}
                 style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
             >
                 {getInitials(name)}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing, useIsWide, type IconName } from '@/src/theme';
+import { StyleSheet, View } from 'react-native';
+import { spacing, useFontScale, useIsWide, type IconName } from '@/src/theme';
 import AppText from './AppText';
 import Card from './Card';
 import IconWell from './IconWell';
@@ -11,7 +11,7 @@ type Props = { icon: IconName; title: string; subtitle?: string; onPress: () => 
 
 /** Goes in a TileGrid. */
 export default function MenuTile({ icon, title, subtitle, onPress }: Props): ReactNode {
-    const phoneColumnCount = useWindowDimensions().fontScale > SINGLE_COLUMN_FONT_SCALE ? 1 : 2;
+    const phoneColumnCount = useFontScale() > SINGLE_COLUMN_FONT_SCALE ? 1 : 2;
     const columnCount = useIsWide() ? 3 : phoneColumnCount;
     return (
         <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { spacing, type Tone } from '@/src/theme';
+import { StyleSheet } from 'react-native';
+import { spacing, useFontScale, type Tone } from '@/src/theme';
 import AppText from './AppText';
 import Card from './Card';
 
@@ -17,7 +17,7 @@ type Props = {
 
 /** Goes in a `<Row wrap fill>`. */
 export default function StatTile({ label, value, tone, onPress, selected }: Props): ReactNode {
-    const { fontScale } = useWindowDimensions();
+    const fontScale = useFontScale();
     const filterProps =
         selected === undefined ? {} : ({ role: 'checkbox', 'aria-checked': selected } as const);
     return (

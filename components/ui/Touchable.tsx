@@ -6,6 +6,7 @@ import {
     type StyleProp,
     type ViewStyle,
 } from 'react-native';
+import { getKeyboardPressProps } from './keyboardPress';
 
 type Props = Omit<PressableProps, 'style' | 'onPress'> & {
     style?: StyleProp<ViewStyle>;
@@ -16,6 +17,7 @@ export default function Touchable({ style, onPress, ...props }: Props): ReactNod
     return (
         <Pressable
             role="button"
+            {...getKeyboardPressProps(props, onPress)}
             {...props}
             onPress={() => onPress()}
             style={({ pressed }) => [

@@ -1,4 +1,5 @@
 import type { Language } from '@zvono/contract';
+import { lightColors } from '@/src/theme';
 
 export function applySystemChrome(
     appearance: 'system' | 'light' | 'dark',
@@ -6,5 +7,6 @@ export function applySystemChrome(
 ): void {
     document.documentElement.style.colorScheme =
         appearance === 'system' ? 'light dark' : appearance;
+    document.documentElement.style.setProperty('--focus-ring', lightColors.focusRing);
     document.documentElement.lang = language;
 }

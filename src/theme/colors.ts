@@ -13,6 +13,8 @@ const sharedColors = {
     gold: '#E2B94B',
     goldLight: '#F3D98B',
     onGold: '#0A1F3A',
+    // Has a contrast of 3 or more on both cream and navy.
+    focusRing: '#A87A12',
     transparent: 'transparent',
     scrim: 'rgba(4, 14, 28, 0.6)',
 };

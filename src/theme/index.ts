@@ -1,5 +1,6 @@
 export * from './colors';
 export * from './context';
+export * from './fontScale';
 export type { IconName } from './icons';
 export * from './spacing';
 export * from './typography';

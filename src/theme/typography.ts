@@ -6,6 +6,8 @@ export const fonts = {
     heavy: 'Manrope_800ExtraBold',
 };
 
+export const MAX_FONT_SCALE = 2;
+
 export const typography = {
     figure: { fontFamily: fonts.heavy, fontSize: 40, lineHeight: 48, letterSpacing: -1 },
     display: { fontFamily: fonts.heavy, fontSize: 27, lineHeight: 34, letterSpacing: -0.5 },

@@ -9,6 +9,7 @@ import { buildLessonEntry, type TimelineEntry } from '@/components/timetable/tim
 import { useSchoolClock } from '@/hooks/use-clock';
 import { useActiveStaff } from '@/hooks/use-session';
 import { useTeacherTimetable } from '@/hooks/use-timetable';
+import { useFontScale } from '@/src/theme';
 import { formatRoom } from '@/src/utils/lessonText';
 import { joinDetails } from '@/src/utils/text';
 import { openRollCall } from '../roll-call/open-roll-call';
@@ -66,7 +67,8 @@ function TeacherDay({ timetable, date, compact }: DayProps & { compact: boolean 
 
 export default function TeacherTimetableScreen(): ReactNode {
     const query = useTeacherTimetable();
-    const { width, fontScale } = useWindowDimensions();
+    const { width } = useWindowDimensions();
+    const fontScale = useFontScale();
     const showsAllDays = width >= MIN_WIDTH_FOR_ALL_DAYS * fontScale;
     return (
         <WeekPage
