@@ -30,6 +30,11 @@ runCommand(async () => {
         [
             { name: 'api', command: 'tsx watch --clear-screen=false dev/server-entry.ts' },
             {
+                name: 'icons',
+                command:
+                    'tsx watch --clear-screen=false --include "{app,components,hooks,src}/**" scripts/generate-icon-font.ts',
+            },
+            {
                 name: 'app',
                 command: `expo start dev --port ${APP_PORT}`,
                 env: {

@@ -1,4 +1,12 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
+import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import glyphMap from '@/assets/generated/icon-glyphs.json';
 
-export const IconFont = MaterialCommunityIcons;
+/** Write a name as one string literal: scripts/generate-icon-font.ts includes only those it finds. */
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+export const IconFont = createIconSet(
+    glyphMap as Record<IconName, number>,
+    'zvono-icons',
+    require('@/assets/generated/icons.ttf'),
+);
