@@ -9,11 +9,11 @@ import Section from '@/components/ui/Section';
 import { useAccount } from '@/hooks/use-session';
 import { confirmEmail, requestEmailConfirmation } from '@/src/services/accountApi';
 import { setAccount } from '@/src/state/session';
-import EmailCodeSheet from '../email-code-sheet';
-import AddCodeSheet from './add-code-sheet';
-import EmailSheet from './email-sheet';
-import NameSheet from './name-sheet';
-import PasswordSheet from './password-sheet';
+import EmailCodeForm from '../email-code-form';
+import AddCodeForm from './add-code-form';
+import ChangeEmailForm from './change-email-form';
+import ChangeNameForm from './change-name-form';
+import ChangePasswordForm from './change-password-form';
 
 type SheetName = 'code' | 'name' | 'email' | 'password';
 
@@ -75,12 +75,12 @@ export default function AccountSection({ linkedCode }: Props): ReactNode {
                     onPress={() => setSheetName('password')}
                 />
             </ListCard>
-            {sheetName === 'code' ? <AddCodeSheet code={linkedCode} onClose={closeSheet} /> : null}
-            {sheetName === 'name' ? <NameSheet onClose={closeSheet} /> : null}
-            {sheetName === 'email' ? <EmailSheet onClose={closeSheet} /> : null}
-            {sheetName === 'password' ? <PasswordSheet onClose={closeSheet} /> : null}
+            {sheetName === 'code' ? <AddCodeForm code={linkedCode} onClose={closeSheet} /> : null}
+            {sheetName === 'name' ? <ChangeNameForm onClose={closeSheet} /> : null}
+            {sheetName === 'email' ? <ChangeEmailForm onClose={closeSheet} /> : null}
+            {sheetName === 'password' ? <ChangePasswordForm onClose={closeSheet} /> : null}
             {emailToConfirm ? (
-                <EmailCodeSheet
+                <EmailCodeForm
                     email={emailToConfirm}
                     onSubmit={async (input) => setAccount(await confirmEmail(input))}
                     onClose={() => setEmailToConfirm(null)}

@@ -19,7 +19,7 @@ import Page from '../../shell/page';
 import { getUnredeemedCode } from '../invite-link';
 import SignOutButton from '../sign-out-button';
 import AccountSection from './account-section';
-import DeleteAccountSheet from './delete-account-sheet';
+import DeleteAccountForm from './delete-account-form';
 
 const APPEARANCES: Appearance[] = ['system', 'light', 'dark'];
 
@@ -74,7 +74,7 @@ export default function SettingsScreen(): ReactNode {
                 />
             </ListCard>
             <SignOutButton variant="secondary" />
-            {isDeleteOpen ? <DeleteAccountSheet onClose={() => setIsDeleteOpen(false)} /> : null}
+            {isDeleteOpen ? <DeleteAccountForm onClose={() => setIsDeleteOpen(false)} /> : null}
         </Page>
     );
 }

@@ -14,7 +14,7 @@ import Button from '@/components/ui/Button';
 import { redeemCode, requestEmailClaim } from '@/src/services/accountApi';
 import { convertToApiError } from '@/src/services/apiError';
 import { selectMembership, startSession } from '@/src/state/session';
-import EmailCodeSheet from '../email-code-sheet';
+import EmailCodeForm from '../email-code-form';
 import { markCodeRedeemed } from '../invite-link';
 
 type Props = { form: UseFormReturn<RedeemCodeInput>; keepSignedIn: boolean; children: ReactNode };
@@ -76,7 +76,7 @@ export default function RedeemForm({ form, keepSignedIn, children }: Props): Rea
             ) : null}
             <Button label={t('account.join')} onPress={() => submitForm(form, redeemInvite)} />
             {pendingClaim ? (
-                <EmailCodeSheet
+                <EmailCodeForm
                     email={pendingClaim.email}
                     onSubmit={({ emailCode }) => redeemInvite({ ...pendingClaim, emailCode })}
                     onClose={() => setPendingClaim(null)}

@@ -9,7 +9,7 @@ import { addInviteToAccount } from '../add-invite';
 
 type Props = { code: string; onClose: () => void };
 
-export default function AddCodeSheet({ code, onClose }: Props): ReactNode {
+export default function AddCodeForm({ code, onClose }: Props): ReactNode {
     const { t } = useTranslation();
     const form = useSchemaForm(addCodeSchema, { code });
     return (

@@ -10,7 +10,7 @@ import { setAccount } from '@/src/state/session';
 
 type Props = { onClose: () => void };
 
-export default function NameSheet({ onClose }: Props): ReactNode {
+export default function ChangeNameForm({ onClose }: Props): ReactNode {
     const { t } = useTranslation();
     const { fullName } = useAccount();
     const form = useSchemaForm(accountPatchSchema, { fullName });

@@ -8,7 +8,7 @@ import { changePassword } from '@/src/services/accountApi';
 
 type Props = { onClose: () => void };
 
-export default function PasswordSheet({ onClose }: Props): ReactNode {
+export default function ChangePasswordForm({ onClose }: Props): ReactNode {
     const { t } = useTranslation();
     const form = useSchemaForm(changePasswordSchema, { password: '', newPassword: '' });
     return (

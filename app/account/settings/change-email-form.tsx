@@ -11,11 +11,11 @@ import AppText from '@/components/ui/AppText';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { confirmEmail, requestEmailChange } from '@/src/services/accountApi';
 import { setAccount } from '@/src/state/session';
-import EmailCodeSheet from '../email-code-sheet';
+import EmailCodeForm from '../email-code-form';
 
 type Props = { onClose: () => void };
 
-export default function EmailSheet({ onClose }: Props): ReactNode {
+export default function ChangeEmailForm({ onClose }: Props): ReactNode {
     const { t } = useTranslation();
     const form = useSchemaForm(changeEmailSchema, { email: '', password: '' });
     const [newEmail, setNewEmail] = useState<string | null>(null);
@@ -45,7 +45,7 @@ export default function EmailSheet({ onClose }: Props): ReactNode {
             />
             <FormError control={form.control} />
             {newEmail ? (
-                <EmailCodeSheet
+                <EmailCodeForm
                     email={newEmail}
                     onSubmit={confirmNewEmail}
                     onClose={() => setNewEmail(null)}

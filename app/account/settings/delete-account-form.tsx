@@ -16,7 +16,7 @@ import { showSuccess } from '@/src/utils/toast';
 
 type Props = { onClose: () => void };
 
-export default function DeleteAccountSheet({ onClose }: Props): ReactNode {
+export default function DeleteAccountForm({ onClose }: Props): ReactNode {
     const { t } = useTranslation();
     const form = useSchemaForm(deleteAccountSchema, { password: '' });
 

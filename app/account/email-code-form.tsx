@@ -13,7 +13,7 @@ type Props = {
 };
 
 /** Asks for the code that was mailed to `email`. */
-export default function EmailCodeSheet({ email, onSubmit, onClose }: Props): ReactNode {
+export default function EmailCodeForm({ email, onSubmit, onClose }: Props): ReactNode {
     const { t } = useTranslation();
     const form = useSchemaForm(emailCodeSchema, { emailCode: '' });
     return (
