@@ -17,7 +17,7 @@ import { joinDetails } from '@/src/utils/text';
 import { showSuccess } from '@/src/utils/toast';
 import { useIsOffline } from '@/src/utils/useIsOffline';
 import Page from '../../shell/page';
-import NewsSheet from './news-sheet';
+import NewsForm from './news-form';
 import { useNewsTimeFormatter } from './use-news-time-formatter';
 
 type Props = { item: NewsItem };
@@ -75,7 +75,7 @@ function AuthorActions({ item }: Props): ReactNode {
                 onPress={() => setIsEditing(true)}
                 style={styles.action}
             />
-            {isEditing ? <NewsSheet item={item} onClose={() => setIsEditing(false)} /> : null}
+            {isEditing ? <NewsForm item={item} onClose={() => setIsEditing(false)} /> : null}
         </Row>
     );
 }

@@ -13,8 +13,8 @@ import { useMembership } from '@/hooks/use-session';
 import { openScreen } from '@/src/navigation/navigate';
 import { showError } from '@/src/utils/toast';
 import Page from '../../shell/page';
+import NewsForm from './news-form';
 import NewsRow from './news-row';
-import NewsSheet from './news-sheet';
 import { useNewsTimeFormatter } from './use-news-time-formatter';
 
 type ListProps = { items: NewsItem[]; onEndReached: () => void };
@@ -97,7 +97,7 @@ function StaffNewsPage(): ReactNode {
                     ) : null
                 }
             />
-            {isWriting ? <NewsSheet onClose={() => setIsWriting(false)} /> : null}
+            {isWriting ? <NewsForm onClose={() => setIsWriting(false)} /> : null}
         </>
     );
 }

@@ -5,8 +5,8 @@ import MenuTile from '@/components/ui/MenuTile';
 import Section from '@/components/ui/Section';
 import { openScreen } from '@/src/navigation/navigate';
 import Page from '../../shell/page';
-import type { ClassBookPanelProps } from '../class-book-panel';
 import ClassTiles from './class-tiles';
+import type { ClassBookPanelProps } from './panel-props';
 
 export default function MorePanel({ subject, frame }: ClassBookPanelProps): ReactNode {
     const { t } = useTranslation();

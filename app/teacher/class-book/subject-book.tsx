@@ -9,11 +9,11 @@ import { useScreenParams, useSetScreenParams } from '@/src/navigation/navigate';
 import { joinDetails } from '@/src/utils/text';
 import Page from '../../shell/page';
 import UnsavedChangesGuard from '../../shell/unsaved-changes-guard';
-import type { ClassBookPanelProps } from '../class-book-panel';
 import GradesPanel from '../grades/grades-panel';
 import RollCallPanel from '../roll-call/roll-call-panel';
 import TestsPanel from '../tests/tests-panel';
 import MorePanel from './more-panel';
+import type { ClassBookPanelProps } from './panel-props';
 
 const TABS = ['roll-call', 'grades', 'tests', 'more'] as const;
 type Tab = (typeof TABS)[number];

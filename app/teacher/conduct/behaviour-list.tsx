@@ -24,7 +24,7 @@ import ProgressMeter from '@/components/ui/ProgressMeter';
 import { useToday } from '@/hooks/use-clock';
 import { useConductActions } from '@/hooks/use-conduct';
 import { useActiveStaff } from '@/hooks/use-session';
-import BehaviourSheet from './behaviour-sheet';
+import BehaviourForm from './behaviour-form';
 
 const TERMS: Term[] = [1, 2];
 
@@ -105,7 +105,7 @@ export default function BehaviourList({ schoolClass, year, students, entries }: 
                 ))}
             </ListCard>
             {editedStudent ? (
-                <BehaviourSheet
+                <BehaviourForm
                     student={editedStudent}
                     term={term}
                     entries={entriesByStudent.get(editedStudent.id) ?? []}

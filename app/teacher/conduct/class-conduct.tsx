@@ -15,7 +15,7 @@ import { useScreenParams } from '@/src/navigation/navigate';
 import { combineQueries } from '@/src/utils/queryState';
 import Page from '../../shell/page';
 import BehaviourList from './behaviour-list';
-import ConductNoteSheet from './conduct-note-sheet';
+import ConductNoteForm from './conduct-note-form';
 
 type NoteListProps = {
     notes: ConductNote[];
@@ -102,7 +102,7 @@ export default function ClassConductScreen(): ReactNode {
         >
             <QueryView query={query}>{renderTab}</QueryView>
             {editor && year ? (
-                <ConductNoteSheet
+                <ConductNoteForm
                     note={editor.note}
                     students={students}
                     year={year}

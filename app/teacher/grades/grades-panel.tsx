@@ -12,7 +12,7 @@ import { useToday } from '@/hooks/use-clock';
 import type { SubjectBook } from '@/hooks/use-grades';
 import { useIsWide } from '@/src/theme';
 import Page from '../../shell/page';
-import type { ClassBookPanelProps } from '../class-book-panel';
+import type { ClassBookPanelProps } from '../class-book/panel-props';
 import AssessmentChips from './assessment-chips';
 import ReadOnlyBanner from './read-only-banner';
 import StudentGradesSheet from './student-grades-sheet';

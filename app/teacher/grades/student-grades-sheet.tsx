@@ -21,7 +21,7 @@ import StatTile from '@/components/ui/StatTile';
 import type { SubjectBook } from '@/hooks/use-grades';
 import { useActiveStaff } from '@/hooks/use-session';
 import { useFormat } from '@/src/i18n/useFormat';
-import GradeSheet from './grade-sheet';
+import GradeForm from './grade-form';
 
 type Props = { book: SubjectBook; student: RosterStudent; onClose: () => void };
 
@@ -87,7 +87,7 @@ export default function StudentGradesSheet({ book, student, onClose }: Props): R
                 </Section>
             ) : null}
             {editor ? (
-                <GradeSheet
+                <GradeForm
                     book={book}
                     student={student}
                     grade={editor.grade}

@@ -20,7 +20,7 @@ import { useScreenParams } from '@/src/navigation/navigate';
 import { combineQueries } from '@/src/utils/queryState';
 import { joinDetails } from '@/src/utils/text';
 import Page from '../../shell/page';
-import ReadingItemSheet from './reading-item-sheet';
+import ReadingItemForm from './reading-item-form';
 
 type ListProps = {
     items: ReadingItem[];
@@ -103,7 +103,7 @@ export default function SubjectReadingScreen(): ReactNode {
                 )}
             </QueryView>
             {editor ? (
-                <ReadingItemSheet
+                <ReadingItemForm
                     subjectId={subjectId}
                     item={editor.item}
                     onClose={() => setEditor(null)}

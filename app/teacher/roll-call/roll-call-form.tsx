@@ -14,7 +14,7 @@ import { useRollSheet, useSaveRollCall } from '@/hooks/use-roll-calls';
 import { useIsWide } from '@/src/theme';
 import { showSuccess } from '@/src/utils/toast';
 import Page from '../../shell/page';
-import type { ClassBookPanelProps } from '../class-book-panel';
+import type { ClassBookPanelProps } from '../class-book/panel-props';
 
 type Props = Omit<ClassBookPanelProps, 'subject'> & { lesson: RollLesson; onSaved?: () => void };
 

@@ -8,13 +8,13 @@ import {
 } from '@zvono/contract';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import RollLessonChip, { type LessonChoice } from '@/components/absences/RollLessonChip';
 import ChipGroup from '@/components/forms/ChipGroup';
 import DateChip from '@/components/forms/DateChip';
 import Column from '@/components/layout/Column';
 import DiscardDialog from '@/components/layout/DiscardDialog';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
-import RollLessonChip, { type LessonChoice } from '@/components/absences/RollLessonChip';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import { useSchoolClock } from '@/hooks/use-clock';
@@ -23,7 +23,7 @@ import { useClassTimetable, useTeacherTimetable } from '@/hooks/use-timetable';
 import { useScreenParams } from '@/src/navigation/navigate';
 import { mapQuery, type QueryState } from '@/src/utils/queryState';
 import Page from '../../shell/page';
-import type { ClassBookPanelProps } from '../class-book-panel';
+import type { ClassBookPanelProps } from '../class-book/panel-props';
 import RollCallForm from './roll-call-form';
 
 /** Without `choice`, the lesson comes from the timetable. */

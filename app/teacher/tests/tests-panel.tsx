@@ -15,8 +15,8 @@ import { useClassTimetable } from '@/hooks/use-timetable';
 import { useIsWide } from '@/src/theme';
 import { combineQueries } from '@/src/utils/queryState';
 import Page from '../../shell/page';
-import type { ClassBookPanelProps } from '../class-book-panel';
-import TestSheet from './test-sheet';
+import type { ClassBookPanelProps } from '../class-book/panel-props';
+import TestForm from './test-form';
 
 type ListProps = {
     subject: Subject;
@@ -104,7 +104,7 @@ export default function TestsPanel({ subject, frame }: ClassBookPanelProps): Rea
                             onEdit={canEdit ? (test) => setEditor({ test }) : undefined}
                         />
                         {editor ? (
-                            <TestSheet
+                            <TestForm
                                 subject={subject}
                                 test={editor.test}
                                 classTests={tests}

@@ -23,7 +23,7 @@ type Props = {
     onClose: () => void;
 };
 
-export default function NewsSheet({ item, onClose }: Props): ReactNode {
+export default function NewsForm({ item, onClose }: Props): ReactNode {
     const { t } = useTranslation();
     const { role, schoolId, schoolName, fullName } = useActiveStaff();
     const { createNews, updateNews } = useNewsActions();

@@ -1,5 +1,5 @@
 import type { Subject } from '@zvono/contract';
-import type { PageProps } from '../shell/page';
+import type { PageProps } from '../../shell/page';
 
 /** What each tab of the Class book receives. A panel renders `<Page {...frame} footer={…}>`. */
 export type ClassBookPanelProps = {

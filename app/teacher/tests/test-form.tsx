@@ -22,8 +22,8 @@ import TestDaySummary from '@/components/tests/TestDaySummary';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import { useToday } from '@/hooks/use-clock';
-import { useTestActions } from '@/hooks/use-tests';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useTestActions } from '@/hooks/use-tests';
 import { useFormat } from '@/src/i18n/useFormat';
 import { convertToApiError } from '@/src/services/apiError';
 import { joinDetails } from '@/src/utils/text';
@@ -38,7 +38,7 @@ type Props = {
     onClose: () => void;
 };
 
-export default function TestSheet({
+export default function TestForm({
     subject,
     test,
     classTests,

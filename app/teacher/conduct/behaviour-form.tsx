@@ -29,7 +29,7 @@ type Props = {
     onClose: () => void;
 };
 
-export default function BehaviourSheet({ student, term, entries, onClose }: Props): ReactNode {
+export default function BehaviourForm({ student, term, entries, onClose }: Props): ReactNode {
     const { t } = useTranslation();
     const { language } = useFormat();
     const today = useToday();

@@ -41,7 +41,7 @@ type Props = {
     onClose: () => void;
 };
 
-export default function ConductNoteSheet({ note, students, year, onClose }: Props): ReactNode {
+export default function ConductNoteForm({ note, students, year, onClose }: Props): ReactNode {
     const { t } = useTranslation();
     const { language } = useFormat();
     const today = useToday();

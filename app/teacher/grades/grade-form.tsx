@@ -22,7 +22,7 @@ import { useGradeKindOptions } from './use-grade-kind-options';
 /** Without `grade`, the sheet adds one. */
 type Props = { book: SubjectBook; student: RosterStudent; grade?: GradeEntry; onClose: () => void };
 
-export default function GradeSheet({
+export default function GradeForm({
     book: { subject, year },
     student,
     grade,

@@ -14,7 +14,7 @@ type Props = {
     onClose: () => void;
 };
 
-export default function ReadingItemSheet({ subjectId, item, onClose }: Props): ReactNode {
+export default function ReadingItemForm({ subjectId, item, onClose }: Props): ReactNode {
     const { t } = useTranslation();
     const { createItem, updateItem, deleteItem } = useReadingItemActions();
     const form = useSchemaForm(
