@@ -1,6 +1,6 @@
 import type { ImportKind } from '@zvono/contract';
 import type { ScreenTable } from '@/src/navigation/types';
-import { ImportTile } from '../admin/setup-tiles';
+import { ImportTile } from '../admin/setup/setup-tiles';
 
 declare global {
     interface ScreenParams {

@@ -1,5 +1,5 @@
 import type { ScreenTable } from '@/src/navigation/types';
-import { ClassesTile, YearsTile } from '../admin/setup-tiles';
+import { ClassesTile, YearsTile } from '../admin/setup/setup-tiles';
 
 declare global {
     interface ScreenParams {
@@ -23,7 +23,7 @@ export const setupScreens = {
     SchoolSetup: {
         path: 'setup',
         audiences: ['admin'],
-        load: () => import('../admin/school-setup'),
+        load: () => import('../admin/setup/school-setup'),
     },
     People: { path: 'people', audiences: ['admin'], load: () => import('../admin/people/people') },
     Years: {

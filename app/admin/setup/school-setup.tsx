@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SCHOOL_SETUP_MENU } from '@/src/navigation/roleNavigation';
-import Page from '../shell/page';
-import ScreenMenu from '../shell/screen-menu';
+import Page from '../../shell/page';
+import ScreenMenu from '../../shell/screen-menu';
 
 export default function SchoolSetupScreen(): ReactNode {
     const { t } = useTranslation();
