@@ -9,8 +9,8 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import SelectChip from '../forms/SelectChip';
-import PeriodControl from '../grades/PeriodControl';
 import Row from '../layout/Row';
+import PeriodControl from '../school/PeriodControl';
 import EmptyState from '../ui/EmptyState';
 import StatTile from '../ui/StatTile';
 import AbsenceBreakdown from './AbsenceBreakdown';

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
+import YearChip from '@/components/school/YearChip';
 import RecordList from '@/components/setup/RecordList';
 import type { RecordView } from '@/components/setup/RecordRow';
 import AppText from '@/components/ui/AppText';
@@ -18,7 +19,6 @@ import { joinDetails } from '@/src/utils/text';
 import Page from '../../shell/page';
 import ImportButton from '../imports/import-button';
 import NoYearState from '../years/no-year-state';
-import YearChip from '../years/year-chip';
 import ClassForm from './class-form';
 
 function useClassView(): RecordView<ClassSummary> {

@@ -6,7 +6,7 @@ import ChoiceField from '@/components/forms/ChoiceField';
 import FormSheet from '@/components/forms/FormSheet';
 import SelectField from '@/components/forms/SelectField';
 import TextField from '@/components/forms/TextField';
-import RosterField from '@/components/setup/RosterField';
+import RosterField from '@/components/school/RosterField';
 import { useSave } from '@/hooks/use-save';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { subjectsApi } from '@/src/services/schoolApi';

@@ -8,6 +8,7 @@ import ImportProgress from '@/components/imports/ImportProgress';
 import Column from '@/components/layout/Column';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
+import YearChip from '@/components/school/YearChip';
 import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
 import EmptyState from '@/components/ui/EmptyState';
@@ -21,7 +22,6 @@ import { useIsWide } from '@/src/theme';
 import { joinDetails } from '@/src/utils/text';
 import Page from '../../shell/page';
 import NoYearState from '../years/no-year-state';
-import YearChip from '../years/year-chip';
 import ImportReview from './import-review';
 
 type ImportPageProps = { kind: ImportKind; year: SchoolYear; toolbar: ReactNode };

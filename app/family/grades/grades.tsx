@@ -9,11 +9,11 @@ import {
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import PeriodControl from '@/components/grades/PeriodControl';
 import GradeWell from '@/components/grades/GradeWell';
 import OverallAverageCard from '@/components/grades/OverallAverageCard';
 import SubjectRow from '@/components/grades/SubjectRow';
 import QueryView from '@/components/layout/QueryView';
+import PeriodControl from '@/components/school/PeriodControl';
 import AppText from '@/components/ui/AppText';
 import EmptyState from '@/components/ui/EmptyState';
 import IconWell from '@/components/ui/IconWell';

@@ -8,7 +8,6 @@ import {
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import PeriodControl from '@/components/grades/PeriodControl';
 import FinalGradeList from '@/components/grades/FinalGradeList';
 import GradeHistory from '@/components/grades/GradeHistory';
 import GradeRow from '@/components/grades/GradeRow';
@@ -17,6 +16,7 @@ import GradeTargetCard from '@/components/grades/GradeTargetCard';
 import SubjectAverageCard from '@/components/grades/SubjectAverageCard';
 import QueryView from '@/components/layout/QueryView';
 import Sheet from '@/components/layout/Sheet';
+import PeriodControl from '@/components/school/PeriodControl';
 import EmptyState from '@/components/ui/EmptyState';
 import IconWell from '@/components/ui/IconWell';
 import ListCard from '@/components/ui/ListCard';

@@ -1,5 +1,5 @@
 import { getDefaultGradePeriod, type Period, type SchoolYear } from '@zvono/contract';
-import { ALL_PERIODS } from '@/components/grades/PeriodControl';
+import { ALL_PERIODS } from '@/components/school/PeriodControl';
 import { useToday } from '@/hooks/use-clock';
 import { useScreenParams, useSetScreenParams } from '@/src/navigation/navigate';
 

@@ -1,11 +1,11 @@
 import { buildClassOverview, getFinalPeriod, type ClassGrades } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import NoStudentsState from '@/components/grades/NoStudentsState';
 import OverviewMatrix from '@/components/grades/OverviewMatrix';
 import Column from '@/components/layout/Column';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
+import NoStudentsState from '@/components/school/NoStudentsState';
 import Pill from '@/components/ui/Pill';
 import RoundButton from '@/components/ui/RoundButton';
 import { useClassGrades } from '@/hooks/use-grades';

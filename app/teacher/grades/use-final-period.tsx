@@ -1,6 +1,6 @@
 import { getDefaultGradePeriod, type Period, type SchoolYear } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import PeriodControl from '@/components/grades/PeriodControl';
+import PeriodControl from '@/components/school/PeriodControl';
 import { useToday } from '@/hooks/use-clock';
 
 const PERIODS_WITH_FINAL_GRADES: Period[] = [1, 'year'];
