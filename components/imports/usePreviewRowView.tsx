@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '@/src/utils/text';
 import Column from '../layout/Column';
-import type { RecordView } from '../setup/RecordRow';
+import type { RecordView } from '../layout/RecordRow';
 import AppText from '../ui/AppText';
 import IconWell from '../ui/IconWell';
 import Pill from '../ui/Pill';

@@ -1,9 +1,9 @@
 import type { SchoolClass, Student, Subject } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import RecordList from '@/components/layout/RecordList';
+import type { RecordView } from '@/components/layout/RecordRow';
 import Row from '@/components/layout/Row';
-import RecordList from '@/components/setup/RecordList';
-import type { RecordView } from '@/components/setup/RecordRow';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import IconWell from '@/components/ui/IconWell';

@@ -2,7 +2,7 @@ import type { ClassSummary } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
-import ExpandableSection from '@/components/setup/ExpandableSection';
+import ExpandableSection from '@/components/ui/ExpandableSection';
 import IconWell from '@/components/ui/IconWell';
 import ListCard from '@/components/ui/ListCard';
 import ListRow from '@/components/ui/ListRow';

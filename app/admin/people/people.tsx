@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import SearchBox from '@/components/forms/SearchBox';
-import SplitColumns from '@/components/setup/SplitColumns';
+import SplitColumns from '@/components/layout/SplitColumns';
 import EmptyState from '@/components/ui/EmptyState';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useScreenParams, useSetScreenParams } from '@/src/navigation/navigate';

@@ -7,11 +7,11 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
-import PersonCard from '@/components/setup/PersonCard';
-import SplitColumns from '@/components/setup/SplitColumns';
+import SplitColumns from '@/components/layout/SplitColumns';
 import IconWell from '@/components/ui/IconWell';
 import ListCard from '@/components/ui/ListCard';
 import ListRow from '@/components/ui/ListRow';
+import PersonCard from '@/components/ui/PersonCard';
 import Pill from '@/components/ui/Pill';
 import RoundButton from '@/components/ui/RoundButton';
 import Section from '@/components/ui/Section';

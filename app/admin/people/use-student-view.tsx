@@ -1,7 +1,7 @@
 import { formatSurnameFirst, type Student } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RecordView } from '@/components/setup/RecordRow';
+import type { RecordView } from '@/components/layout/RecordRow';
 import Avatar from '@/components/ui/Avatar';
 import Pill from '@/components/ui/Pill';
 import { useFormat } from '@/src/i18n/useFormat';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import ListCard from '../ui/ListCard';
-import Section from '../ui/Section';
+import ListCard from './ListCard';
+import Section from './Section';
 
 const COLLAPSED_ROW_COUNT = 5;
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/src/theme';
 import Column from '../layout/Column';
-import AppText from '../ui/AppText';
+import AppText from './AppText';
 
 type Props = { facts: { label: string; value: string }[] };
 

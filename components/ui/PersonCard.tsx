@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
-import AppText from '../ui/AppText';
-import Avatar from '../ui/Avatar';
-import HeroCard from '../ui/HeroCard';
+import AppText from './AppText';
+import Avatar from './Avatar';
+import HeroCard from './HeroCard';
 import HeroFacts from './HeroFacts';
 
 type Props = { label: string; name: string; facts: { label: string; value: string }[] };

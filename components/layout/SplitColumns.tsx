@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing, useIsWide } from '@/src/theme';
-import Column from '../layout/Column';
+import Column from './Column';
 
 type Props = { first: ReactNode; second: ReactNode };
 

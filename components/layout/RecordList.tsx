@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useIsWide } from '@/src/theme';
-import VirtualList from '../layout/VirtualList';
 import { TableHeader } from '../ui/Table';
 import RecordRow, { type RecordView } from './RecordRow';
+import VirtualList from './VirtualList';
 
 type Props<Item> = {
     view: RecordView<NoInfer<Item>>;

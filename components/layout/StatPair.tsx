@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Row from '../layout/Row';
+import Row from './Row';
 
 const MIN_WIDTH = 260;
 
