@@ -15,7 +15,7 @@ import EmptyState from '../ui/EmptyState';
 import StatTile from '../ui/StatTile';
 import AbsenceBreakdown from './AbsenceBreakdown';
 import AbsenceDays, { type AbsenceDaysProps } from './AbsenceDays';
-import { STATUS_TONES } from './statusTones';
+import { ABSENCE_TONES } from './absenceTones';
 
 const GROUPINGS = ['day', 'subject', 'month'] as const;
 
@@ -84,7 +84,7 @@ export default function AbsenceOverview({
                         key={status}
                         label={t(`absences.totals.${status}`)}
                         value={totals[status]}
-                        tone={STATUS_TONES[status]}
+                        tone={ABSENCE_TONES[status]}
                         selected={status === statusFilter}
                         onPress={() =>
                             onStatusFilterChange(status === statusFilter ? undefined : status)

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import IconWell from '../ui/IconWell';
 import ListRow from '../ui/ListRow';
 import Pill from '../ui/Pill';
-import { STATUS_TONES } from './statusTones';
+import { ABSENCE_TONES } from './absenceTones';
 
 type Props = { absence: Absence; hasExcuse: boolean; onPress?: () => void };
 
@@ -16,7 +16,7 @@ export default function AbsenceRow({ absence, hasExcuse, onPress }: Props): Reac
             title={subjectName}
             subtitle={hasExcuse ? t('absences.excuseSent') : t('timetable.lessonNo', { lessonNo })}
             leading={<IconWell text={lessonNo} />}
-            trailing={<Pill tone={STATUS_TONES[status]} label={t(`absences.status.${status}`)} />}
+            trailing={<Pill tone={ABSENCE_TONES[status]} label={t(`absences.status.${status}`)} />}
             onPress={onPress}
         />
     );

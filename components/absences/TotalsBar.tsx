@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing, useColors } from '@/src/theme';
 import { joinDetails } from '@/src/utils/text';
 import AppText from '../ui/AppText';
-import { STATUS_TONES } from './statusTones';
+import { ABSENCE_TONES } from './absenceTones';
 
 /** A bar of `maxCount` absences fills the width. */
 type Props = { totals: AbsenceTotals; maxCount: number };
@@ -29,7 +29,7 @@ export default function TotalsBar({ totals, maxCount }: Props): ReactNode {
                             backgroundColor:
                                 status === 'pending'
                                     ? colors.gold
-                                    : colors.tones[STATUS_TONES[status]].text,
+                                    : colors.tones[ABSENCE_TONES[status]].text,
                         }}
                     />
                 ))}

@@ -8,7 +8,7 @@ import Row from '../layout/Row';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import Icon from '../ui/Icon';
-import { CATEGORY_STYLES } from './categoryStyles';
+import { ACTIVITY_STYLES } from './activityStyles';
 import { useActivityFormat } from './useActivityFormat';
 
 type Props = { activity: StudentActivity; pills: ReactNode; onPress: () => void };
@@ -25,7 +25,7 @@ function IconLine({ icon, text }: { icon: IconName; text: string }): ReactNode {
 export default function ActivityCard({ activity, pills, onPress }: Props): ReactNode {
     const { t } = useTranslation();
     const { formatSchedule } = useActivityFormat();
-    const { icon, tone } = CATEGORY_STYLES[activity.category];
+    const { icon, tone } = ACTIVITY_STYLES[activity.category];
     const backgroundColor = useColors().tones[tone].background;
     const latestNote = activity.notes.at(0);
     return (

@@ -6,7 +6,7 @@ import Row from '../layout/Row';
 import AppText from '../ui/AppText';
 import HeroCard from '../ui/HeroCard';
 import Icon from '../ui/Icon';
-import { CATEGORY_STYLES } from './categoryStyles';
+import { ACTIVITY_STYLES } from './activityStyles';
 
 type Props = {
     category: ActivityCategory;
@@ -31,7 +31,7 @@ export default function ActivityHero({
             </AppText>
             <Row gap="sm">
                 <View style={[styles.badge, { backgroundColor: colors.gold }]}>
-                    <Icon name={CATEGORY_STYLES[category].icon} size={32} color="onGold" />
+                    <Icon name={ACTIVITY_STYLES[category].icon} size={32} color="onGold" />
                 </View>
                 <View style={styles.titles}>
                     <AppText variant="title" color="heroText" maxFontSizeMultiplier={1.5}>

@@ -6,7 +6,7 @@ import { radii, useColors } from '@/src/theme';
 import AppText from '../ui/AppText';
 import IconWell from '../ui/IconWell';
 import ListRow from '../ui/ListRow';
-import { CATEGORY_STYLES } from './categoryStyles';
+import { ALERT_STYLES } from './alertStyles';
 
 type Props = { item: NotificationItem; timeLabel: string; onPress: () => void };
 
@@ -24,7 +24,7 @@ export default function NotificationRow({ item, timeLabel, onPress }: Props): Re
         <ListRow
             title={item.title}
             subtitle={item.body}
-            leading={<IconWell {...CATEGORY_STYLES[item.category]} />}
+            leading={<IconWell {...ALERT_STYLES[item.category]} />}
             trailing={item.read ? null : unreadDot}
             onPress={onPress}
         >

@@ -10,8 +10,8 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/src/i18n/useFormat';
-import { STATUS_TONES } from '../absences/statusTones';
-import { CATEGORY_STYLES } from '../activities/categoryStyles';
+import { ABSENCE_TONES } from '../absences/absenceTones';
+import { ACTIVITY_STYLES } from '../activities/activityStyles';
 import Row from '../layout/Row';
 import AppText from '../ui/AppText';
 import DetailRow from '../ui/DetailRow';
@@ -62,7 +62,7 @@ export default function YearRecordsView({ records, isInProgress }: Props): React
                             key={status}
                             label={t(`absences.totals.${status}`)}
                             value={absences[status]}
-                            tone={STATUS_TONES[status]}
+                            tone={ABSENCE_TONES[status]}
                         />
                     ))}
                 </Row>
@@ -100,7 +100,7 @@ export default function YearRecordsView({ records, isInProgress }: Props): React
                         {activities.map((activity) => (
                             <ListRow
                                 key={activity.id}
-                                leading={<IconWell {...CATEGORY_STYLES[activity.category]} />}
+                                leading={<IconWell {...ACTIVITY_STYLES[activity.category]} />}
                                 title={activity.name}
                                 subtitle={formatMemberDates(activity, language)}
                             />

@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActivityCard from '@/components/activities/ActivityCard';
 import ActivityHero from '@/components/activities/ActivityHero';
-import { CATEGORY_STYLES } from '@/components/activities/categoryStyles';
+import { ACTIVITY_STYLES } from '@/components/activities/activityStyles';
 import MemberStatusPill from '@/components/activities/MemberStatusPill';
 import { useActivityFormat } from '@/components/activities/useActivityFormat';
 import EmptyState from '@/components/ui/EmptyState';
@@ -20,8 +20,8 @@ import Pill from '@/components/ui/Pill';
 import Section from '@/components/ui/Section';
 import { useSchoolClock } from '@/hooks/use-clock';
 import { useFormat } from '@/src/i18n/useFormat';
-import { formatRoom } from '@/src/utils/lessonText';
 import { openScreen } from '@/src/navigation/navigate';
+import { formatRoom } from '@/src/utils/lessonText';
 import { joinDetails } from '@/src/utils/text';
 
 type Props = { activities: StudentActivity[]; timetable: Timetable; onOpenCatalogue: () => void };
@@ -41,7 +41,7 @@ function InactiveSection({
                 {activities.map(({ id, name, category, leaderName, memberships: [membership] }) => (
                     <ListRow
                         key={id}
-                        leading={<IconWell {...CATEGORY_STYLES[category]} />}
+                        leading={<IconWell {...ACTIVITY_STYLES[category]} />}
                         title={name}
                         subtitle={formatMemberDates(membership) || leaderName}
                         trailing={

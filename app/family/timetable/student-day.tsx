@@ -15,7 +15,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DayProps } from '@/app/school/timetable/week-page';
-import { CATEGORY_STYLES } from '@/components/activities/categoryStyles';
+import { ACTIVITY_STYLES } from '@/components/activities/activityStyles';
 import Timeline from '@/components/timetable/Timeline';
 import {
     buildStudentLessonEntry,
@@ -50,7 +50,7 @@ export default function StudentDay({ timetable, date, tests, activities }: Props
             key: `${activityId} ${meeting.start}`,
             start: meeting.start,
             end: meeting.end,
-            icon: CATEGORY_STYLES[meeting.category].icon,
+            icon: ACTIVITY_STYLES[meeting.category].icon,
             title: meeting.name,
             subtitle: joinDetails(
                 t('timetable.activity'),

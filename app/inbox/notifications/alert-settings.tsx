@@ -2,7 +2,7 @@ import { ALERT_CATEGORIES, type AlertCategory } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { CATEGORY_STYLES } from '@/components/notifications/categoryStyles';
+import { ALERT_STYLES } from '@/components/notifications/alertStyles';
 import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
 import IconWell from '@/components/ui/IconWell';
@@ -19,7 +19,7 @@ function CategoryToggle({ category }: { category: AlertCategory }): ReactNode {
         <SwitchRow
             title={t(`notifications.categories.${category}`)}
             subtitle={t(`notifications.categoryHints.${category}`)}
-            leading={<IconWell {...CATEGORY_STYLES[category]} />}
+            leading={<IconWell {...ALERT_STYLES[category]} />}
             value={isEnabled}
             onChange={setEnabled}
         />

@@ -7,7 +7,7 @@ import {
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { STATUS_TONES } from '@/components/absences/statusTones';
+import { ABSENCE_TONES } from '@/components/absences/absenceTones';
 import TotalsRow from '@/components/absences/TotalsRow';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
@@ -35,7 +35,7 @@ export default function ClassTotals({ classId }: Props): ReactNode {
                             key={status}
                             label={t(`absences.totals.${status}`)}
                             value={students.reduce((total, student) => total + student[status], 0)}
-                            tone={STATUS_TONES[status]}
+                            tone={ABSENCE_TONES[status]}
                         />
                     ))}
                 </Row>

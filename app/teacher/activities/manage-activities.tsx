@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Page from '@/app/shell/page';
-import { CATEGORY_STYLES } from '@/components/activities/categoryStyles';
+import { ACTIVITY_STYLES } from '@/components/activities/activityStyles';
 import { useActivityFormat } from '@/components/activities/useActivityFormat';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
@@ -30,7 +30,7 @@ function ActivityRow({ activity }: { activity: ActivitySummary }): ReactNode {
     const { id, name, category, leaderName, memberCount, requestCount } = activity;
     return (
         <ListRow
-            leading={<IconWell {...CATEGORY_STYLES[category]} />}
+            leading={<IconWell {...ACTIVITY_STYLES[category]} />}
             title={name}
             subtitle={joinDetails(
                 leaderName ?? t('activities.noLeader'),

@@ -1,7 +1,7 @@
 import type { ActivityCategory } from '@zvono/contract';
 import type { IconName, Tone } from '@/src/theme';
 
-export const CATEGORY_STYLES: Record<ActivityCategory, { icon: IconName; tone: Tone }> = {
+export const ACTIVITY_STYLES: Record<ActivityCategory, { icon: IconName; tone: Tone }> = {
     music: { icon: 'music-clef-treble', tone: 'gold' },
     drama: { icon: 'drama-masks', tone: 'caution' },
     art: { icon: 'palette-outline', tone: 'caution' },

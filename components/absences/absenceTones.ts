@@ -1,7 +1,7 @@
 import type { AbsenceStatus } from '@zvono/contract';
 import type { Tone } from '@/src/theme';
 
-export const STATUS_TONES: Record<AbsenceStatus, Tone> = {
+export const ABSENCE_TONES: Record<AbsenceStatus, Tone> = {
     excused: 'success',
     unexcused: 'danger',
     pending: 'warning',
