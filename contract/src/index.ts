@@ -4,6 +4,7 @@ export * from './activities';
 export * from './calendar';
 export * from './conduct';
 export * from './core';
+export * from './exports';
 export * from './grades';
 export * from './imports';
 export * from './invites';

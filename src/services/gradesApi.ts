@@ -1,8 +1,6 @@
 import type {
     ClassGrades,
     ClassGradesQuery,
-    ExportKind,
-    ExportQuery,
     FinalGradeBatch,
     Grade,
     GradeBatch,
@@ -16,7 +14,6 @@ import type {
     StudentGrades,
     StudentGradesQuery,
 } from '@zvono/contract';
-import { downloadFile } from './fileTransfer';
 import { sendRequest, type RequestOptions } from './http';
 import { createResourceClient } from './resourceClient';
 
@@ -55,16 +52,4 @@ export function saveFinalGrades(data: FinalGradeBatch, options: RequestOptions):
 
 export function saveGradeView(data: GradeView): Promise<void> {
     return sendRequest({ method: 'PUT', url: '/grade-views', data });
-}
-
-export function downloadClassOverview(params: ClassGradesQuery, baseName: string): Promise<void> {
-    return downloadFile({ url: '/exports/class-overview', params }, `${baseName}.xlsx`);
-}
-
-export function downloadExport(
-    kind: ExportKind,
-    params: ExportQuery,
-    baseName: string,
-): Promise<void> {
-    return downloadFile({ url: `/exports/${kind}`, params }, `${baseName}.xlsx`);
 }

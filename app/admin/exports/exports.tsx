@@ -20,7 +20,7 @@ import ListCard from '@/components/ui/ListCard';
 import ListRow from '@/components/ui/ListRow';
 import RoundButton from '@/components/ui/RoundButton';
 import { useClasses, useYears } from '@/hooks/use-school';
-import { downloadExport } from '@/src/services/gradesApi';
+import { downloadExport } from '@/src/services/exportsApi';
 import type { IconName } from '@/src/theme';
 import { combineQueries } from '@/src/utils/queryState';
 import Page from '../../shell/page';

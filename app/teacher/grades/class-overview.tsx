@@ -11,7 +11,7 @@ import RoundButton from '@/components/ui/RoundButton';
 import { useClassGrades } from '@/hooks/use-grades';
 import { useCurrentYear } from '@/hooks/use-school';
 import { openScreen } from '@/src/navigation/navigate';
-import { downloadClassOverview } from '@/src/services/gradesApi';
+import { downloadClassOverview } from '@/src/services/exportsApi';
 import { joinDetails } from '@/src/utils/text';
 import Page from '../../shell/page';
 import ManagedClassPage, { type ManagedClassProps } from '../managed-class-page';

@@ -1,6 +1,5 @@
 export * from './averages';
 export * from './classOverview';
-export * from './exports';
 export * from './labels';
 export * from './refusals';
 export * from './roster';
