@@ -3,6 +3,7 @@ import { createApp } from '@/app/create-app';
 import { getApiUrl } from '@/src/services/apiUrl';
 import { startCrashReports } from '@/src/services/crashReports';
 import { createPushChannel } from '@/src/services/push/pushChannel';
+import { createReminderScheduler } from '@/src/services/reminders/reminderScheduler';
 import { restorePreferences } from '@/src/state/preferences';
 
 startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
@@ -13,5 +14,6 @@ registerRootComponent(
         httpAdapter: 'xhr',
         openSocket: (url) => new WebSocket(url),
         pushChannel: createPushChannel({ restoreLanguage: restorePreferences }),
+        reminderScheduler: createReminderScheduler(),
     }),
 );

@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { createApp } from '@/app/create-app';
+import { createReminderScheduler } from '@/src/services/reminders/reminderScheduler';
 import { createLocalPushChannel } from './app-services/localPushChannel';
 
 // A phone reaches the API on the computer that serves its bundle.
@@ -12,5 +13,6 @@ registerRootComponent(
         httpAdapter: 'xhr',
         openSocket: (url) => new WebSocket(url),
         pushChannel: createLocalPushChannel(),
+        reminderScheduler: createReminderScheduler(),
     }),
 );

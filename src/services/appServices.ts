@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 import type { PushChannel } from './push/types';
+import type { ReminderScheduler } from './reminders/types';
 
 export type SocketTransport = Pick<
     WebSocket,
@@ -12,6 +13,8 @@ export type AppServices = {
     httpAdapter: AxiosAdapter | 'xhr';
     openSocket: (url: string) => SocketTransport;
     pushChannel: PushChannel;
+    /** Absent in a browser. */
+    reminderScheduler?: ReminderScheduler;
 };
 
 let appServices: AppServices;

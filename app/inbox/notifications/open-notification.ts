@@ -1,9 +1,9 @@
 import { isFamilyMembership, type Membership, type NotificationItem } from '@zvono/contract';
+import { openInMembership } from '@/app/shell/open-in-membership';
 import { navigateWhenReady, openScreen } from '@/src/navigation/navigate';
 import { markNotificationRead } from '@/src/services/notificationsApi';
 import { invalidateResources } from '@/src/state/queryClient';
-import { getActiveMembership, selectMembership, useSession } from '@/src/state/session';
-import { runAfterDiscard } from '@/src/state/unsavedChanges';
+import { getActiveMembership, useSession } from '@/src/state/session';
 
 function openTargetScreen(
     { targetType, targetId, params }: NotificationItem,
@@ -42,16 +42,7 @@ function openTargetScreen(
 
 /** Selects the item's membership and opens the screen of its target. */
 export function openNotification(item: NotificationItem): void {
-    const session = useSession.getState();
-    const membership = session.account?.memberships.find(({ id }) => id === item.membershipId);
-    if (!membership) return;
-
-    const switchAndOpen = (): void => {
-        selectMembership(membership.id);
-        navigateWhenReady(membership.id, () => openTargetScreen(item, membership));
-    };
-    if (membership === getActiveMembership(session)) switchAndOpen();
-    else runAfterDiscard(switchAndOpen);
+    openInMembership(item.membershipId, (membership) => openTargetScreen(item, membership));
 }
 
 /** Resolves with undefined when the request fails; the item then stays unread. */

@@ -21,6 +21,7 @@ import { useSave } from '@/hooks/use-save';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useAccount, useMembership } from '@/hooks/use-session';
 import { calendarEventsApi } from '@/src/services/calendarApi';
+import ReminderHint from './reminder-hint';
 
 const RESOURCES = ['calendar-events'];
 
@@ -137,6 +138,7 @@ export default function EventForm({
                     onPress={() => form.setValue('endTime', null, { shouldDirty: true })}
                 />
             ) : null}
+            {kind === 'reminder' ? <ReminderHint allDay={allDay} /> : null}
             <TextField
                 control={control}
                 name="description"

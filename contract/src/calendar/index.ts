@@ -3,3 +3,4 @@ export * from './eventForm';
 export * from './events';
 export * from './eventTimes';
 export * from './refusals';
+export * from './reminders';
