@@ -35,13 +35,19 @@ create function check_upload_quota() returns trigger
 language plpgsql security definer set search_path = zvono, pg_temp as $$
 declare
     max_daily_uploads constant integer := 200;
+    max_yearly_bytes constant bigint := pg_size_bytes('5 GB');
 begin
+    perform pg_advisory_xact_lock(hashtextextended('uploads ' || new.owner_id, 0));
     if cardinality(get_member_school_ids()) = 0 then
         perform raise_refusal('forbidden');
     elsif max_daily_uploads <= (
         select count(*) from files where owner_id = new.owner_id and created_at > now() - interval '1 day'
     ) then
         perform raise_refusal('too_many_uploads');
+    elsif max_yearly_bytes <= (
+        select sum(size) from files where owner_id = new.owner_id and created_at > now() - interval '1 year'
+    ) then
+        perform raise_refusal('upload_quota_exceeded');
     end if;
     return new;
 end $$;

@@ -48,6 +48,11 @@ export const messagesRefusals = {
         en: 'An attachment is no longer available. Please attach it again.',
         sr: 'Прилог више није доступан. Приложите га поново.',
     },
+    upload_quota_exceeded: {
+        status: 413,
+        en: 'You have reached the yearly limit of attachments. You can still send text.',
+        sr: 'Достигли сте годишње ограничење за прилоге. И даље можете слати текст.',
+    },
     too_many_uploads: {
         status: 429,
         en: 'You have reached the daily limit of attachments. Try again tomorrow.',

@@ -17,6 +17,7 @@ import {
     type SpreadsheetValue,
     type Worksheet,
 } from '../../documents/spreadsheet';
+import { createConcurrencyLimit } from '../../http/concurrencyLimit';
 import { getRequestLanguage } from '../../http/request';
 import { sendDownload } from '../../http/response';
 import { SHEETS_BY_EXPORT, type ColumnDefinition, type SheetDefinition } from './sheetDefinitions';
@@ -73,23 +74,27 @@ async function requireYearAdmin(transaction: Transaction, yearId: string): Promi
 }
 
 export function registerYearExports(router: Router, { db }: ServerContext): void {
+    const limitConcurrency = createConcurrencyLimit(db, { maxRunning: 2, maxQueued: 20 });
     for (const kind of EXPORT_KINDS) {
-        router.get(`/exports/${kind}`, async (request, response) => {
-            const query = parseInput(exportQuerySchema, request.query);
-            const language = getRequestLanguage(request);
-            const worksheets = await db.transact(request, async (transaction) => {
-                await requireYearAdmin(transaction, query.yearId);
-                return Promise.all(
-                    SHEETS_BY_EXPORT[kind].map((sheet) =>
-                        readWorksheet(transaction, sheet, query, language),
-                    ),
+        router.get(
+            `/exports/${kind}`,
+            limitConcurrency(async (request, response) => {
+                const query = parseInput(exportQuerySchema, request.query);
+                const language = getRequestLanguage(request);
+                const worksheets = await db.transact(request, async (transaction) => {
+                    await requireYearAdmin(transaction, query.yearId);
+                    return Promise.all(
+                        SHEETS_BY_EXPORT[kind].map((sheet) =>
+                            readWorksheet(transaction, sheet, query, language),
+                        ),
+                    );
+                });
+                sendDownload(
+                    response,
+                    `${worksheets[0].name}.xlsx`,
+                    await createSpreadsheet(worksheets),
                 );
-            });
-            sendDownload(
-                response,
-                `${worksheets[0].name}.xlsx`,
-                await createSpreadsheet(worksheets),
-            );
-        });
+            }),
+        );
     }
 }

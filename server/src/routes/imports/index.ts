@@ -9,6 +9,7 @@ import {
 import type { Request, Router } from 'express';
 import type { ServerContext } from '../../context';
 import type { Transaction } from '../../db/transaction';
+import { createConcurrencyLimit } from '../../http/concurrencyLimit';
 import { getRequestLanguage } from '../../http/request';
 import { sendDownload } from '../../http/response';
 import { requireSchoolAdmin } from '../school/permissions';
@@ -61,6 +62,9 @@ async function prepareCommit(transaction: Transaction, schoolId: string): Promis
 }
 
 export function registerImportsRoutes(router: Router, { db }: ServerContext): void {
+    // A slow upload counts as running, so maxRunning is above the limit of one login.
+    const limitConcurrency = createConcurrencyLimit(db, { maxRunning: 4, maxQueued: 20 });
+
     router.get('/imports/:kind/template', async (request, response) => {
         const kind = getKindParam(request);
         await db.readRow(request, 'select get_profile_id()');
@@ -71,33 +75,38 @@ export function registerImportsRoutes(router: Router, { db }: ServerContext): vo
         );
     });
 
-    router.post('/imports/:kind', async (request, response) => {
-        const kind = getKindParam(request);
-        const query = parseInput(importQuerySchema, request.query);
-        const language = getRequestLanguage(request);
-        // A transaction of its own, so that no connection is held during the upload.
-        const school = await db.transact(request, (transaction) =>
-            authorizeImport(transaction, query.yearId),
-        );
-        const table = await readImportTable(
-            await receiveImportFile(request, response),
-            kind,
-            query,
-        );
+    router.post(
+        '/imports/:kind',
+        limitConcurrency(async (request, response) => {
+            const kind = getKindParam(request);
+            const query = parseInput(importQuerySchema, request.query);
+            const language = getRequestLanguage(request);
+            // A transaction of its own, so that no connection is held during the upload.
+            const school = await db.transact(request, (transaction) =>
+                authorizeImport(transaction, query.yearId),
+            );
+            const table = await readImportTable(
+                await receiveImportFile(request, response),
+                kind,
+                query,
+            );
 
-        const { status, body } = await db.transact(request, async (transaction) => {
-            if (query.commit) await prepareCommit(transaction, school.schoolId);
-            const context = { transaction, ...school, yearId: query.yearId, language };
-            const plan =
-                table.errors.length === 0 ? await PLANNERS[kind](context, table.rows) : undefined;
-            const preview = buildPreview(table, plan, language);
-            if (!query.commit) return { status: 200, body: preview };
+            const { status, body } = await db.transact(request, async (transaction) => {
+                if (query.commit) await prepareCommit(transaction, school.schoolId);
+                const context = { transaction, ...school, yearId: query.yearId, language };
+                const plan =
+                    table.errors.length === 0
+                        ? await PLANNERS[kind](context, table.rows)
+                        : undefined;
+                const preview = buildPreview(table, plan, language);
+                if (!query.commit) return { status: 200, body: preview };
 
-            const issue = findBlockingIssue(preview, language);
-            if (issue || !plan) return { status: 422, body: { ...issue, ...preview } };
-            await plan.save();
-            return { status: 201, body: { ...preview, committed: true } };
-        });
-        response.status(status).json(body);
-    });
+                const issue = findBlockingIssue(preview, language);
+                if (issue || !plan) return { status: 422, body: { ...issue, ...preview } };
+                await plan.save();
+                return { status: 201, body: { ...preview, committed: true } };
+            });
+            response.status(status).json(body);
+        }),
+    );
 }

@@ -11,6 +11,7 @@ import type { Router } from 'express';
 import type { ServerContext } from '../../context';
 import { buildFilter } from '../../db/filter';
 import { renderInviteSlips } from '../../documents/inviteSlips';
+import { createConcurrencyLimit } from '../../http/concurrencyLimit';
 import { getRequestLanguage } from '../../http/request';
 import { sendDownload, sendJson } from '../../http/response';
 import { createDeleteHandler } from '../../http/rowHandlers';
@@ -24,6 +25,8 @@ const SELECT_INVITES = `
 
 // Routes that answer with codes do not use transactOnce, which would store them unhashed.
 export function registerInviteCodeRoutes(router: Router, { db, settings }: ServerContext): void {
+    const limitConcurrency = createConcurrencyLimit(db, { maxRunning: 2, maxQueued: 20 });
+
     router.get('/invite-codes', async (request, response) => {
         const query = parseInput(inviteFilterSchema, request.query);
         const filter = buildFilter({
@@ -54,19 +57,22 @@ export function registerInviteCodeRoutes(router: Router, { db, settings }: Serve
         response.status(201).json({ items });
     });
 
-    router.post('/invite-codes/slips', async (request, response) => {
-        const { invites } = parseInput(inviteSlipsSchema, request.body);
-        // Rendered before the commit, so that a failure revokes no earlier code.
-        const pdf = await db.transact(request, async (transaction) => {
-            const issuedCodes = await issueVisibleCodes(transaction, invites);
-            const details = await transaction.queryRows<InviteDetails>(SELECT_INVITE_DETAILS, [
-                issuedCodes.map(({ id }) => id),
-            ]);
-            const slips = issuedCodes.map(({ code }, index) => ({ ...details[index], code }));
-            return renderInviteSlips(slips, settings.PUBLIC_URL, getRequestLanguage(request));
-        });
-        sendDownload(response.status(201), 'invites.pdf', pdf);
-    });
+    router.post(
+        '/invite-codes/slips',
+        limitConcurrency(async (request, response) => {
+            const { invites } = parseInput(inviteSlipsSchema, request.body);
+            // Rendered before the commit, so that a failure revokes no earlier code.
+            const pdf = await db.transact(request, async (transaction) => {
+                const issuedCodes = await issueVisibleCodes(transaction, invites);
+                const details = await transaction.queryRows<InviteDetails>(SELECT_INVITE_DETAILS, [
+                    issuedCodes.map(({ id }) => id),
+                ]);
+                const slips = issuedCodes.map(({ code }, index) => ({ ...details[index], code }));
+                return renderInviteSlips(slips, settings.PUBLIC_URL, getRequestLanguage(request));
+            });
+            sendDownload(response.status(201), 'invites.pdf', pdf);
+        }),
+    );
 
     router.delete('/invite-codes/:id', createDeleteHandler(db, 'invite_codes'));
 }

@@ -8,6 +8,7 @@ import {
 import type { Request, Router } from 'express';
 import type { ServerContext } from '../../context';
 import { renderRecordBooks } from '../../documents/recordBookPdf';
+import { createConcurrencyLimit } from '../../http/concurrencyLimit';
 import { getRequestLanguage } from '../../http/request';
 import { sendDownload, sendJson } from '../../http/response';
 
@@ -20,6 +21,8 @@ const SELECT_CLASS_BOOKS = `
     )`;
 
 export function registerRecordBookRoutes(router: Router, { db, settings }: ServerContext): void {
+    const limitConcurrency = createConcurrencyLimit(db, { maxRunning: 2, maxQueued: 200 });
+
     function readStudentBook(request: Request): Promise<string> {
         const { studentId } = parseInput(studentQuerySchema, request.query);
         return db.readRow(request, SELECT_STUDENT_BOOK, [studentId]);
@@ -38,17 +41,23 @@ export function registerRecordBookRoutes(router: Router, { db, settings }: Serve
         sendJson(response, await readStudentBook(request));
     });
 
-    router.get('/record-book/pdf', async (request, response) => {
-        const book: RecordBook = JSON.parse(await readStudentBook(request));
-        sendDownload(response, 'record-book.pdf', await renderBooks(request, [book]));
-    });
+    router.get(
+        '/record-book/pdf',
+        limitConcurrency(async (request, response) => {
+            const book: RecordBook = JSON.parse(await readStudentBook(request));
+            sendDownload(response, 'record-book.pdf', await renderBooks(request, [book]));
+        }),
+    );
 
     router.get('/record-books', async (request, response) => {
         sendJson(response, await readClassBooks(request));
     });
 
-    router.get('/record-books/pdf', async (request, response) => {
-        const { items }: List<RecordBook> = JSON.parse(await readClassBooks(request));
-        sendDownload(response, 'record-books.pdf', await renderBooks(request, items));
-    });
+    router.get(
+        '/record-books/pdf',
+        limitConcurrency(async (request, response) => {
+            const { items }: List<RecordBook> = JSON.parse(await readClassBooks(request));
+            sendDownload(response, 'record-books.pdf', await renderBooks(request, items));
+        }),
+    );
 }
