@@ -1,23 +1,16 @@
-import { userInfo } from 'node:os';
 import pg from 'pg';
+import { connectClient } from '../server/src/db/connection';
 import { getRequestRoleName } from '../server/src/db/migrate';
 
 /** DATABASE_URL or the local default, optionally pointed at another database of that server. */
 export function getDatabaseUrl(databaseName?: string): string {
-    const user = encodeURIComponent(process.env.PGUSER ?? userInfo().username);
-    const url = new URL(process.env.DATABASE_URL || `postgres://${user}@localhost/zvono_dev`);
+    const url = new URL(process.env.DATABASE_URL || 'postgres://localhost/zvono_dev');
     if (databaseName) url.pathname = `/${databaseName}`;
     return url.href;
 }
 
 async function queryCluster(sql: string, params: string[] = []): Promise<pg.QueryResult> {
-    const client = new pg.Client(getDatabaseUrl('postgres'));
-    await client.connect().catch((error: NodeJS.ErrnoException) => {
-        const reason = error.message || error.code;
-        throw new Error(
-            `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${reason}). Start it or set DATABASE_URL.`,
-        );
-    });
+    const client = await connectClient(getDatabaseUrl('postgres'));
     try {
         return await client.query(sql, params);
     } finally {
@@ -34,6 +27,8 @@ export async function createDatabaseIfMissing(name: string, template = 'template
 }
 
 export async function dropDatabase(name: string): Promise<void> {
-    await queryCluster(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+    const sql = `drop database if exists ${pg.escapeIdentifier(name)}`;
+    // FORCE can be denied to a non-superuser while autovacuum runs, which a plain drop cancels.
+    await queryCluster(`${sql} with (force)`).catch(() => queryCluster(sql));
     await queryCluster(`drop role if exists ${getRequestRoleName(name)}`);
 }

@@ -3,8 +3,7 @@ import type { RunningServer } from './createServer';
 /** Runs an entry point; a failure prints one line and exits with status 1. */
 export function runCommand(command: () => Promise<void>): void {
     command().catch((error: NodeJS.ErrnoException) => {
-        // A refused connection to a dual-stack host is an AggregateError with an empty message.
-        console.error(error.message || `Connection failed: ${error.code}`);
+        console.error(error.message || error.code);
         process.exit(1);
     });
 }

@@ -28,6 +28,7 @@ export async function startTestServer(environment: Record<string, string> = {}) 
         url: `http://localhost:${server.port}`,
         database,
         sentMail,
+        context: server.context,
         runJob: (name: string, payload?: unknown) => JOBS[name].run(server.context, payload),
     };
 }

@@ -1,8 +1,11 @@
 import { createHash } from 'node:crypto';
-import { Logger as WorkerLogger, runMigrations as migrateJobQueue } from 'graphile-worker';
+import { Logger as WorkerLogger, runMigrations as runWorkerMigrations } from 'graphile-worker';
 import { runner as runMigrations } from 'node-pg-migrate';
-import pg from 'pg';
+import type pg from 'pg';
+import { createLogger } from '../logger';
 import { MIGRATIONS_DIRECTORY } from '../paths';
+import { connectClient } from './connection';
+import { createPool } from './pool';
 
 const MIGRATION_LOCK_KEY = 7_900_001;
 
@@ -21,16 +24,21 @@ async function createRequestRole(client: pg.Client): Promise<string> {
     return role;
 }
 
+async function migrateJobQueue(databaseUrl: string): Promise<void> {
+    const pgPool = createPool({ databaseUrl, size: 1, logger: createLogger('warn') });
+    try {
+        await runWorkerMigrations({ pgPool, logger: new WorkerLogger(() => () => {}) });
+    } finally {
+        await pgPool.end();
+    }
+}
+
 /** Applies pending migrations, one server at a time, and returns the role that requests run as. */
 export async function migrateDatabase(databaseUrl: string): Promise<string> {
-    const client = new pg.Client(databaseUrl);
-    await client.connect();
+    const client = await connectClient(databaseUrl);
     try {
         await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_KEY]);
-        await migrateJobQueue({
-            connectionString: databaseUrl,
-            logger: new WorkerLogger(() => () => {}),
-        });
+        await migrateJobQueue(databaseUrl);
         await runMigrations({
             dbClient: client,
             dir: MIGRATIONS_DIRECTORY,

@@ -1,8 +1,6 @@
 import pg from 'pg';
-import { parseIntoClientConfig } from 'pg-connection-string';
 import type { Logger } from 'pino';
-
-const CONNECTION_TIMEOUT_MS = 10_000;
+import { buildClientConfig } from './connection';
 
 // By default pg parses a date to local midnight, which shifts it across time zones.
 pg.types.setTypeParser(pg.types.builtins.DATE, (value) => value);
@@ -16,11 +14,15 @@ type PoolOptions = {
 };
 
 export function createPool({ databaseUrl, size, logger, role }: PoolOptions): pg.Pool {
-    const config = parseIntoClientConfig(databaseUrl);
+    const config = buildClientConfig(databaseUrl);
     const options = [
         config.options,
         '-c search_path=zvono -c jit=off -c timezone=UTC -c datestyle=ISO',
+        // Rules that take a lock and then count rows must see what was committed while they waited.
+        '-c default_transaction_isolation=read\\ committed',
         role && `-c role=${role} -c statement_timeout=60s`,
+        // Releases the locks of a server whose host disappears without closing its connections.
+        role && '-c idle_in_transaction_session_timeout=120s',
     ];
     const pool = new pg.Pool({
         ...config,
@@ -29,8 +31,6 @@ export function createPool({ databaseUrl, size, logger, role }: PoolOptions): pg
         pipeline: true,
         // Idle connections stay open because each holds its prepared statements and plans.
         idleTimeoutMillis: 0,
-        keepAlive: true,
-        connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     });
     pool.on('error', (error) => logger.warn({ err: error }, 'idle database connection failed'));
     // The pool removes its own listener at checkout. The failing query reports the error.
@@ -48,5 +48,15 @@ export async function assertRowSecurityActive(requestPool: pg.Pool): Promise<voi
         throw new Error(
             `Row-level security is not active on: ${rows.map((row) => row.relname).join(', ')}`,
         );
+    }
+}
+
+/** A dump that was restored without its grants would make every request fail with 403. */
+export async function assertGrantsPresent(requestPool: pg.Pool): Promise<void> {
+    const { rowCount } = await requestPool.query(
+        "select where has_any_column_privilege('profiles', 'select')",
+    );
+    if (rowCount === 0) {
+        throw new Error('The tables have no grants. Dump and restore without --no-privileges.');
     }
 }

@@ -1,6 +1,9 @@
 import { Refusal } from '@zvono/contract';
-import type pg from 'pg';
+import pg from 'pg';
 import { prepareStatement, type SqlParam } from './statement';
+
+const DEADLOCK_DETECTED = '40P01';
+const MAX_ATTEMPTS = 3;
 
 export type Transaction = {
     queryRows: <Row = Record<string, unknown>>(sql: string, params?: SqlParam[]) => Promise<Row[]>;
@@ -22,8 +25,7 @@ function createTransaction(client: pg.PoolClient): Transaction {
     return { queryRows, queryRow };
 }
 
-/** `setup` is sent in the same round trip as BEGIN. */
-export async function runTransaction<Result>(
+async function attemptTransaction<Result>(
     pool: pg.Pool,
     callback: TransactionCallback<Result>,
     setup?: pg.QueryConfig,
@@ -42,5 +44,25 @@ export async function runTransaction<Result>(
         throw error;
     } finally {
         client.release(connectionError);
+    }
+}
+
+/**
+ * `setup` is sent in the same round trip as BEGIN. `callback` runs again after a deadlock, so it
+ * must have no effect outside the database.
+ */
+export async function runTransaction<Result>(
+    pool: pg.Pool,
+    callback: TransactionCallback<Result>,
+    setup?: pg.QueryConfig,
+): Promise<Result> {
+    for (let attempt = 1; ; attempt += 1) {
+        try {
+            return await attemptTransaction(pool, callback, setup);
+        } catch (error) {
+            const isDeadlock =
+                error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
+            if (!isDeadlock || attempt === MAX_ATTEMPTS) throw error;
+        }
     }
 }

@@ -11,6 +11,7 @@ import type { ErrorRequestHandler } from 'express';
 import multer from 'multer';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { isConnectionError } from '../db/connection';
 import { getRecordLabel } from './recordLabels';
 import { getRequestLanguage } from './request';
 
@@ -24,9 +25,13 @@ const REFUSAL_BY_SQL_STATE: Record<string, RefusalCode> = {
     '23': 'invalid_value',
     '23503': 'not_found',
     '23505': 'duplicate',
+    '25P03': 'unavailable',
+    '28': 'unavailable',
+    '3D': 'unavailable',
     '40': 'unavailable',
     '42501': 'forbidden',
     '53': 'unavailable',
+    '55': 'unavailable',
     '57': 'unavailable',
 };
 
@@ -62,7 +67,8 @@ export function convertToRefusal(error: unknown): Refusal {
     const status = error instanceof Error && 'status' in error ? Number(error.status) : 500;
     if (status === 404) return new Refusal('not_found');
     if (status === 413) return new Refusal('too_large');
-    return new Refusal(status < 500 ? 'malformed_request' : 'server_error');
+    if (status < 500) return new Refusal('malformed_request');
+    return new Refusal(isConnectionError(error) ? 'unavailable' : 'server_error');
 }
 
 /** On DELETE, a foreign key violation means that rows of `error.table` reference the target. */

@@ -6,21 +6,28 @@ import { getBearerToken } from './tokens';
 const WINDOW_SECONDS = 10;
 const PUBLIC_PATH = /^\/(auth\/|health$|info$)/;
 
+/** Counts one call of the session with `token`, and refuses it above the limit. */
+export type SessionLimiter = (token: string) => Promise<unknown>;
+
+export function createSessionLimiter(callsPerSecond: number): SessionLimiter {
+    const limiter = new RateLimiterMemory({
+        points: callsPerSecond * WINDOW_SECONDS,
+        duration: WINDOW_SECONDS,
+    });
+    return (token) =>
+        limiter.consume(token).catch(() => {
+            throw new Refusal('too_many_requests');
+        });
+}
+
 /**
  * Refuses, before its body is read, a request without a token or from a session above
  * `requestsPerSecond`. The database verifies the token. Public paths have their own attempt limits.
  */
 export function createRequestLimit(requestsPerSecond: number): RequestHandler {
-    const limiter = new RateLimiterMemory({
-        points: requestsPerSecond * WINDOW_SECONDS,
-        duration: WINDOW_SECONDS,
-    });
+    const countRequest = createSessionLimiter(requestsPerSecond);
     return async (request, _response, next) => {
-        if (!PUBLIC_PATH.test(request.path)) {
-            await limiter.consume(getBearerToken(request)).catch(() => {
-                throw new Refusal('too_many_requests');
-            });
-        }
+        if (!PUBLIC_PATH.test(request.path)) await countRequest(getBearerToken(request));
         next();
     };
 }

@@ -1,9 +1,9 @@
 import type { SocketFrame } from '@zvono/contract';
-import pg from 'pg';
+import type pg from 'pg';
 import type { Logger } from 'pino';
+import { connectClient } from '../db/connection';
 
 const RECONNECT_DELAY_MS = 500;
-const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** The payload of the SQL function publish_event(). */
 export type PublishedEvent = { profileIds: string[]; event: SocketFrame };
@@ -24,15 +24,10 @@ export async function startEventListener(options: ListenerOptions): Promise<() =
     let isStopped = false;
 
     async function openConnection(): Promise<void> {
-        client = new pg.Client({
-            connectionString: databaseUrl,
-            connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-            keepAlive: true,
-            keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
-        });
+        client = await connectClient(databaseUrl);
+        if (isStopped) return client.end();
         client.on('error', (error) => logger.warn({ err: error }, 'event listener disconnected'));
         client.on('notification', ({ payload = '' }) => onEvent(JSON.parse(payload)));
-        await client.connect();
         await client.query('listen zvono_events');
         client.once('end', scheduleReconnect);
     }

@@ -20,6 +20,7 @@ export type SocketHub = {
     frameHandlers: Map<string, FrameHandler>;
     /** Handlers of published events by type. An event without one is forwarded unchanged. */
     eventHandlers: Map<string, EventHandler>;
+    countConnections: (profileId: string) => number;
     addConnection: (connection: Connection) => void;
     removeConnection: (connection: Connection) => void;
     dispatchEvent: (published: PublishedEvent) => Promise<void>;
@@ -50,6 +51,7 @@ export function createSocketHub(logger: Logger): SocketHub {
     return {
         frameHandlers,
         eventHandlers,
+        countConnections: (profileId) => getConnections(profileId).length,
         addConnection(connection) {
             connectionsByProfile.set(connection.profileId, [
                 ...getConnections(connection.profileId),

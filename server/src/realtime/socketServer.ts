@@ -12,11 +12,13 @@ import { WebSocketServer, type RawData, type WebSocket } from 'ws';
 import * as z from 'zod';
 import { prepareAuthentication } from '../db/database';
 import { convertToRefusal } from '../http/errorMapping';
+import type { SessionLimiter } from '../http/requestLimit';
 import type { Connection, SocketHub } from './socketHub';
 
 const MAX_FRAME_BYTES = 64 * 1024;
 const MAX_BUFFERED_BYTES = 1024 * 1024;
 const MAX_PENDING_FRAMES = 256;
+const MAX_SOCKETS_PER_LOGIN = 100;
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
 const HEARTBEAT_INTERVAL_MS = 30_000;
 const CLOSE_TRY_AGAIN_LATER = 1013;
@@ -28,7 +30,12 @@ const authFrameSchema = z.object({
     language: z.string().optional(),
 });
 
-type Dependencies = { hub: SocketHub; requestPool: pg.Pool; logger: Logger };
+type Dependencies = {
+    hub: SocketHub;
+    requestPool: pg.Pool;
+    logger: Logger;
+    countFrame: SessionLimiter;
+};
 
 function parseFrame(data: RawData): SocketFrame {
     try {
@@ -38,7 +45,8 @@ function parseFrame(data: RawData): SocketFrame {
     }
 }
 
-function serveSocket(socket: WebSocket, { hub, requestPool, logger }: Dependencies): void {
+function serveSocket(socket: WebSocket, dependencies: Dependencies): void {
+    const { hub, requestPool, logger, countFrame } = dependencies;
     const authenticationTimer = setTimeout(() => socket.terminate(), AUTHENTICATION_TIMEOUT_MS);
     let connection: Connection | undefined;
     let language: Language = 'en';
@@ -59,6 +67,9 @@ function serveSocket(socket: WebSocket, { hub, requestPool, logger }: Dependenci
         if (socket.readyState !== socket.OPEN) return;
         clearTimeout(authenticationTimer);
         language = resolveLanguage(auth.language);
+        if (hub.countConnections(rows[0].profileId) >= MAX_SOCKETS_PER_LOGIN) {
+            throw new Refusal('too_many_requests');
+        }
         connection = {
             ...rows[0],
             token: auth.token,
@@ -74,6 +85,7 @@ function serveSocket(socket: WebSocket, { hub, requestPool, logger }: Dependenci
         try {
             frame = parseFrame(data);
             if (!connection) return await authenticateSocket(frame);
+            await countFrame(connection.token);
             const handler = hub.frameHandlers.get(frame.type);
             if (!handler) throw new Refusal('malformed_request');
             await handler(frame, connection);
