@@ -1,3 +1,4 @@
+import { isFamilyMembership } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '@/hooks/use-session';
@@ -7,10 +8,10 @@ import ScreenMenu from './screen-menu';
 
 export default function MoreScreen(): ReactNode {
     const { t } = useTranslation();
-    const { role } = useMembership();
+    const membership = useMembership();
     return (
-        <Page title={t('tabs.more')}>
-            <ScreenMenu screens={NAVIGATION_BY_AUDIENCE[role].menu} />
+        <Page wide={!isFamilyMembership(membership)} title={t('tabs.more')}>
+            <ScreenMenu screens={NAVIGATION_BY_AUDIENCE[membership.role].menu} />
         </Page>
     );
 }

@@ -1,6 +1,7 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import ActionBar from '@/components/layout/ActionBar';
 import ScreenHeader from '@/components/layout/ScreenHeader';
 import ScreenLayout, { type ScreenBodyProps } from '@/components/layout/ScreenLayout';
 import RoundButton from '@/components/ui/RoundButton';
@@ -73,5 +74,6 @@ export default function Page({ title, eyebrow, action, ...body }: PageProps): Re
             right={action ?? (membership && defaultAction)}
         />
     );
-    return <ScreenLayout {...body} header={header} />;
+    const footer = body.wide && body.footer ? <ActionBar>{body.footer}</ActionBar> : body.footer;
+    return <ScreenLayout {...body} header={header} footer={footer} />;
 }

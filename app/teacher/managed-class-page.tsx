@@ -3,10 +3,10 @@ import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import SelectChip from '@/components/forms/SelectChip';
 import QueryView from '@/components/layout/QueryView';
-import EmptyState from '@/components/ui/EmptyState';
 import { useManagedClasses } from '@/hooks/use-school';
 import { useScreenParams, useSetScreenParams } from '@/src/navigation/navigate';
 import Page from '../shell/page';
+import NoClassesState from './no-classes-state';
 
 export type ManagedClassProps = {
     schoolClass: SchoolClass;
@@ -14,10 +14,15 @@ export type ManagedClassProps = {
     classPicker: ReactNode;
 };
 
-type Props = { title: string; children: (props: ManagedClassProps) => ReactNode };
+type Props = {
+    title: string;
+    /** Shown while there is no class. */
+    toolbar?: ReactNode;
+    children: (props: ManagedClassProps) => ReactNode;
+};
 
 /** Resolves the `classId` parameter of a class teacher's or an admin's screen. `children` renders the Page. */
-export default function ManagedClassPage({ title, children }: Props): ReactNode {
+export default function ManagedClassPage({ title, toolbar, children }: Props): ReactNode {
     const { t } = useTranslation();
     const { classId } = useScreenParams<'ClassAbsences'>();
     const setParams = useSetScreenParams<'ClassAbsences'>();
@@ -27,16 +32,8 @@ export default function ManagedClassPage({ title, children }: Props): ReactNode 
 
     if (!schoolClass) {
         return (
-            <Page title={title}>
-                <QueryView query={query}>
-                    {() => (
-                        <EmptyState
-                            icon="account-group-outline"
-                            title={t('common.noClasses')}
-                            message={t('common.noClassesHint')}
-                        />
-                    )}
-                </QueryView>
+            <Page wide title={title} toolbar={toolbar}>
+                <QueryView query={query}>{() => <NoClassesState />}</QueryView>
             </Page>
         );
     }

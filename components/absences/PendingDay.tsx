@@ -12,11 +12,18 @@ import LessonToggle from './LessonToggle';
 type Props = {
     day: AbsenceGroup;
     selectedIds: string[];
+    /** False shows the lessons as text, and only the whole day can be selected. */
+    hasLessonToggles: boolean;
     /** Without it the day is read-only. */
     onSelectionChange?: (selectedIds: string[]) => void;
 };
 
-export default function PendingDay({ day, selectedIds, onSelectionChange }: Props): ReactNode {
+export default function PendingDay({
+    day,
+    selectedIds,
+    hasLessonToggles,
+    onSelectionChange,
+}: Props): ReactNode {
     const { formatDate } = useFormat();
     const title = capitalizeText(formatDate(day.key, 'longWithWeekday'));
     const dayIds = day.absences.map(({ id }) => id);
@@ -30,30 +37,31 @@ export default function PendingDay({ day, selectedIds, onSelectionChange }: Prop
         onSelectionChange?.(areSelected(ids) ? otherIds : [...otherIds, ...ids]);
     }
 
-    if (!onSelectionChange) {
-        const lessons = day.absences.map(
-            ({ lessonNo, subjectName }) => `${lessonNo}. ${subjectName}`,
-        );
-        return <ListRow title={title} subtitle={joinDetails(...lessons)} />;
-    }
+    const lessonSummary = joinDetails(
+        ...day.absences.map(({ lessonNo, subjectName }) => `${lessonNo}.\u00a0${subjectName}`),
+    );
+    if (!onSelectionChange) return <ListRow title={title} subtitle={lessonSummary} />;
     return (
         <View>
             <Divider bold />
             <CheckRow
                 title={title}
+                subtitle={hasLessonToggles ? undefined : lessonSummary}
                 checked={areSelected(dayIds)}
                 onPress={() => toggleIds(dayIds)}
             />
-            <Row wrap>
-                {day.absences.map((absence) => (
-                    <LessonToggle
-                        key={absence.id}
-                        absence={absence}
-                        checked={areSelected([absence.id])}
-                        onPress={() => toggleIds([absence.id])}
-                    />
-                ))}
-            </Row>
+            {hasLessonToggles ? (
+                <Row wrap>
+                    {day.absences.map((absence) => (
+                        <LessonToggle
+                            key={absence.id}
+                            absence={absence}
+                            checked={areSelected([absence.id])}
+                            onPress={() => toggleIds([absence.id])}
+                        />
+                    ))}
+                </Row>
+            ) : null}
         </View>
     );
 }

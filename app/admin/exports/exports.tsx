@@ -13,7 +13,6 @@ import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
-import EmptyState from '@/components/ui/EmptyState';
 import HeroCard from '@/components/ui/HeroCard';
 import IconWell from '@/components/ui/IconWell';
 import ListCard from '@/components/ui/ListCard';
@@ -24,6 +23,7 @@ import { downloadExport } from '@/src/services/exportsApi';
 import type { IconName } from '@/src/theme';
 import { combineQueries } from '@/src/utils/queryState';
 import Page from '../../shell/page';
+import NoYearState from '../years/no-year-state';
 
 const EXPORT_ICONS: Record<ExportKind, IconName> = {
     students: 'account-group-outline',
@@ -42,15 +42,7 @@ function ExportList({
     const [yearId, setYearId] = useState<string>();
     const [classId, setClassId] = useState<string | null>(null);
     const year = years.find(({ id }) => id === yearId) ?? findCurrentYear(years);
-    if (!year) {
-        return (
-            <EmptyState
-                icon="file-export-outline"
-                title={t('common.noClasses')}
-                message={t('common.noClassesHint')}
-            />
-        );
-    }
+    if (!year) return <NoYearState />;
 
     const yearClasses = classes.filter((schoolClass) => schoolClass.yearId === year.id);
     const schoolClass = yearClasses.find(({ id }) => id === classId);
@@ -113,7 +105,7 @@ export default function ExportsScreen(): ReactNode {
     const { t } = useTranslation();
     const query = combineQueries({ years: useYears(), classes: useClasses() });
     return (
-        <Page title={t('classBook.exports.title')}>
+        <Page wide title={t('classBook.exports.title')}>
             <HeroCard>
                 <Column gap="xxs">
                     <AppText variant="title" color="heroText">

@@ -1,42 +1,58 @@
+import type { InviteeFilter } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
+import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useInvitees } from '@/hooks/use-invites';
 import { useActiveStaff } from '@/hooks/use-session';
+import { joinDetails } from '@/src/utils/text';
 import Page from '../../shell/page';
-import ManagedClassPage, { type ManagedClassProps } from '../../teacher/managed-class-page';
-import InviteRoster, { type InviteGroup } from './invite-roster';
+import ManagedClassPage from '../../teacher/managed-class-page';
+import BatchSheet from './batch-sheet';
+import InviteRoster, { selectGroupInvitees, type InviteGroup } from './invite-roster';
 
 const GROUPS_BY_ROLE: Record<'admin' | 'teacher', InviteGroup[]> = {
     admin: ['parents', 'students', 'staff'],
     teacher: ['parents', 'students'],
 };
 
-type Props = ManagedClassProps & { title: string };
+type Props = {
+    title: string;
+    toolbar: ReactNode;
+    group: InviteGroup;
+    filter: InviteeFilter;
+    className?: string;
+};
 
-function ClassInvitesPage({ title, schoolClass, classPicker }: Props): ReactNode {
+function InvitesPage({ title, toolbar, group, filter, className }: Props): ReactNode {
     const { t } = useTranslation();
-    const { role, schoolId } = useActiveStaff();
-    const [group, setGroup] = useState<InviteGroup>('parents');
-    const isStaff = group === 'staff';
-    const className = isStaff ? undefined : schoolClass.name;
-    const query = useInvitees(isStaff ? { schoolId } : { classId: schoolClass.id });
+    const isAdmin = useActiveStaff().role === 'admin';
+    const query = useInvitees(filter);
+    const [isBatchOpen, setIsBatchOpen] = useState(false);
+    const groupPeople = (query.data ?? []).map((person) => selectGroupInvitees(person, group));
+    const hasEveryoneJoined = groupPeople
+        .flatMap(({ invitees }) => invitees)
+        .every(({ status }) => status === 'joined');
 
-    const options = GROUPS_BY_ROLE[role].map((value) => ({
-        value,
-        label: t(`invites.groups.${value}`),
-    }));
-    const toolbar = (
-        <>
-            <SegmentedControl options={options} value={group} onChange={setGroup} />
-            {classPicker && !isStaff ? <Row>{classPicker}</Row> : null}
-        </>
+    const inviteButton = (
+        <Button
+            icon="ticket-confirmation-outline"
+            label={t('invites.inviteAll')}
+            onPress={() => setIsBatchOpen(true)}
+        />
     );
     return (
-        <Page title={title} eyebrow={className} toolbar={toolbar} scroll={false}>
+        <Page
+            wide
+            scroll={false}
+            title={title}
+            eyebrow={className}
+            toolbar={toolbar}
+            footer={isAdmin && !hasEveryoneJoined ? inviteButton : null}
+        >
             <QueryView
                 query={query}
                 empty={
@@ -47,18 +63,51 @@ function ClassInvitesPage({ title, schoolClass, classPicker }: Props): ReactNode
                     />
                 }
             >
-                {(people) => <InviteRoster group={group} className={className} people={people} />}
+                {(people) => <InviteRoster group={group} people={people} />}
             </QueryView>
+            {isBatchOpen ? (
+                <BatchSheet
+                    groupName={joinDetails(className, t(`invites.groups.${group}`))}
+                    people={groupPeople}
+                    onClose={() => setIsBatchOpen(false)}
+                />
+            ) : null}
         </Page>
     );
 }
 
 export default function ClassInvitesScreen(): ReactNode {
     const { t } = useTranslation();
-    const title = t(useActiveStaff().role === 'admin' ? 'invites.title' : 'invites.families');
+    const { role, schoolId } = useActiveStaff();
+    const [group, setGroup] = useState<InviteGroup>('parents');
+    const title = t(role === 'admin' ? 'invites.title' : 'invites.families');
+    const options = GROUPS_BY_ROLE[role].map((value) => ({
+        value,
+        label: t(`invites.groups.${value}`),
+    }));
+    const groupControl = <SegmentedControl options={options} value={group} onChange={setGroup} />;
+
+    if (group === 'staff') {
+        return (
+            <InvitesPage title={title} toolbar={groupControl} group={group} filter={{ schoolId }} />
+        );
+    }
     return (
-        <ManagedClassPage title={title}>
-            {(props) => <ClassInvitesPage {...props} title={title} />}
+        <ManagedClassPage title={title} toolbar={groupControl}>
+            {({ schoolClass, classPicker }) => (
+                <InvitesPage
+                    title={title}
+                    toolbar={
+                        <>
+                            {groupControl}
+                            {classPicker ? <Row>{classPicker}</Row> : null}
+                        </>
+                    }
+                    group={group}
+                    filter={{ classId: schoolClass.id }}
+                    className={schoolClass.name}
+                />
+            )}
         </ManagedClassPage>
     );
 }

@@ -4,19 +4,17 @@ import { useTranslation } from 'react-i18next';
 import InviteStatusPill from '@/components/invites/InviteStatusPill';
 import JoinProgressCard from '@/components/invites/JoinProgressCard';
 import Sheet from '@/components/layout/Sheet';
-import VirtualList from '@/components/layout/VirtualList';
+import RecordList from '@/components/layout/RecordList';
+import type { RecordView } from '@/components/layout/RecordRow';
 import Avatar from '@/components/ui/Avatar';
 import Banner from '@/components/ui/Banner';
-import Button from '@/components/ui/Button';
-import ListRow from '@/components/ui/ListRow';
 import { useActiveStaff } from '@/hooks/use-session';
 import { joinDetails } from '@/src/utils/text';
-import BatchSheet from './batch-sheet';
 import InviteeList from './invitee-list';
 
 export type InviteGroup = 'parents' | 'students' | 'staff';
 
-function selectGroupInvitees(person: PersonInvitees, group: InviteGroup): PersonInvitees {
+export function selectGroupInvitees(person: PersonInvitees, group: InviteGroup): PersonInvitees {
     const invitees = person.invitees.filter(({ role }) =>
         group === 'parents' ? role === 'parent' : role !== 'parent',
     );
@@ -30,52 +28,67 @@ function describeInvitees({ invitees }: PersonInvitees): string {
     );
 }
 
-type Props = { group: InviteGroup; className?: string; people: PersonInvitees[] };
+function formatEmails({ invitees }: PersonInvitees): string {
+    return joinDetails(...invitees.map(({ email }) => email));
+}
+
+type Props = { group: InviteGroup; people: PersonInvitees[] };
 
 /** Who in a class or on the staff has joined. An admin also invites them from here. */
-export default function InviteRoster({ group, className, people }: Props): ReactNode {
+export default function InviteRoster({ group, people }: Props): ReactNode {
     const { t } = useTranslation();
     const isAdmin = useActiveStaff().role === 'admin';
     const [selectedId, setSelectedId] = useState<string | null>(null);
-    const [isBatchOpen, setIsBatchOpen] = useState(false);
 
     const rows = people.map((person) => selectGroupInvitees(person, group));
     const selectedPerson = people.find(({ id }) => id === selectedId);
-    const hasEveryoneJoined = rows
-        .flatMap(({ invitees }) => invitees)
-        .every(({ status }) => status === 'joined');
-    const nextStep = isAdmin ? (
-        <Button
-            icon="ticket-confirmation-outline"
-            label={t('invites.inviteAll')}
-            onPress={() => setIsBatchOpen(true)}
-        />
-    ) : (
-        <Banner tone="gold" message={t('invites.teacherHint')} />
+    const renderStatus = ({ invitees }: PersonInvitees): ReactNode => (
+        <InviteStatusPill status={getCombinedStatus(invitees)} />
     );
+    const guardiansColumn = {
+        title: t('invites.groups.parents'),
+        flex: 1.5,
+        renderCell: describeInvitees,
+    };
+    const emailColumn = { title: t('invites.email'), flex: 2, renderCell: formatEmails };
+    const view: RecordView<PersonInvitees> = {
+        columns: [
+            {
+                title: t(group === 'staff' ? 'invites.fullName' : 'common.student'),
+                flex: 1.3,
+                renderCell: (person) => person.fullName,
+            },
+            ...(group === 'parents' ? [guardiansColumn] : []),
+            ...(isAdmin ? [emailColumn] : []),
+            { title: t('invites.status'), flex: 0.8, renderCell: renderStatus },
+        ],
+        describeItem: (person) => ({
+            leading: <Avatar name={person.fullName} />,
+            title: person.fullName,
+            subtitle: describeInvitees(person),
+            trailing: renderStatus(person),
+        }),
+        onPress: isAdmin ? ({ id }) => setSelectedId(id) : undefined,
+    };
+    const statuses = rows.map(({ invitees }) => getCombinedStatus(invitees));
+    const showsTeacherHint = !isAdmin && statuses.some((status) => status !== 'joined');
 
     return (
         <>
-            <VirtualList
+            <RecordList
+                view={view}
                 items={rows}
                 header={
                     <>
                         <JoinProgressCard
                             label={t(`invites.joinedLabels.${group}`)}
-                            statuses={rows.map(({ invitees }) => getCombinedStatus(invitees))}
+                            statuses={statuses}
                         />
-                        {hasEveryoneJoined ? null : nextStep}
+                        {showsTeacherHint ? (
+                            <Banner tone="gold" message={t('invites.teacherHint')} />
+                        ) : null}
                     </>
                 }
-                renderRow={(person) => (
-                    <ListRow
-                        leading={<Avatar name={person.fullName} />}
-                        title={person.fullName}
-                        subtitle={describeInvitees(person)}
-                        trailing={<InviteStatusPill status={getCombinedStatus(person.invitees)} />}
-                        onPress={isAdmin ? () => setSelectedId(person.id) : undefined}
-                    />
-                )}
             />
             {selectedPerson ? (
                 <Sheet
@@ -85,13 +98,6 @@ export default function InviteRoster({ group, className, people }: Props): React
                 >
                     <InviteeList person={selectedPerson} />
                 </Sheet>
-            ) : null}
-            {isBatchOpen ? (
-                <BatchSheet
-                    groupName={joinDetails(className, t(`invites.groups.${group}`))}
-                    people={rows}
-                    onClose={() => setIsBatchOpen(false)}
-                />
             ) : null}
         </>
     );

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Page from '@/app/shell/page';
+import CardGrid from '@/components/layout/CardGrid';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
 import LinkGroupTitle from '@/components/links/LinkGroupTitle';
@@ -75,6 +76,7 @@ export default function ManageLinksScreen(): ReactNode {
 
     return (
         <Page
+            wide
             title={t('links.title')}
             footer={<Button icon="plus" label={t('links.add')} onPress={() => setFormState({})} />}
         >
@@ -88,14 +90,16 @@ export default function ManageLinksScreen(): ReactNode {
                     />
                 }
             >
-                {(groups) =>
-                    groups.map(({ name, links }) => (
-                        <ListCard key={name}>
-                            <LinkGroupTitle name={name} />
-                            {links.map(renderLink)}
-                        </ListCard>
-                    ))
-                }
+                {(groups) => (
+                    <CardGrid>
+                        {groups.map(({ name, links }) => (
+                            <ListCard key={name}>
+                                <LinkGroupTitle name={name} />
+                                {links.map(renderLink)}
+                            </ListCard>
+                        ))}
+                    </CardGrid>
+                )}
             </QueryView>
             {formState ? (
                 <LinkForm link={formState.link} onClose={() => setFormState(null)} />

@@ -13,7 +13,7 @@ import RolloverPlanner from './rollover-planner';
 function YearReadyPage({ label }: { label: string }): ReactNode {
     const { t } = useTranslation();
     return (
-        <Page title={t('rollover.title')}>
+        <Page wide title={t('rollover.title')}>
             <EmptyState
                 icon="check-decagram-outline"
                 title={t('rollover.ready', { label })}
@@ -39,7 +39,7 @@ export default function NewYearScreen(): ReactNode {
     if (startedYearLabel) return <YearReadyPage label={startedYearLabel} />;
     if (!source || !sourceYear) {
         return (
-            <Page title={t('rollover.title')}>
+            <Page wide title={t('rollover.title')}>
                 <QueryView query={query}>
                     {() => (
                         <EmptyState

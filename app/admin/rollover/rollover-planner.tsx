@@ -12,10 +12,9 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import NextYearCard from '@/components/rollover/NextYearCard';
-import PlannedClassRow from '@/components/rollover/PlannedClassRow';
+import PlannedClassList from '@/components/rollover/PlannedClassList';
 import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
-import ListCard from '@/components/ui/ListCard';
 import Section from '@/components/ui/Section';
 import { useSave } from '@/hooks/use-save';
 import { runRollover } from '@/src/services/rolloverApi';
@@ -68,6 +67,7 @@ export default function RolloverPlanner({
 
     return (
         <Page
+            wide
             title={t('rollover.title')}
             footer={
                 <Button label={t('rollover.preview')} onPress={() => setSheetName('preview')} />
@@ -82,16 +82,11 @@ export default function RolloverPlanner({
                 <AppText variant="caption" color="muted">
                     {t(source.isClosed ? 'rollover.laterRunHint' : 'rollover.classesHint')}
                 </AppText>
-                <ListCard>
-                    {listedClasses.map((plannedClass) => (
-                        <PlannedClassRow
-                            key={plannedClass.id}
-                            plannedClass={plannedClass}
-                            showsDecision={!source.isClosed}
-                            onPress={() => setSelectedClassId(plannedClass.id)}
-                        />
-                    ))}
-                </ListCard>
+                <PlannedClassList
+                    classes={listedClasses}
+                    showsDecisions={!source.isClosed}
+                    onSelect={({ id }) => setSelectedClassId(id)}
+                />
             </Section>
             {selectedClass ? (
                 <ClassPlanSheet

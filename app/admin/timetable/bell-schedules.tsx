@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Page from '@/app/shell/page';
 import QueryView from '@/components/layout/QueryView';
+import SplitColumns from '@/components/layout/SplitColumns';
 import BellScheduleCard from '@/components/timetable/BellScheduleCard';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
@@ -19,6 +20,7 @@ export default function BellSchedulesScreen(): ReactNode {
     const [form, setForm] = useState<{ schedule?: BellSchedule } | null>(null);
     return (
         <Page
+            wide
             title={t('timetableSetup.bells.title')}
             footer={
                 <Button
@@ -39,8 +41,8 @@ export default function BellSchedulesScreen(): ReactNode {
                 }
             >
                 {(schedules) => (
-                    <>
-                        {schedules.map((schedule, index) => (
+                    <SplitColumns
+                        first={schedules.map((schedule, index) => (
                             <BellScheduleCard
                                 key={schedule.id}
                                 schedule={schedule}
@@ -48,11 +50,20 @@ export default function BellSchedulesScreen(): ReactNode {
                                 onPress={() => setForm({ schedule })}
                             />
                         ))}
-                        {year && schedules.length > 1 ? <ClassShifts yearId={year.id} /> : null}
-                        {schedules.length === 1 ? (
-                            <Banner tone="info" message={t('timetableSetup.bells.singleHint')} />
-                        ) : null}
-                    </>
+                        second={
+                            <>
+                                {year && schedules.length > 1 ? (
+                                    <ClassShifts yearId={year.id} />
+                                ) : null}
+                                {schedules.length === 1 ? (
+                                    <Banner
+                                        tone="info"
+                                        message={t('timetableSetup.bells.singleHint')}
+                                    />
+                                ) : null}
+                            </>
+                        }
+                    />
                 )}
             </QueryView>
             {form ? (

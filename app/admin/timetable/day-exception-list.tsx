@@ -9,10 +9,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ENTRY_STYLES } from '@/components/calendar/entryStyles';
 import QueryView from '@/components/layout/QueryView';
+import RecordCard from '@/components/layout/RecordCard';
+import type { RecordView } from '@/components/layout/RecordRow';
 import EmptyState from '@/components/ui/EmptyState';
 import IconWell from '@/components/ui/IconWell';
-import ListCard from '@/components/ui/ListCard';
-import ListRow from '@/components/ui/ListRow';
 import Section from '@/components/ui/Section';
 import { useToday } from '@/hooks/use-clock';
 import { useDayExceptions } from '@/hooks/use-timetable';
@@ -23,31 +23,35 @@ type Props = { onSelect: (exception: DayException) => void };
 type SectionProps = Props & { title: string; exceptions: DayException[]; dateStyle: DateStyle };
 
 function ExceptionSection({ title, exceptions, dateStyle, onSelect }: SectionProps): ReactNode {
+    const { t } = useTranslation();
     const { language } = useFormat();
     if (exceptions.length === 0) return null;
+
+    const formatDates = (exception: DayException): string =>
+        capitalizeText(formatDateSpan(exception, language, dateStyle));
+    const formatLessons = ({ followsWeekday }: DayException): string | null =>
+        followsWeekday === null ? null : formatFollowedWeekday(followsWeekday, language);
+    const view: RecordView<DayException> = {
+        columns: [
+            { title: t('timetableSetup.name'), renderCell: (exception) => exception.name },
+            { title: t('common.date'), renderCell: formatDates },
+            {
+                title: t('timetableSetup.changes.tabs.lessons'),
+                renderCell: (exception) => formatLessons(exception) ?? '–',
+            },
+        ],
+        describeItem: (exception) => ({
+            leading: (
+                <IconWell {...ENTRY_STYLES[exception.followsWeekday ? 'makeUpDay' : 'holiday']} />
+            ),
+            title: exception.name,
+            subtitle: joinDetails(formatDates(exception), formatLessons(exception)),
+        }),
+        onPress: onSelect,
+    };
     return (
         <Section title={title}>
-            <ListCard>
-                {exceptions.map((exception) => (
-                    <ListRow
-                        key={exception.id}
-                        leading={
-                            <IconWell
-                                {...ENTRY_STYLES[
-                                    exception.followsWeekday ? 'makeUpDay' : 'holiday'
-                                ]}
-                            />
-                        }
-                        title={exception.name}
-                        subtitle={joinDetails(
-                            capitalizeText(formatDateSpan(exception, language, dateStyle)),
-                            exception.followsWeekday !== null &&
-                                formatFollowedWeekday(exception.followsWeekday, language),
-                        )}
-                        onPress={() => onSelect(exception)}
-                    />
-                ))}
-            </ListCard>
+            <RecordCard view={view} items={exceptions} />
         </Section>
     );
 }

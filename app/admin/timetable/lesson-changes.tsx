@@ -2,6 +2,7 @@ import { getLessonsOnDate, type Lesson, type Timetable } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
+import SplitColumns from '@/components/layout/SplitColumns';
 import SchoolLessonList from '@/components/timetable/SchoolLessonList';
 import AppText from '@/components/ui/AppText';
 import Column from '@/components/layout/Column';
@@ -42,21 +43,24 @@ function LessonChangeEditor({ timetable }: { timetable: Timetable }): ReactNode 
             lessons: getLessonsOnDate(timetable, date).filter(({ change }) => change),
         }))
         .filter(({ lessons }) => lessons.length > 0);
+    const upcomingChanges = (
+        <Section title={t('timetableSetup.changes.upcoming')}>
+            {upcomingDays.map(({ date, lessons }) => (
+                <Column key={date} gap="xs">
+                    <AppText variant="label" color="accent">
+                        {formatDay(date, today, 'longWithWeekday')}
+                    </AppText>
+                    <SchoolLessonList lessons={lessons} onSelect={setEditedLesson} />
+                </Column>
+            ))}
+        </Section>
+    );
     return (
         <>
-            <LessonPicker timetable={timetable} onSelect={setEditedLesson} />
-            {upcomingDays.length > 0 ? (
-                <Section title={t('timetableSetup.changes.upcoming')}>
-                    {upcomingDays.map(({ date, lessons }) => (
-                        <Column key={date} gap="xs">
-                            <AppText variant="label" color="accent">
-                                {formatDay(date, today, 'longWithWeekday')}
-                            </AppText>
-                            <SchoolLessonList lessons={lessons} onSelect={setEditedLesson} />
-                        </Column>
-                    ))}
-                </Section>
-            ) : null}
+            <SplitColumns
+                first={<LessonPicker timetable={timetable} onSelect={setEditedLesson} />}
+                second={upcomingDays.length > 0 ? upcomingChanges : null}
+            />
             {editedLesson ? (
                 <LessonChangeForm
                     timetable={timetable}

@@ -20,6 +20,7 @@ export default function TimetableChangesScreen(): ReactNode {
     }));
     return (
         <Page
+            wide
             title={t('timetableSetup.changes.title')}
             toolbar={<SegmentedControl options={tabOptions} value={tab} onChange={setTab} />}
             footer={

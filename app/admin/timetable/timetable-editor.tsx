@@ -41,6 +41,13 @@ function ClassEditor({ schoolClass, classPicker }: ManagedClassProps): ReactNode
                     label={t('timetableSetup.editor.bells')}
                     onPress={() => openScreen('BellSchedules')}
                 />
+                <Chip
+                    icon="tray-arrow-up"
+                    label={t('setup.import')}
+                    onPress={() =>
+                        openScreen('Import', { kind: 'timetable', yearId: schoolClass.yearId })
+                    }
+                />
                 {hasSaturday ? null : (
                     <Chip
                         icon="plus"

@@ -7,14 +7,13 @@ import {
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import Page from '@/app/shell/page';
 import DayAgenda from '@/components/calendar/DayAgenda';
 import MonthCard from '@/components/calendar/MonthCard';
 import SelectChip from '@/components/forms/SelectChip';
-import Column from '@/components/layout/Column';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
+import SplitColumns from '@/components/layout/SplitColumns';
 import Button from '@/components/ui/Button';
 import RoundButton from '@/components/ui/RoundButton';
 import { useCalendarFilter } from '@/hooks/use-calendar';
@@ -22,7 +21,6 @@ import { useToday } from '@/hooks/use-clock';
 import { useMembership } from '@/hooks/use-session';
 import { useFormat } from '@/src/i18n/useFormat';
 import { downloadCalendar } from '@/src/services/calendarApi';
-import { spacing, useIsWide } from '@/src/theme';
 import { mapQuery, type QueryState } from '@/src/utils/queryState';
 import { useDateParam } from '../timetable/use-date-param';
 import EventForm, { type EditableKind } from './event-form';
@@ -38,7 +36,7 @@ type Props = {
 export default function CalendarPage({ query, classes, editableKind }: Props): ReactNode {
     const { t } = useTranslation();
     const { language } = useFormat();
-    const isWide = useIsWide();
+
     const { timeZone, fullName } = useMembership();
     const exportFilter = useCalendarFilter();
     const today = useToday();
@@ -62,7 +60,7 @@ export default function CalendarPage({ query, classes, editableKind }: Props): R
     ) : null;
     return (
         <Page
-            wide={isWide}
+            wide
             title={t('calendar.title')}
             action={
                 <RoundButton
@@ -73,7 +71,7 @@ export default function CalendarPage({ query, classes, editableKind }: Props): R
                     }
                 />
             }
-            footer={isWide ? null : addButton}
+            footer={addButton}
         >
             {classes.length > 1 ? (
                 <Row>
@@ -90,17 +88,16 @@ export default function CalendarPage({ query, classes, editableKind }: Props): R
             ) : null}
             <QueryView query={entriesQuery}>
                 {(entries) => (
-                    <View style={[styles.panes, isWide && styles.widePanes]}>
-                        <Column grow={isWide} gap="sm">
+                    <SplitColumns
+                        first={
                             <MonthCard
                                 selectedDate={date}
                                 today={today}
                                 entries={entries}
                                 onSelect={setDate}
                             />
-                            {isWide ? addButton : null}
-                        </Column>
-                        <Column grow={isWide} gap="sm">
+                        }
+                        second={
                             <DayAgenda
                                 date={date}
                                 entries={entries}
@@ -108,8 +105,8 @@ export default function CalendarPage({ query, classes, editableKind }: Props): R
                                 editableKind={editableKind}
                                 onEdit={editEntry}
                             />
-                        </Column>
-                    </View>
+                        }
+                    />
                 )}
             </QueryView>
             {form && editableKind ? (
@@ -125,8 +122,3 @@ export default function CalendarPage({ query, classes, editableKind }: Props): R
         </Page>
     );
 }
-
-const styles = StyleSheet.create({
-    panes: { gap: spacing.sm },
-    widePanes: { flexDirection: 'row', gap: spacing.xl },
-});

@@ -29,7 +29,7 @@ function ClassAbsencesPage({ schoolClass, classPicker }: ManagedClassProps): Rea
         </Row>
     );
     return (
-        <Page title={t('absences.title')} eyebrow={schoolClass.name} toolbar={toolbar}>
+        <Page wide title={t('absences.title')} eyebrow={schoolClass.name} toolbar={toolbar}>
             {tab === 'pending' ? (
                 <PendingAbsences classId={schoolClass.id} canDecide={!isAdmin} />
             ) : (

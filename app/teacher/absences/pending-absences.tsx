@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import CardGrid from '@/components/layout/CardGrid';
 import QueryView from '@/components/layout/QueryView';
 import Banner from '@/components/ui/Banner';
 import EmptyState from '@/components/ui/EmptyState';
@@ -42,9 +43,15 @@ export default function PendingAbsences({ classId, canDecide }: Props): ReactNod
                     {canDecide ? null : (
                         <Banner tone="info" message={t('absences.review.adminHint')} />
                     )}
-                    {cards.map((card) => (
-                        <PendingStudentCard key={card.student.id} {...card} canDecide={canDecide} />
-                    ))}
+                    <CardGrid>
+                        {cards.map((card) => (
+                            <PendingStudentCard
+                                key={card.student.id}
+                                {...card}
+                                canDecide={canDecide}
+                            />
+                        ))}
+                    </CardGrid>
                 </>
             )}
         </QueryView>

@@ -31,10 +31,19 @@ export default function PendingStudentCard({
 }: Props): ReactNode {
     const { t } = useTranslation();
     const [selectedIds, setSelectedIds] = useState<string[]>([]);
+    const [isExpanded, setIsExpanded] = useState(false);
     const selectedAbsences = absences.filter(({ id }) => selectedIds.includes(id));
     const hasSelection = selectedAbsences.length > 0;
     const days = groupAbsencesByDate(absences);
     const absencesByExcuse = groupBy(absences, (absence) => findExcuse(excuses, absence));
+
+    // A week of illness would push the decision buttons far below the fold.
+    const hasLessonToggles = isExpanded || days.length === 1;
+
+    function selectCovered(covered: Absence[]): void {
+        setIsExpanded(true);
+        setSelectedIds(covered.map(({ id }) => id));
+    }
 
     return (
         <Card role="group" aria-label={student.fullName} style={styles.card}>
@@ -55,7 +64,7 @@ export default function PendingStudentCard({
                                 variant="text"
                                 icon="checkbox-multiple-marked-outline"
                                 label={t('absences.review.selectCovered')}
-                                onPress={() => setSelectedIds(covered.map(({ id }) => id))}
+                                onPress={() => selectCovered(covered)}
                             />
                         ) : null}
                     </Column>
@@ -66,9 +75,17 @@ export default function PendingStudentCard({
                     key={day.key}
                     day={day}
                     selectedIds={selectedIds}
+                    hasLessonToggles={hasLessonToggles}
                     onSelectionChange={canDecide ? setSelectedIds : undefined}
                 />
             ))}
+            {canDecide && !hasLessonToggles ? (
+                <Button
+                    variant="text"
+                    label={t('absences.review.selectLessons')}
+                    onPress={() => setIsExpanded(true)}
+                />
+            ) : null}
             {canDecide ? (
                 <DecisionButtons
                     studentName={student.fullName}

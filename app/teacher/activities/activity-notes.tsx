@@ -58,17 +58,29 @@ function NoteForm({ activityId, note, onClose }: FormProps): ReactNode {
     );
 }
 
-export default function ActivityNotes({ activityId, notes }: Props): ReactNode {
+export function AddNoteButton({ activityId }: { activityId: string }): ReactNode {
     const { t } = useTranslation();
-    const { timeZone } = useMembership();
-    const [formState, setFormState] = useState<{ note?: ActivityNote } | null>(null);
+    const [isFormOpen, setIsFormOpen] = useState(false);
     return (
         <>
             <Button
                 icon="bullhorn-outline"
                 label={t('activities.notes.add')}
-                onPress={() => setFormState({})}
+                onPress={() => setIsFormOpen(true)}
             />
+            {isFormOpen ? (
+                <NoteForm activityId={activityId} onClose={() => setIsFormOpen(false)} />
+            ) : null}
+        </>
+    );
+}
+
+export default function ActivityNotes({ activityId, notes }: Props): ReactNode {
+    const { t } = useTranslation();
+    const { timeZone } = useMembership();
+    const [editedNote, setEditedNote] = useState<ActivityNote | null>(null);
+    return (
+        <>
             {notes.map((note) => (
                 <NoteCard
                     key={note.id}
@@ -79,7 +91,7 @@ export default function ActivityNotes({ activityId, notes }: Props): ReactNode {
                             variant="plain"
                             icon="pencil-outline"
                             label={`${t('activities.notes.edit')}: ${note.title}`}
-                            onPress={() => setFormState({ note })}
+                            onPress={() => setEditedNote(note)}
                         />
                     }
                 />
@@ -91,11 +103,11 @@ export default function ActivityNotes({ activityId, notes }: Props): ReactNode {
                     message={t('activities.notes.emptyHint')}
                 />
             ) : null}
-            {formState ? (
+            {editedNote ? (
                 <NoteForm
                     activityId={activityId}
-                    note={formState.note}
-                    onClose={() => setFormState(null)}
+                    note={editedNote}
+                    onClose={() => setEditedNote(null)}
                 />
             ) : null}
         </>

@@ -11,15 +11,41 @@ import RequestRow from './request-row';
 
 type Props = { activity: Activity; roster: ActivityRosterEntry[] };
 
-export default function ActivityRoster({ activity, roster }: Props): ReactNode {
+function listFormerMembers(roster: ActivityRosterEntry[]): ActivityRosterEntry[] {
+    const activeIds = roster
+        .filter(({ status }) => status === 'active')
+        .map(({ studentId }) => studentId);
+    return roster.filter(
+        ({ status, studentId }) => status === 'finished' && !activeIds.includes(studentId),
+    );
+}
+
+export function AddMembersButton({ activity, roster }: Props): ReactNode {
     const { t } = useTranslation();
     const [isFormOpen, setIsFormOpen] = useState(false);
+    return (
+        <>
+            <Button
+                icon="account-plus-outline"
+                label={t('activities.addMembers')}
+                onPress={() => setIsFormOpen(true)}
+            />
+            {isFormOpen ? (
+                <AddMembersForm
+                    activity={activity}
+                    formerStudentIds={listFormerMembers(roster).map(({ studentId }) => studentId)}
+                    onClose={() => setIsFormOpen(false)}
+                />
+            ) : null}
+        </>
+    );
+}
+
+export default function ActivityRoster({ activity, roster }: Props): ReactNode {
+    const { t } = useTranslation();
     const entriesByStatus = groupBy(roster, ({ status }) => status);
     const requests = entriesByStatus.get('requested');
     const members = entriesByStatus.get('active') ?? [];
-    const formerMembers = (entriesByStatus.get('finished') ?? []).filter(({ studentId }) =>
-        members.every((member) => member.studentId !== studentId),
-    );
     return (
         <>
             {requests ? (
@@ -31,13 +57,7 @@ export default function ActivityRoster({ activity, roster }: Props): ReactNode {
                     </ListCard>
                 </Section>
             ) : null}
-            {activity.archived ? null : (
-                <Button
-                    icon="account-plus-outline"
-                    label={t('activities.addMembers')}
-                    onPress={() => setIsFormOpen(true)}
-                />
-            )}
+
             {roster.length === 0 && !activity.archived ? (
                 <EmptyState
                     icon="account-group-outline"
@@ -53,15 +73,8 @@ export default function ActivityRoster({ activity, roster }: Props): ReactNode {
             <MemberSection
                 title={t('activities.formerMembers')}
                 activity={activity}
-                members={formerMembers}
+                members={listFormerMembers(roster)}
             />
-            {isFormOpen ? (
-                <AddMembersForm
-                    activity={activity}
-                    formerStudentIds={formerMembers.map(({ studentId }) => studentId)}
-                    onClose={() => setIsFormOpen(false)}
-                />
-            ) : null}
         </>
     );
 }

@@ -2,6 +2,7 @@ import { groupBy, type Activity, type ActivityMember, type Student } from '@zvon
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Page from '@/app/shell/page';
+import CardGrid from '@/components/layout/CardGrid';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
 import Button from '@/components/ui/Button';
@@ -44,14 +45,18 @@ function ClassMemberships({ students, activities, members }: ClassData): ReactNo
                     value={students.length - memberCount}
                 />
             </Row>
-            {activities.map((activity) => (
-                <MemberSection
-                    key={activity.id}
-                    title={activity.name}
-                    activity={activity}
-                    members={entriesByActivityId.get(activity.id) ?? []}
-                />
-            ))}
+            <CardGrid>
+                {activities
+                    .filter(({ id }) => entriesByActivityId.has(id))
+                    .map((activity) => (
+                        <MemberSection
+                            key={activity.id}
+                            title={activity.name}
+                            activity={activity}
+                            members={entriesByActivityId.get(activity.id) ?? []}
+                        />
+                    ))}
+            </CardGrid>
         </>
     );
 }
@@ -68,6 +73,7 @@ export default function ClassActivitiesScreen(): ReactNode {
     });
     return (
         <Page
+            wide
             title={t('activities.title')}
             eyebrow={className}
             footer={

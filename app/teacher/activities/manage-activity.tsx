@@ -5,6 +5,7 @@ import Page from '@/app/shell/page';
 import ActivityOverview from '@/components/activities/ActivityOverview';
 import ConfirmButton from '@/components/forms/ConfirmButton';
 import QueryView from '@/components/layout/QueryView';
+import SplitColumns from '@/components/layout/SplitColumns';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import RoundButton from '@/components/ui/RoundButton';
@@ -16,8 +17,8 @@ import { useScreenParams } from '@/src/navigation/navigate';
 import { activitiesApi } from '@/src/services/activitiesApi';
 import { combineQueries } from '@/src/utils/queryState';
 import ActivityForm from './activity-form';
-import ActivityNotes from './activity-notes';
-import ActivityRoster from './activity-roster';
+import ActivityNotes, { AddNoteButton } from './activity-notes';
+import ActivityRoster, { AddMembersButton } from './activity-roster';
 
 function ArchiveButton({ activity: { id, archived } }: { activity: ActivitySummary }): ReactNode {
     const { t } = useTranslation();
@@ -57,9 +58,8 @@ export default function ManageActivityScreen(): ReactNode {
     function renderContent({ roster, notes }: NonNullable<typeof query.data>): ReactNode {
         if (!activity) return <EmptyState icon="drama-masks" title={t('activities.unavailable')} />;
         if (!canManage) return <ActivityOverview activity={activity} />;
-        return (
+        const details = (
             <>
-                <ActivityOverview activity={activity} />
                 <SegmentedControl
                     value={tab}
                     onChange={setTab}
@@ -76,10 +76,21 @@ export default function ManageActivityScreen(): ReactNode {
                 <ArchiveButton activity={activity} />
             </>
         );
+        return <SplitColumns first={<ActivityOverview activity={activity} />} second={details} />;
+    }
+
+    function renderFooter(): ReactNode {
+        if (!query.data || !canManage) return null;
+        if (tab === 'notes') return <AddNoteButton activityId={activityId} />;
+        return activity.archived ? null : (
+            <AddMembersButton activity={activity} roster={query.data.roster} />
+        );
     }
 
     return (
         <Page
+            wide
+            footer={renderFooter()}
             title={t('activities.activity')}
             action={
                 canManage ? (

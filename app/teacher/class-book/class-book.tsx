@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import ChipGroup from '@/components/forms/ChipGroup';
 import SelectChip from '@/components/forms/SelectChip';
 import TaughtSubjectCard from '@/components/grades/TaughtSubjectCard';
+import CardGrid from '@/components/layout/CardGrid';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
 import Section from '@/components/ui/Section';
@@ -12,6 +13,7 @@ import { useActiveStaff } from '@/hooks/use-session';
 import { openScreen } from '@/src/navigation/navigate';
 import { combineQueries } from '@/src/utils/queryState';
 import Page from '../../shell/page';
+import NoClassesState from '../no-classes-state';
 import ClassTiles from './class-tiles';
 import SubjectList, { NoSubjectsState } from './subject-list';
 
@@ -31,7 +33,7 @@ function AdminClasses({ classes }: { classes: SchoolClass[] }): ReactNode {
     const { t } = useTranslation();
     const [classId, setClassId] = useState<string>();
     const schoolClass = classes.find(({ id }) => id === classId) ?? classes.at(0);
-    if (!schoolClass) return <NoSubjectsState />;
+    if (!schoolClass) return <NoClassesState />;
     return (
         <>
             <ChipGroup
@@ -54,13 +56,15 @@ function TeacherClasses({ classes, subjects }: TeacherClassesProps): ReactNode {
     if (subjects.length === 0 && ownClasses.length === 0) return <NoSubjectsState />;
     return (
         <>
-            {subjects.map((subject) => (
-                <TaughtSubjectCard
-                    key={subject.id}
-                    subject={subject}
-                    onPress={() => openScreen('SubjectBook', { subjectId: subject.id })}
-                />
-            ))}
+            <CardGrid>
+                {subjects.map((subject) => (
+                    <TaughtSubjectCard
+                        key={subject.id}
+                        subject={subject}
+                        onPress={() => openScreen('SubjectBook', { subjectId: subject.id })}
+                    />
+                ))}
+            </CardGrid>
             {ownClasses.map((schoolClass) => (
                 <Fragment key={schoolClass.id}>
                     <Section title={t('classBook.myClass', { name: schoolClass.name })}>
@@ -83,7 +87,7 @@ export default function ClassBookScreen(): ReactNode {
         subjects: useSubjects({ teacherId: staffId }),
     });
     return (
-        <Page title={t('classBook.title')}>
+        <Page wide title={t('classBook.title')}>
             <QueryView query={query}>
                 {({ years, classes, subjects }) => {
                     const yearId = chosenYearId ?? findCurrentYear(years)?.id;

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '@/components/ui/EmptyState';
 import IconWell from '@/components/ui/IconWell';
-import ListCard from '@/components/ui/ListCard';
 import ListRow from '@/components/ui/ListRow';
+import SplitListCard from '@/components/ui/SplitListCard';
 import { openScreen } from '@/src/navigation/navigate';
 import { joinDetails } from '@/src/utils/text';
 
@@ -14,7 +14,7 @@ export default function SubjectList({ subjects }: Props): ReactNode {
     const { t } = useTranslation();
     if (subjects.length === 0) return <NoSubjectsState />;
     return (
-        <ListCard>
+        <SplitListCard>
             {subjects.map(({ id, name, teacherName, wholeClass }) => (
                 <ListRow
                     key={id}
@@ -31,7 +31,7 @@ export default function SubjectList({ subjects }: Props): ReactNode {
                     onPress={() => openScreen('SubjectBook', { subjectId: id })}
                 />
             ))}
-        </ListCard>
+        </SplitListCard>
     );
 }
 

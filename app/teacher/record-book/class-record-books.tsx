@@ -9,8 +9,8 @@ import Avatar from '@/components/ui/Avatar';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
-import ListCard from '@/components/ui/ListCard';
 import Section from '@/components/ui/Section';
+import SplitListCard from '@/components/ui/SplitListCard';
 import { useClassRecordBooks } from '@/hooks/use-record-book';
 import { openScreen } from '@/src/navigation/navigate';
 import { downloadClassRecordBooks } from '@/src/services/recordBookApi';
@@ -40,6 +40,7 @@ function ClassRecordBooks({ schoolClass, classPicker }: ManagedClassProps): Reac
     );
     return (
         <Page
+            wide
             title={title}
             eyebrow={schoolClass.name}
             toolbar={classPicker ? <Row>{classPicker}</Row> : null}
@@ -63,7 +64,7 @@ function ClassRecordBooks({ schoolClass, classPicker }: ManagedClassProps): Reac
                             message={t('recordBook.printClassHint')}
                         />
                         <Section title={t('common.studentCount', { count: books.length })}>
-                            <ListCard>
+                            <SplitListCard>
                                 {books.map((book) => (
                                     <YearResultRow
                                         key={book.studentId}
@@ -78,7 +79,7 @@ function ClassRecordBooks({ schoolClass, classPicker }: ManagedClassProps): Reac
                                         }
                                     />
                                 ))}
-                            </ListCard>
+                            </SplitListCard>
                         </Section>
                     </>
                 )}

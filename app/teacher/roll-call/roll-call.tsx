@@ -42,6 +42,7 @@ export default function RollCallScreen(): ReactNode {
                 key={JSON.stringify(lesson)}
                 lesson={lesson}
                 frame={{
+                    wide: true,
                     title: t('absences.roll.title'),
                     eyebrow: sheet && joinDetails(sheet.className, sheet.subjectName),
                     toolbar,

@@ -2,11 +2,8 @@ import { findRollCall, getLessonsOnDate, sumPendingCounts } from '@zvono/contrac
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
+import SplitColumns from '@/components/layout/SplitColumns';
 import { isHeldBy } from '@/components/today/dayLesson';
-import IconWell from '@/components/ui/IconWell';
-import ListCard from '@/components/ui/ListCard';
-import ListRow from '@/components/ui/ListRow';
-import Section from '@/components/ui/Section';
 import StatTile from '@/components/ui/StatTile';
 import { usePendingAbsenceCounts } from '@/hooks/use-absences';
 import { useToday } from '@/hooks/use-clock';
@@ -16,8 +13,10 @@ import { useActiveStaff } from '@/hooks/use-session';
 import { useTeacherTimetable } from '@/hooks/use-timetable';
 import { openScreen } from '@/src/navigation/navigate';
 import { combineQueries, mapQuery } from '@/src/utils/queryState';
+import LatestNewsWidget from '../../school/news/latest-news-widget';
 import HeroPage from '../../shell/hero-page';
 import DayLessons from './day-lessons';
+import OwnClasses from './own-classes';
 
 const NO_VALUE = '–';
 
@@ -72,32 +71,16 @@ export default function TodayScreen(): ReactNode {
         </>
     );
     return (
-        <HeroPage stats={stats}>
-            <QueryView query={query}>{(data) => <DayLessons {...data} />}</QueryView>
-            {pendingCounts.length > 0 ? (
-                <Section title={t('today.ownClass')}>
-                    <ListCard>
-                        {pendingCounts.map(({ classId, className, pendingCount }) => (
-                            <ListRow
-                                key={classId}
-                                title={className}
-                                subtitle={
-                                    pendingCount > 0
-                                        ? t('today.waiting', { count: pendingCount })
-                                        : t('absences.review.nothingPendingTitle')
-                                }
-                                leading={
-                                    <IconWell
-                                        icon="account-clock-outline"
-                                        tone={pendingCount > 0 ? 'warning' : 'success'}
-                                    />
-                                }
-                                onPress={() => openScreen('ClassAbsences', { classId })}
-                            />
-                        ))}
-                    </ListCard>
-                </Section>
-            ) : null}
+        <HeroPage wide stats={stats}>
+            <SplitColumns
+                first={<QueryView query={query}>{(data) => <DayLessons {...data} />}</QueryView>}
+                second={
+                    <>
+                        <OwnClasses />
+                        <LatestNewsWidget />
+                    </>
+                }
+            />
         </HeroPage>
     );
 }

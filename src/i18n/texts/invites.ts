@@ -6,6 +6,8 @@ export default defineTexts(
         families: 'Families',
         tileSubtitle: 'Slips and e-mails',
         access: 'Logins and codes',
+        email: 'E-mail',
+        status: 'Status',
         groups: { parents: 'Parents', students: 'Students', staff: 'Staff' },
         joinedLabels: {
             parents: 'Families joined',
@@ -65,6 +67,8 @@ export default defineTexts(
         families: 'Породице',
         tileSubtitle: 'Штампа и имејл',
         access: 'Налози и кодови',
+        email: 'Имејл',
+        status: 'Статус',
         groups: { parents: 'Родитељи', students: 'Ученици', staff: 'Запослени' },
         joinedLabels: {
             parents: 'Повезане породице',

@@ -7,6 +7,8 @@ export default defineTexts(
         fromYear: 'From {{label}} to',
         editYear: 'Edit the name and dates',
         classes: 'Classes',
+        nextYear: 'Next year',
+        exceptions: 'Exceptions',
         classesHint:
             'Classes move up with their teachers, subjects and groups, and first-year classes are set up again, empty. Open a class to change it or to decide for single students.',
         undecidedStudents: 'Undecided students',
@@ -56,6 +58,8 @@ export default defineTexts(
         fromYear: 'Из {{label}} у',
         editYear: 'Измијени назив и датуме',
         classes: 'Одјељења',
+        nextYear: 'Наредне године',
+        exceptions: 'Изузеци',
         classesHint:
             'Одјељења прелазе у наредни разред са наставницима, предметима и групама, а за први разред отварају се нова, празна. Отворите одјељење за измјене или одлуке о појединим ученицима.',
         undecidedStudents: 'Ученици без одлуке',

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import IconWell from '@/components/ui/IconWell';
+import ListCard from '@/components/ui/ListCard';
+import ListRow from '@/components/ui/ListRow';
+import Section from '@/components/ui/Section';
+import { usePendingAbsenceCounts } from '@/hooks/use-absences';
+import { openScreen } from '@/src/navigation/navigate';
+
+/** A class teacher's classes with their pending absences. */
+export default function OwnClasses(): ReactNode {
+    const { t } = useTranslation();
+    const pendingCounts = usePendingAbsenceCounts().data ?? [];
+    if (pendingCounts.length === 0) return null;
+    return (
+        <Section title={t('today.ownClass')}>
+            <ListCard>
+                {pendingCounts.map(({ classId, className, pendingCount }) => (
+                    <ListRow
+                        key={classId}
+                        title={className}
+                        subtitle={
+                            pendingCount > 0
+                                ? t('today.waiting', { count: pendingCount })
+                                : t('absences.review.nothingPendingTitle')
+                        }
+                        leading={
+                            <IconWell
+                                icon="account-clock-outline"
+                                tone={pendingCount > 0 ? 'warning' : 'success'}
+                            />
+                        }
+                        onPress={() => openScreen('ClassAbsences', { classId })}
+                    />
+                ))}
+            </ListCard>
+        </Section>
+    );
+}

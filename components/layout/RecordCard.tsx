@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useIsWide } from '@/src/theme';
+import ListCard from '../ui/ListCard';
+import { TableHeader } from '../ui/Table';
+import RecordRow, { type RecordView } from './RecordRow';
+
+type Props<Item> = { view: RecordView<NoInfer<Item>>; items: Item[] };
+
+/** A RecordList for a short list, inside a screen that scrolls. */
+export default function RecordCard<Item extends { id: string }>({
+    view,
+    items,
+}: Props<Item>): ReactNode {
+    const isWide = useIsWide();
+    return (
+        <ListCard>
+            {isWide ? <TableHeader columns={view.columns} /> : null}
+            {items.map((item) => (
+                <RecordRow key={item.id} view={view} item={item} />
+            ))}
+        </ListCard>
+    );
+}
