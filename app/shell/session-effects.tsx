@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useAccountSync } from '@/hooks/use-account-sync';
 import { useMessageDelivery } from '@/hooks/use-message-delivery';
 import { getAppServices } from '@/src/services/appServices';
-import { usePushNotifications } from '../inbox/use-push-notifications';
+import { usePushNotifications } from '../inbox/notifications/use-push-notifications';
 import ReminderNotifications from '../school/calendar/reminder-notifications';
 
 /** Work that runs for as long as someone is signed in, whichever screen is open. */

@@ -6,7 +6,7 @@ import { getAppServices } from '@/src/services/appServices';
 import { reportError } from '@/src/services/crashReports';
 import type { PushEvent } from '@/src/services/push/types';
 import { addSessionCleanup } from '@/src/state/session';
-import { openPushedNotification } from './notifications/open-notification';
+import { openPushedNotification } from './open-notification';
 
 // Not on unmount: Android unmounts a closed app, whose alerts must keep arriving.
 addSessionCleanup(() => getAppServices().pushChannel.unregister());
