@@ -12,11 +12,11 @@ import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import Column from '@/components/layout/Column';
 import Row from '@/components/layout/Row';
-import DateStepper from '@/components/timetable/DateStepper';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import { useFormat } from '@/src/i18n/useFormat';
 import { spacing, useColors } from '@/src/theme';
+import DateStepper from '../forms/DateStepper';
 import CalendarDay, { MAX_CALENDAR_FONT_SCALE, MonthContext, type MonthState } from './CalendarDay';
 import EntryDot from './EntryDot';
 

@@ -11,9 +11,9 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import DateChip from '@/components/forms/DateChip';
+import DateStepper from '@/components/forms/DateStepper';
 import SelectChip from '@/components/forms/SelectChip';
 import Row from '@/components/layout/Row';
-import DateStepper from '@/components/timetable/DateStepper';
 import { describeFreeDay } from '@/components/timetable/dayNotices';
 import SchoolLessonList from '@/components/timetable/SchoolLessonList';
 import EmptyState from '@/components/ui/EmptyState';

@@ -15,11 +15,11 @@ import {
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Page from '@/app/shell/page';
+import DateStepper from '@/components/forms/DateStepper';
 import Column from '@/components/layout/Column';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
 import StaleBanner from '@/components/layout/StaleBanner';
-import DateStepper from '@/components/timetable/DateStepper';
 import DayHeading from '@/components/timetable/DayHeading';
 import DayStatus from '@/components/timetable/DayStatus';
 import SegmentedControl from '@/components/ui/SegmentedControl';
