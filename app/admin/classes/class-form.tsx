@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import FormSheet from '@/components/forms/FormSheet';
 import SelectField from '@/components/forms/SelectField';
 import TextField from '@/components/forms/TextField';
-import { useSave } from '@/hooks/use-save';
+import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { goBack } from '@/src/navigation/navigate';
 import { classesApi } from '@/src/services/schoolApi';
@@ -20,9 +20,7 @@ export default function ClassForm({ yearId, schoolClass, onClose }: Props): Reac
         t('setup.noClassTeacher'),
         schoolClass?.classTeacherId,
     );
-    const createClass = useSave(classesApi.create, RESOURCES);
-    const updateClass = useSave(classesApi.update, RESOURCES);
-    const deleteClass = useSave(classesApi.remove, RESOURCES);
+    const { saveRow, deleteRow } = useRowActions(classesApi, schoolClass?.id);
     const form = useSchemaForm(
         classSchema,
         schoolClass ?? { yearId, name: '', classTeacherId: null },
@@ -31,10 +29,8 @@ export default function ClassForm({ yearId, schoolClass, onClose }: Props): Reac
         <FormSheet
             title={t(schoolClass ? 'setup.classes.edit' : 'setup.classes.add')}
             form={form}
-            onSubmit={(values) =>
-                schoolClass ? updateClass({ ...values, id: schoolClass.id }) : createClass(values)
-            }
-            onDelete={schoolClass && (() => deleteClass(schoolClass.id).then(goBack))}
+            onSubmit={saveRow}
+            onDelete={deleteRow && (() => deleteRow().then(goBack))}
             onClose={onClose}
         >
             <TextField

@@ -7,7 +7,7 @@ import FormSheet from '@/components/forms/FormSheet';
 import SelectField from '@/components/forms/SelectField';
 import TextField from '@/components/forms/TextField';
 import RosterField from '@/components/school/RosterField';
-import { useSave } from '@/hooks/use-save';
+import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { subjectsApi } from '@/src/services/schoolApi';
 import { useTeacherOptions } from './use-options';
@@ -24,9 +24,7 @@ type Props = {
 export default function SubjectForm({ schoolClass, subject, students, onClose }: Props): ReactNode {
     const { t } = useTranslation();
     const teacherOptions = useTeacherOptions(t('setup.noTeacher'), subject?.teacherId);
-    const createSubject = useSave(subjectsApi.create, RESOURCES);
-    const updateSubject = useSave(subjectsApi.update, RESOURCES);
-    const deleteSubject = useSave(subjectsApi.remove, RESOURCES);
+    const { saveRow, deleteRow } = useRowActions(subjectsApi, subject?.id);
     const form = useSchemaForm(
         subjectSchema,
         subject ?? {
@@ -44,10 +42,8 @@ export default function SubjectForm({ schoolClass, subject, students, onClose }:
             eyebrow={schoolClass.name}
             title={t(subject ? 'setup.subjects.edit' : 'setup.subjects.add')}
             form={form}
-            onSubmit={(values) =>
-                subject ? updateSubject({ ...values, id: subject.id }) : createSubject(values)
-            }
-            onDelete={subject && (() => deleteSubject(subject.id))}
+            onSubmit={saveRow}
+            onDelete={deleteRow}
             onClose={onClose}
         >
             <TextField control={control} name="name" label={t('setup.subjects.name')} />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import EmailField from '@/components/account/EmailField';
 import FormSheet from '@/components/forms/FormSheet';
 import TextField from '@/components/forms/TextField';
-import { useSave } from '@/hooks/use-save';
+import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { guardianContactsApi } from '@/src/services/invitesApi';
 
@@ -15,22 +15,19 @@ type Props = { person: PersonInvitees; invitee?: Invitee; onClose: () => void };
 
 export default function GuardianForm({ person, invitee, onClose }: Props): ReactNode {
     const { t } = useTranslation();
-    const id = invitee?.contactId;
     const form = useSchemaForm(guardianContactSchema, {
         studentId: person.id,
         fullName: invitee?.fullName ?? '',
         email: invitee?.email ?? '',
     });
-    const createContact = useSave(guardianContactsApi.create, RESOURCES);
-    const updateContact = useSave(guardianContactsApi.update, RESOURCES);
-    const deleteContact = useSave(guardianContactsApi.remove, RESOURCES);
+    const { saveRow, deleteRow } = useRowActions(guardianContactsApi, invitee?.contactId);
     return (
         <FormSheet
             title={t('invites.guardian')}
             eyebrow={person.fullName}
             form={form}
-            onSubmit={(values) => (id ? updateContact({ ...values, id }) : createContact(values))}
-            onDelete={id ? () => deleteContact(id) : undefined}
+            onSubmit={saveRow}
+            onDelete={deleteRow}
             deleteMessage={t('invites.deleteGuardianMessage')}
             onClose={onClose}
         >

@@ -6,7 +6,7 @@ import FormSheet from '@/components/forms/FormSheet';
 import SelectField from '@/components/forms/SelectField';
 import SwitchField from '@/components/forms/SwitchField';
 import TextField from '@/components/forms/TextField';
-import { useSave } from '@/hooks/use-save';
+import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useMembership } from '@/hooks/use-session';
 import { linksApi } from '@/src/services/linksApi';
@@ -25,19 +25,15 @@ type Props = { link?: Link; onClose: () => void };
 export default function LinkForm({ link, onClose }: Props): ReactNode {
     const { t } = useTranslation();
     const { schoolId } = useMembership();
-    const createLink = useSave(linksApi.create, ['links']);
-    const updateLink = useSave(linksApi.update, ['links']);
-    const deleteLink = useSave(linksApi.remove, ['links']);
+    const { saveRow, deleteRow } = useRowActions(linksApi, link?.id);
     const form = useSchemaForm(linkSchema, link ?? { ...NEW_LINK, schoolId });
     const { control } = form;
     return (
         <FormSheet
             title={t(link ? 'links.edit' : 'links.add')}
             form={form}
-            onSubmit={(values) =>
-                link ? updateLink({ ...values, id: link.id }) : createLink(values)
-            }
-            onDelete={link && (() => deleteLink(link.id))}
+            onSubmit={saveRow}
+            onDelete={deleteRow}
             onClose={onClose}
         >
             <TextField control={control} name="title" label={t('links.fields.title')} />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import ChoiceField from '@/components/forms/ChoiceField';
 import FormSheet from '@/components/forms/FormSheet';
 import TextField from '@/components/forms/TextField';
-import { useSave } from '@/hooks/use-save';
+import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useMembership } from '@/hooks/use-session';
 import { goBack } from '@/src/navigation/navigate';
@@ -17,18 +17,14 @@ type Props = { staff?: Staff; onClose: () => void };
 export default function StaffForm({ staff, onClose }: Props): ReactNode {
     const { t } = useTranslation();
     const { schoolId } = useMembership();
-    const createStaff = useSave(staffApi.create, RESOURCES);
-    const updateStaff = useSave(staffApi.update, RESOURCES);
-    const deleteStaff = useSave(staffApi.remove, RESOURCES);
+    const { saveRow, deleteRow } = useRowActions(staffApi, staff?.id);
     const form = useSchemaForm(staffSchema, staff ?? { schoolId, fullName: '', role: 'teacher' });
     return (
         <FormSheet
             title={t(staff ? 'setup.staff.edit' : 'setup.staff.add')}
             form={form}
-            onSubmit={(values) =>
-                staff ? updateStaff({ ...values, id: staff.id }) : createStaff(values)
-            }
-            onDelete={staff && (() => deleteStaff(staff.id).then(goBack))}
+            onSubmit={saveRow}
+            onDelete={deleteRow && (() => deleteRow().then(goBack))}
             onClose={onClose}
         >
             <TextField

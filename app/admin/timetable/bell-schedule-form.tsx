@@ -14,7 +14,7 @@ import FieldPair from '@/components/forms/FieldPair';
 import FormSheet from '@/components/forms/FormSheet';
 import TextField from '@/components/forms/TextField';
 import Button from '@/components/ui/Button';
-import { useSave } from '@/hooks/use-save';
+import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useMembership } from '@/hooks/use-session';
 import { bellSchedulesApi } from '@/src/services/timetableApi';
@@ -35,9 +35,7 @@ type Props = {
 export default function BellScheduleForm({ schedule, isFirst, onClose }: Props): ReactNode {
     const { t } = useTranslation();
     const { schoolId } = useMembership();
-    const createSchedule = useSave(bellSchedulesApi.create, RESOURCES);
-    const updateSchedule = useSave(bellSchedulesApi.update, RESOURCES);
-    const deleteSchedule = useSave(bellSchedulesApi.remove, RESOURCES);
+    const { saveRow, deleteRow } = useRowActions(bellSchedulesApi, schedule?.id);
     const form = useSchemaForm(bellScheduleSchema, {
         schoolId,
         name:
@@ -60,10 +58,8 @@ export default function BellScheduleForm({ schedule, isFirst, onClose }: Props):
         <FormSheet
             form={form}
             title={t(schedule ? 'timetableSetup.bells.edit' : 'timetableSetup.bells.new')}
-            onSubmit={(values) =>
-                schedule ? updateSchedule({ ...values, id: schedule.id }) : createSchedule(values)
-            }
-            onDelete={schedule && (() => deleteSchedule(schedule.id))}
+            onSubmit={saveRow}
+            onDelete={deleteRow}
             onClose={onClose}
         >
             <TextField control={control} name="name" label={t('timetableSetup.name')} />

@@ -15,7 +15,7 @@ import FormSheet from '@/components/forms/FormSheet';
 import TextField from '@/components/forms/TextField';
 import Banner from '@/components/ui/Banner';
 import SegmentedControl from '@/components/ui/SegmentedControl';
-import { useSave } from '@/hooks/use-save';
+import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useMembership } from '@/hooks/use-session';
 import { useFormat } from '@/src/i18n/useFormat';
@@ -30,9 +30,7 @@ export default function DayExceptionForm({ exception, onClose }: Props): ReactNo
     const { t } = useTranslation();
     const { language } = useFormat();
     const { schoolId } = useMembership();
-    const createException = useSave(dayExceptionsApi.create, RESOURCES);
-    const updateException = useSave(dayExceptionsApi.update, RESOURCES);
-    const deleteException = useSave(dayExceptionsApi.remove, RESOURCES);
+    const { saveRow, deleteRow } = useRowActions(dayExceptionsApi, exception?.id);
     const [kind, setKind] = useState<(typeof KINDS)[number]>(
         exception?.followsWeekday ? 'makeUpDay' : 'holiday',
     );
@@ -47,7 +45,7 @@ export default function DayExceptionForm({ exception, onClose }: Props): ReactNo
         const input = isHoliday
             ? { ...values, followsWeekday: null }
             : { ...values, endDate: values.startDate };
-        return exception ? updateException({ ...input, id: exception.id }) : createException(input);
+        return saveRow(input);
     }
 
     return (
@@ -55,7 +53,7 @@ export default function DayExceptionForm({ exception, onClose }: Props): ReactNo
             form={form}
             title={t(`calendar.kinds.${kind}`)}
             onSubmit={saveException}
-            onDelete={exception && (() => deleteException(exception.id))}
+            onDelete={deleteRow}
             deleteMessage={t('timetableSetup.days.deleteMessage')}
             onClose={onClose}
         >

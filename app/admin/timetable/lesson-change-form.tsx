@@ -15,7 +15,7 @@ import SwitchField from '@/components/forms/SwitchField';
 import TextField from '@/components/forms/TextField';
 import ClashList from '@/components/timetable/ClashList';
 import type { Option } from '@/components/ui/option';
-import { useSave } from '@/hooks/use-save';
+import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useStaff } from '@/hooks/use-school';
 import { useFormat } from '@/src/i18n/useFormat';
@@ -59,9 +59,7 @@ function useSubstituteOptions(timetable: Timetable, lesson: Lesson): Option<stri
 export default function LessonChangeForm({ timetable, lesson, onClose }: Props): ReactNode {
     const { t } = useTranslation();
     const { formatDate } = useFormat();
-    const createChange = useSave(lessonChangesApi.create, RESOURCES);
-    const updateChange = useSave(lessonChangesApi.update, RESOURCES);
-    const deleteChange = useSave(lessonChangesApi.remove, RESOURCES);
+    const { saveRow, deleteRow } = useRowActions(lessonChangesApi, lesson.change?.id);
     const substituteOptions = useSubstituteOptions(timetable, lesson);
     const { change, slotId, date, lessonNo } = lesson;
     const form = useSchemaForm(
@@ -77,7 +75,7 @@ export default function LessonChangeForm({ timetable, lesson, onClose }: Props):
 
     function saveChange(values: LessonChangeInput): Promise<unknown> {
         const input = values.cancelled ? { ...values, substituteId: null, room: '' } : values;
-        return change ? updateChange({ ...input, id: change.id }) : createChange(input);
+        return saveRow(input);
     }
 
     return (
@@ -91,7 +89,7 @@ export default function LessonChangeForm({ timetable, lesson, onClose }: Props):
             title={joinDetails(lesson.subjectName, lesson.studentName)}
             submitLabel={clashes.length > 0 ? t('timetableSetup.saveAnyway') : undefined}
             onSubmit={saveChange}
-            onDelete={change ? () => deleteChange(change.id) : undefined}
+            onDelete={deleteRow}
             deleteMessage={t('timetableSetup.changes.deleteMessage')}
             onClose={onClose}
         >

@@ -24,7 +24,7 @@ import { formatCell, type GridCell } from '@/components/timetable/gridCells';
 import Banner from '@/components/ui/Banner';
 import SwitchRow from '@/components/ui/SwitchRow';
 import { useToday } from '@/hooks/use-clock';
-import { useSave } from '@/hooks/use-save';
+import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useStudents } from '@/hooks/use-school';
 import { useFormat } from '@/src/i18n/useFormat';
@@ -73,9 +73,7 @@ export default function SlotForm(props: Props): ReactNode {
     const { t } = useTranslation();
     const { language } = useFormat();
     const today = useToday();
-    const createSlot = useSave(timetableSlotsApi.create, RESOURCES);
-    const updateSlot = useSave(timetableSlotsApi.update, RESOURCES);
-    const deleteSlot = useSave(timetableSlotsApi.remove, RESOURCES);
+    const { saveRow, deleteRow } = useRowActions(timetableSlotsApi, slot?.id);
 
     const form = useSchemaForm(timetableSlotSchema, buildDefaultValues(props));
     const { control } = form;
@@ -125,8 +123,7 @@ export default function SlotForm(props: Props): ReactNode {
 
     function saveSlot(values: TimetableSlotInput): Promise<unknown> {
         if (hasOwnTimes && !start) throw new Refusal('required', { field: 'start' });
-        const input = { ...values, ...times };
-        return slot ? updateSlot({ ...input, id: slot.id }) : createSlot(input);
+        return saveRow({ ...values, ...times });
     }
 
     return (
@@ -138,7 +135,7 @@ export default function SlotForm(props: Props): ReactNode {
                 clashes.length > 0 && !isLessonTaken ? t('timetableSetup.saveAnyway') : undefined
             }
             onSubmit={saveSlot}
-            onDelete={slot && (() => deleteSlot(slot.id))}
+            onDelete={deleteRow}
             deleteMessage={t('timetableSetup.editor.deleteMessage')}
             onClose={onClose}
         >

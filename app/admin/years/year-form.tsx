@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import FormSheet from '@/components/forms/FormSheet';
 import { useToday } from '@/hooks/use-clock';
-import { useSave } from '@/hooks/use-save';
+import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useYears } from '@/hooks/use-school';
 import { useMembership } from '@/hooks/use-session';
@@ -25,18 +25,14 @@ export default function YearForm({ year, onClose }: Props): ReactNode {
     const today = useToday();
     const latestYear = useYears().data?.at(0);
     const suggestedYear = latestYear ? suggestNextYear(latestYear) : suggestFirstYear(today);
-    const createYear = useSave(yearsApi.create, RESOURCES);
-    const updateYear = useSave(yearsApi.update, RESOURCES);
-    const deleteYear = useSave(yearsApi.remove, RESOURCES);
+    const { saveRow, deleteRow } = useRowActions(yearsApi, year?.id);
     const form = useSchemaForm(schoolYearSchema, year ?? { ...suggestedYear, schoolId });
     return (
         <FormSheet
             title={t(year ? 'setup.years.edit' : 'setup.years.add')}
             form={form}
-            onSubmit={(values) =>
-                year ? updateYear({ ...values, id: year.id }) : createYear(values)
-            }
-            onDelete={year && (() => deleteYear(year.id))}
+            onSubmit={saveRow}
+            onDelete={deleteRow}
             onClose={onClose}
         >
             <YearFields control={form.control} />

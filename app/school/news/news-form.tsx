@@ -9,7 +9,7 @@ import SelectField from '@/components/forms/SelectField';
 import TextField from '@/components/forms/TextField';
 import NewsCard from '@/components/news/NewsCard';
 import { formatAudience } from '@/components/news/newsText';
-import { useNewsActions } from '@/hooks/use-news';
+import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useManagedClasses } from '@/hooks/use-school';
 import { useActiveStaff } from '@/hooks/use-session';
@@ -26,7 +26,7 @@ type Props = {
 export default function NewsForm({ item, onClose }: Props): ReactNode {
     const { t } = useTranslation();
     const { role, schoolId, schoolName, fullName } = useActiveStaff();
-    const { createNews, updateNews } = useNewsActions();
+    const { saveRow } = useRowActions(newsApi, item?.id);
     const formatTime = useNewsTimeFormatter();
     const classes = useManagedClasses().data ?? [];
     const audiences = role === 'admin' ? [WHOLE_SCHOOL, ...classes] : classes;
@@ -49,7 +49,7 @@ export default function NewsForm({ item, onClose }: Props): ReactNode {
             form={form}
             submitLabel={t(item ? 'common.save' : 'news.publish')}
             successMessage={t(item ? 'common.saved' : 'news.published')}
-            onSubmit={(input) => (item ? updateNews({ ...input, id: item.id }) : createNews(input))}
+            onSubmit={saveRow}
             onClose={onClose}
         >
             {item ? null : (

@@ -9,7 +9,7 @@ import NewsCard from '@/components/news/NewsCard';
 import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
-import { useNewsActions, useNewsItem } from '@/hooks/use-news';
+import { useNewsItem } from '@/hooks/use-news';
 import { useMembership } from '@/hooks/use-session';
 import { goBack, useScreenParams } from '@/src/navigation/navigate';
 import { spacing } from '@/src/theme';
@@ -24,14 +24,13 @@ type Props = { item: NewsItem };
 
 function NewsArticle({ item }: Props): ReactNode {
     const { t } = useTranslation();
-    const { markRead } = useNewsActions();
     const formatTime = useNewsTimeFormatter();
     const isOffline = useIsOffline();
 
     useEffect(() => {
         // A failure needs no message: the item stays new, and the effect runs again on reconnect.
-        if (item.isNew && !isOffline) markRead([item.id]).catch(() => {});
-    }, [item.id, item.isNew, isOffline, markRead]);
+        if (item.isNew && !isOffline) markNewsItemsRead([item.id]).catch(() => {});
+    }, [item.id, item.isNew, isOffline]);
 
     return (
         <>
@@ -50,7 +49,7 @@ function NewsArticle({ item }: Props): ReactNode {
 
 function AuthorActions({ item }: Props): ReactNode {
     const { t } = useTranslation();
-    const { deleteNews } = useNewsActions();
+    const deleteNews = useSave(newsApi.remove, [newsApi.resource]);
     const [isEditing, setIsEditing] = useState(false);
 
     async function deleteItem(): Promise<void> {

@@ -7,7 +7,7 @@ import NewsCard from '@/components/news/NewsCard';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import Section from '@/components/ui/Section';
-import { useNews, useNewsActions } from '@/hooks/use-news';
+import { useNews } from '@/hooks/use-news';
 import { useManagedClasses } from '@/hooks/use-school';
 import { useMembership } from '@/hooks/use-session';
 import { openScreen } from '@/src/navigation/navigate';
@@ -21,13 +21,12 @@ type ListProps = { items: NewsItem[]; onEndReached: () => void };
 
 function NewsList({ items, onEndReached }: ListProps): ReactNode {
     const { t } = useTranslation();
-    const { markRead } = useNewsActions();
     const formatTime = useNewsTimeFormatter();
     const [latest, ...earlier] = items;
     const newIds = items.filter((item) => item.isNew).map((item) => item.id);
     const markAllAction = {
         label: t('news.markAllRead'),
-        onPress: () => markRead(newIds).catch(showError),
+        onPress: () => markNewsItemsRead(newIds).catch(showError),
     };
 
     const header = (

@@ -12,7 +12,7 @@ import FormSheet from '@/components/forms/FormSheet';
 import SelectField from '@/components/forms/SelectField';
 import SwitchField from '@/components/forms/SwitchField';
 import TextField from '@/components/forms/TextField';
-import { useSave } from '@/hooks/use-save';
+import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useStaff } from '@/hooks/use-school';
 import { useActiveStaff } from '@/hooks/use-session';
@@ -47,9 +47,7 @@ function clearDerivedSchedule(values: ActivityInput): ActivityInput {
 export default function ActivityForm({ activity, onClose }: Props): ReactNode {
     const { t } = useTranslation();
     const membership = useActiveStaff();
-    const createActivity = useSave(activitiesApi.create, ['activities']);
-    const updateActivity = useSave(activitiesApi.update, ['activities']);
-    const deleteActivity = useSave(activitiesApi.remove, ['activities']);
+    const { saveRow, deleteRow } = useRowActions(activitiesApi, activity?.id);
     const form = useSchemaForm(activitySchema, buildDefaultValues(membership, activity));
     const { control } = form;
     const leaderOptions = (useStaff().data ?? [])
@@ -60,17 +58,12 @@ export default function ActivityForm({ activity, onClose }: Props): ReactNode {
             description: t(`common.roles.${role}`),
         }));
 
-    function saveActivity(values: ActivityInput): Promise<unknown> {
-        const input = clearDerivedSchedule(values);
-        return activity ? updateActivity({ ...input, id: activity.id }) : createActivity(input);
-    }
-
     return (
         <FormSheet
             title={t(activity ? 'activities.edit' : 'activities.add')}
             form={form}
-            onSubmit={saveActivity}
-            onDelete={activity && (() => deleteActivity(activity.id).then(goBack))}
+            onSubmit={(values) => saveRow(clearDerivedSchedule(values))}
+            onDelete={deleteRow && (() => deleteRow().then(goBack))}
             onClose={onClose}
         >
             <TextField control={control} name="name" label={t('activities.fields.name')} />

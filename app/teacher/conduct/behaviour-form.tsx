@@ -17,9 +17,10 @@ import FormSheet from '@/components/forms/FormSheet';
 import TextField from '@/components/forms/TextField';
 import Section from '@/components/ui/Section';
 import { useToday } from '@/hooks/use-clock';
-import { useConductActions } from '@/hooks/use-conduct';
+import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useFormat } from '@/src/i18n/useFormat';
+import { conductApi } from '@/src/services/conductApi';
 
 type Props = {
     student: Student;
@@ -33,8 +34,8 @@ export default function BehaviourForm({ student, term, entries, onClose }: Props
     const { t } = useTranslation();
     const { language } = useFormat();
     const today = useToday();
-    const { createEntry, updateEntry, deleteEntry } = useConductActions();
     const entry = findBehaviourEntry(entries, term);
+    const { saveRow, deleteRow } = useRowActions(conductApi, entry?.id);
     const termNotes = listConductNotes(entries).filter((note) => note.term === term);
     const form = useSchemaForm(conductEntrySchema, {
         studentId: student.id,
@@ -49,10 +50,8 @@ export default function BehaviourForm({ student, term, entries, onClose }: Props
             title={student.fullName}
             eyebrow={t(`conduct.term${term}`)}
             form={form}
-            onSubmit={(input) =>
-                entry ? updateEntry({ ...input, id: entry.id }) : createEntry(input)
-            }
-            onDelete={entry && (() => deleteEntry(entry.id))}
+            onSubmit={saveRow}
+            onDelete={deleteRow}
             onClose={onClose}
         >
             <ChoiceField

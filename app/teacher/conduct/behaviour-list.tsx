@@ -22,8 +22,8 @@ import ListCard from '@/components/ui/ListCard';
 import ListRow from '@/components/ui/ListRow';
 import ProgressMeter from '@/components/ui/ProgressMeter';
 import { useToday } from '@/hooks/use-clock';
-import { useConductActions } from '@/hooks/use-conduct';
 import { useActiveStaff } from '@/hooks/use-session';
+import { conductApi, createBehaviourGrades } from '@/src/services/conductApi';
 import BehaviourForm from './behaviour-form';
 
 const TERMS: Term[] = [1, 2];
@@ -38,7 +38,7 @@ type Props = {
 export default function BehaviourList({ schoolClass, year, students, entries }: Props): ReactNode {
     const { t } = useTranslation();
     const { role, staffId } = useActiveStaff();
-    const { gradeStudents } = useConductActions();
+    const gradeStudents = useSave(createBehaviourGrades, [conductApi.resource]);
     const currentTerm = getTerm(year, useToday());
     const [term, setTerm] = useState(currentTerm);
     const [editedStudent, setEditedStudent] = useState<Student | null>(null);

@@ -20,9 +20,10 @@ import TextField from '@/components/forms/TextField';
 import Row from '@/components/layout/Row';
 import Chip from '@/components/ui/Chip';
 import { useToday } from '@/hooks/use-clock';
-import { useConductActions } from '@/hooks/use-conduct';
+import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useFormat } from '@/src/i18n/useFormat';
+import { conductApi } from '@/src/services/conductApi';
 
 const NOTE_KINDS = ['commendation', 'measure'] as const;
 const COMMENDATION_NAMES = ['oral', 'written', 'award'] as const;
@@ -45,7 +46,7 @@ export default function ConductNoteForm({ note, students, year, onClose }: Props
     const { t } = useTranslation();
     const { language } = useFormat();
     const today = useToday();
-    const { createEntry, updateEntry, deleteEntry } = useConductActions();
+    const { saveRow, deleteRow } = useRowActions(conductApi, note?.id);
     const form = useSchemaForm(
         conductEntrySchema,
         note ?? { studentId: '', kind: 'commendation', value: '', reason: '', date: today },
@@ -71,10 +72,8 @@ export default function ConductNoteForm({ note, students, year, onClose }: Props
             title={t(note ? 'conduct.edit' : 'conduct.add')}
             eyebrow={students.find(({ id }) => id === note?.studentId)?.fullName}
             form={form}
-            onSubmit={(input) =>
-                note ? updateEntry({ ...input, id: note.id }) : createEntry(input)
-            }
-            onDelete={note && (() => deleteEntry(note.id))}
+            onSubmit={saveRow}
+            onDelete={deleteRow}
             onClose={onClose}
         >
             {note ? null : (

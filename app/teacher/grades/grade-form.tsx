@@ -15,8 +15,10 @@ import GradePicker from '@/components/grades/GradePicker';
 import { parseDraftGrade } from '@/components/grades/rosterProps';
 import Banner from '@/components/ui/Banner';
 import { useToday } from '@/hooks/use-clock';
-import { useGradeActions, type SubjectBook } from '@/hooks/use-grades';
+import type { SubjectBook } from '@/hooks/use-grades';
+import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { gradesApi } from '@/src/services/gradesApi';
 import { useGradeKindOptions } from './use-grade-kind-options';
 
 /** Without `grade`, the sheet adds one. */
@@ -31,7 +33,7 @@ export default function GradeForm({
     const { t } = useTranslation();
     const today = useToday();
     const kindOptions = useGradeKindOptions();
-    const { createGrade, updateGrade, deleteGrade } = useGradeActions();
+    const { saveRow, deleteRow } = useRowActions(gradesApi, grade?.id);
     const form = useSchemaForm(
         gradeFormSchema.extend({ date: createGradeDateSchema(year, today) }),
         {
@@ -49,11 +51,9 @@ export default function GradeForm({
             title={t(grade ? 'classBook.entry.edit' : 'classBook.entry.newGrade')}
             form={form}
             onSubmit={(values) =>
-                grade
-                    ? updateGrade({ ...values, id: grade.id })
-                    : createGrade({ ...values, studentId: student.id, subjectId: subject.id })
+                saveRow({ ...values, studentId: student.id, subjectId: subject.id })
             }
-            onDelete={grade && (() => deleteGrade(grade.id))}
+            onDelete={deleteRow}
             deleteMessage={t('classBook.entry.deleteMessage')}
             onClose={onClose}
         >

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import ChoiceField from '@/components/forms/ChoiceField';
 import FormSheet from '@/components/forms/FormSheet';
 import TextField from '@/components/forms/TextField';
-import { useReadingItemActions } from '@/hooks/use-reading';
+import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { readingItemsApi } from '@/src/services/readingApi';
 
 type Props = {
     subjectId: string;
@@ -16,7 +17,7 @@ type Props = {
 
 export default function ReadingItemForm({ subjectId, item, onClose }: Props): ReactNode {
     const { t } = useTranslation();
-    const { createItem, updateItem, deleteItem } = useReadingItemActions();
+    const { saveRow, deleteRow } = useRowActions(readingItemsApi, item?.id);
     const form = useSchemaForm(
         readingItemSchema,
         item ?? { subjectId, title: '', author: '', mandatory: true },
@@ -25,8 +26,8 @@ export default function ReadingItemForm({ subjectId, item, onClose }: Props): Re
         <FormSheet
             title={t(item ? 'reading.edit' : 'reading.add')}
             form={form}
-            onSubmit={(input) => (item ? updateItem({ ...input, id: item.id }) : createItem(input))}
-            onDelete={item && (() => deleteItem(item.id))}
+            onSubmit={saveRow}
+            onDelete={deleteRow}
             deleteMessage={t('reading.deleteMessage')}
             onClose={onClose}
         >

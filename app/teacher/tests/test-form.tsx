@@ -22,10 +22,11 @@ import TestDaySummary from '@/components/tests/TestDaySummary';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import { useToday } from '@/hooks/use-clock';
+import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
-import { useTestActions } from '@/hooks/use-tests';
 import { useFormat } from '@/src/i18n/useFormat';
 import { convertToApiError } from '@/src/services/apiError';
+import { testsApi } from '@/src/services/testsApi';
 import { joinDetails } from '@/src/utils/text';
 import { showSuccess } from '@/src/utils/toast';
 
@@ -48,7 +49,7 @@ export default function TestForm({
     const { t } = useTranslation();
     const { language, formatDate } = useFormat();
     const today = useToday();
-    const { createTest, updateTest, deleteTest } = useTestActions();
+    const { saveRow, deleteRow } = useRowActions(testsApi, test?.id);
     const [offeredDate, setOfferedDate] = useState<IsoDate>();
     const form = useSchemaForm(
         testAnnouncementSchema,
@@ -71,8 +72,7 @@ export default function TestForm({
     const successMessage = t(test ? 'common.saved' : 'tests.announced');
 
     function saveTest(input: TestAnnouncementInput): Promise<TestAnnouncement> {
-        const request = test ? updateTest({ ...input, id: test.id }) : createTest(input);
-        return request.catch((error: unknown) => {
+        return saveRow(input).catch((error: unknown) => {
             setOfferedDate(convertToApiError(error).params?.nextDate?.toString());
             throw error;
         });
@@ -87,8 +87,8 @@ export default function TestForm({
         });
     }
 
-    async function cancelTest(id: string): Promise<void> {
-        await deleteTest(id);
+    async function cancelTest(): Promise<void> {
+        await deleteRow?.();
         onClose();
         showSuccess(t('tests.cancelled'));
     }
@@ -100,7 +100,7 @@ export default function TestForm({
             form={form}
             onSubmit={saveTest}
             successMessage={successMessage}
-            onDelete={test && test.date < today ? () => deleteTest(test.id) : undefined}
+            onDelete={test && test.date < today ? deleteRow : undefined}
             onClose={onClose}
         >
             <ChoiceField
@@ -142,7 +142,7 @@ export default function TestForm({
                     label={t('tests.cancel')}
                     title={t('tests.cancelTitle')}
                     message={t('tests.cancelMessage')}
-                    onConfirm={() => cancelTest(test.id)}
+                    onConfirm={cancelTest}
                 />
             ) : null}
         </FormSheet>
