@@ -7,8 +7,6 @@ import {
     type FinalGradeBatch,
     type Grade,
     type GradeBatch,
-    type GradeInput,
-    type GradePatch,
     type List,
     type MergedSubject,
     type RosterStudent,
@@ -21,7 +19,6 @@ import {
     fetchClassGrades,
     fetchGradeBook,
     fetchStudentGrades,
-    gradesApi,
     saveFinalGrades,
 } from '@/src/services/gradesApi';
 import { combineQueries, mapQuery, type QueryState } from '@/src/utils/queryState';
@@ -57,12 +54,6 @@ export type SubjectBook = {
     staffNames: StaffNames;
     /** Whether the active staff member may enter grades. The database decides the same on a save. */
     canGrade: boolean;
-};
-
-type GradeActions = {
-    createGrade: SaveFunction<GradeInput, Grade>;
-    updateGrade: SaveFunction<GradePatch & { id: string }, Grade>;
-    deleteGrade: SaveFunction<string, void>;
 };
 
 /** Fails with not_found for a `yearId` that is not a year of the active school. */
@@ -113,14 +104,6 @@ export function useSubjectBook(subjectId: string): QueryState<SubjectBook> {
 
 export function useClassGrades(params: ClassGradesQuery): QueryState<ClassGrades> {
     return useApiQuery(classGradesQuery, params);
-}
-
-export function useGradeActions(): GradeActions {
-    return {
-        createGrade: useSave(gradesApi.create, ['grades']),
-        updateGrade: useSave(gradesApi.update, ['grades']),
-        deleteGrade: useSave(gradesApi.remove, ['grades']),
-    };
 }
 
 export function useCreateGradeBatch(): SaveFunction<GradeBatch, List<Grade>> {

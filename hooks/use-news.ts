@@ -1,11 +1,10 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { isFamilyMembership, type NewsInput, type NewsItem } from '@zvono/contract';
-import { fetchNewsItem, fetchNewsPage, markNewsRead, newsApi } from '@/src/services/newsApi';
+import { isFamilyMembership, type NewsItem } from '@zvono/contract';
+import { fetchNewsItem, fetchNewsPage, markNewsRead } from '@/src/services/newsApi';
 import { invalidateResources } from '@/src/state/queryClient';
 import { flattenPages, type PagedQueryState } from '@/src/utils/pagedQuery';
 import { mapQuery, type QueryState } from '@/src/utils/queryState';
 import { defineQuery, useApiQuery } from './use-api-query';
-import { useSave, type SaveFunction } from './use-save';
 import { useAccount, useMembership } from './use-session';
 
 const RESOURCE = 'news';
@@ -38,23 +37,7 @@ export function useNewsItem(newsId: string): QueryState<NewsItem> {
     return feedItem ? mapQuery(feed, () => feedItem) : fetched;
 }
 
-async function markRead(newsIds: string[]): Promise<void> {
+export async function markNewsItemsRead(newsIds: string[]): Promise<void> {
     await markNewsRead(newsIds);
     await invalidateResources([RESOURCE, 'notifications']);
-}
-
-type NewsActions = {
-    createNews: SaveFunction<NewsInput, NewsItem>;
-    updateNews: SaveFunction<NewsInput & { id: string }, NewsItem>;
-    deleteNews: SaveFunction<string, void>;
-    markRead: SaveFunction<string[], void>;
-};
-
-export function useNewsActions(): NewsActions {
-    return {
-        createNews: useSave(newsApi.create, [RESOURCE]),
-        updateNews: useSave(newsApi.update, [RESOURCE]),
-        deleteNews: useSave(newsApi.remove, [RESOURCE]),
-        markRead,
-    };
 }

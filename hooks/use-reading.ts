@@ -1,7 +1,6 @@
 import { useMutation, useMutationState } from '@tanstack/react-query';
 import type {
     ReadingItem,
-    ReadingItemInput,
     ReadingMark,
     ReadingMarkInput,
     StudentReadingItem,
@@ -11,7 +10,6 @@ import { invalidateResources, queryClient } from '@/src/state/queryClient';
 import { mapQuery, type QueryState } from '@/src/utils/queryState';
 import { showError } from '@/src/utils/toast';
 import { buildQueryOptions, defineQuery, useApiQuery } from './use-api-query';
-import { useSave, type SaveFunction } from './use-save';
 import { useAccount, useActiveStudent } from './use-session';
 
 const ITEMS = 'reading-items';
@@ -69,18 +67,4 @@ export function useReadingItems(subjectId: string): QueryState<ReadingItem[]> {
 
 export function useReadingMarks(subjectId: string): QueryState<ReadingMark[]> {
     return useApiQuery(marksQuery, { subjectId });
-}
-
-type ReadingItemActions = {
-    createItem: SaveFunction<ReadingItemInput, ReadingItem>;
-    updateItem: SaveFunction<ReadingItemInput & { id: string }, ReadingItem>;
-    deleteItem: SaveFunction<string, void>;
-};
-
-export function useReadingItemActions(): ReadingItemActions {
-    return {
-        createItem: useSave(readingItemsApi.create, [ITEMS]),
-        updateItem: useSave(readingItemsApi.update, [ITEMS]),
-        deleteItem: useSave(readingItemsApi.remove, [ITEMS]),
-    };
 }

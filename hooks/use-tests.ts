@@ -1,8 +1,7 @@
-import type { TestAnnouncement, TestAnnouncementInput, TestFilter } from '@zvono/contract';
+import type { TestAnnouncement, TestFilter } from '@zvono/contract';
 import { testsApi } from '@/src/services/testsApi';
 import type { QueryState } from '@/src/utils/queryState';
 import { defineQuery, useApiQuery } from './use-api-query';
-import { useSave, type SaveFunction } from './use-save';
 import { useActiveStudent } from './use-session';
 
 const RESOURCE = 'test-announcements';
@@ -18,18 +17,4 @@ export function useTests(filter: TestFilter | null): QueryState<TestAnnouncement
 export function useStudentTests(): QueryState<TestAnnouncement[]> {
     const { studentId, classId } = useActiveStudent();
     return useTests({ studentId, classId });
-}
-
-type TestActions = {
-    createTest: SaveFunction<TestAnnouncementInput, TestAnnouncement>;
-    updateTest: SaveFunction<TestAnnouncementInput & { id: string }, TestAnnouncement>;
-    deleteTest: SaveFunction<string, void>;
-};
-
-export function useTestActions(): TestActions {
-    return {
-        createTest: useSave(testsApi.create, [RESOURCE]),
-        updateTest: useSave(testsApi.update, [RESOURCE]),
-        deleteTest: useSave(testsApi.remove, [RESOURCE]),
-    };
 }
