@@ -1,5 +1,5 @@
 import type { ResourceClient } from '@/src/services/resourceClient';
-import type { SaveFunction } from './use-save';
+import { useSave, type SaveFunction } from './use-save';
 
 type RowActions<Row, Input> = {
     saveRow: SaveFunction<Input, Row>;

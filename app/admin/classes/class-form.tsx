@@ -10,8 +10,6 @@ import { goBack } from '@/src/navigation/navigate';
 import { classesApi } from '@/src/services/schoolApi';
 import { useTeacherOptions } from './use-options';
 
-const RESOURCES = ['classes'];
-
 type Props = { yearId: string; schoolClass?: SchoolClass; onClose: () => void };
 
 export default function ClassForm({ yearId, schoolClass, onClose }: Props): ReactNode {

@@ -12,8 +12,6 @@ import { useSchemaForm } from '@/hooks/use-schema-form';
 import { subjectsApi } from '@/src/services/schoolApi';
 import { useTeacherOptions } from './use-options';
 
-const RESOURCES = ['subjects'];
-
 type Props = {
     schoolClass: SchoolClass;
     subject?: Subject;

@@ -8,8 +8,6 @@ import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { guardianContactsApi } from '@/src/services/invitesApi';
 
-const RESOURCES = ['guardian-contacts'];
-
 /** Without `invitee` the form adds a guardian. */
 type Props = { person: PersonInvitees; invitee?: Invitee; onClose: () => void };
 

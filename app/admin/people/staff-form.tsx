@@ -10,8 +10,6 @@ import { useMembership } from '@/hooks/use-session';
 import { goBack } from '@/src/navigation/navigate';
 import { staffApi } from '@/src/services/schoolApi';
 
-const RESOURCES = ['staff'];
-
 type Props = { staff?: Staff; onClose: () => void };
 
 export default function StaffForm({ staff, onClose }: Props): ReactNode {

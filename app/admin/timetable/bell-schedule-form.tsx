@@ -19,7 +19,6 @@ import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useMembership } from '@/hooks/use-session';
 import { bellSchedulesApi } from '@/src/services/timetableApi';
 
-const RESOURCES = ['bell-schedules'];
 const MORNING_START = '08:00';
 const AFTERNOON_START = '13:30';
 const SUGGESTED_PERIOD_COUNT = 6;

@@ -21,7 +21,6 @@ import { useMembership } from '@/hooks/use-session';
 import { useFormat } from '@/src/i18n/useFormat';
 import { dayExceptionsApi } from '@/src/services/timetableApi';
 
-const RESOURCES = ['day-exceptions'];
 const KINDS = ['holiday', 'makeUpDay'] as const;
 
 type Props = { exception?: DayException; onClose: () => void };

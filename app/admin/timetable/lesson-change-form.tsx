@@ -22,8 +22,6 @@ import { useFormat } from '@/src/i18n/useFormat';
 import { lessonChangesApi } from '@/src/services/timetableApi';
 import { joinDetails } from '@/src/utils/text';
 
-const RESOURCES = ['lesson-changes'];
-
 type Props = { timetable: Timetable; lesson: Lesson; onClose: () => void };
 
 /** The school's other teachers, with those who are free during `lesson` first. */

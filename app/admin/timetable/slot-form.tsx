@@ -32,8 +32,6 @@ import { timetableSlotsApi } from '@/src/services/timetableApi';
 import { formatTimes } from '@/src/utils/lessonText';
 import SlotSubjectField from './slot-subject-field';
 
-const RESOURCES = ['timetable-slots'];
-
 type Props = {
     classId: string;
     timetable: SchoolTimetable;

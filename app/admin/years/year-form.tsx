@@ -15,8 +15,6 @@ import { useMembership } from '@/hooks/use-session';
 import { yearsApi } from '@/src/services/schoolApi';
 import YearFields from './year-fields';
 
-const RESOURCES = ['school-years'];
-
 type Props = { year?: SchoolYear; onClose: () => void };
 
 export default function YearForm({ year, onClose }: Props): ReactNode {

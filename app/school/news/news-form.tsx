@@ -13,6 +13,7 @@ import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useManagedClasses } from '@/hooks/use-school';
 import { useActiveStaff } from '@/hooks/use-session';
+import { newsApi } from '@/src/services/newsApi';
 import { useNewsTimeFormatter } from './use-news-time-formatter';
 
 const WHOLE_SCHOOL = { id: null, name: null };

@@ -7,7 +7,7 @@ import NewsCard from '@/components/news/NewsCard';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import Section from '@/components/ui/Section';
-import { useNews } from '@/hooks/use-news';
+import { markNewsItemsRead, useNews } from '@/hooks/use-news';
 import { useManagedClasses } from '@/hooks/use-school';
 import { useMembership } from '@/hooks/use-session';
 import { openScreen } from '@/src/navigation/navigate';

@@ -22,6 +22,7 @@ import ListCard from '@/components/ui/ListCard';
 import ListRow from '@/components/ui/ListRow';
 import ProgressMeter from '@/components/ui/ProgressMeter';
 import { useToday } from '@/hooks/use-clock';
+import { useSave } from '@/hooks/use-save';
 import { useActiveStaff } from '@/hooks/use-session';
 import { conductApi, createBehaviourGrades } from '@/src/services/conductApi';
 import BehaviourForm from './behaviour-form';
