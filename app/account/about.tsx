@@ -27,7 +27,7 @@ export default function AboutScreen(): ReactNode {
     const serverInfo = useServerInfo();
     const version = t('settings.version', { version: Constants.expoConfig?.version });
     return (
-        <Page title={t('settings.about')}>
+        <Page title={t('settings.about')} eyebrow={t('settings.title')}>
             <HeroCard>
                 <Row gap="md">
                     <BellMark size={64} />

@@ -2,7 +2,7 @@ import { ALL_ROLES, type ScreenTable } from '@/src/navigation/types';
 
 declare global {
     interface ScreenParams {
-        Notifications: undefined;
+        Notifications: { tab?: 'inbox' | 'settings' } | undefined;
     }
 }
 

@@ -4,6 +4,7 @@ import {
     groupAbsencesByDate,
     type Absence,
     type Excuse,
+    type Timetable,
 } from '@zvono/contract';
 import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +22,7 @@ const DAYS_PER_PAGE = 15;
 export type AbsenceDaysProps = {
     absences: Absence[];
     excuses: Excuse[];
+    timetable?: Timetable;
     onOpen: (absence: Absence) => void;
     /** The button below one day's absences, or null. */
     renderAction: (absences: Absence[]) => ReactNode;
@@ -29,6 +31,7 @@ export type AbsenceDaysProps = {
 export default function AbsenceDays({
     absences,
     excuses,
+    timetable,
     onOpen,
     renderAction,
 }: AbsenceDaysProps): ReactNode {
@@ -51,6 +54,7 @@ export default function AbsenceDays({
                                     {index > 0 ? <Divider bold /> : null}
                                     <AbsenceRow
                                         absence={absence}
+                                        timetable={timetable}
                                         hasExcuse={findExcuse(excuses, absence) !== undefined}
                                         onPress={() => onOpen(absence)}
                                     />

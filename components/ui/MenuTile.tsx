@@ -30,6 +30,12 @@ export default function MenuTile({ icon, title, subtitle, onPress }: Props): Rea
 
 const styles = StyleSheet.create({
     cell: { padding: spacing.sm / 2 },
-    tile: { flexGrow: 1, alignItems: 'flex-start', gap: spacing.xs, paddingVertical: 13 },
+    tile: {
+        flexGrow: 1,
+        alignItems: 'flex-start',
+        gap: spacing.xs,
+        paddingVertical: 13,
+        paddingRight: spacing.xxs,
+    },
     texts: { alignSelf: 'stretch' },
 });

@@ -1,9 +1,13 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { radii, spacing, TOUCH_TARGET, useColors } from '@/src/theme';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { radii, spacing, TOUCH_TARGET, useColors, useFontScale } from '@/src/theme';
 import AppText from './AppText';
 import type { Option } from './option';
 import Touchable from './Touchable';
+
+// An upper estimate for the label's font, whose Cyrillic letters are the widest.
+const CHARACTER_WIDTH = 8.8;
+const TRACK_INSET = 3;
 
 type Props<Value> = {
     options: readonly Option<Value>[];
@@ -17,9 +21,20 @@ export default function SegmentedControl<Value extends string | number>({
     onChange,
 }: Props<Value>): ReactNode {
     const colors = useColors();
+    const fontScale = useFontScale();
+    const windowWidth = useWindowDimensions().width;
+    const [trackWidth, setTrackWidth] = useState(windowWidth - 2 * spacing.md);
+    const maxLabelLength = Math.max(...options.map(({ label }) => label.length));
+    const hasEqualWidths =
+        maxLabelLength * CHARACTER_WIDTH * fontScale + 2 * spacing.xxs <=
+        (trackWidth - 2 * TRACK_INSET) / options.length;
+
     return (
         <View
             role="tablist"
+            onLayout={({ nativeEvent: { layout } }) =>
+                setTrackWidth((width) => layout.width || width)
+            }
             style={[styles.track, { backgroundColor: colors.card, borderColor: colors.border }]}
         >
             {options.map((option) => {
@@ -30,7 +45,11 @@ export default function SegmentedControl<Value extends string | number>({
                         role="tab"
                         aria-selected={isSelected}
                         onPress={() => onChange(option.value)}
-                        style={[styles.segment, isSelected && { backgroundColor: colors.selected }]}
+                        style={[
+                            styles.segment,
+                            hasEqualWidths && styles.equalSegment,
+                            isSelected && { backgroundColor: colors.selected },
+                        ]}
                     >
                         <AppText
                             variant="strong"
@@ -56,5 +75,6 @@ const styles = StyleSheet.create({
         borderRadius: radii.pill,
         justifyContent: 'center',
     },
+    equalSegment: { flexBasis: 0, paddingHorizontal: spacing.xxs },
     label: { fontSize: 14 },
 });

@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
         paddingRight: 2,
     },
     // Small enough for „Нерегулисани“ in a third of a 360-point screen.
-    label: { fontSize: 12.5 },
+    label: { fontSize: 12, letterSpacing: -0.2 },
 });

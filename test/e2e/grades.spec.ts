@@ -11,6 +11,7 @@ import {
     pressButton,
     selectOption,
 } from './support/actions';
+import { findToast, waitForPushChannel } from './support/alerts';
 import { expect, test } from './support/fixtures';
 
 const DESKTOP = { viewport: { width: 1280, height: 800 } };
@@ -38,14 +39,17 @@ async function downloadFirstSheet(page: Page, buttonName: string) {
     return (await readXlsxFile(await download.path()))[0].data;
 }
 
-test('acceptance check 2: the grades 5, 4 and 4 give the parent 4.33 without a reload', async ({
+test('acceptance check 2: the grades 5, 4 and 4 give the parent 4.33 and a "New grade" push', async ({
     backend,
     openApp,
 }) => {
     const school = await createSchool(backend);
     const parentPage = await openApp(school.parent, '/grades');
     await expect(findText(parentPage, 'No grades yet')).toBeVisible();
+    await waitForPushChannel(parentPage);
     const teacherPage = await openApp(school.teacher, getBookPath(school));
+    // A toast hides itself, so the wait for it starts before the first save.
+    const pushText = findToast(parentPage).textContent({ timeout: 0 });
 
     for (const value of [5, 4, 4]) {
         await findAnaGradeButton(teacherPage, value).click();
@@ -54,6 +58,7 @@ test('acceptance check 2: the grades 5, 4 and 4 give the parent 4.33 without a r
     }
 
     await expect(findButton(parentPage, /^Mathematics 5 4 4 3 grades.*4\.33$/)).toBeVisible();
+    expect(await pushText).toContain('New grade');
 });
 
 test('acceptance check 3: the grade 6 is refused with a range error', async ({

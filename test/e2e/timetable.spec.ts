@@ -82,6 +82,16 @@ test('the running lesson follows the school’s clock on a device in New York', 
     await expect(findText(page, '18 minutes left')).toBeVisible();
 });
 
+test('after school, Home lists the day’s lessons in one row', async ({ backend, openApp }) => {
+    const school = await createSchool(backend);
+    await createSlot(school);
+    const page = await openApp(school.student);
+
+    await setSchoolClock(page, MONDAY, '15:00');
+
+    await expect(findButton(page, 'Lessons are over Mathematics')).toBeVisible();
+});
+
 test('after school, Home leads to the next school day, and the tab then reopens on today', async ({
     backend,
     openApp,

@@ -35,7 +35,7 @@ export default function SettingsScreen(): ReactNode {
     }));
 
     return (
-        <Page title={t('settings.title')}>
+        <Page title={t('settings.title')} eyebrow={account.fullName}>
             <ProfileCard account={account} />
             <Section title={t('settings.language')}>
                 <SegmentedControl
@@ -58,7 +58,7 @@ export default function SettingsScreen(): ReactNode {
                         leading={<IconWell icon="bell-outline" />}
                         title={t('common.notifications')}
                         subtitle={t('settings.notificationsHint')}
-                        onPress={() => openScreen('Notifications')}
+                        onPress={() => openScreen('Notifications', { tab: 'settings' })}
                     />
                 ) : null}
                 <ListRow

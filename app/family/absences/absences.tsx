@@ -8,6 +8,7 @@ import { useStudentAbsences } from '@/hooks/use-absences';
 import { useExcuses } from '@/hooks/use-excuses';
 import { useYears } from '@/hooks/use-school';
 import { useActiveStudent } from '@/hooks/use-session';
+import { useStudentTimetable } from '@/hooks/use-timetable';
 import { openScreen, useScreenParams, useSetScreenParams } from '@/src/navigation/navigate';
 import { combineQueries } from '@/src/utils/queryState';
 import AbsenceHistory from '../../school/absences/absence-history';
@@ -20,6 +21,7 @@ export default function AbsencesScreen(): ReactNode {
     const setParams = useSetScreenParams<'Absences'>();
     const query = combineQueries({ absences: useStudentAbsences(), years: useYears() });
     const excuses = useExcuses({ studentId }).data ?? [];
+    const timetable = useStudentTimetable().data;
     const isParent = role === 'parent';
 
     /** `absences` are of one day. */
@@ -52,6 +54,7 @@ export default function AbsencesScreen(): ReactNode {
                     <AbsenceHistory
                         absences={absences}
                         excuses={excuses}
+                        timetable={timetable}
                         year={years.find(({ id }) => id === yearId)}
                         statusFilter={params.status}
                         onStatusFilterChange={(status) => setParams({ status })}

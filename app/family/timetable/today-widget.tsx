@@ -16,9 +16,14 @@ import { useStudentTimetable } from '@/hooks/use-timetable';
 import { useFormat } from '@/src/i18n/useFormat';
 import { openScreen } from '@/src/navigation/navigate';
 
-type DaySectionProps = { timetable: Timetable; date: IsoDate };
+type DaySectionProps = {
+    timetable: Timetable;
+    date: IsoDate;
+    /** Lists the lessons in one row, so that what is still ahead stays near the top. */
+    isOver?: boolean;
+};
 
-function DaySection({ timetable, date }: DaySectionProps): ReactNode {
+function DaySection({ timetable, date, isOver }: DaySectionProps): ReactNode {
     const { t } = useTranslation();
     const { language, formatDay } = useFormat();
     const clock = useSchoolClock();
@@ -42,7 +47,8 @@ function DaySection({ timetable, date }: DaySectionProps): ReactNode {
             </Section>
         );
     }
-    const count = lessons.filter((lesson) => !lesson.cancelled).length;
+    const heldLessons = lessons.filter((lesson) => !lesson.cancelled);
+    const count = heldLessons.length;
     return (
         <Section
             title={title}
@@ -50,14 +56,23 @@ function DaySection({ timetable, date }: DaySectionProps): ReactNode {
         >
             <DayStatus timetable={timetable} date={date} />
             <ListCard>
-                {lessons.map((lesson) => (
-                    <LessonRow
-                        key={lesson.slotId}
-                        lesson={lesson}
-                        marks={buildStudentLessonEntry(t, lesson, clock, tests).marks}
+                {isOver && count > 0 ? (
+                    <ListRow
+                        leading={<IconWell icon="check" tone="success" />}
+                        title={t('timetable.lessonsOver')}
+                        subtitle={heldLessons.map(({ subjectName }) => subjectName).join(', ')}
                         onPress={openTimetable}
                     />
-                ))}
+                ) : (
+                    lessons.map((lesson) => (
+                        <LessonRow
+                            key={lesson.slotId}
+                            lesson={lesson}
+                            marks={buildStudentLessonEntry(t, lesson, clock, tests).marks}
+                            onPress={openTimetable}
+                        />
+                    ))
+                )}
             </ListCard>
         </Section>
     );
@@ -84,7 +99,7 @@ export default function TodayWidget(): ReactNode {
     const nextDate = isSchoolOver ? findNextSchoolDay(timetable, clock.date) : undefined;
     return (
         <>
-            <DaySection timetable={timetable} date={clock.date} />
+            <DaySection timetable={timetable} date={clock.date} isOver={isSchoolOver} />
             {nextDate ? <DaySection timetable={timetable} date={nextDate} /> : null}
         </>
     );

@@ -1,7 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useAccount } from '@/hooks/use-session';
+import { useScreenParams, useSetScreenParams } from '@/src/navigation/navigate';
 import Page from '../../shell/page';
 import AlertSettings from './alert-settings';
 import InboxList from './inbox-list';
@@ -10,7 +11,8 @@ export default function NotificationsScreen(): ReactNode {
     const { t } = useTranslation();
     // The inbox covers every membership, so the header names the login.
     const { fullName } = useAccount();
-    const [tab, setTab] = useState<'inbox' | 'settings'>('inbox');
+    const tab = useScreenParams<'Notifications'>().tab === 'settings' ? 'settings' : 'inbox';
+    const setParams = useSetScreenParams<'Notifications'>();
     const toolbar = (
         <SegmentedControl
             options={[
@@ -18,7 +20,7 @@ export default function NotificationsScreen(): ReactNode {
                 { value: 'settings', label: t('notifications.settings') },
             ]}
             value={tab}
-            onChange={setTab}
+            onChange={(value) => setParams({ tab: value })}
         />
     );
     return (

@@ -10,6 +10,6 @@ export const newsAlerts: AlertTable = {
     news_published: (params, language) => ({
         title: localizeText(params.className ? CLASS_TITLE : SCHOOL_TITLE, language, params),
         // Staff receive this alert without a student.
-        body: [params.studentName, params.title].filter(Boolean).join(': '),
+        body: [params.studentName, params.title].filter(Boolean).join(' · '),
     }),
 };

@@ -19,22 +19,22 @@ export const testsAlerts: AlertTable = {
     test_announced: defineTestAlert(
         { en: '{{kind}} announced', sr: '{{kind}} је најављен' },
         {
-            en: '{{studentName}}: {{subjectName}}, on {{date}}',
-            sr: '{{studentName}}: {{subjectName}}, {{date}}',
+            en: '{{studentName}} · {{subjectName}}, on {{date}}',
+            sr: '{{studentName}} · {{subjectName}}, {{date}}',
         },
     ),
     test_moved: defineTestAlert(
         { en: '{{kind}} moved', sr: '{{kind}} је помјерен' },
         {
-            en: '{{studentName}}: {{subjectName}}, now on {{date}}',
-            sr: '{{studentName}}: {{subjectName}}, нови термин је {{date}}',
+            en: '{{studentName}} · {{subjectName}}, now on {{date}}',
+            sr: '{{studentName}} · {{subjectName}}, нови термин је {{date}}',
         },
     ),
     test_cancelled: defineTestAlert(
         { en: '{{kind}} cancelled', sr: '{{kind}} је отказан' },
         {
-            en: '{{studentName}}: {{subjectName}}, was planned for {{date}}',
-            sr: '{{studentName}}: {{subjectName}}, термин је био {{date}}',
+            en: '{{studentName}} · {{subjectName}}, was planned for {{date}}',
+            sr: '{{studentName}} · {{subjectName}}, термин је био {{date}}',
         },
     ),
 };

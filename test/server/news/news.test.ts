@@ -164,7 +164,7 @@ describe('correcting', () => {
         await admin.patch(`/news/${id}`, { title: 'Open evening' });
 
         expect(await listItems(parent, '/notifications')).toMatchObject([
-            { body: 'Ana Kovač: Open evening', read: true },
+            { body: 'Ana Kovač · Open evening', read: true },
         ]);
     });
 

@@ -233,7 +233,7 @@ describe('alerts', () => {
             {
                 category: 'tests',
                 title: 'Kontrolni rad je najavljen',
-                body: expect.stringContaining('Ana Kovač: Mathematics, ponedjeljak'),
+                body: expect.stringContaining('Ana Kovač · Mathematics, ponedjeljak'),
             },
         ]);
     });
