@@ -60,8 +60,7 @@ const GRAMMAR_CLASS_EVENTS: EventPlan[] = [
     {
         title: 'Izlet na Kozaru',
         description: 'Polazak ispred škole.',
-        dayOffset: 47,
-        dayCount: 2,
+        dayOffset: 33,
         startTime: '07:30',
         endTime: '19:00',
     },

@@ -1,6 +1,7 @@
 import { addDays, getTerm, type BehaviourGrade, type IsoDate } from '@zvono/contract';
 import { insertRow } from '../../server/src/db/rows';
 import { runWithMutedAlerts } from './mutedAlerts';
+import { getLatestSchoolDay } from './schoolDays';
 import type { SampleClass, SampleContext } from './types';
 
 // The class teacher still has these students to grade in the current term.
@@ -27,7 +28,7 @@ const GRAMMAR_NOTES: NotePlan[] = [
         daysAgo: 18,
         kind: 'commendation',
         value: 'Pismena pohvala',
-        reason: 'Prvo mjesto na školskom takmičenju iz matematike.',
+        reason: 'Prvo mjesto na međuškolskom matematičkom kvizu.',
     },
     {
         studentIndex: 0,
@@ -130,7 +131,7 @@ async function insertClassConduct(
             classId,
             studentId: studentIds[studentIndex],
             issuedBy: subjects[subjectIndex].teacherId,
-            date: addDays(lastDate, -daysAgo),
+            date: getLatestSchoolDay(addDays(lastDate, -daysAgo)),
         });
     }
 }

@@ -1,32 +1,23 @@
 import {
     addDays,
     calculateAverage,
-    getWeekday,
     listGradeValues,
     MAX_GRADE,
     MIN_GRADE,
     suggestFinalGrade,
     type FinalPeriod,
     type GradeDetails,
-    type GradeKind,
     type IsoDate,
 } from '@zvono/contract';
 import { insertRow, updateRow } from '../../server/src/db/rows';
-import { GRADE_TOPICS } from './gradeTopics';
+import { listAssessments } from './assessments';
 import { runWithMutedAlerts } from './mutedAlerts';
+import { getLatestSchoolDay } from './schoolDays';
 import type { SampleClass, SampleContext, SampleSchool } from './types';
 
-const KIND_CYCLE: GradeKind[] = ['oral', 'test', 'written', 'oral', 'test', 'other'];
 /** The mean grade of each student by index. The sample parent's child is the first. */
 const STUDENT_LEVELS = [4.2, 4.9, 3.4, 2.8, 4.4, 3.8, 1.9, 4.6, 3.1, 3.9, 3.5];
 const IMPROVEMENT_PER_GRADE = 0.07;
-const TEACHING_DAY_COUNT = 280;
-
-type Assessment = Omit<GradeDetails, 'value'>;
-
-function getLatestSchoolDay(date: IsoDate): IsoDate {
-    return addDays(date, Math.min(0, 5 - getWeekday(date)));
-}
 
 /** A repeatable value from -1 to 1. */
 function getNoise(seed: number): number {
@@ -43,30 +34,8 @@ function getGradeValue(studentIndex: number, subjectIndex: number, gradeIndex: n
     return Math.min(MAX_GRADE, Math.max(MIN_GRADE, Math.round(level)));
 }
 
-function listAssessments(
-    { year, subjects }: SampleClass,
-    subjectIndex: number,
-    today: IsoDate,
-): Assessment[] {
-    const topics = GRADE_TOPICS[subjects[subjectIndex].name];
-    const [lastDate] = [addDays(today, -4), addDays(year.startDate, TEACHING_DAY_COUNT)].sort();
-    const intervalDays = 26 + (subjectIndex % 4) * 4;
-    const assessments: Assessment[] = [];
-    const firstDate = addDays(year.startDate, 12 + subjectIndex);
-    for (let date = firstDate; date <= lastDate; date = addDays(date, intervalDays)) {
-        assessments.push({
-            date: getLatestSchoolDay(date),
-            kind: KIND_CYCLE[assessments.length % KIND_CYCLE.length],
-            note: topics[assessments.length] ?? '',
-        });
-    }
-    return assessments;
-}
-
-async function seedClassGrades(
-    { transaction, today }: SampleContext,
-    sampleClass: SampleClass,
-): Promise<void> {
+async function seedClassGrades(context: SampleContext, sampleClass: SampleClass): Promise<void> {
+    const { transaction, today } = context;
     const { year, subjects, studentIds } = sampleClass;
     const periodEnds: [FinalPeriod, IsoDate][] = [
         ['term1', year.termSplit],
@@ -76,7 +45,7 @@ async function seedClassGrades(
     const gradeRows = [];
     const finalRows = [];
     for (const [subjectIndex, subject] of subjects.entries()) {
-        const assessments = listAssessments(sampleClass, subjectIndex, today);
+        const assessments = await listAssessments(context, sampleClass, subjectIndex);
         for (const studentId of subject.studentIds) {
             const owner = { subject_id: subject.id, student_id: studentId };
             const grades = assessments.map((assessment, gradeIndex) => ({

@@ -59,7 +59,7 @@ async function seedClassMessage(context: SampleContext): Promise<void> {
         from: 'teacher',
         daysAgo: 1,
         time: '08:05',
-        body: 'Poštovani roditelji, krajem mjeseca idemo na izlet na Kozaru. Molim vas da potpisanu saglasnost pošaljete do petka.',
+        body: 'Poštovani roditelji, za mjesec dana idemo na izlet na Kozaru. Molim vas da potpisanu saglasnost pošaljete u narednih sedam dana.',
         attachment: await insertTripConsent(context),
     };
     const reply: SampleMessage = {
@@ -95,7 +95,7 @@ async function seedGrammarSchoolThreads(context: SampleContext): Promise<void> {
                 from: 'teacher',
                 daysAgo: 5,
                 time: '13:24',
-                body: 'Dobar dan, voljela bih da Anu prijavim na opštinsko takmičenje. Da li se slažete?',
+                body: 'Dobar dan, voljela bih da Anu prijavim na školsko takmičenje. Da li se slažete?',
             },
             {
                 from: 'family',
@@ -107,7 +107,7 @@ async function seedGrammarSchoolThreads(context: SampleContext): Promise<void> {
                 from: 'teacher',
                 daysAgo: 4,
                 time: '07:48',
-                body: 'Srijedom poslije šestog časa. Zbirku zadataka dobiće u školi.',
+                body: 'Utorkom i četvrtkom poslije šestog časa. Zbirku zadataka dobiće u školi.',
             },
             { from: 'family', daysAgo: 4, time: '09:15', body: 'Odlično, hvala vam.' },
         ],
@@ -141,13 +141,13 @@ async function seedPianoThread(context: SampleContext): Promise<void> {
         studentId: musicSchool.childId,
         teacher: { role: 'teacher', profileId: profileIds.pianoTeacher, staffId: piano?.teacherId },
         family: getParent(context),
-        subject: 'Nastup na javnom času',
+        subject: 'Nastup na koncertu učenika',
         messages: [
             {
                 from: 'teacher',
                 daysAgo: 3,
                 time: '18:10',
-                body: 'Luka će na javnom času svirati Bahovu invenciju. Neka lijevu ruku vježba polako, uz metronom.',
+                body: 'Luka će na koncertu učenika svirati Bahovu invenciju. Neka lijevu ruku vježba polako, uz metronom.',
             },
             {
                 from: 'family',

@@ -1,6 +1,7 @@
 import { addDays } from '@zvono/contract';
 import { insertRow } from '../../server/src/db/rows';
 import { runWithMutedAlerts } from './mutedAlerts';
+import { getLatestSchoolDay } from './schoolDays';
 import type { SampleContext, SampleSchool } from './types';
 
 type NewsPlan = { daysAgo: number; title: string; paragraphs: string[]; forClass?: boolean };
@@ -83,7 +84,7 @@ function insertNews(
         schoolId: school.id,
         classId: plan.forClass ? childClass.id : null,
         createdBy: plan.forClass ? childClass.classTeacherId : school.adminId,
-        createdAt: `${addDays(today, -plan.daysAgo)}T11:${10 + plan.daysAgo}:00Z`,
+        createdAt: `${getLatestSchoolDay(addDays(today, -plan.daysAgo))}T11:${10 + plan.daysAgo}:00Z`,
         title: plan.title,
         body: plan.paragraphs.join('\n\n'),
     });

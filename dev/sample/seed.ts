@@ -24,9 +24,9 @@ import type { SampleContext, SeedContext } from './types';
 
 const AREA_SEEDERS = [
     seedTimetable,
+    seedTests,
     seedGrades,
     seedAbsences,
-    seedTests,
     seedConduct,
     seedReading,
     seedNews,
