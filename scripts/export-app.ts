@@ -26,15 +26,13 @@ async function writeCompressedCopies(path: string): Promise<void> {
 
 runCommand(async () => {
     if (process.argv[2] === 'native') {
-        runExpoExport([
-            '-p',
-            'ios',
-            '-p',
-            'android',
-            '--no-bytecode',
-            '--output-dir',
-            'dist/native',
-        ]);
+        // This export only checks that the bundles build; a store build makes its own.
+        runExpoExport(
+            ['-p', 'ios', '-p', 'android', '--no-bytecode', '--output-dir', 'dist/native'],
+            {
+                EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL ?? 'https://zvono.invalid',
+            },
+        );
         return;
     }
     runExpoExport(['-p', 'web', '--output-dir', WEB_OUTPUT_DIRECTORY], { WEB_BASE_PATH: '/app' });
