@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { SessionContext } from '@/hooks/use-session';
 import { flushPendingNavigation, navigationRef } from '@/src/navigation/navigate';
@@ -19,7 +20,7 @@ import { createLinking, listScreens, listStackScreens, listTabs } from './screen
 import SessionEffects from './session-effects';
 
 // Off by default in a browser, where the controls of inactive tabs would then stay focusable.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();

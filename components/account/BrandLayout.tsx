@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing, useColors } from '@/src/theme';
+import FormScrollView from '../layout/FormScrollView';
 import KeyboardArea from '../layout/KeyboardArea';
 import AppText from '../ui/AppText';
 import BellMark from '../ui/BellMark';
@@ -30,8 +31,7 @@ export default function BrandLayout({ ministryName, children, footer }: Props): 
             <HeroBackground
                 ringCenter={{ left: '50%', top: insets.top + paddingTop + MARK_SIZE / 2 }}
             />
-            <ScrollView
-                keyboardShouldPersistTaps="handled"
+            <FormScrollView
                 style={{ marginTop: insets.top }}
                 contentContainerStyle={[styles.content, { paddingTop, paddingBottom }]}
             >
@@ -49,7 +49,7 @@ export default function BrandLayout({ ministryName, children, footer }: Props): 
                 </View>
                 <Card style={styles.card}>{children}</Card>
                 {footer}
-            </ScrollView>
+            </FormScrollView>
         </KeyboardArea>
     );
 }

@@ -1,8 +1,9 @@
 import { createContext, use, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useColors } from '@/src/theme';
 import ContentColumn from './ContentColumn';
+import FormScrollView from './FormScrollView';
 import KeyboardArea from './KeyboardArea';
 import RefreshArea from './RefreshArea';
 
@@ -36,7 +37,10 @@ export default function ScreenLayout({
     const insets = useSafeAreaInsets();
     const bottomInset = use(AboveTabBarContext) ? 0 : insets.bottom;
     return (
-        <KeyboardArea style={[styles.fill, { backgroundColor: colors.page }]}>
+        <KeyboardArea
+            bottomInset={bottomInset}
+            style={[styles.fill, { backgroundColor: colors.page }]}
+        >
             {header}
             {toolbar ? (
                 <ContentColumn wide={wide} style={styles.toolbar}>
@@ -44,16 +48,16 @@ export default function ScreenLayout({
                 </ContentColumn>
             ) : null}
             {scroll ? (
-                <ScrollView
+                <FormScrollView
                     tabIndex={0}
-                    keyboardShouldPersistTaps="handled"
+
                     refreshControl={<RefreshArea />}
                 >
                     {scrollingHeader}
                     <ContentColumn wide={wide} style={styles.scrollContent}>
                         {children}
                     </ContentColumn>
-                </ScrollView>
+                </FormScrollView>
             ) : (
                 <ContentColumn wide={wide} style={styles.fill}>
                     {children}

@@ -1,11 +1,13 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '@/components/ui/AppText';
 import RoundButton from '@/components/ui/RoundButton';
 import { radii, spacing, useColors, useIsWide } from '@/src/theme';
+import FormScrollView from './FormScrollView';
 import KeyboardArea from './KeyboardArea';
+import SheetLayer from './SheetLayer';
 
 const ENTRY_OFFSET = 40;
 const ENTRY_DURATION_MS = 160;
@@ -18,14 +20,7 @@ export type SheetProps = {
     footer?: ReactNode;
 };
 
-/** A bottom sheet on a phone and a dialog on a wide screen. It is open while it is mounted. */
-export default function Sheet({
-    title,
-    eyebrow,
-    onClose,
-    children,
-    footer,
-}: SheetProps): ReactNode {
+function SheetContent({ title, eyebrow, onClose, children, footer }: SheetProps): ReactNode {
     const { t } = useTranslation();
     const colors = useColors();
     const insets = useSafeAreaInsets();
@@ -40,68 +35,64 @@ export default function Sheet({
         }).start();
     }, [translateY]);
 
+    const paddingBottom = Math.max(insets.bottom, spacing.md);
     const panelStyle = {
         backgroundColor: colors.card,
         borderColor: colors.border,
         marginTop: insets.top + spacing.xl,
-        paddingBottom: Math.max(insets.bottom, spacing.md),
+        paddingBottom,
         transform: [{ translateY }],
     };
     return (
-        <Modal
-            transparent
-            statusBarTranslucent
-            navigationBarTranslucent
-            supportedOrientations={['portrait', 'landscape']}
-            aria-label={title}
-            onRequestClose={onClose}
+        <KeyboardArea
+            bottomInset={paddingBottom - spacing.md}
+            style={[styles.overlay, isWide && styles.centered, { backgroundColor: colors.scrim }]}
         >
-            <KeyboardArea
-                style={[
-                    styles.overlay,
-                    isWide && styles.centered,
-                    { backgroundColor: colors.scrim },
-                ]}
+            <View
+                style={StyleSheet.absoluteFill}
+                onStartShouldSetResponder={() => true}
+                onResponderRelease={() => onClose()}
+            />
+            <Animated.View
+                onAccessibilityEscape={onClose}
+                style={[styles.panel, isWide && styles.dialog, panelStyle]}
             >
-                <View
-                    style={StyleSheet.absoluteFill}
-                    onStartShouldSetResponder={() => true}
-                    onResponderRelease={() => onClose()}
-                />
-                <Animated.View style={[styles.panel, isWide && styles.dialog, panelStyle]}>
-                    <View style={styles.header}>
-                        <View style={styles.titles}>
-                            {eyebrow ? (
-                                <AppText variant="label" color="accent">
-                                    {eyebrow}
-                                </AppText>
-                            ) : null}
-                            <AppText
-                                variant="title"
-                                role="heading"
-                                aria-level={2}
-                                maxFontSizeMultiplier={1.3}
-                            >
-                                {title}
+                <View style={styles.header}>
+                    <View style={styles.titles}>
+                        {eyebrow ? (
+                            <AppText variant="label" color="accent">
+                                {eyebrow}
                             </AppText>
-                        </View>
-                        <RoundButton
-                            icon="close"
-                            variant="well"
-                            label={t('common.close')}
-                            onPress={onClose}
-                        />
+                        ) : null}
+                        <AppText
+                            variant="title"
+                            role="heading"
+                            aria-level={2}
+                            maxFontSizeMultiplier={1.3}
+                        >
+                            {title}
+                        </AppText>
                     </View>
-                    <ScrollView
-                        keyboardShouldPersistTaps="handled"
-                        contentContainerStyle={styles.content}
-                    >
-                        {children}
-                    </ScrollView>
-                    {footer ? <View style={styles.footer}>{footer}</View> : null}
-                </Animated.View>
-            </KeyboardArea>
-        </Modal>
+                    <RoundButton
+                        icon="close"
+                        variant="well"
+                        label={t('common.close')}
+                        onPress={onClose}
+                    />
+                </View>
+                <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
+                {footer ? <View style={styles.footer}>{footer}</View> : null}
+            </Animated.View>
+        </KeyboardArea>
+    );
+}
+
+/** A bottom sheet on a phone and a dialog on a wide screen. It is open while it is mounted. */
+export default function Sheet(props: SheetProps): ReactNode {
+    return (
+        <SheetLayer aria-label={props.title} onRequestClose={props.onClose}>
+            <SheetContent {...props} />
+        </SheetLayer>
     );
 }
 

@@ -2,13 +2,12 @@ import { Image, type ImageSource } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import FullScreenModal from '@/components/layout/FullScreenModal';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
-import Banner from '@/components/ui/Banner';
 import RoundButton from '@/components/ui/RoundButton';
-import { convertToApiError } from '@/src/services/apiError';
 import { spacing, useColors } from '@/src/theme';
 
 const ZOOM_SCALE = 2.5;
@@ -28,8 +27,6 @@ export default function PhotoViewer({ name, source, onDownload, onClose }: Props
     const horizontalRef = useRef<ScrollView>(null);
     const [viewport, setViewport] = useState({ width: 0, height: 0 });
     const [isZoomed, setIsZoomed] = useState(false);
-    // A toast would be hidden behind the modal.
-    const [errorMessage, setErrorMessage] = useState<string>();
     const scale = isZoomed ? ZOOM_SCALE : 1;
 
     function centerPhoto(contentWidth: number, contentHeight: number): void {
@@ -43,11 +40,6 @@ export default function PhotoViewer({ name, source, onDownload, onClose }: Props
         });
     }
 
-    async function downloadPhoto(): Promise<void> {
-        setErrorMessage(undefined);
-        await onDownload?.().catch((error) => setErrorMessage(convertToApiError(error).message));
-    }
-
     const frameStyle = {
         backgroundColor: colors.heroEnd,
         paddingTop: insets.top,
@@ -56,14 +48,7 @@ export default function PhotoViewer({ name, source, onDownload, onClose }: Props
         paddingRight: insets.right,
     };
     return (
-        <Modal
-            statusBarTranslucent
-            navigationBarTranslucent
-            animationType="fade"
-            supportedOrientations={['portrait', 'landscape']}
-            aria-label={name}
-            onRequestClose={onClose}
-        >
+        <FullScreenModal aria-label={name} onRequestClose={onClose}>
             <StatusBar style="light" />
             <View style={[styles.fill, frameStyle]}>
                 <Row style={styles.toolbar}>
@@ -92,11 +77,10 @@ export default function PhotoViewer({ name, source, onDownload, onClose }: Props
                             variant="hero"
                             icon="tray-arrow-down"
                             label={t('messages.attach.download')}
-                            onPress={downloadPhoto}
+                            onPress={onDownload}
                         />
                     ) : null}
                 </Row>
-                {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
                 <ScrollView
                     ref={verticalRef}
                     maximumZoomScale={ZOOM_SCALE}
@@ -122,7 +106,7 @@ export default function PhotoViewer({ name, source, onDownload, onClose }: Props
                     </ScrollView>
                 </ScrollView>
             </View>
-        </Modal>
+        </FullScreenModal>
     );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, useColors, type IconName, type Tone } from '@/src/theme';
+import { useAnnouncement } from '@/src/utils/useAnnouncement';
 import AppText from './AppText';
 import Icon from './Icon';
 
@@ -13,11 +14,10 @@ export default function Banner({
     children,
 }: Props): ReactNode {
     const backgroundColor = useColors().tones[tone].background;
+    const isAlert = tone === 'danger';
+    useAnnouncement(isAlert ? message : undefined);
     return (
-        <View
-            role={tone === 'danger' ? 'alert' : 'status'}
-            style={[styles.banner, { backgroundColor }]}
-        >
+        <View role={isAlert ? 'alert' : 'status'} style={[styles.banner, { backgroundColor }]}>
             <View style={styles.line}>
                 <Icon name={icon} size={18} tone={tone} />
                 <AppText variant="captionStrong" tone={tone}>

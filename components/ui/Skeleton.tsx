@@ -10,7 +10,7 @@ export default function Skeleton(): ReactNode {
     const { t } = useTranslation();
     const fill = { backgroundColor: useColors().well };
     return (
-        <Card role="progressbar" aria-label={t('common.loading')} style={styles.card}>
+        <Card accessible role="progressbar" aria-label={t('common.loading')} style={styles.card}>
             {LINE_WIDTHS.map((width) => (
                 <View key={width} style={styles.row}>
                     <View style={[styles.well, fill]} />

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import {
+    Platform,
     Pressable,
     StyleSheet,
     type PressableProps,
+    type Role,
     type StyleProp,
     type ViewStyle,
 } from 'react-native';
@@ -13,12 +15,17 @@ type Props = Omit<PressableProps, 'style' | 'onPress'> & {
     onPress: () => void;
 };
 
+/** VoiceOver has no trait for a tab and would read it as plain text. */
+function getPlatformRole(role: Role = 'button'): Role {
+    return role === 'tab' && Platform.OS === 'ios' ? 'button' : role;
+}
+
 export default function Touchable({ style, onPress, ...props }: Props): ReactNode {
     return (
         <Pressable
-            role="button"
             {...getKeyboardPressProps(props, onPress)}
             {...props}
+            role={getPlatformRole(props.role)}
             onPress={() => onPress()}
             style={({ pressed }) => [
                 style,

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addDays } from '@zvono/contract';
 import { IDS, TODAY } from './support/accounts';
+import { STUDENT } from './support/defaults/absences';
 import { createFakeBackend, navigateTo, renderApp } from './support/renderApp';
 
-const STUDENT = { id: IDS.student, fullName: 'Ana Kovač', surname: 'Kovač' };
 const ABSENCE = { studentId: IDS.student, subjectId: IDS.subject, date: TODAY };
 
 // Today follows Monday, so the lesson takes place on whichever day the test runs.
@@ -42,12 +42,6 @@ async function renderWithAbsences(role) {
     api.setRows('/absence-totals', [{ ...STUDENT, excused: 0, unexcused: 1, pending: 1 }]);
     api.setHandler('PATCH /absences', () => {});
     api.setHandler('GET /timetable', () => TIMETABLE);
-    api.setHandler('GET /roll-sheet', () => ({
-        className: 'II-3',
-        subjectName: 'Mathematics',
-        isTaken: false,
-        students: [{ ...STUDENT, isAbsent: false, isLocked: false, missedPreviousLesson: true }],
-    }));
     await renderApp(backend, role);
     return api;
 }

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '@zvono/contract';
 import * as SecureStore from 'expo-secure-store';
 import { buildAccount, IDS } from './support/accounts';
-import { createFakeBackend, navigateTo, renderApp } from './support/renderApp';
+import { createFakeBackend, navigateTo, renderApp, TAB_ROLE } from './support/renderApp';
 
 async function pressButton(name) {
     fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
@@ -40,7 +40,7 @@ test('signing in puts the token in the secure store', async () => {
 
     await signIn();
 
-    await screen.findByRole('tab', { name: 'More' });
+    await screen.findByRole(TAB_ROLE, { name: 'More' });
     expect(await SecureStore.getItemAsync('zvono.token')).toBe('new token');
 });
 

@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addDays, formatDate, getWeekStart, Refusal } from '@zvono/contract';
 import { IDS, TODAY } from './support/accounts';
-import { createFakeBackend, navigateTo, renderApp } from './support/renderApp';
+import { createFakeBackend, navigateTo, renderApp, TAB_ROLE } from './support/renderApp';
+import { NEWS_ITEM } from './support/rows';
 
 const SUBJECT = { classId: IDS.class, subjectId: IDS.subject, subjectName: 'Mathematics' };
 const ENTRY = {
@@ -26,17 +27,7 @@ async function renderScreen(role, screenName, params?) {
     api.setRows('/reading-items', [
         { ...SUBJECT, id: 'book', title: 'Flatland', author: '', mandatory: true, read: false },
     ]);
-    api.setRows('/news', [
-        {
-            id: 'news',
-            className: null,
-            title: 'Open day',
-            body: 'Come at ten.',
-            authorName: 'Gordana Simić',
-            createdAt: new Date().toISOString(),
-            isNew: true,
-        },
-    ]);
+    api.setRows('/news', [{ ...NEWS_ITEM }]);
     await renderApp(backend, role);
     await navigateTo(screenName, params);
     return api;
@@ -54,7 +45,7 @@ async function pressControl(role, name) {
 
 test('Tests lists a held exam under Past', async () => {
     await renderScreen('parent', 'Tests');
-    await pressControl('tab', 'Past');
+    await pressControl(TAB_ROLE, 'Past');
     expect(await screen.findByText('Exam')).toBeOnTheScreen();
 });
 
@@ -91,7 +82,7 @@ test('Conduct shows the reason of a commendation', async () => {
 
 test("ClassConduct opens a student's behaviour grade for correction", async () => {
     await renderScreen('teacher', 'ClassConduct', { classId: IDS.class });
-    await pressControl('tab', 'Behaviour');
+    await pressControl(TAB_ROLE, 'Behaviour');
     await pressControl('button', 'Kovač Ana');
     expect(await screen.findByRole('radio', { name: 'Very good' })).toBeChecked();
 });

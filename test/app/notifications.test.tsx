@@ -10,7 +10,7 @@ import { claimUnshownAlerts } from '@/src/services/push/unshownAlerts';
 import { getSocketStatus } from '@/src/services/socket';
 import { signOut } from '@/src/state/session';
 import { IDS } from './support/accounts';
-import { createFakeBackend, navigateTo, renderApp } from './support/renderApp';
+import { createFakeBackend, navigateTo, renderApp, TAB_ROLE } from './support/renderApp';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
@@ -144,7 +144,7 @@ test('without a gateway the settings say that alerts can be late', async () => {
     await renderWithPush();
     await navigateTo('Notifications');
 
-    fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+    fireEvent.press(await screen.findByRole(TAB_ROLE, { name: 'Settings' }));
 
     expect(await screen.findByText(/Alerts can be late/)).toBeOnTheScreen();
 });

@@ -3,9 +3,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Platform, Share } from 'react-native';
 import { openFile } from '@/src/services/deviceFiles';
-import { IDS, TODAY } from './support/accounts';
+import { IDS } from './support/accounts';
 import { buildRecordBook } from './support/defaults/records';
 import { createFakeBackend, navigateTo, renderApp } from './support/renderApp';
+import { ACTIVITY, setActivityRows } from './support/rows';
 
 jest.mock('expo-web-browser', () => ({
     openBrowserAsync: jest.fn(async () => ({ type: 'opened' })),
@@ -25,34 +26,6 @@ const LINK = {
     pinned: false,
     favourite: false,
 };
-const ACTIVITY = {
-    id: randomUUID(),
-    name: 'Choir',
-    leaderId: IDS.staff,
-    leaderName: 'Jelena Ilić',
-    category: 'music',
-    description: 'We sing.',
-    schedule: '',
-    meetings: [{ weekday: 2, start: '14:00', end: '15:30', room: 'Hall' }],
-    acceptsRequests: true,
-    archived: false,
-};
-const MEMBER = {
-    id: randomUUID(),
-    activityId: ACTIVITY.id,
-    studentId: IDS.student,
-    status: 'active',
-    startDate: TODAY,
-    endDate: null,
-};
-const NOTE = {
-    id: randomUUID(),
-    activityId: ACTIVITY.id,
-    kind: 'event',
-    title: 'Concert',
-    body: 'Wear white.',
-    createdAt: new Date().toISOString(),
-};
 
 async function renderScreen(role, screenName, params?) {
     const backend = createFakeBackend();
@@ -61,10 +34,7 @@ async function renderScreen(role, screenName, params?) {
         LINK,
         { ...LINK, id: randomUUID(), title: 'Staff forms', audience: 'staff' },
     ]);
-    api.setRows('/student-activities', [{ ...ACTIVITY, memberships: [MEMBER], notes: [NOTE] }]);
-    api.setRows('/activities', [{ ...ACTIVITY, memberCount: 1, requestCount: 0 }]);
-    api.setRows('/activity-members', [MEMBER]);
-    api.setRows('/activity-roster', [{ ...MEMBER, fullName: 'Ana Kovač', className: 'II-3' }]);
+    setActivityRows(api);
     const subjects = [
         {
             name: 'History',

@@ -1,43 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { IDS, TODAY } from './support/accounts';
+import { IDS } from './support/accounts';
 import { createFakeBackend, navigateTo, renderApp } from './support/renderApp';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
-const CLASS_SUMMARY = {
-    id: IDS.class,
-    yearId: IDS.year,
-    name: 'II-3',
-    classTeacherName: 'Jelena Ilić',
-    studentCount: 28,
-    subjectCount: 12,
-    lessonCount: 0,
-    unassignedSubjectNames: ['Art'],
-    joinedFamilyCount: 20,
-    invitedFamilyCount: 28,
-};
-const STUDENT_DETAILS = {
-    id: IDS.student,
-    classId: IDS.class,
-    className: 'II-3',
-    fullName: 'Ana Kovač',
-    surname: 'Kovač',
-    birthDate: '2010-03-04',
-    studentNo: '0142',
-    programme: '',
-    enrolments: [
-        {
-            id: '1',
-            classId: IDS.class,
-            className: 'II-3',
-            yearLabel: '2026/27',
-            startDate: TODAY,
-            endDate: null,
-            endReason: null,
-        },
-    ],
-};
 const PREVIEW = {
     sheetNames: [''],
     sheetIndex: 0,
@@ -61,8 +28,6 @@ const PREVIEW = {
 
 async function openAdminScreen(name, params?) {
     const backend = createFakeBackend();
-    backend.api.setRows('/class-summaries', [CLASS_SUMMARY]);
-    backend.api.setHandler(`GET /students/${IDS.student}`, () => STUDENT_DETAILS);
     backend.api.setHandler('POST /imports/staff', (request) => ({
         ...PREVIEW,
         committed: request.params.commit,

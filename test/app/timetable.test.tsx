@@ -11,7 +11,7 @@ import { Platform } from 'react-native';
 import { buildLessonChange, buildSlot } from '../support/timetableRows';
 import { IDS, TODAY } from './support/accounts';
 import { buildTimetable } from './support/defaults/timetable';
-import { createFakeBackend, navigateTo, renderApp } from './support/renderApp';
+import { createFakeBackend, navigateTo, renderApp, TAB_ROLE } from './support/renderApp';
 
 const NEXT_MONDAY = addDays(getWeekStart(TODAY), 7);
 const SLOT = buildSlot({ classId: IDS.class, subjectId: IDS.subject });
@@ -53,7 +53,7 @@ test('the family’s timetable marks a cancelled lesson', async () => {
     });
     await navigateTo('Timetable', { date: NEXT_MONDAY });
 
-    await screen.findByRole('tab', { name: 'Mon', selected: true });
+    await screen.findByRole(TAB_ROLE, { name: 'Mon', selected: true });
     expect(screen.getByText('Cancelled')).toBeOnTheScreen();
 });
 
@@ -73,7 +73,7 @@ test('the family’s timetable marks the lesson of an announced test', async () 
     await renderApp(backend, 'student');
     await navigateTo('Timetable', { date: NEXT_MONDAY });
 
-    await screen.findByRole('tab', { name: 'Mon', selected: true });
+    await screen.findByRole(TAB_ROLE, { name: 'Mon', selected: true });
     expect(await screen.findByRole('button', { name: /Marko Savić/ })).toHaveTextContent(
         /Test.*Powers/,
     );
@@ -102,7 +102,7 @@ test('a teacher sees who covers their lesson', async () => {
     });
     await navigateTo('TeacherTimetable', { date: NEXT_MONDAY });
 
-    await screen.findByRole('tab', { name: 'Mon', selected: true });
+    await screen.findByRole(TAB_ROLE, { name: 'Mon', selected: true });
     expect(screen.getByText('Covered by Sanja Babić')).toBeOnTheScreen();
 });
 

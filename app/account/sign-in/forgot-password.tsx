@@ -13,6 +13,7 @@ import { useSchemaForm } from '@/hooks/use-schema-form';
 import { requestPasswordReset, resetPassword } from '@/src/services/accountApi';
 import { startSession } from '@/src/state/session';
 import { showSuccess } from '@/src/utils/toast';
+import { useAndroidBack } from '@/src/utils/useAndroidBack';
 
 type RequestCodeProps = { email: string; onCodeSent: (email: string) => void };
 
@@ -80,6 +81,7 @@ type Props = { email: string; keepSignedIn: boolean; onCancel: () => void };
 export default function ForgotPassword({ email, keepSignedIn, onCancel }: Props): ReactNode {
     const { t } = useTranslation();
     const [recipientEmail, setRecipientEmail] = useState<string | null>(null);
+    useAndroidBack(onCancel);
     return (
         <>
             <AppText variant="title" role="heading" aria-level={2}>

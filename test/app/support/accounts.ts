@@ -37,7 +37,7 @@ export function buildAccount(role) {
         emailConfirmed: true,
         language: 'en',
         pushEnabled: { grades: true, absences: true, messages: true, tests: true, news: true },
-        memberships: [{ role, ...school, ...person }],
+        memberships: role === 'unlinked' ? [] : [{ role, ...school, ...person }],
     };
 }
 

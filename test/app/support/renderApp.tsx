@@ -1,4 +1,5 @@
 import { act, cleanup, configure, render, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { createApp } from '@/app/create-app';
 import { navigationRef, openScreen } from '@/src/navigation/navigate';
 import { accountStorage } from '@/src/services/accountStorage';
@@ -10,6 +11,8 @@ import { createFakeSocketServer } from './fakeSocketServer';
 
 // jest-expo imitates Expo Go, where importing expo-notifications prints a warning.
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const SILENT_PUSH_CHANNEL = {
     register: async () => {},

@@ -38,4 +38,9 @@ export function setGradesDefaults(api) {
     api.setHandler('GET /student-grades', () => buildStudentGrades());
     api.setHandler('GET /grade-book', () => buildGradeBook());
     api.setHandler('PUT /grade-views', () => null);
+    api.setHandler('GET /class-grades', () => ({
+        className: 'II-3',
+        subjects: [{ key: 'art', name: 'Art' }],
+        students: [{ ...buildGradeBook().students[0], gradeValues: { art: [5] }, finalValues: {} }],
+    }));
 }

@@ -1,0 +1,2 @@
+// Android and browsers can stack modals.
+export { default } from './FullScreenModal';
