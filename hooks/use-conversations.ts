@@ -21,14 +21,18 @@ import { buildThreadOptions } from './use-thread';
 
 const OFFLINE_THREAD_COUNT = 8;
 
-const conversationQuery = defineQuery('conversation', fetchConversation, ['conversations']);
-const contactsQuery = defineQuery('contacts', fetchContacts, [
+const CONTACT_RESOURCES = [
     'subjects',
     'students',
     'guardianships',
     'activities',
     'activity-members',
-]);
+];
+// A conversation closes when its participants stop being each other's contacts.
+const CONVERSATION_RESOURCES = ['conversations', ...CONTACT_RESOURCES];
+
+const conversationQuery = defineQuery('conversation', fetchConversation, CONVERSATION_RESOURCES);
+const contactsQuery = defineQuery('contacts', fetchContacts, CONTACT_RESOURCES);
 
 function useMailboxFilter(): MailboxFilter {
     const membership = useMembership();
@@ -45,7 +49,7 @@ function useConversationPages(): UseInfiniteQueryResult<InfiniteData<Conversatio
             fetchConversations({ ...filter, before: pageParam ?? undefined }, { signal }),
         initialPageParam: null as string | null,
         getNextPageParam: (page) => page.next,
-        meta: { resources: ['conversations', 'guardianships'] },
+        meta: { resources: CONVERSATION_RESOURCES },
     });
 }
 

@@ -51,7 +51,10 @@ begin
         )::alert
         from (select distinct conversation_id, sender_id from new_messages) m
         join conversations c on c.id = m.conversation_id
-        join profiles sender on sender.id = m.sender_id
+        cross join lateral (
+            select full_name from named_participants
+            where conversation_id = c.id and profile_id = m.sender_id limit 1
+        ) sender
         cross join lateral (
             select distinct profile_id, role from active_participants where conversation_id = c.id
         ) p
@@ -121,10 +124,7 @@ begin
     select * into message from messages where sender_id = caller_id and client_id = new_client_id;
     if message.conversation_id = target_conversation_id then
         return message.id;
-    elsif not exists (
-        select from active_participants
-        where conversation_id = target_conversation_id and id <> all(own_participant_ids)
-    ) then
+    elsif cardinality(list_open_conversation_ids(array[target_conversation_id])) = 0 then
         perform raise_refusal('conversation_closed');
     elsif max_messages_per_ten_minutes <= (
         select count(*) from messages where sender_id = caller_id and sent_at > now() - interval '10 minutes'

@@ -59,6 +59,9 @@ begin
         return sent_message_id;
     end if;
 
+    -- Orders this excuse against a change of the class teacher, who must end up in its conversation.
+    perform from enrolments e join classes c on c.id = e.class_id
+    where e.student_id = target_student_id and e.end_date is null for share;
     select * into class_teacher from list_contacts(array[target_student_id])
     where is_class_teacher and own_role = 'parent';
     if not found then
@@ -100,7 +103,9 @@ begin
                     and (x.lesson_nos is null or a.lesson_no = any(x.lesson_nos))
             )
         )
-        on conflict do nothing
+        on conflict (conversation_id, staff_id) do update
+            set is_unlinked = false, profile_id = null, last_read_no = 0
+            where conversation_participants.is_unlinked
         returning conversation_id
     )
     select array_agg(conversation_id) into conversation_ids from joined;
@@ -112,14 +117,27 @@ revoke execute on function join_pending_excuses from public;
 create function reassign_excuses() returns trigger
 language plpgsql security definer set search_path = zvono, pg_temp as $$
 begin
-    if tg_table_name = 'classes' then
+    case tg_table_name
+    when 'classes' then
         perform join_pending_excuses(array(select student_id from class_members where class_id = new.id));
-    else
+    when 'staff' then
+        perform join_pending_excuses(array(
+            select m.student_id from classes c join class_members m on m.class_id = c.id
+            where c.class_teacher_id = new.id
+        ));
+    when 'enrolments' then
         perform join_pending_excuses(array(select student_id from new_enrolments));
-    end if;
+    when 'absences' then
+        perform join_pending_excuses(array[new.student_id]);
+    end case;
     return null;
 end $$;
 create trigger reassign_excuses after update of class_teacher_id on classes
     for each row execute function reassign_excuses();
 create trigger reassign_excuses after insert on enrolments
     referencing new table as new_enrolments for each statement execute function reassign_excuses();
+create trigger reassign_excuses after update of profile_id on staff
+    for each row when (new.profile_id is not null) execute function reassign_excuses();
+create trigger reassign_excuses after update of status on absences
+    for each row when (old.status <> 'pending' and new.status = 'pending')
+    execute function reassign_excuses();

@@ -31,7 +31,8 @@ begin
     page as (
         select * from own where last_message_at < coalesce(before_time, 'infinity')
         order by last_message_at desc fetch first (page_size) rows with ties
-    )
+    ),
+    open as materialized (select list_open_conversation_ids(array(select id from page)) as ids)
     select
         coalesce(json_agg(json_build_object(
             'id', c.id, 'schoolId', c.school_id, 'studentId', c.student_id, 'studentName', student.full_name,
@@ -40,7 +41,7 @@ begin
             'participantIds', participants.ids, 'participants', participants.items,
             'classMessageId', c.class_message_id, 'unreadCount', c.unread_count,
             'isExcuse', (select count(*) > 0 from excuses x where x.conversation_id = c.id),
-            'lastMessageAt', c.last_message_at,
+            'isClosed', c.id <> all((select ids from open)::uuid[]), 'lastMessageAt', c.last_message_at,
             'lastMessage', (
                 select json_build_object(
                     'sequenceNo', m.sequence_no, 'senderId', m.sender_id, 'preview', left(m.body, 140),
@@ -60,14 +61,13 @@ begin
         where s.id = c.student_id limit 1
     ) student
     cross join lateral (
-        select array_remove(array_agg(coalesce(p.profile_id, t.profile_id, t.id)), null) as ids,
+        select array_remove(array_agg(coalesce(p.profile_id, p.staff_id) order by p.sort_key, p.id), null) as ids,
             json_agg(json_build_object(
-                'profileId', coalesce(p.profile_id, t.profile_id), 'role', p.role, 'lastReadNo', p.last_read_no,
-                'fullName', coalesce(t.full_name, (select full_name from profiles where id = p.profile_id)),
-                'isClassTeacher', coalesce(t.id = student.class_teacher_id, false),
+                'profileId', p.profile_id, 'fullName', p.full_name, 'role', p.role, 'lastReadNo', p.last_read_no,
+                'isClassTeacher', coalesce(p.staff_id = student.class_teacher_id, false),
                 'isActive', (select count(*) > 0 from active_participants a where a.id = p.id)
-            ) order by t.sort_key, p.id) as items
-        from conversation_participants p left join staff t on t.id = p.staff_id
+            ) order by p.sort_key, p.id) as items
+        from named_participants p
         where p.conversation_id = c.id
     ) participants;
 end $$;

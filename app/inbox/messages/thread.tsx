@@ -93,8 +93,6 @@ function ThreadPage({ conversationId }: { conversationId: string }): ReactNode {
         ? buildReplyAddress(conversation, t)
         : openingMessage && buildFollowUpAddress(openingMessage);
     const heading = address ?? unsentMessages.at(0);
-    const isClosed =
-        conversation && !listCounterparts(conversation).some(({ isActive }) => isActive);
 
     const messageList = (
         <MessageList
@@ -104,7 +102,7 @@ function ThreadPage({ conversationId }: { conversationId: string }): ReactNode {
             unsentMessages={unsentMessages}
         />
     );
-    const footer = isClosed ? (
+    const footer = conversation?.isClosed ? (
         <Banner tone="neutral" icon="lock-outline" message={t('messages.closed')} />
     ) : (
         address && <Composer address={address} />

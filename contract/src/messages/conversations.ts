@@ -63,6 +63,8 @@ export type Conversation = {
     participants: Participant[];
     classMessageId: string | null;
     isExcuse: boolean;
+    /** True once no family member, or none of the student's current teachers, takes part. */
+    isClosed: boolean;
     unreadCount: number;
     lastMessageAt: Timestamp;
     lastMessage: LastMessage | null;
