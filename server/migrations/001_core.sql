@@ -82,18 +82,23 @@ language plpgsql security definer set search_path = zvono, pg_temp as $$
 begin
     perform graphile_worker.add_job(task_name, payload, max_attempts => 12);
 end $$;
+revoke execute on function enqueue_job from public;
 
--- AFTER INSERT trigger that limits the rows sharing one value. Arguments: the column and the limit.
+-- AFTER INSERT trigger that limits the rows sharing one value. Arguments: the column, the limit
+-- and, optionally, the refusal code.
 create function enforce_row_limit() returns trigger
 language plpgsql security definer set search_path = zvono, pg_temp as $$
 declare
+    shared_id constant uuid := to_jsonb(new) ->> tg_argv[0];
     max_row_count constant integer := tg_argv[1];
     row_count integer;
 begin
-    execute format('select count(*) from %I where %2$I = ($1).%2$I', tg_table_name, tg_argv[0])
-    into row_count using new;
+    -- Held until commit, so that the count includes every earlier writer's row.
+    perform pg_advisory_xact_lock(hashtext(tg_table_name), uuid_hash(shared_id));
+    execute format('select count(*) from %I where %I = $1', tg_table_name, tg_argv[0])
+    into row_count using shared_id;
     if row_count > max_row_count then
-        perform raise_refusal('list_full', params => jsonb_build_object('max', max_row_count));
+        perform raise_refusal(coalesce(tg_argv[2], 'list_full'), '', jsonb_build_object('max', max_row_count));
     end if;
     return null;
 end $$;

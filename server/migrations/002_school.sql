@@ -116,6 +116,20 @@ begin
     return year;
 end $$;
 
+-- Row trigger whose argument is the column that holds the class id.
+create function check_class_year_is_open() returns trigger language plpgsql as $$
+begin
+    perform zvono.require_open_year((to_jsonb(coalesce(new, old)) ->> tg_argv[0])::uuid);
+    return coalesce(new, old);
+end $$;
+
+-- The same check as a statement trigger over the transition table changed_rows.
+create function check_class_years_are_open() returns trigger language plpgsql as $$
+begin
+    perform zvono.require_open_year(class_id) from (select distinct class_id from changed_rows) classes;
+    return null;
+end $$;
+
 create table subjects (
     id uuid primary key default gen_random_uuid(),
     school_id uuid not null,

@@ -38,6 +38,38 @@ begin
     );
 end $$;
 
+-- Unlike get_family_class_ids, this omits the classes that a student has moved out of or left.
+create function get_rostered_class_ids() returns uuid[]
+language plpgsql stable security definer set search_path = zvono, pg_temp as $$
+begin
+    return array(
+        select class_id from class_members
+        where student_id = any((select get_family_student_ids())::uuid[])
+    );
+end $$;
+
+-- The subjects whose roster includes one of the caller's children, or the caller.
+create function get_rostered_subject_ids() returns uuid[]
+language plpgsql stable security definer set search_path = zvono, pg_temp as $$
+begin
+    return array(
+        select subject_id from subject_rosters
+        where student_id = any((select get_family_student_ids())::uuid[])
+    );
+end $$;
+
+-- The Staff row that the caller writes as. For a login that is both a teacher and an admin at the
+-- school, it is the teacher row when teacher_ids holds it, and otherwise the admin row.
+create function get_caller_staff_id(target_school_id uuid, teacher_ids uuid[] default '{}') returns uuid
+language plpgsql stable security definer set search_path = zvono, pg_temp as $$
+begin
+    return (
+        select id from staff
+        where profile_id = get_profile_id() and school_id = target_school_id and retired_at is null
+        order by id = any(teacher_ids) is not true, role limit 1
+    );
+end $$;
+
 create function get_staff_ids() returns uuid[]
 language plpgsql stable security definer set search_path = zvono, pg_temp as $$
 begin
@@ -83,6 +115,16 @@ begin
     return array(
         select c.id from staff t join classes c on c.class_teacher_id = t.id
         where t.profile_id = get_profile_id() and t.retired_at is null
+    );
+end $$;
+
+-- Students who are now in a class whose class teacher is the caller.
+create function get_homeroom_student_ids() returns uuid[]
+language plpgsql stable security definer set search_path = zvono, pg_temp as $$
+begin
+    return array(
+        select student_id from enrolments
+        where class_id = any((select get_homeroom_class_ids())::uuid[]) and end_date is null
     );
 end $$;
 

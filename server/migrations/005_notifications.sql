@@ -18,7 +18,7 @@ create index on notifications (profile_id, created_at, id, category);
 create index on notifications (profile_id, membership_id) where not read;
 create index on notifications (target_id);
 alter table notifications enable row level security;
-grant select, update (read) on notifications to public;
+grant select, delete, update (read) on notifications to public;
 create policy manage_own on notifications using (profile_id = (select get_profile_id()));
 call track_changes('notifications', 'notifications', 'profile');
 
@@ -83,9 +83,13 @@ begin
         ) recipient
         join profiles p on p.id = recipient.profile_id
         where (p.push_enabled -> a.category)::boolean and p.id is distinct from get_profile_id()
+        -- A login gets one alert for a target: as staff if it can, or else for one of its children.
+        order by p.id, a.target_id, a.student_id nulls first
     ),
     collapsed as (
-        update notifications n set kind = d.kind, params = d.params, read = false
+        update notifications n
+        set membership_id = d.membership_id, student_id = d.student_id, kind = d.kind, params = d.params,
+            read = false
         from deliveries d
         where n.target_id = d.target_id and n.profile_id = d.profile_id
             and n.created_at > now() - interval '60 seconds'
@@ -111,6 +115,16 @@ begin
     if exists (select from deleted_rows) then
         delete from notifications where target_id = any(array(select id from deleted_rows));
     end if;
+    return null;
+end $$;
+
+-- Row trigger that copies a corrected title into every inbox, without alerting again.
+-- The argument is the name of the parameter that quotes the title.
+create function update_alert_titles() returns trigger
+language plpgsql security definer set search_path = zvono, pg_temp as $$
+begin
+    update notifications set params = params || jsonb_build_object(tg_argv[0], new.title)
+    where target_id = new.id;
     return null;
 end $$;
 

@@ -73,6 +73,8 @@ begin
         perform raise_refusal('last_admin', params => jsonb_build_object(
             'schoolName', (select name from schools where id = old.school_id)
         ));
+    elsif old.profile_id = get_profile_id() and old.school_id <> all(get_admin_school_ids()) then
+        perform raise_refusal('own_admin_record');
     end if;
     return null;
 end $$;

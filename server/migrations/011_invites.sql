@@ -7,6 +7,8 @@ create table guardian_contacts (
     email text,
     -- Set when a code issued to this contact is redeemed.
     guardianship_id uuid references guardianships on delete set null,
+    -- The row of an unlinked guardian is kept, so that an import does not add them again.
+    is_unlinked boolean not null default false,
     unique (student_id, id),
     foreign key (school_id, student_id) references students (school_id, id) on delete cascade
 );
@@ -80,11 +82,22 @@ begin
         perform raise_refusal('invitee_retired');
     elsif exists (select from staff where id = new.staff_id and role <> new.role) then
         perform raise_refusal('invalid_value', 'role');
+    elsif exists (select from guardian_contacts where id = new.contact_id and is_unlinked) then
+        perform raise_refusal('not_found');
     end if;
     return null;
 end $$;
 create trigger check_invite_target after insert on invite_codes
     for each row execute function check_invite_target();
+
+-- Queues the mail of those invite_ids that the caller administers. The payload is InviteMailPayload.
+create function mail_invites(invite_ids uuid[], mail_language text) returns void
+language plpgsql security definer set search_path = zvono, pg_temp as $$
+begin
+    perform enqueue_job('send_invite', json_build_object('inviteId', id, 'language', mail_language))
+    from invite_codes
+    where id = any(invite_ids) and school_id = any((select get_admin_school_ids())::uuid[]);
+end $$;
 
 create function revoke_staff_invite() returns trigger
 language plpgsql security definer set search_path = zvono, pg_temp as $$

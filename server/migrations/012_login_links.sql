@@ -35,6 +35,29 @@ begin
 end $$;
 revoke execute on function link_login from public;
 
+-- Gives another child to a login that is already a guardian at the school. Returns the guardianship's id.
+create function link_guardian(target_student_id uuid, login_id uuid) returns uuid
+language plpgsql security definer set search_path = zvono, pg_temp as $$
+declare
+    student_school_id constant uuid := (
+        select school_id from students where id = target_student_id and school_id = any(get_admin_school_ids())
+    );
+    guardianship_id uuid;
+begin
+    if student_school_id is null then
+        perform raise_refusal('forbidden');
+    elsif not exists (
+        select from guardianships where parent_profile_id = login_id and school_id = student_school_id
+    ) then
+        perform raise_refusal('not_found', 'parentProfileId');
+    elsif login_id = any(list_family_profile_ids(array[target_student_id])) then
+        perform raise_refusal('already_linked', 'parentProfileId');
+    end if;
+    insert into guardianships (school_id, student_id, parent_profile_id)
+    values (student_school_id, target_student_id, login_id) returning id into guardianship_id;
+    return guardianship_id;
+end $$;
+
 -- person_id is the id of a Student or a Staff row.
 create function unlink_login(person_id uuid) returns void
 language plpgsql security definer set search_path = zvono, pg_temp as $$
@@ -51,16 +74,27 @@ begin
 end $$;
 
 -- Without this, the next bulk invite would mail a new code to a guardian whom an admin unlinked.
-create function delete_unlinked_contact() returns trigger
+create function mark_unlinked_contacts() returns trigger
 language plpgsql security definer set search_path = zvono, pg_temp as $$
+declare
+    login constant profiles := (select p from profiles p where id = old.parent_profile_id);
 begin
-    delete from guardian_contacts c using profiles p
-    where p.id = old.parent_profile_id and c.student_id = old.student_id
-        and (c.guardianship_id = old.id or lower(c.email) = p.email);
+    update guardian_contacts set is_unlinked = true
+    where student_id = old.student_id and coalesce(guardianship_id = old.id, lower(email) = login.email);
+    if not found then
+        insert into guardian_contacts (school_id, student_id, full_name, email, is_unlinked)
+        values (old.school_id, old.student_id, login.full_name, login.email, true);
+    end if;
+
+    delete from invite_codes
+    where student_id = old.student_id and role = 'parent' and used_at is null and (
+        email = login.email
+        or contact_id in (select id from guardian_contacts where student_id = old.student_id and is_unlinked)
+    );
     return old;
 end $$;
-create trigger delete_unlinked_contact before delete on guardianships
-    for each row when (get_profile_id() is not null) execute function delete_unlinked_contact();
+create trigger mark_unlinked_contacts before delete on guardianships
+    for each row when (get_profile_id() is not null) execute function mark_unlinked_contacts();
 
 -- Everyone who has or could have a login for a Student or a Staff row (person_id).
 -- For security definer functions only.
@@ -77,10 +111,10 @@ select student_id, id, 'parent', parent_profile_id, null, null, null, null from 
 union all
 select c.student_id, c.id, 'parent', null, c.full_name, c.email, c.id, i.id
 from guardian_contacts c left join invite_codes i on i.contact_id = c.id and i.used_at is null
-where i.id is not null or not exists (
+where not c.is_unlinked and (i.id is not null or not exists (
     select from guardianships g join profiles p on p.id = g.parent_profile_id
     where g.student_id = c.student_id and (g.id = c.guardianship_id or p.email = lower(c.email))
-)
+))
 union all
 select student_id, id, 'parent', null, null, null, null, id from invite_codes
 where role = 'parent' and contact_id is null and used_at is null;
@@ -96,11 +130,7 @@ declare
         select school_id from staff where id = target_person_id
     );
 begin
-    if not is_admin and not exists (
-        select from enrolments
-        where student_id = target_person_id and end_date is null
-            and class_id = any((select get_homeroom_class_ids())::uuid[])
-    ) then
+    if not is_admin and target_person_id <> all(get_homeroom_student_ids()) then
         perform raise_refusal('forbidden');
     end if;
 

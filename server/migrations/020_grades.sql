@@ -1,4 +1,4 @@
--- A grade has no term column: get_term() derives it, so it follows a change of the year's term_split.
+-- A grade has no term column: get_term() derives it from the year's term_split.
 create table grades (
     id uuid primary key default gen_random_uuid(),
     school_id uuid not null,
@@ -83,24 +83,12 @@ create policy manage_as_teacher_or_admin on final_grades using (
 call track_changes('grades', 'grades', 'student');
 call track_changes('final_grades', 'final-grades', 'student');
 
--- The caller's Staff row at a school. For a login that is both a teacher and an admin there, it is
--- preferred_staff_id when that is theirs, and otherwise the admin row.
-create function get_grading_staff_id(target_school_id uuid, preferred_staff_id uuid) returns uuid
-language plpgsql stable security definer set search_path = zvono, pg_temp as $$
-begin
-    return (
-        select id from staff
-        where profile_id = get_profile_id() and school_id = target_school_id and retired_at is null
-        order by id is distinct from preferred_staff_id, role limit 1
-    );
-end $$;
-
 -- Fills the columns that requests cannot write. Without a caller the author defaults to the teacher.
 create function fill_grade_columns() returns trigger
 language plpgsql security definer set search_path = zvono, pg_temp as $$
 begin
     select s.school_id, c.year_id, s.class_id,
-        coalesce(new.created_by, get_grading_staff_id(s.school_id, s.teacher_id), s.teacher_id)
+        coalesce(new.created_by, get_caller_staff_id(s.school_id, array[s.teacher_id]), s.teacher_id)
     into new.school_id, new.year_id, new.class_id, new.created_by
     from subjects s join classes c on c.id = s.class_id where s.id = new.subject_id;
     return new;

@@ -47,7 +47,7 @@ begin
         school_id, year_id, class_id, subject_id, student_id, grade_id, changed_by, before, after
     ) values (
         old.school_id, old.year_id, old.class_id, old.subject_id, old.student_id, old.id,
-        coalesce(get_grading_staff_id(old.school_id, old.created_by), old.created_by),
+        coalesce(get_caller_staff_id(old.school_id, array[old.created_by]), old.created_by),
         build_grade_snapshot(to_jsonb(old)), build_grade_snapshot(to_jsonb(new))
     );
     return null;

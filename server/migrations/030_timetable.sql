@@ -17,6 +17,8 @@ create policy select_as_member on bell_schedules for select using (
 create policy manage_as_admin on bell_schedules
     using (school_id = any((select get_admin_school_ids())::uuid[]));
 call track_changes('bell_schedules', 'bell-schedules', 'school');
+create trigger enforce_row_limit after insert on bell_schedules
+    for each row execute function enforce_row_limit('school_id', 20, 'too_many_bell_schedules');
 
 -- Weeks alternate between A and B; getWeekRotation in the contract maps a date to one of them.
 create table class_shifts (
@@ -88,10 +90,7 @@ grant select, delete,
 create policy select_as_member on timetable_slots for select using (
     class_id = any((select get_taught_class_ids())::uuid[])
     or student_id = any((select get_family_student_ids())::uuid[])
-    or (student_id is null and subject_id = any(array(
-        select subject_id from subject_rosters r
-        where r.student_id = any((select get_family_student_ids())::uuid[])
-    )))
+    or (student_id is null and subject_id = any((select get_rostered_subject_ids())::uuid[]))
 );
 create policy manage_as_admin on timetable_slots
     using (school_id = any((select get_admin_school_ids())::uuid[]));
@@ -176,13 +175,8 @@ create trigger check_inserted_slots after insert on timetable_slots
 create trigger check_updated_slots after update on timetable_slots
     referencing new table as changed_rows for each statement execute function check_timetable_slots();
 
-create function check_deleted_slots() returns trigger language plpgsql as $$
-begin
-    perform zvono.require_open_year(class_id) from (select distinct class_id from deleted_rows) classes;
-    return null;
-end $$;
 create trigger check_deleted_slots after delete on timetable_slots
-    referencing old table as deleted_rows for each statement execute function check_deleted_slots();
+    referencing old table as changed_rows for each statement execute function check_class_years_are_open();
 
 create function check_class_shift() returns trigger
 language plpgsql security definer set search_path = zvono, pg_temp as $$
@@ -197,13 +191,8 @@ create trigger check_class_shift after insert or update on class_shifts
 
 create function check_bell_schedule() returns trigger
 language plpgsql security definer set search_path = zvono, pg_temp as $$
-declare
-    max_schedule_count constant integer := 20;
 begin
     perform lock_timetable(new.school_id);
-    if (select count(*) from bell_schedules where school_id = new.school_id) > max_schedule_count then
-        perform raise_refusal('too_many_bell_schedules', '', jsonb_build_object('max', max_schedule_count));
-    end if;
     perform require_bell_periods(array(select id from classes where school_id = new.school_id));
     return null;
 end $$;

@@ -159,6 +159,8 @@ begin
 end $$;
 create trigger check_lesson_change after insert or update on lesson_changes
     for each row execute function check_lesson_change();
+create trigger check_year_on_delete before delete on lesson_changes
+    for each row execute function check_class_year_is_open('class_id');
 
 create function create_lesson_change_alerts() returns trigger
 language plpgsql security definer set search_path = zvono, pg_temp as $$

@@ -27,30 +27,22 @@ create index on absences (subject_id, date);
 create index on absences (created_by);
 create index on absences (decided_by) where decided_by is not null;
 
--- Students who are now in a class whose class teacher is the caller.
-create function get_homeroom_student_ids() returns uuid[]
-language plpgsql stable security definer set search_path = zvono, pg_temp as $$
-begin
-    return array(
-        select student_id from enrolments
-        where class_id = any((select get_homeroom_class_ids())::uuid[]) and end_date is null
-    );
-end $$;
-
 -- The roster of a subject on lesson_date, narrowed to lesson_student_id unless that is null.
 -- A student belongs to their first class from the start of the year, so that a school that joins
--- mid-year can record earlier dates.
+-- mid-year can record earlier dates. An enrolment that ends on its first day is on no roll: it is
+-- a corrected mistake, or the student never came.
 create function list_lesson_student_ids(subject subjects, lesson_date date, lesson_student_id uuid)
 returns uuid[] language plpgsql stable as $$
 begin
     return array(
         select e.student_id from enrolments e
         where e.class_id = subject.class_id and coalesce(e.end_date >= lesson_date, true)
+            and e.end_date is distinct from e.start_date
             and coalesce(e.student_id = lesson_student_id, true)
             and (e.start_date <= lesson_date or not exists (
                 select from enrolments earlier
                 where earlier.student_id = e.student_id and earlier.start_date < e.start_date
-                    and earlier.end_date >= lesson_date
+                    and earlier.year_id = e.year_id
             ))
             and (subject.whole_class or exists (
                 select from subject_students r where r.subject_id = subject.id and r.student_id = e.student_id

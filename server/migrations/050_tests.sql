@@ -1,13 +1,3 @@
--- The subjects whose roster includes one of the caller's children, or the caller.
-create function get_rostered_subject_ids() returns uuid[]
-language plpgsql stable security definer set search_path = zvono, pg_temp as $$
-begin
-    return array(
-        select subject_id from subject_rosters
-        where student_id = any((select get_family_student_ids())::uuid[])
-    );
-end $$;
-
 -- BEFORE trigger for rows that belong to a subject: fills class_id and requires an open year.
 create function prepare_subject_row() returns trigger language plpgsql as $$
 begin

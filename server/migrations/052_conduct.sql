@@ -45,10 +45,7 @@ create policy manage_as_issuer on conduct_entries using (
 create policy manage_as_class_teacher on conduct_entries using (
     kind = 'behaviourGrade'
     and year_id = any((select get_open_year_ids())::uuid[])
-    and student_id = any(array(
-        select e.student_id from enrolments e
-        where e.class_id = any((select get_homeroom_class_ids())::uuid[]) and e.end_date is null
-    ))
+    and student_id = any((select get_homeroom_student_ids())::uuid[])
 );
 create policy manage_as_admin on conduct_entries
     using (school_id = any((select get_admin_school_ids())::uuid[]));
@@ -57,6 +54,9 @@ call track_changes('conduct_entries', 'conduct-entries', 'student');
 create function prepare_conduct_entry() returns trigger
 language plpgsql set search_path = zvono, pg_temp as $$
 declare
+    -- A changed behaviour grade is issued anew: by the caller, in the student's present class.
+    is_issued_now constant boolean :=
+        get_profile_id() is not null and (tg_op = 'INSERT' or new.kind = 'behaviourGrade');
     year school_years;
 begin
     if tg_op <> 'INSERT' then
@@ -66,20 +66,20 @@ begin
         return old;
     end if;
 
-    -- A changed behaviour grade is issued anew: by the caller, in the student's present class.
-    if get_profile_id() is not null and (tg_op = 'INSERT' or new.kind = 'behaviourGrade') then
-        new.class_id := null;
-        new.issued_by := get_grading_staff_id(new.school_id, old.issued_by);
-    end if;
-    new.class_id := coalesce(
-        new.class_id,
-        (
+    if is_issued_now or new.class_id is null then
+        new.class_id := coalesce((
             select class_id from enrolments
             where student_id = new.student_id and end_date is null
                 and (tg_op = 'INSERT' or year_id = old.year_id)
-        ),
-        old.class_id
-    );
+        ), old.class_id);
+    end if;
+    if is_issued_now then
+        new.issued_by := get_caller_staff_id(new.school_id, array(
+            select class_teacher_id from classes where id = new.class_id
+            union all
+            select teacher_id from subjects where class_id = new.class_id and new.kind <> 'behaviourGrade'
+        ));
+    end if;
 
     new.date := coalesce(new.date, get_school_today(new.school_id));
     if new.date > get_school_today(new.school_id) then
@@ -98,17 +98,6 @@ create trigger copy_school_id before insert on conduct_entries
 create trigger prepare_conduct_entry
     before insert or update of value, reason, date or delete on conduct_entries
     for each row execute function prepare_conduct_entry();
-
-create function update_conduct_terms() returns trigger
-language plpgsql security definer set search_path = zvono, pg_temp as $$
-begin
-    update conduct_entries set term = get_term(date, new.term_split)
-    where school_id = new.school_id and year_id = new.id and kind <> 'behaviourGrade'
-        and term <> get_term(date, new.term_split);
-    return null;
-end $$;
-create trigger update_conduct_terms after update of term_split on school_years
-    for each row execute function update_conduct_terms();
 
 create function build_conduct_alert(entry conduct_entries, alert_kind text) returns alert
 language sql stable

@@ -51,7 +51,7 @@ create index on reading_marks (item_id);
 create index on reading_marks (school_id);
 
 alter table reading_marks enable row level security;
-grant select, insert (item_id, student_id, read), update (read) on reading_marks to public;
+grant select, delete, insert (item_id, student_id, read), update (read) on reading_marks to public;
 create policy select_as_member on reading_marks for select using (
     student_id = any((select get_family_student_ids())::uuid[])
     or class_id = any((select get_taught_class_ids())::uuid[])
@@ -83,3 +83,6 @@ begin
 end $$;
 create trigger prepare_reading_mark before insert or update on reading_marks
     for each row execute function prepare_reading_mark();
+create trigger check_year_on_delete before delete on reading_marks
+    for each row when (old.student_id = any(get_own_student_ids()))
+    execute function check_class_year_is_open('class_id');

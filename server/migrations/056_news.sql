@@ -16,21 +16,11 @@ create index on news (school_id, created_at desc, id desc);
 create index on news (class_id);
 create index on news (created_by);
 
--- Unlike get_family_class_ids, this omits the classes that a student has moved out of or left.
-create function get_news_class_ids() returns uuid[]
-language plpgsql stable security definer set search_path = zvono, pg_temp as $$
-begin
-    return array(
-        select class_id from class_members
-        where student_id = any((select get_family_student_ids())::uuid[])
-    );
-end $$;
-
 alter table news enable row level security;
 grant select, delete, insert (school_id, class_id, title, body), update (title, body) on news to public;
 create policy select_as_member on news for select using (
     (class_id is null and school_id = any((select get_member_school_ids())::uuid[]))
-    or class_id = any((select get_news_class_ids())::uuid[])
+    or class_id = any((select get_rostered_class_ids())::uuid[])
     or class_id = any((select get_taught_class_ids())::uuid[])
 );
 create policy manage_as_staff on news using (
@@ -43,6 +33,9 @@ call track_changes('news', 'news', 'school');
 create function prepare_news() returns trigger
 language plpgsql set search_path = zvono, pg_temp as $$
 begin
+    if new.class_id is not null then
+        perform require_open_year(new.class_id);
+    end if;
     if tg_op = 'UPDATE' then
         if (new.title, new.body) <> (old.title, old.body) then
             new.edited_at := now();
@@ -50,11 +43,10 @@ begin
         return new;
     end if;
 
-    if new.class_id is not null then
-        perform require_open_year(new.class_id);
-    end if;
     new.school_id := coalesce(new.school_id, get_default_school_id());
-    new.created_by := coalesce(new.created_by, get_grading_staff_id(new.school_id, null));
+    new.created_by := coalesce(new.created_by, get_caller_staff_id(
+        new.school_id, array(select class_teacher_id from classes where id = new.class_id)
+    ));
     return new;
 end $$;
 create trigger copy_school_id before insert on news
@@ -89,17 +81,8 @@ create trigger alert_insert after insert on news referencing new table as new_ro
     for each statement execute function create_news_alerts();
 create trigger delete_target_alerts after delete on news referencing old table as deleted_rows
     for each statement execute function delete_target_alerts();
-
--- A corrected title replaces the old one in every inbox, without alerting again.
-create function update_news_alert_titles() returns trigger
-language plpgsql security definer set search_path = zvono, pg_temp as $$
-begin
-    update notifications set params = params || jsonb_build_object('title', new.title)
-    where target_id = new.id;
-    return null;
-end $$;
-create trigger update_news_alert_titles after update on news
-    for each row when (new.title <> old.title) execute function update_news_alert_titles();
+create trigger update_alert_titles after update on news
+    for each row when (new.title <> old.title) execute function update_alert_titles('title');
 
 -- Separate from notifications, so that the "new" count also works with the news toggle off.
 create table news_reads (

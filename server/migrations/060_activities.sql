@@ -37,8 +37,7 @@ create trigger enforce_row_limit after insert on activities
 create function set_default_activity_leader() returns trigger language plpgsql as $$
 begin
     if new.school_id <> all(zvono.get_admin_school_ids()) then
-        select id into new.leader_id from zvono.staff
-        where school_id = new.school_id and id = any(zvono.get_staff_ids());
+        new.leader_id := zvono.get_caller_staff_id(new.school_id);
     end if;
     return new;
 end $$;

@@ -103,12 +103,6 @@ begin
     return new;
 end $$;
 
-create function protect_activity_history() returns trigger language plpgsql as $$
-begin
-    perform zvono.require_open_year(old.class_id);
-    return old;
-end $$;
-
 -- Triggers of one event fire in the order of their names.
 create trigger copy_school_id before insert on activity_members
     for each row execute function copy_school_id('activities', 'activity_id');
@@ -117,7 +111,7 @@ create trigger prepare_row before insert on activity_members
 create trigger set_dates before insert or update on activity_members
     for each row execute function apply_activity_member_status();
 create trigger protect_history before delete on activity_members
-    for each row when (old.start_date is not null) execute function protect_activity_history();
+    for each row when (old.start_date is not null) execute function check_class_year_is_open('class_id');
 
 create function finish_archived_activity_members() returns trigger
 language plpgsql security definer set search_path = zvono, pg_temp as $$

@@ -64,3 +64,5 @@ create trigger alert_on_insert after insert on activity_notes
 create trigger delete_alerts after delete on activity_notes
     referencing old table as deleted_rows
     for each statement execute function delete_target_alerts();
+create trigger update_alert_titles after update on activity_notes
+    for each row when (new.title <> old.title) execute function update_alert_titles('noteTitle');

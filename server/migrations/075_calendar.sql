@@ -27,10 +27,7 @@ create policy select_as_member on calendar_events for select using (
     (owner_profile_id is null and class_id is null
         and school_id = any((select get_member_school_ids())::uuid[]))
     or class_id = any((select get_taught_class_ids())::uuid[])
-    or class_id = any(array(
-        select class_id from class_members
-        where student_id = any((select get_family_student_ids())::uuid[])
-    ))
+    or class_id = any((select get_rostered_class_ids())::uuid[])
 );
 create policy manage_as_admin on calendar_events
     using (owner_profile_id is null and school_id = any((select get_admin_school_ids())::uuid[]));
@@ -64,19 +61,9 @@ end $$;
 create trigger fill_school_id before insert on calendar_events
     for each row when (new.school_id is null) execute function fill_calendar_school_id();
 
-create function check_reminder_count() returns trigger
-language plpgsql set search_path = zvono, pg_temp as $$
-declare
-    max_reminder_count constant integer := 500;
-begin
-    perform pg_advisory_xact_lock(hashtextextended('reminders ' || new.owner_profile_id, 0));
-    if (select count(*) from calendar_events where owner_profile_id = new.owner_profile_id) > max_reminder_count then
-        perform raise_refusal('too_many_reminders', '', jsonb_build_object('max', max_reminder_count));
-    end if;
-    return null;
-end $$;
-create trigger check_reminder_count after insert on calendar_events
-    for each row when (new.owner_profile_id is not null) execute function check_reminder_count();
+create trigger enforce_row_limit after insert on calendar_events
+    for each row when (new.owner_profile_id is not null)
+    execute function enforce_row_limit('owner_profile_id', 500, 'too_many_reminders');
 
 -- Replaces track_changes, whose single audience would announce a reminder to the whole school.
 create function publish_calendar_change() returns trigger

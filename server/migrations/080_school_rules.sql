@@ -7,12 +7,14 @@ alter table school_years add constraint school_years_overlap_excl exclude using 
     uuid_range(school_id, school_id, '[]') with &&, daterange(start_date, end_date, '[]') with &&
 );
 
--- The latest year stays editable after its end date until it is closed, so that a mistyped end
--- date can be corrected.
+-- A year stays editable after its end date until it is closed or a later one begins, so that a
+-- mistyped end date can be corrected.
 create function check_year_is_editable() returns trigger language plpgsql as $$
 begin
     if old.closed_at is not null or (not is_year_open(old) and exists (
-        select from school_years where school_id = old.school_id and start_date > old.start_date
+        select from school_years
+        where school_id = old.school_id
+            and start_date > old.start_date and start_date <= get_school_today(school_id)
     )) then
         perform raise_refusal('year_closed');
     end if;
@@ -70,12 +72,7 @@ create trigger apply_year_dates after update on school_years for each row
         and (old.start_date, old.end_date, old.term_split) <> (new.start_date, new.end_date, new.term_split))
     execute function apply_year_dates();
 
--- Argument: the column that holds the class id. Runs after an insert so that the policy goes first.
-create function check_class_year_is_open() returns trigger language plpgsql as $$
-begin
-    perform require_open_year((to_jsonb(coalesce(new, old)) ->> tg_argv[0])::uuid);
-    return coalesce(new, old);
-end $$;
+-- The check runs after an insert so that the policy goes first.
 create trigger check_year_on_insert after insert on classes
     for each row execute function check_class_year_is_open('id');
 create trigger check_year_on_change before update or delete on classes
@@ -105,34 +102,53 @@ create trigger check_teacher_is_active after insert or update of class_teacher_i
 create trigger check_teacher_is_active after insert or update of teacher_id on subjects
     for each row when (get_profile_id() is not null)
     execute function check_teacher_is_active('teacher_id', 'teacherId');
+create trigger check_teacher_is_active after insert or update of leader_id on activities
+    for each row when (get_profile_id() is not null)
+    execute function check_teacher_is_active('leader_id', 'leaderId');
 
 -- Finished years keep the teacher's name.
 create function unassign_retired_teacher() returns trigger language plpgsql as $$
 declare
     open_year_ids constant uuid[] := get_open_year_ids();
+    upcoming_change_ids constant uuid[] := array(
+        select x.id from lesson_changes x join classes c on c.id = x.class_id
+        where x.substitute_id = new.id and x.date > get_school_today(new.school_id)
+            and c.year_id = any(open_year_ids)
+    );
 begin
     update classes set class_teacher_id = null
     where class_teacher_id = new.id and year_id = any(open_year_ids);
     update subjects s set teacher_id = null from classes c
     where s.teacher_id = new.id and c.id = s.class_id and c.year_id = any(open_year_ids);
     update activities set leader_id = null where leader_id = new.id and not archived;
+    delete from lesson_changes where id = any(upcoming_change_ids) and room = '';
+    update lesson_changes set substitute_id = null where id = any(upcoming_change_ids);
     return null;
 end $$;
 create trigger unassign_retired_teacher after update of retired_at on staff for each row
     when (get_profile_id() is not null and old.retired_at is null and new.retired_at is not null)
     execute function unassign_retired_teacher();
 
--- Triggers fire in name order, so require_remaining_admin refuses first for a school's last admin.
-create function verify_caller_remains_admin() returns trigger language plpgsql as $$
+-- An admin's membership has no class book and no messages, so the classes would lose their teacher.
+create function require_no_assignments() returns trigger language plpgsql as $$
+declare
+    open_year_ids constant uuid[] := get_open_year_ids();
 begin
-    if old.school_id <> all(get_admin_school_ids()) then
-        perform raise_refusal('own_admin_record');
+    if exists (
+        select from classes where class_teacher_id = new.id and year_id = any(open_year_ids)
+        union all
+        select from subjects s join classes c on c.id = s.class_id
+        where s.teacher_id = new.id and c.year_id = any(open_year_ids)
+        union all
+        select from activities where leader_id = new.id and not archived
+    ) then
+        perform raise_refusal('teacher_has_assignments');
     end if;
     return null;
 end $$;
-create trigger verify_caller_remains_admin after update of role, retired_at or delete on staff
-    for each row when (old.profile_id = get_profile_id() and old.role = 'admin')
-    execute function verify_caller_remains_admin();
+create trigger require_no_assignments after update of role on staff for each row
+    when (get_profile_id() is not null and old.role = 'teacher' and new.role = 'admin')
+    execute function require_no_assignments();
 
 create function check_birth_date() returns trigger language plpgsql as $$
 begin

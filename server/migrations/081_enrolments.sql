@@ -1,13 +1,8 @@
 -- Rules for enrolments and subject rosters.
 
-create function check_inserted_enrolments() returns trigger language plpgsql as $$
-begin
-    perform require_open_year(class_id) from (select distinct class_id from inserted_rows) classes;
-    return null;
-end $$;
 create trigger check_inserted_enrolments after insert on enrolments
-    referencing new table as inserted_rows
-    for each statement execute function check_inserted_enrolments();
+    referencing new table as changed_rows
+    for each statement execute function check_class_years_are_open();
 
 -- A current enrolment can still be ended after its year is over, as a promotion does.
 -- It runs after the change so that deleting a student reports blocking records first.

@@ -104,13 +104,16 @@ begin
     end if;
 end $$;
 
--- A family's membership holds the current class, so a new enrolment is a change of access.
+-- What a family reads follows the student's class, so joining or leaving one is a change of access.
 create function publish_enrolment_access() returns trigger
 language plpgsql security definer set search_path = zvono, pg_temp as $$
 begin
-    perform publish_change(list_family_profile_ids(array(select student_id from inserted_rows)), 'access');
+    perform publish_change(list_family_profile_ids(array(
+        select student_id from changed_rows where tg_op = 'INSERT' or end_reason = 'left'
+    )), 'access');
     return null;
 end $$;
-create trigger publish_enrolment_access after insert on enrolments
-    referencing new table as inserted_rows
-    for each statement execute function publish_enrolment_access();
+create trigger publish_access_on_insert after insert on enrolments
+    referencing new table as changed_rows for each statement execute function publish_enrolment_access();
+create trigger publish_access_on_update after update on enrolments
+    referencing new table as changed_rows for each statement execute function publish_enrolment_access();

@@ -153,6 +153,10 @@ export const importsRefusals = {
         en: '{{name}} already has {{subjectName}} then.',
         sr: '{{name}} тада већ има други час: {{subjectName}}.',
     },
+    import_guardian_unlinked: {
+        en: '{{name}} was unlinked from this student and is not added again.',
+        sr: 'Родитељ/старатељ ({{name}}) не додаје се поново, јер је његова веза с учеником уклоњена.',
+    },
     import_lessons_kept: {
         en: 'Lessons of these classes that are not in the file stay in the timetable: {{lessonCount}}.',
         sr: 'Часови ових одјељења којих нема у датотеци остају у распореду: {{lessonCount}}.',

@@ -44,6 +44,11 @@ export const schoolRefusals = {
         en: 'This teacher no longer works at the school.',
         sr: 'Овај наставник више не ради у школи.',
     },
+    teacher_has_assignments: {
+        field: 'role',
+        en: 'This teacher still has classes, subjects or activities. Add them once more as an administrator; one login can hold both roles.',
+        sr: 'Овај наставник још има одјељења, предмете или секције. Додајте га још једном као администратора; један налог може имати обје улоге.',
+    },
     own_admin_record: {
         en: 'You cannot remove your own administrator role. Another administrator has to do it.',
         sr: 'Не можете сами себи одузети улогу администратора. То мора урадити други администратор.',

@@ -84,18 +84,15 @@ describe('entries', () => {
         expect(body).toMatchObject({ code: 'conduct_reason_required', field: 'reason' });
     });
 
-    test('the term follows a corrected term split', async () => {
+    test('a term split that would move an entry to the other term is refused', async () => {
         const school = await createSchool(backend);
         await addCommendation(school);
 
-        await queryRows('update school_years set term_split = $2 where id = $1', [
-            school.yearId,
-            school.today,
-        ]);
+        const { body } = await school.admin.patch(`/school-years/${school.yearId}`, {
+            termSplit: school.today,
+        });
 
-        expect((await school.parent.get('/conduct-entries')).body.items).toMatchObject([
-            { term: 2 },
-        ]);
+        expect(body.code).toBe('term_split_moves_records');
     });
 
     test('an entry of a closed year cannot be deleted', async () => {

@@ -2,6 +2,9 @@ import { expect, test } from 'vitest';
 import { assertRowSecurityActive } from '../../../server/src/db/pool';
 import { startTestServer } from '../../support/server';
 
+const CALLER_CHECK =
+    /get_profile_id\(\)(?! is)|get_\w+_ids\(|authenticate_session|require_roll_taker/;
+
 const { database } = await startTestServer();
 
 test('every table has row-level security', async () => {
@@ -28,6 +31,22 @@ test('every security definer function pins its search_path', async () => {
             and not coalesce('search_path=zvono, pg_temp' = any(proconfig), false)`,
     );
     expect(functions).toEqual([]);
+});
+
+test('every security definer function that requests can call identifies its caller', async () => {
+    const functions = await database.queryRows(
+        `select proname from pg_proc
+         where pronamespace = 'zvono'::regnamespace and prosecdef and prorettype <> 'trigger'::regtype
+            and has_function_privilege('public', oid, 'execute') and prosrc !~ $1
+         order by proname`,
+        [CALLER_CHECK.source],
+    );
+    // These return only the session of a token, a school's date and a year's dates.
+    expect(functions.map(({ proname }) => proname)).toEqual([
+        'authenticate_session',
+        'get_school_today',
+        'require_open_year',
+    ]);
 });
 
 test('other database roles cannot use the schema', async () => {

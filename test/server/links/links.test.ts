@@ -102,3 +102,13 @@ test('a school cannot have more than 200 links', async () => {
     );
     expect((await admin.post('/links', LINK)).body.code).toBe('list_full');
 });
+
+test('of ten links added at once to a list with room for one, one is saved', async () => {
+    const { admin, schoolId } = await createEmptySchool(backend);
+    await queryRows(
+        'insert into links (school_id, title, url) select $1, $2, $3 from generate_series(1, 199)',
+        [schoolId, LINK.title, LINK.url],
+    );
+    await Promise.all(Array.from({ length: 10 }, () => admin.post('/links', LINK)));
+    expect((await admin.get('/links')).body.items).toHaveLength(200);
+});

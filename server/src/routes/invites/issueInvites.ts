@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import type { InviteInput, Language, MailedInviteInput } from '@zvono/contract';
 import type { Transaction } from '../../db/transaction';
 import { hashSecret } from '../../http/tokens';
-import type { InviteMailPayload } from '../../jobs/accounts';
 import { generateCode } from '../accounts/codes';
 
 type NewInvite = InviteInput & { id: string; code: string | null; email: string | null };
@@ -64,10 +63,7 @@ export async function issueMailedCodes(
 ): Promise<string[]> {
     const invites = inputs.map((input) => ({ ...input, id: randomUUID(), code: null }));
     await insertInvites(transaction, invites);
-    const payloads = invites.map(({ id }): InviteMailPayload => ({ inviteId: id, language }));
-    await transaction.queryRows(
-        "select enqueue_job('send_invite', payload) from json_array_elements($1) payload",
-        [JSON.stringify(payloads)],
-    );
-    return invites.map(({ id }) => id);
+    const inviteIds = invites.map(({ id }) => id);
+    await transaction.queryRows('select mail_invites($1, $2)', [inviteIds, language]);
+    return inviteIds;
 }

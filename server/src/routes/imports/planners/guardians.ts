@@ -4,7 +4,13 @@ import { parseOptionalCell, type SourceRow } from '../reader/sourceRow';
 import { buildNameKey, parseFullName } from '../values/names';
 import { listChanges, type ImportContext } from './plan';
 
-export type Contact = { id: string; studentId: string; fullName: string; email: string | null };
+export type Contact = {
+    id: string;
+    studentId: string;
+    fullName: string;
+    email: string | null;
+    isUnlinked: boolean;
+};
 export type PlannedContact = Contact & { changes: ImportChange[] };
 
 const GUARDIAN_COLUMNS = [
@@ -17,14 +23,18 @@ export async function loadContactsByStudent({
     schoolId,
 }: ImportContext): Promise<Map<string, Contact[]>> {
     const contacts = await transaction.queryRows<Contact>(
-        `select id, student_id as "studentId", full_name as "fullName", lower(email) as email
-         from guardian_contacts where school_id = $1`,
+        `select id, student_id as "studentId", full_name as "fullName", lower(email) as email,
+            is_unlinked as "isUnlinked"
+         from guardian_contacts where school_id = $1 order by is_unlinked`,
         [schoolId],
     );
     return groupBy(contacts, ({ studentId }) => studentId);
 }
 
-/** Matches the row's guardians with `storedContacts` by name, then by e-mail. Empty cells erase nothing. */
+/**
+ * Matches the row's guardians with `storedContacts` by name, then by e-mail. Empty cells erase
+ * nothing, and the contact of an unlinked guardian is not changed.
+ */
 export function planContacts(
     row: SourceRow,
     studentId: string,
@@ -57,13 +67,21 @@ export function planContacts(
                 (contact) => contact.email === guardian.email && !matchedContacts.has(contact),
             );
         matchedContacts.add(stored);
+        if (stored?.isUnlinked) return { ...stored, changes: [] };
         const fullName = guardian.fullName ?? stored?.fullName ?? '';
         const email = guardian.email ?? stored?.email ?? null;
         const changes = listChanges({
             [guardian.nameField]: [stored?.fullName ?? '', fullName],
             [guardian.emailField]: [stored?.email ?? '', email],
         });
-        return { id: stored?.id ?? randomUUID(), studentId, fullName, email, changes };
+        return {
+            id: stored?.id ?? randomUUID(),
+            studentId,
+            fullName,
+            email,
+            isUnlinked: false,
+            changes,
+        };
     });
 }
 

@@ -72,10 +72,16 @@ function describeStudent(
 ): RowOutcome {
     const birthDate = formatDate(values.birthDate, language, 'long');
     const guardians = contacts.map(({ fullName, email }) => [fullName, email].join(' ').trim());
-    const summary = {
+    const summary: Omit<RowOutcome, 'changes'> = {
         source,
         title: values.fullName,
         details: [values.studentNo, schoolClass.name, birthDate, values.programme, ...guardians],
+        warnings: contacts
+            .filter(({ isUnlinked }) => isUnlinked)
+            .map(({ fullName, email }) => ({
+                code: 'import_guardian_unlinked',
+                params: { name: fullName || (email ?? '') },
+            })),
     };
     if (!stored) return { ...summary, changes: null };
     const changes = listChanges({
