@@ -19,12 +19,16 @@ export const absenceDecisionSchema = absencePatchSchema.extend({
 export type AbsenceDecision = z.infer<typeof absenceDecisionSchema>;
 
 export const absenceFilterSchema = z
-    .object({ studentId: idSchema, classId: idSchema, yearId: idSchema, status: statusSchema })
-    .partial()
-    .refine((filter) => filter.studentId ?? filter.classId, {
-        error: 'required',
-        path: ['studentId'],
-    });
+    .object({
+        studentId: idSchema,
+        classId: idSchema,
+        subjectId: idSchema,
+        yearId: idSchema,
+        date: dateSchema,
+        status: statusSchema,
+        cursor: idSchema,
+    })
+    .partial();
 export type AbsenceFilter = z.infer<typeof absenceFilterSchema>;
 
 export const absenceTotalsFilterSchema = classQuerySchema.extend({

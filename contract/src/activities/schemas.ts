@@ -36,6 +36,8 @@ export type ActivityFormValues = z.input<typeof activitySchema>;
 export const activityPatchSchema = activityFields.extend({ archived: z.boolean().optional() });
 export type ActivityPatch = z.infer<typeof activityPatchSchema>;
 
+export const activityFilterSchema = z.object({ schoolId: idSchema, studentId: idSchema }).partial();
+
 export const activityQuerySchema = z.object({ activityId: idSchema });
 
 export const activityMemberSchema = z.object({

@@ -53,6 +53,8 @@ export const inviteFilterSchema = schoolQuerySchema.extend({
     staffId: idSchema.optional(),
 });
 
+export const guardianshipSchema = z.object({ parentProfileId: idSchema, studentId: idSchema });
+
 export const guardianshipFilterSchema = schoolQuerySchema.extend({
     studentId: idSchema.optional(),
 });

@@ -39,7 +39,12 @@ const cursorSchema = z
     .pipe(z.tuple([timestampSchema, idSchema]));
 
 export const notificationFilterSchema = z
-    .object({ category: z.enum(ALERT_CATEGORIES), unread: z.stringbool(), cursor: cursorSchema })
+    .object({
+        category: z.enum(ALERT_CATEGORIES),
+        studentId: idSchema,
+        unread: z.stringbool(),
+        cursor: cursorSchema,
+    })
     .partial();
 export type NotificationFilter = { category?: AlertCategory; unread?: boolean };
 

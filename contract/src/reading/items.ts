@@ -44,7 +44,7 @@ export type ReadingMarkInput = z.infer<typeof readingMarkSchema>;
 export const readingMarkPatchSchema = readingMarkSchema.pick({ read: true });
 
 export const readingMarkFilterSchema = z
-    .object({ studentId: idSchema, itemId: idSchema, subjectId: idSchema })
+    .object({ studentId: idSchema, classId: idSchema, itemId: idSchema, subjectId: idSchema })
     .partial();
 export type ReadingMarkFilter = z.infer<typeof readingMarkFilterSchema>;
 

@@ -7,6 +7,7 @@ export type ClassFilter = z.infer<typeof classFilterSchema>;
 export const subjectFilterSchema = classFilterSchema.extend({
     classId: idSchema.optional(),
     teacherId: idSchema.optional(),
+    studentId: idSchema.optional(),
 });
 export type SubjectFilter = z.infer<typeof subjectFilterSchema>;
 

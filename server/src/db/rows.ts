@@ -37,6 +37,11 @@ export async function insertRow(
     return row.id;
 }
 
+/** For a write that depends on the row's stored values. Locks nothing if the caller may not update it. */
+export async function lockRow(transaction: Transaction, table: string, id: string): Promise<void> {
+    await transaction.queryRows(`select from ${table} where id = $1 for no key update`, [id]);
+}
+
 export async function updateRow(
     transaction: Transaction,
     table: string,

@@ -35,6 +35,7 @@ describeTableAccess(backend, 'notifications', {
     },
     select: ['parent'],
     update: ['parent'],
+    delete: ['parent'],
 });
 
 describe('reading', () => {

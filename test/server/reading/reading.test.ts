@@ -31,6 +31,7 @@ describeTableAccess(backend, 'reading_marks', {
     select: ['admin', 'classTeacher', 'teacher', 'parent', 'student'],
     insert: ['student'],
     update: ['student'],
+    delete: ['student'],
 });
 
 test("a parent sees the student's mark", async () => {

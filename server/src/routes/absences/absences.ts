@@ -11,6 +11,7 @@ import {
 import type { Router } from 'express';
 import type { ServerContext } from '../../context';
 import { buildFilter } from '../../db/filter';
+import { buildPageSql } from '../../db/page';
 import { sendJson } from '../../http/response';
 import {
     createDeleteHandler,
@@ -66,11 +67,20 @@ export function registerAbsenceRecordRoutes(router: Router, { db }: ServerContex
         const filter = buildFilter({
             'student_id = ?': query.studentId,
             'year_id = ?': query.yearId,
+            'subject_id = ?': query.subjectId,
+            'date = ?': query.date,
             'status = ?': query.status,
+            'id > ?': query.cursor,
             [buildClassCondition('?')]: query.classId,
         });
-        const sql = `${SELECT_ABSENCES} where ${filter.condition} order by date desc, lesson_no`;
-        sendJson(response, await db.readList(request, sql, filter.params));
+        const sql = `${SELECT_ABSENCES} where ${filter.condition}`;
+        const order = 'date desc, "lessonNo"';
+        // One student's or one class's list is bounded, so it is not paged.
+        const json =
+            query.studentId || query.classId
+                ? await db.readList(request, `${sql} order by ${order}`, filter.params)
+                : await db.readRow(request, buildPageSql(sql, order), filter.params);
+        sendJson(response, json);
     });
 
     router.get('/absence-totals', async (request, response) => {

@@ -1,9 +1,9 @@
 import {
+    activityFilterSchema,
     activityPatchSchema,
     activitySchema,
     formatSchedule,
     parseInput,
-    schoolQuerySchema,
     sortMeetings,
     studentQuerySchema,
     type ActivityPatch,
@@ -72,8 +72,12 @@ function convertToRow({ meetings, ...values }: ActivityPatch, language: Language
 
 export function registerActivityRoutes(router: Router, { db }: ServerContext): void {
     router.get('/activities', async (request, response) => {
-        const { schoolId } = parseInput(schoolQuerySchema, request.query);
-        const filter = buildFilter({ 'a.school_id = ?': schoolId });
+        const query = parseInput(activityFilterSchema, request.query);
+        const filter = buildFilter({
+            'a.school_id = ?': query.schoolId,
+            'a.id in (select activity_id from activity_members where student_id = ? and start_date is not null)':
+                query.studentId,
+        });
         const sql = `${SELECT_ACTIVITIES} where ${filter.condition} ${ORDER_BY_NAME}`;
         sendJson(response, await db.readList(request, sql, filter.params));
     });

@@ -11,12 +11,11 @@ import {
 import type { Router } from 'express';
 import type { ServerContext } from '../../context';
 import { buildFilter } from '../../db/filter';
+import { buildPageSql } from '../../db/page';
 import type { Transaction } from '../../db/transaction';
 import { getIdParam } from '../../http/request';
 import { sendJson } from '../../http/response';
 import { createDeleteHandler, createUpdateHandler } from '../../http/rowHandlers';
-
-const PAGE_SIZE = 2000;
 
 const GRADE_COLUMNS = `
     g.id, g.student_id as "studentId", g.subject_id as "subjectId", g.value, g.kind, g.date,
@@ -64,10 +63,7 @@ export function registerGradeRowRoutes(router: Router, { db }: ServerContext): v
             'g.year_id = ?': query.yearId,
             'g.id > ?': query.cursor,
         });
-        const sql = `
-            select coalesce(json_agg(page order by date, "createdAt"), '[]') as items,
-                case when count(*) = ${PAGE_SIZE} then (array_agg(id order by id desc))[1] end as next
-            from (${SELECT_GRADES} where ${filter.condition} order by g.id limit ${PAGE_SIZE}) page`;
+        const sql = buildPageSql(`${SELECT_GRADES} where ${filter.condition}`, 'date, "createdAt"');
         sendJson(response, await db.readRow(request, sql, filter.params));
     });
 

@@ -15,6 +15,7 @@ import { buildFilter } from '../../db/filter';
 import { updateRow } from '../../db/rows';
 import { getIdParam, getRequestLanguage } from '../../http/request';
 import { sendJson } from '../../http/response';
+import { createDeleteHandler } from '../../http/rowHandlers';
 
 type NotificationRow = Omit<NotificationItem, 'title' | 'body'>;
 
@@ -38,6 +39,7 @@ export function registerInboxRoutes(router: Router, { db }: ServerContext): void
         const query = parseInput(notificationFilterSchema, request.query);
         const filter = buildFilter({
             'category = ?': query.category,
+            'student_id = ?': query.studentId,
             '(created_at, id) < ((?::text[])[1]::timestamptz, (?::text[])[2]::uuid)': query.cursor,
         });
         // A literal condition, unlike a parameter, matches the partial index.
@@ -73,6 +75,8 @@ export function registerInboxRoutes(router: Router, { db }: ServerContext): void
         });
         response.json(addAlertText(row, getRequestLanguage(request)));
     });
+
+    router.delete('/notifications/:id', createDeleteHandler(db, 'notifications'));
 
     router.post('/notifications/read-all', async (request, response) => {
         await db.transact(request, (transaction) =>

@@ -8,7 +8,7 @@ import type { Router } from 'express';
 import type { ServerContext } from '../../context';
 import { buildFilter } from '../../db/filter';
 import { sendJson } from '../../http/response';
-import { createUpdateHandler, type RowResource } from '../../http/rowHandlers';
+import { createDeleteHandler, createUpdateHandler, type RowResource } from '../../http/rowHandlers';
 
 const MARK_COLUMNS = 'id, item_id as "itemId", student_id as "studentId", read';
 const SELECT_MARKS = `select ${MARK_COLUMNS} from reading_marks`;
@@ -25,6 +25,7 @@ export function registerReadingMarkRoutes(router: Router, { db }: ServerContext)
         const query = parseInput(readingMarkFilterSchema, request.query);
         const filter = buildFilter({
             'student_id = ?': query.studentId,
+            'class_id = ?': query.classId,
             'item_id = ?': query.itemId,
             'item_id = any(array(select id from reading_items where subject_id = ?))':
                 query.subjectId,
@@ -42,4 +43,5 @@ export function registerReadingMarkRoutes(router: Router, { db }: ServerContext)
     });
 
     router.patch('/reading-marks/:id', createUpdateHandler(db, MARKS, readingMarkPatchSchema));
+    router.delete('/reading-marks/:id', createDeleteHandler(db, MARKS.table));
 }

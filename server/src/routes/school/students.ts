@@ -11,7 +11,7 @@ import {
 import type { Router } from 'express';
 import type { ServerContext } from '../../context';
 import { buildFilter } from '../../db/filter';
-import { insertRow, updateRow } from '../../db/rows';
+import { insertRow, lockRow, updateRow } from '../../db/rows';
 import type { Transaction } from '../../db/transaction';
 import { getIdParam } from '../../http/request';
 import { sendJson } from '../../http/response';
@@ -95,6 +95,7 @@ export function registerStudentRoutes(router: Router, { db }: ServerContext): vo
         const id = getIdParam(request);
         const { classId, ...values } = parseInput(studentPatchSchema, request.body);
         const student = await db.transact(request, async (transaction) => {
+            await lockRow(transaction, 'students', id);
             const current = await transaction.queryRow<Student>(SELECT_STUDENT, [id]);
             const surname = resolveSurname(current, values);
             await updateRow(transaction, 'students', id, { ...values, surname });
@@ -109,6 +110,7 @@ export function registerStudentRoutes(router: Router, { db }: ServerContext): vo
         const id = getIdParam(request);
         const { date } = parseInput(studentLeavingSchema, request.body);
         const student = await db.transactOnce(request, async (transaction) => {
+            await lockRow(transaction, 'students', id);
             await transaction.queryRows('select record_student_leaving($1, $2)', [id, date]);
             return transaction.queryRow(SELECT_STUDENT, [id]);
         });

@@ -9,7 +9,7 @@ import {
 import type { Router } from 'express';
 import type { ServerContext } from '../../context';
 import { buildFilter } from '../../db/filter';
-import { insertRow, updateRow } from '../../db/rows';
+import { insertRow, lockRow, updateRow } from '../../db/rows';
 import { getIdParam } from '../../http/request';
 import { sendJson } from '../../http/response';
 import { createDeleteHandler } from '../../http/rowHandlers';
@@ -46,6 +46,8 @@ export function registerSubjectRoutes(router: Router, { db }: ServerContext): vo
             'c.year_id = ?': query.yearId,
             's.class_id = ?': query.classId,
             's.teacher_id = ?': query.teacherId,
+            's.id = any(array(select subject_id from subject_rosters where student_id = ?))':
+                query.studentId,
         });
         const sql = `${SELECT_SUBJECTS} where ${filter.condition} order by c.name, s.name`;
         sendJson(response, await db.readList(request, sql, filter.params));
@@ -83,6 +85,7 @@ export function registerSubjectRoutes(router: Router, { db }: ServerContext): vo
         const id = getIdParam(request);
         const { studentIds, ...values } = parseInput(subjectPatchSchema, request.body);
         const subject = await db.transact(request, async (transaction) => {
+            await lockRow(transaction, 'subjects', id);
             const current = await transaction.queryRow<Subject>(SELECT_SUBJECT, [id]);
             const wholeClass = values.wholeClass ?? (current.wholeClass && !studentIds?.length);
             await updateRow(transaction, 'subjects', id, { ...values, wholeClass });
