@@ -1,13 +1,13 @@
 import type { RecordBook } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import RecordBookView from '@/app/school/record-book/record-book-view';
 import Page from '@/app/shell/page';
 import QueryView from '@/components/layout/QueryView';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import { useRecordBook } from '@/hooks/use-record-book';
 import { openScreen } from '@/src/navigation/navigate';
+import RecordBookView from '../../shared/record-book/record-book-view';
 
 function ReportMistakeButton({
     book: { studentId, classTeacherId },

@@ -14,7 +14,6 @@ import {
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { DayProps } from '@/app/school/timetable/week-page';
 import { ACTIVITY_STYLES } from '@/components/activities/activityStyles';
 import Timeline from '@/components/timetable/Timeline';
 import {
@@ -29,6 +28,7 @@ import { useFormat } from '@/src/i18n/useFormat';
 import { openScreen } from '@/src/navigation/navigate';
 import { formatRoom } from '@/src/utils/lessonText';
 import { joinDetails } from '@/src/utils/text';
+import type { DayProps } from '../../shared/timetable/week-page';
 
 type Props = DayProps & { tests: TestAnnouncement[]; activities: StudentActivity[] };
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import WeekPage from '@/app/school/timetable/week-page';
-import { useActiveStudent } from '@/hooks/use-session';
-import { useStudentTimetable } from '@/hooks/use-timetable';
 import { useStudentActivities } from '@/hooks/use-activities';
+import { useActiveStudent } from '@/hooks/use-session';
 import { useStudentTests } from '@/hooks/use-tests';
+import { useStudentTimetable } from '@/hooks/use-timetable';
+import WeekPage from '../../shared/timetable/week-page';
 import StudentDay from './student-day';
 
 export default function TimetableScreen(): ReactNode {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import RecordBookView from '@/app/school/record-book/record-book-view';
 import Page from '@/app/shell/page';
 import QueryView from '@/components/layout/QueryView';
 import { useStudentRecordBook } from '@/hooks/use-record-book';
 import { openScreen, useScreenParams } from '@/src/navigation/navigate';
+import RecordBookView from '../../shared/record-book/record-book-view';
 
 export default function StudentRecordBookScreen(): ReactNode {
     const { t } = useTranslation();

@@ -3,7 +3,6 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import WeekPage, { type DayProps } from '@/app/school/timetable/week-page';
 import Timeline from '@/components/timetable/Timeline';
 import { buildLessonEntry, type TimelineEntry } from '@/components/timetable/timelineEntries';
 import { useSchoolClock } from '@/hooks/use-clock';
@@ -12,6 +11,7 @@ import { useTeacherTimetable } from '@/hooks/use-timetable';
 import { useFontScale } from '@/src/theme';
 import { formatRoom } from '@/src/utils/lessonText';
 import { joinDetails } from '@/src/utils/text';
+import WeekPage, { type DayProps } from '../../shared/timetable/week-page';
 import { openRollCall } from '../roll-call/open-roll-call';
 
 const MIN_WIDTH_FOR_ALL_DAYS = 1200;
