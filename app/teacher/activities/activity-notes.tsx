@@ -8,7 +8,7 @@ import TextField from '@/components/forms/TextField';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import RoundButton from '@/components/ui/RoundButton';
-import { useSave } from '@/hooks/use-save';
+import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useMembership } from '@/hooks/use-session';
 import { activityNotesApi } from '@/src/services/activitiesApi';
@@ -18,9 +18,7 @@ type FormProps = { activityId: string; note?: ActivityNote; onClose: () => void 
 
 function NoteForm({ activityId, note, onClose }: FormProps): ReactNode {
     const { t } = useTranslation();
-    const createNote = useSave(activityNotesApi.create, ['activity-notes']);
-    const updateNote = useSave(activityNotesApi.update, ['activity-notes']);
-    const deleteNote = useSave(activityNotesApi.remove, ['activity-notes']);
+    const { saveRow, deleteRow } = useRowActions(activityNotesApi, note?.id);
     const form = useSchemaForm(
         activityNoteSchema,
         note ?? { activityId, kind: 'notice', title: '', body: '' },
@@ -31,10 +29,8 @@ function NoteForm({ activityId, note, onClose }: FormProps): ReactNode {
             title={t(note ? 'activities.notes.edit' : 'activities.notes.add')}
             submitLabel={t(note ? 'common.save' : 'activities.notes.post')}
             form={form}
-            onSubmit={(values) =>
-                note ? updateNote({ ...values, id: note.id }) : createNote(values)
-            }
-            onDelete={note && (() => deleteNote(note.id))}
+            onSubmit={saveRow}
+            onDelete={deleteRow}
             onClose={onClose}
         >
             <ChoiceField
