@@ -2,7 +2,7 @@ import { isFamilyMembership } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '@/hooks/use-session';
-import { NAVIGATION_BY_AUDIENCE } from '@/src/navigation/roleNavigation';
+import { NAVIGATION_BY_AUDIENCE } from '@/src/navigation/audienceNavigation';
 import Page from './page';
 import ScreenMenu from './screen-menu';
 

@@ -4,10 +4,10 @@ import {
     type ParamListBase,
 } from '@react-navigation/native';
 import {
-    NAVIGATION_BY_AUDIENCE,
     getTabRouteName,
+    NAVIGATION_BY_AUDIENCE,
     type TabDefinition,
-} from '@/src/navigation/roleNavigation';
+} from '@/src/navigation/audienceNavigation';
 import type { Audience, ScreenName } from '@/src/navigation/types';
 import { redirectInvitePath } from '../account/invite-link';
 import { SCREENS } from '../routes';

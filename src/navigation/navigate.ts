@@ -6,7 +6,7 @@ import {
     type NavigationProp,
     type ParamListBase,
 } from '@react-navigation/native';
-import { getTabRouteName } from './roleNavigation';
+import { getTabRouteName } from './audienceNavigation';
 import type { ScreenName } from './types';
 
 type ParamsArgument<Name extends ScreenName> = undefined extends ScreenParams[Name]

@@ -22,7 +22,7 @@ export type ScreenDefinition = {
     path: string;
     audiences: Audience[];
     load: () => Promise<{ default: ComponentType }>;
-    /** The screen's entry in the menus of roleNavigation.ts. */
+    /** The screen's entry in the menus of audienceNavigation.ts. */
     tile?: ComponentType;
     hidesTabBar?: boolean;
 };

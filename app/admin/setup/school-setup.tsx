@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SCHOOL_SETUP_MENU } from '@/src/navigation/roleNavigation';
+import { SCHOOL_SETUP_MENU } from '@/src/navigation/audienceNavigation';
 import Page from '../../shell/page';
 import ScreenMenu from '../../shell/screen-menu';
 
