@@ -1,6 +1,7 @@
 import type { SchoolClass } from '@zvono/contract';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listNameOptions } from '@/components/forms/options';
 import SelectChip from '@/components/forms/SelectChip';
 import QueryView from '@/components/layout/QueryView';
 import { useManagedClasses } from '@/hooks/use-school';
@@ -37,7 +38,7 @@ export default function ManagedClassPage({ title, toolbar, children }: Props): R
             </Page>
         );
     }
-    const options = classes.map(({ id, name }) => ({ value: id, label: name }));
+    const options = listNameOptions(classes);
     const classPicker =
         classes.length > 1 ? (
             <SelectChip

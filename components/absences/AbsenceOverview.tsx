@@ -1,5 +1,4 @@
 import {
-    ABSENCE_STATUSES,
     countAbsences,
     getTerm,
     type AbsenceStatus,
@@ -12,10 +11,9 @@ import SelectChip from '../forms/SelectChip';
 import Row from '../layout/Row';
 import PeriodControl from '../school/PeriodControl';
 import EmptyState from '../ui/EmptyState';
-import StatTile from '../ui/StatTile';
 import AbsenceBreakdown from './AbsenceBreakdown';
 import AbsenceDays, { type AbsenceDaysProps } from './AbsenceDays';
-import { ABSENCE_TONES } from './absenceTones';
+import TotalsTiles from './TotalsTiles';
 
 const GROUPINGS = ['day', 'subject', 'month'] as const;
 
@@ -78,20 +76,11 @@ export default function AbsenceOverview({
     return (
         <>
             <PeriodControl value={period} onChange={setPeriod} />
-            <Row wrap fill>
-                {ABSENCE_STATUSES.map((status) => (
-                    <StatTile
-                        key={status}
-                        label={t(`absences.totals.${status}`)}
-                        value={totals[status]}
-                        tone={ABSENCE_TONES[status]}
-                        selected={status === statusFilter}
-                        onPress={() =>
-                            onStatusFilterChange(status === statusFilter ? undefined : status)
-                        }
-                    />
-                ))}
-            </Row>
+            <TotalsTiles
+                totals={totals}
+                selectedStatus={statusFilter}
+                onSelect={onStatusFilterChange}
+            />
             <Row wrap spread>
                 <SelectChip
                     label={t('absences.view')}

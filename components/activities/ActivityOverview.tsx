@@ -2,7 +2,7 @@ import { formatWeekday, type Activity } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/src/i18n/useFormat';
-import { formatRoom } from '@/src/utils/lessonText';
+import { formatRoom, formatTimes } from '@/src/utils/lessonText';
 import AppText from '../ui/AppText';
 import IconWell from '../ui/IconWell';
 import ListCard from '../ui/ListCard';
@@ -39,7 +39,7 @@ export default function ActivityOverview({ activity }: Props): ReactNode {
                         leading={clockIcon}
                         title={formatWeekday(weekday, language)}
                         subtitle={formatRoom(t, room)}
-                        trailing={<AppText variant="strong">{`${start}–${end}`}</AppText>}
+                        trailing={<AppText variant="strong">{formatTimes({ start, end })}</AppText>}
                     />
                 ))}
                 {meetings.length === 0 ? (

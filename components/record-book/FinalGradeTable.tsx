@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/src/i18n/useFormat';
-import { getGradeTone, spacing } from '@/src/theme';
+import { spacing } from '@/src/theme';
+import GradeWell from '../grades/GradeWell';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
 import AppText from '../ui/AppText';
-import IconWell from '../ui/IconWell';
 import ListCard from '../ui/ListCard';
 import ListRow from '../ui/ListRow';
 
@@ -27,11 +27,7 @@ function GradeCell({ title, value }: { title: string; value: number | null }): R
             aria-label={`${title}: ${value ?? t('common.none')}`}
             style={styles.cell}
         >
-            {value === null ? (
-                <AppText color="muted">–</AppText>
-            ) : (
-                <IconWell text={value} tone={getGradeTone(value)} />
-            )}
+            {value === null ? <AppText color="muted">–</AppText> : <GradeWell value={value} />}
         </View>
     );
 }

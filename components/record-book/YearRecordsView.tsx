@@ -1,5 +1,4 @@
 import {
-    ABSENCE_STATUSES,
     formatAverage,
     formatMemberDates,
     formatRecordBehaviour,
@@ -10,16 +9,14 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/src/i18n/useFormat';
-import { ABSENCE_TONES } from '../absences/absenceTones';
+import TotalsTiles from '../absences/TotalsTiles';
 import { ACTIVITY_STYLES } from '../activities/activityStyles';
-import Row from '../layout/Row';
 import AppText from '../ui/AppText';
 import DetailRow from '../ui/DetailRow';
 import IconWell from '../ui/IconWell';
 import ListCard from '../ui/ListCard';
 import ListRow from '../ui/ListRow';
 import Section from '../ui/Section';
-import StatTile from '../ui/StatTile';
 import FinalGradeTable from './FinalGradeTable';
 import YearHero from './YearHero';
 
@@ -56,16 +53,7 @@ export default function YearRecordsView({ records, isInProgress }: Props): React
                 <FinalGradeTable subjects={summary.subjects} />
             </Section>
             <Section title={t('absences.title')}>
-                <Row wrap fill>
-                    {ABSENCE_STATUSES.map((status) => (
-                        <StatTile
-                            key={status}
-                            label={t(`absences.totals.${status}`)}
-                            value={absences[status]}
-                            tone={ABSENCE_TONES[status]}
-                        />
-                    ))}
-                </Row>
+                <TotalsTiles totals={absences} />
             </Section>
             <Section title={t('recordBook.behaviour')}>
                 <ListCard>

@@ -3,7 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import SelectChip from '@/components/forms/SelectChip';
 
-type Props = { years: SchoolYear[]; yearId: string; onChange: (yearId: string) => void };
+type Props = {
+    years: SchoolYear[];
+    yearId: string | undefined;
+    onChange: (yearId: string) => void;
+};
 
 /** Renders nothing when there is only one year to choose. */
 export default function YearChip({ years, yearId, onChange }: Props): ReactNode {

@@ -7,10 +7,12 @@ import {
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listNameOptions } from '@/components/forms/options';
 import SelectChip from '@/components/forms/SelectChip';
 import Column from '@/components/layout/Column';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
+import YearChip from '@/components/school/YearChip';
 import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
 import HeroCard from '@/components/ui/HeroCard';
@@ -51,19 +53,13 @@ function ExportList({
     return (
         <>
             <Row wrap>
-                <SelectChip
-                    icon="calendar-range"
-                    label={t('common.schoolYear')}
-                    options={years.map(({ id, label }) => ({ value: id, label }))}
-                    value={year.id}
-                    onChange={setYearId}
-                />
+                <YearChip years={years} yearId={year.id} onChange={setYearId} />
                 <SelectChip
                     icon="account-group-outline"
                     label={t('common.class')}
                     options={[
                         { value: null, label: t('classBook.exports.allClasses') },
-                        ...yearClasses.map(({ id, name }) => ({ value: id, label: name })),
+                        ...listNameOptions(yearClasses),
                     ]}
                     value={schoolClass?.id ?? null}
                     onChange={setClassId}

@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
+import NoStudentsState from '@/components/school/NoStudentsState';
 import Button from '@/components/ui/Button';
-import EmptyState from '@/components/ui/EmptyState';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useInvitees } from '@/hooks/use-invites';
 import { useActiveStaff } from '@/hooks/use-session';
@@ -53,16 +53,7 @@ function InvitesPage({ title, toolbar, group, filter, className }: Props): React
             toolbar={toolbar}
             footer={isAdmin && !hasEveryoneJoined ? inviteButton : null}
         >
-            <QueryView
-                query={query}
-                empty={
-                    <EmptyState
-                        icon="account-group-outline"
-                        title={t('invites.noStudents')}
-                        message={t('invites.noStudentsHint')}
-                    />
-                }
-            >
+            <QueryView query={query} empty={<NoStudentsState />}>
                 {(people) => <InviteRoster group={group} people={people} />}
             </QueryView>
             {isBatchOpen ? (

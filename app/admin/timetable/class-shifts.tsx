@@ -11,6 +11,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import ChoiceField from '@/components/forms/ChoiceField';
 import FormSheet from '@/components/forms/FormSheet';
+import { listNameOptions } from '@/components/forms/options';
 import QueryView from '@/components/layout/QueryView';
 import IconWell from '@/components/ui/IconWell';
 import ListCard from '@/components/ui/ListCard';
@@ -39,7 +40,7 @@ function ClassShiftForm({
         weekAScheduleId: shift?.weekAScheduleId,
         weekBScheduleId: shift?.weekBScheduleId,
     });
-    const options = timetable.bellSchedules.map(({ id, name }) => ({ value: id, label: name }));
+    const options = listNameOptions(timetable.bellSchedules);
     return (
         <FormSheet
             form={form}

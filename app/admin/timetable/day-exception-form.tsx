@@ -1,6 +1,5 @@
 import {
     dayExceptionSchema,
-    formatWeekday,
     Refusal,
     SCHOOL_WEEKDAYS,
     type DayException,
@@ -12,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import ChoiceField from '@/components/forms/ChoiceField';
 import DateTimeField from '@/components/forms/DateTimeField';
 import FormSheet from '@/components/forms/FormSheet';
+import { listWeekdayOptions } from '@/components/forms/options';
 import TextField from '@/components/forms/TextField';
 import Banner from '@/components/ui/Banner';
 import SegmentedControl from '@/components/ui/SegmentedControl';
@@ -87,10 +87,7 @@ export default function DayExceptionForm({ exception, onClose }: Props): ReactNo
                     control={control}
                     name="followsWeekday"
                     label={t('timetableSetup.days.follows')}
-                    options={SCHOOL_WEEKDAYS.map((value) => ({
-                        value,
-                        label: formatWeekday(value, language),
-                    }))}
+                    options={listWeekdayOptions(SCHOOL_WEEKDAYS, language)}
                 />
             )}
             <Banner tone="info" icon="bell-outline" message={t('timetableSetup.days.alertHint')} />

@@ -1,6 +1,5 @@
 import {
     findSlotClashes,
-    formatWeekday,
     LESSON_NUMBERS,
     listBellTimes,
     Refusal,
@@ -17,6 +16,7 @@ import { useTranslation } from 'react-i18next';
 import DateTimeField from '@/components/forms/DateTimeField';
 import FieldPair from '@/components/forms/FieldPair';
 import FormSheet from '@/components/forms/FormSheet';
+import { listWeekdayOptions } from '@/components/forms/options';
 import SelectField from '@/components/forms/SelectField';
 import TextField from '@/components/forms/TextField';
 import ClashList from '@/components/timetable/ClashList';
@@ -195,10 +195,7 @@ export default function SlotForm(props: Props): ReactNode {
                         control={control}
                         name="weekday"
                         label={t('timetableSetup.editor.day')}
-                        options={SCHOOL_WEEKDAYS.map((value) => ({
-                            value,
-                            label: formatWeekday(value, language),
-                        }))}
+                        options={listWeekdayOptions(SCHOOL_WEEKDAYS, language)}
                     />
                     <SelectField
                         control={control}

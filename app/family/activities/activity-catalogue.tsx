@@ -11,6 +11,7 @@ import ActivityCard from '@/components/activities/ActivityCard';
 import MemberStatusPill from '@/components/activities/MemberStatusPill';
 import SearchBox from '@/components/forms/SearchBox';
 import EmptyState from '@/components/ui/EmptyState';
+import NoResultsState from '@/components/ui/NoResultsState';
 import Pill from '@/components/ui/Pill';
 import { openScreen } from '@/src/navigation/navigate';
 import { joinDetails } from '@/src/utils/text';
@@ -61,13 +62,7 @@ export default function ActivityCatalogue({ activities, timetable }: Props): Rea
                     onPress={() => openScreen('ActivityDetail', { activityId: activity.id })}
                 />
             ))}
-            {matches.length === 0 ? (
-                <EmptyState
-                    icon="magnify"
-                    title={t('common.noResults')}
-                    message={t('common.noResultsHint')}
-                />
-            ) : null}
+            {matches.length === 0 ? <NoResultsState /> : null}
         </>
     );
 }

@@ -6,6 +6,7 @@ import QueryView from '@/components/layout/QueryView';
 import VirtualList from '@/components/layout/VirtualList';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
+import NoResultsState from '@/components/ui/NoResultsState';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import Skeleton from '@/components/ui/Skeleton';
 import { useConversations, useOfflineMessages } from '@/hooks/use-conversations';
@@ -28,14 +29,7 @@ const FILTER_PREDICATES: Record<Filter, (conversation: Conversation) => boolean>
 function EmptyList({ filter, search }: { filter: Filter; search: string }): ReactElement {
     const { t } = useTranslation();
     const isTeacher = useMembership().role === 'teacher';
-    if (search)
-        return (
-            <EmptyState
-                icon="magnify"
-                title={t('common.noResults')}
-                message={t('common.noResultsHint')}
-            />
-        );
+    if (search) return <NoResultsState />;
     if (filter === 'unread') return <EmptyState icon="check-all" title={t('messages.noUnread')} />;
     if (filter === 'excuses')
         return <EmptyState icon="file-check-outline" title={t('messages.noExcuses')} />;

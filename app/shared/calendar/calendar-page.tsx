@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import Page from '@/app/shell/page';
 import DayAgenda from '@/components/calendar/DayAgenda';
 import MonthCard from '@/components/calendar/MonthCard';
+import { listNameOptions } from '@/components/forms/options';
 import SelectChip from '@/components/forms/SelectChip';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
@@ -44,7 +45,7 @@ export default function CalendarPage({ query, classes, editableKind }: Props): R
     const [classId, setClassId] = useState<string | null>(null);
     const [form, setForm] = useState<{ event?: CalendarEvent } | null>(null);
 
-    const classOptions = classes.map(({ id, name }) => ({ value: id, label: name }));
+    const classOptions = listNameOptions(classes);
     const entriesQuery = mapQuery(query, (sources) =>
         listCalendarEntries(sources, timeZone, language).filter(
             (entry) => !classId || !entry.classId || entry.classId === classId,

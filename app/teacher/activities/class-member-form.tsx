@@ -1,13 +1,9 @@
-import {
-    activityMemberSchema,
-    formatSurnameFirst,
-    type Activity,
-    type Student,
-} from '@zvono/contract';
+import { activityMemberSchema, type Activity, type Student } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActivityFormat } from '@/components/activities/useActivityFormat';
 import FormSheet from '@/components/forms/FormSheet';
+import { listStudentOptions } from '@/components/forms/options';
 import SelectField from '@/components/forms/SelectField';
 import { useSave } from '@/hooks/use-save';
 import { useSchemaForm } from '@/hooks/use-schema-form';
@@ -20,10 +16,7 @@ export default function ClassMemberForm({ students, activities, onClose }: Props
     const { formatSchedule } = useActivityFormat();
     const createMember = useSave(activityMembersApi.create, ['activity-members']);
     const form = useSchemaForm(activityMemberSchema, { studentId: '', activityId: '' });
-    const studentOptions = students.map((student) => ({
-        value: student.id,
-        label: formatSurnameFirst(student),
-    }));
+    const studentOptions = listStudentOptions(students);
     const activityOptions = activities
         .filter(({ archived }) => !archived)
         .map((activity) => ({

@@ -1,5 +1,4 @@
 import {
-    formatWeekday,
     MAX_ACTIVITY_MEETINGS,
     type ActivityFormValues,
     type ActivityInput,
@@ -9,6 +8,7 @@ import { useFieldArray, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import DateTimeField from '@/components/forms/DateTimeField';
+import { listWeekdayOptions } from '@/components/forms/options';
 import SelectField from '@/components/forms/SelectField';
 import TextField from '@/components/forms/TextField';
 import Column from '@/components/layout/Column';
@@ -28,10 +28,7 @@ export default function MeetingFields({ control }: Props): ReactNode {
     const { t } = useTranslation();
     const { language } = useFormat();
     const { fields, append, remove } = useFieldArray({ control, name: 'meetings' });
-    const weekdayOptions = WEEKDAYS.map((value) => ({
-        value,
-        label: formatWeekday(value, language),
-    }));
+    const weekdayOptions = listWeekdayOptions(WEEKDAYS, language);
     return (
         <Section title={t('activities.meetings')}>
             {fields.map(({ id }, index) => (

@@ -2,11 +2,12 @@ import { findCurrentYear, type SchoolClass, type Subject } from '@zvono/contract
 import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import ChipGroup from '@/components/forms/ChipGroup';
-import SelectChip from '@/components/forms/SelectChip';
+import { listNameOptions } from '@/components/forms/options';
 import TaughtSubjectCard from '@/components/grades/TaughtSubjectCard';
 import CardGrid from '@/components/layout/CardGrid';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
+import YearChip from '@/components/school/YearChip';
 import Section from '@/components/ui/Section';
 import { useClasses, useSubjects, useYears } from '@/hooks/use-school';
 import { useActiveStaff } from '@/hooks/use-session';
@@ -38,7 +39,7 @@ function AdminClasses({ classes }: { classes: SchoolClass[] }): ReactNode {
         <>
             <ChipGroup
                 label={t('common.class')}
-                options={classes.map(({ id, name }) => ({ value: id, label: name }))}
+                options={listNameOptions(classes)}
                 value={schoolClass.id}
                 onChange={setClassId}
             />
@@ -102,17 +103,11 @@ export default function ClassBookScreen(): ReactNode {
                                             : 'classBook.mySubjects',
                                     )}
                                 />
-                                {years.length > 1 ? (
-                                    <SelectChip
-                                        label={t('common.schoolYear')}
-                                        options={years.map(({ id, label }) => ({
-                                            value: id,
-                                            label,
-                                        }))}
-                                        value={yearId}
-                                        onChange={setChosenYearId}
-                                    />
-                                ) : null}
+                                <YearChip
+                                    years={years}
+                                    yearId={yearId}
+                                    onChange={setChosenYearId}
+                                />
                             </Row>
                             {role === 'admin' ? (
                                 <AdminClasses classes={classes.filter(isInYear)} />

@@ -1,10 +1,8 @@
 import {
     BEHAVIOUR_GRADE_LABELS,
-    BEHAVIOUR_GRADES,
     conductEntrySchema,
     findBehaviourEntry,
     listConductNotes,
-    localizeText,
     type ConductEntry,
     type Student,
     type Term,
@@ -14,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import ConductNoteCard from '@/components/conduct/ConductNoteCard';
 import ChoiceField from '@/components/forms/ChoiceField';
 import FormSheet from '@/components/forms/FormSheet';
+import { listLabelOptions } from '@/components/forms/options';
 import TextField from '@/components/forms/TextField';
 import Section from '@/components/ui/Section';
 import { useToday } from '@/hooks/use-clock';
@@ -58,10 +57,7 @@ export default function BehaviourForm({ student, term, entries, onClose }: Props
                 control={form.control}
                 name="value"
                 label={t('conduct.behaviour')}
-                options={BEHAVIOUR_GRADES.map((grade) => ({
-                    value: grade,
-                    label: localizeText(BEHAVIOUR_GRADE_LABELS[grade], language),
-                }))}
+                options={listLabelOptions(BEHAVIOUR_GRADE_LABELS, language)}
             />
             <TextField
                 multiline

@@ -1,7 +1,6 @@
 import {
     CONDUCT_KIND_LABELS,
     conductEntrySchema,
-    formatSurnameFirst,
     localizeText,
     type ConductKind,
     type ConductNote,
@@ -15,6 +14,7 @@ import ChipGroup from '@/components/forms/ChipGroup';
 import DateTimeField from '@/components/forms/DateTimeField';
 import FieldFrame from '@/components/forms/FieldFrame';
 import FormSheet from '@/components/forms/FormSheet';
+import { listStudentOptions } from '@/components/forms/options';
 import SelectField from '@/components/forms/SelectField';
 import TextField from '@/components/forms/TextField';
 import Row from '@/components/layout/Row';
@@ -82,10 +82,7 @@ export default function ConductNoteForm({ note, students, year, onClose }: Props
                         control={control}
                         name="studentId"
                         label={t('common.student')}
-                        options={students.map((student) => ({
-                            value: student.id,
-                            label: formatSurnameFirst(student),
-                        }))}
+                        options={listStudentOptions(students)}
                     />
                     <FieldFrame label={t('conduct.kind')}>
                         <ChipGroup

@@ -1,14 +1,20 @@
-import { MAX_GRADE_NOTE_LENGTH, type GradeDetails, type SchoolYear } from '@zvono/contract';
+import {
+    GRADE_KIND_LABELS,
+    MAX_GRADE_NOTE_LENGTH,
+    type GradeDetails,
+    type SchoolYear,
+} from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import DateChip from '@/components/forms/DateChip';
 import FieldFrame from '@/components/forms/FieldFrame';
+import { listLabelOptions } from '@/components/forms/options';
 import SelectChip from '@/components/forms/SelectChip';
 import TextBox from '@/components/forms/TextBox';
 import Row from '@/components/layout/Row';
 import Chip from '@/components/ui/Chip';
 import { useToday } from '@/hooks/use-clock';
-import { useGradeKindOptions } from './use-grade-kind-options';
+import { useFormat } from '@/src/i18n/useFormat';
 
 /** What the grades of one pass through the class have in common. */
 export type Assessment = Omit<GradeDetails, 'value'>;
@@ -22,7 +28,7 @@ type Props = {
 export default function AssessmentChips({ year, value, onChange }: Props): ReactNode {
     const { t } = useTranslation();
     const today = useToday();
-    const kindOptions = useGradeKindOptions();
+    const kindOptions = listLabelOptions(GRADE_KIND_LABELS, useFormat().language);
     const [isNoteShown, setIsNoteShown] = useState(false);
     return (
         <>

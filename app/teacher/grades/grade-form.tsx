@@ -1,5 +1,6 @@
 import {
     createGradeDateSchema,
+    GRADE_KIND_LABELS,
     gradeFormSchema,
     type GradeEntry,
     type RosterStudent,
@@ -10,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import ChoiceField from '@/components/forms/ChoiceField';
 import DateTimeField from '@/components/forms/DateTimeField';
 import FormSheet from '@/components/forms/FormSheet';
+import { listLabelOptions } from '@/components/forms/options';
 import TextField from '@/components/forms/TextField';
 import GradePicker from '@/components/grades/GradePicker';
 import { parseDraftGrade } from '@/components/grades/rosterProps';
@@ -18,8 +20,8 @@ import { useToday } from '@/hooks/use-clock';
 import type { SubjectBook } from '@/hooks/use-grades';
 import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useFormat } from '@/src/i18n/useFormat';
 import { gradesApi } from '@/src/services/gradesApi';
-import { useGradeKindOptions } from './use-grade-kind-options';
 
 /** Without `grade`, the sheet adds one. */
 type Props = { book: SubjectBook; student: RosterStudent; grade?: GradeEntry; onClose: () => void };
@@ -32,7 +34,7 @@ export default function GradeForm({
 }: Props): ReactNode {
     const { t } = useTranslation();
     const today = useToday();
-    const kindOptions = useGradeKindOptions();
+    const kindOptions = listLabelOptions(GRADE_KIND_LABELS, useFormat().language);
     const { saveRow, deleteRow } = useRowActions(gradesApi, grade?.id);
     const form = useSchemaForm(
         gradeFormSchema.extend({ date: createGradeDateSchema(year, today) }),

@@ -5,10 +5,10 @@ import Page from '@/app/shell/page';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
 import YearResultRow from '@/components/record-book/YearResultRow';
+import NoStudentsState from '@/components/school/NoStudentsState';
 import Avatar from '@/components/ui/Avatar';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
-import EmptyState from '@/components/ui/EmptyState';
 import Section from '@/components/ui/Section';
 import SplitListCard from '@/components/ui/SplitListCard';
 import { useClassRecordBooks } from '@/hooks/use-record-book';
@@ -46,16 +46,7 @@ function ClassRecordBooks({ schoolClass, classPicker }: ManagedClassProps): Reac
             toolbar={classPicker ? <Row>{classPicker}</Row> : null}
             footer={printButton}
         >
-            <QueryView
-                query={query}
-                empty={
-                    <EmptyState
-                        icon="account-group-outline"
-                        title={t('recordBook.noStudents')}
-                        message={t('recordBook.noStudentsHint')}
-                    />
-                }
-            >
+            <QueryView query={query} empty={<NoStudentsState />}>
                 {(books) => (
                     <>
                         <Banner

@@ -1,7 +1,5 @@
 import {
-    localizeText,
     TEST_KIND_LABELS,
-    TEST_KINDS,
     testAnnouncementSchema,
     type IsoDate,
     type Subject,
@@ -15,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import ChoiceField from '@/components/forms/ChoiceField';
 import ConfirmButton from '@/components/forms/ConfirmButton';
 import FormSheet from '@/components/forms/FormSheet';
+import { listLabelOptions } from '@/components/forms/options';
 import { submitForm } from '@/components/forms/submitForm';
 import TextField from '@/components/forms/TextField';
 import TestDatePicker from '@/components/tests/TestDatePicker';
@@ -107,10 +106,7 @@ export default function TestForm({
                 control={form.control}
                 name="kind"
                 label={t('tests.kind')}
-                options={TEST_KINDS.map((kind) => ({
-                    value: kind,
-                    label: localizeText(TEST_KIND_LABELS[kind], language),
-                }))}
+                options={listLabelOptions(TEST_KIND_LABELS, language)}
             />
             <TextField control={form.control} name="topic" label={t('tests.topic')} />
             {dateError?.message ? (
