@@ -13,16 +13,14 @@ export async function downloadFile(request: RequestOptions, fileName: string): P
     await openFile(content, fileName.replace(/[/\\:*?"<>|#%]/g, '-'));
 }
 
-/** Posts `file` as the multipart part "file", after the text parts in `fields`. */
+/** Posts `file` as the multipart part "file", after its display name. */
 export async function uploadFile<Result>(
     request: RequestOptions,
     file: LocalFile,
-    fields: Record<string, string> = {},
 ): Promise<Result> {
     const data = new FormData();
     // Phones percent-encode the part's file name, so the display name is a field of its own.
-    for (const [name, value] of Object.entries({ name: file.name, ...fields }))
-        data.append(name, value);
+    data.append('name', file.name);
     data.append('file', await createFormPart(file));
     return sendRequest({ ...request, method: 'POST', data, timeout: TRANSFER_TIMEOUT_MS });
 }
