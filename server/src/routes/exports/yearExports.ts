@@ -20,6 +20,7 @@ import {
 import { createConcurrencyLimit } from '../../http/concurrencyLimit';
 import { getRequestLanguage } from '../../http/request';
 import { sendDownload } from '../../http/response';
+import { requireSchoolAdmin } from '../school/permissions';
 import { SHEETS_BY_EXPORT, type ColumnDefinition, type SheetDefinition } from './sheetDefinitions';
 
 /** The database applies the labels, so that this process never loops over a year's cells. */
@@ -64,15 +65,6 @@ async function readWorksheet(
     };
 }
 
-/** Anyone else would get a file of only the rows they can see, which would look complete. */
-async function requireYearAdmin(transaction: Transaction, yearId: string): Promise<void> {
-    const { isAdmin } = await transaction.queryRow<{ isAdmin: boolean }>(
-        'select school_id = any(get_admin_school_ids()) as "isAdmin" from school_years where id = $1',
-        [yearId],
-    );
-    if (!isAdmin) throw new Refusal('forbidden');
-}
-
 export function registerYearExports(router: Router, { db }: ServerContext): void {
     const limitConcurrency = createConcurrencyLimit(db, { maxRunning: 2, maxQueued: 20 });
     for (const kind of EXPORT_KINDS) {
@@ -82,7 +74,8 @@ export function registerYearExports(router: Router, { db }: ServerContext): void
                 const query = parseInput(exportQuerySchema, request.query);
                 const language = getRequestLanguage(request);
                 const worksheets = await db.transact(request, async (transaction) => {
-                    await requireYearAdmin(transaction, query.yearId);
+                    // Other callers would get only the rows they can see, in a file that looks complete.
+                    await requireSchoolAdmin(transaction, 'school_years', query.yearId);
                     return Promise.all(
                         SHEETS_BY_EXPORT[kind].map((sheet) =>
                             readWorksheet(transaction, sheet, query, language),
