@@ -8,12 +8,18 @@ import {
 } from '@zvono/contract';
 import QRCode from 'qrcode';
 import { buildInviteUrl } from '../routes/accounts/codes';
-import { getRoleLabel, type InviteDetails } from '../routes/invites/inviteDetails';
-import { PDF_COLORS, PDF_FONTS, PDF_MARGIN, renderPdf, type PdfDocument } from './pdf';
+import { getAddresseeLabel, type InviteDetails } from '../routes/invites/inviteDetails';
+import {
+    applyTextStyle,
+    PDF_COLORS,
+    PDF_FONTS,
+    PDF_MARGIN,
+    renderPdf,
+    type PdfDocument,
+    type PdfTextStyle,
+} from './pdf';
 
 export type InviteSlip = InviteDetails & { code: string };
-
-type TextStyle = { font: string; size: number; color: string };
 
 const SLIPS_PER_PAGE = 4;
 const SLIP_PADDING = 26;
@@ -26,7 +32,7 @@ const TEXT_STYLES = {
     title: { font: PDF_FONTS.heavy, size: 17, color: PDF_COLORS.text },
     strong: { font: PDF_FONTS.bold, size: 10, color: PDF_COLORS.text },
     body: { font: PDF_FONTS.medium, size: 9, color: PDF_COLORS.muted },
-} satisfies Record<string, TextStyle>;
+} satisfies Record<string, PdfTextStyle>;
 
 const TEXTS = {
     title: { en: 'Zvono · Invitation to the e-diary', sr: 'Звоно · Позивница за е-дневник' },
@@ -36,10 +42,6 @@ const TEXTS = {
     },
     expiry: { en: 'Valid until {{date}}', sr: 'Важи до {{date}}' },
 } satisfies Record<string, LocalizedText>;
-
-function applyStyle(document: PdfDocument, { font, size, color }: TextStyle): PdfDocument {
-    return document.font(font).fontSize(size).fillColor(color);
-}
 
 /** Drawn as vector squares, which stay sharp on any printer. */
 function drawQrCode(document: PdfDocument, url: string, left: number, top: number): void {
@@ -65,14 +67,14 @@ function drawDescription(
 ): void {
     const width = document.page.width - 2 * PDF_MARGIN - CODE_COLUMN_WIDTH - COLUMN_GAP;
     const bottom = top + document.page.height / SLIPS_PER_PAGE - SLIP_PADDING;
-    const addressee = [slip.guardianName, getRoleLabel(slip.role, language)].filter(Boolean);
+    const addressee = [slip.guardianName, getAddresseeLabel(slip.role, language)].filter(Boolean);
     const details = [slip.className, slip.schoolName].filter(Boolean);
     const { host } = new URL(publicUrl);
 
-    function drawParagraph(text: string, style: TextStyle, marginBottom: number): void {
+    function drawParagraph(text: string, style: PdfTextStyle, marginBottom: number): void {
         // With a height, pdfkit truncates overlong text instead of starting a page.
         const options = { width, height: Math.max(bottom - document.y, 1), ellipsis: true };
-        applyStyle(document, style).text(text, PDF_MARGIN, document.y, options);
+        applyTextStyle(document, style).text(text, PDF_MARGIN, document.y, options);
         document.y += marginBottom;
     }
 
@@ -94,9 +96,9 @@ function drawCodeColumn(
     const date = formatDate(slip.expiryDate, language, 'numeric');
     const qrLeft = left + (CODE_COLUMN_WIDTH - QR_SIZE) / 2;
     drawQrCode(document, buildInviteUrl(publicUrl, slip.code), qrLeft, top);
-    applyStyle(document, TEXT_STYLES.title);
+    applyTextStyle(document, TEXT_STYLES.title);
     document.text(formatCode(slip.code), left, top + QR_SIZE + 10, options);
-    applyStyle(document, TEXT_STYLES.body);
+    applyTextStyle(document, TEXT_STYLES.body);
     document.text(localizeText(TEXTS.expiry, language, { date }), options);
 }
 

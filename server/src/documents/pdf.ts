@@ -20,6 +20,8 @@ export const PDF_COLORS = {
     well: '#FAF5E8',
 };
 
+export type PdfTextStyle = { font: string; size: number; color: string };
+
 type PdfMetadata = { title: string; language: Language };
 
 const resolveModule = createRequire(import.meta.url).resolve;
@@ -49,4 +51,11 @@ export async function renderPdf(
     await drawContent(document);
     document.end();
     return buffer(document);
+}
+
+export function applyTextStyle(
+    document: PdfDocument,
+    { font, size, color }: PdfTextStyle,
+): PdfDocument {
+    return document.font(font).fontSize(size).fillColor(color);
 }

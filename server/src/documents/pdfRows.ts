@@ -1,4 +1,4 @@
-import { PDF_COLORS, PDF_FONTS, PDF_MARGIN, type PdfDocument } from './pdf';
+import { applyTextStyle, PDF_COLORS, PDF_FONTS, PDF_MARGIN, type PdfDocument } from './pdf';
 
 const CELL_PADDING = 8;
 
@@ -36,11 +36,6 @@ function getCellWidth(document: PdfDocument, { cells }: PdfRow, { flex = 1 }: Pd
     return (getRowWidth(document) * flex) / totalFlex;
 }
 
-function applyTextStyle(document: PdfDocument, cell: PdfCell): PdfDocument {
-    const { font, size, color } = TEXT_STYLES[cell.style];
-    return document.font(font).fontSize(size).fillColor(color);
-}
-
 // Typed line breaks could make a row taller than a page.
 function collapseWhitespace(text: string): string {
     return text.replace(/\s+/g, ' ');
@@ -48,9 +43,12 @@ function collapseWhitespace(text: string): string {
 
 function measureRowHeight(document: PdfDocument, row: PdfRow): number {
     const textHeights = row.cells.map((cell) =>
-        applyTextStyle(document, cell).heightOfString(collapseWhitespace(cell.text), {
-            width: getCellWidth(document, row, cell) - 2 * CELL_PADDING,
-        }),
+        applyTextStyle(document, TEXT_STYLES[cell.style]).heightOfString(
+            collapseWhitespace(cell.text),
+            {
+                width: getCellWidth(document, row, cell) - 2 * CELL_PADDING,
+            },
+        ),
     );
     return (row.paddingTop ?? 0) + Math.max(0, ...textHeights) + (row.paddingBottom ?? 0);
 }
@@ -67,7 +65,7 @@ export function drawRowAt(document: PdfDocument, row: PdfRow, top: number): void
     let left = PDF_MARGIN;
     for (const cell of row.cells) {
         const cellWidth = getCellWidth(document, row, cell);
-        applyTextStyle(document, cell).text(
+        applyTextStyle(document, TEXT_STYLES[cell.style]).text(
             collapseWhitespace(cell.text),
             left + CELL_PADDING,
             top + (row.paddingTop ?? 0),

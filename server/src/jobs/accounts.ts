@@ -8,7 +8,7 @@ import type { ServerContext } from '../context';
 import { hashSecret } from '../http/tokens';
 import { buildInviteUrl, generateCode } from '../routes/accounts/codes';
 import {
-    getRoleLabel,
+    getAddresseeLabel,
     SELECT_INVITE_DETAILS,
     type InviteDetails,
 } from '../routes/invites/inviteDetails';
@@ -61,7 +61,7 @@ async function sendInvite(
         buildAccountMail('invite', recipient, {
             schoolName: invite.schoolName,
             personName: invite.personName,
-            roleLabel: getRoleLabel(invite.role, recipient.language),
+            roleLabel: getAddresseeLabel(invite.role, recipient.language),
             expiryDate: formatDate(invite.expiryDate, recipient.language, 'long'),
             code: formatCode(code),
             url: buildInviteUrl(settings.PUBLIC_URL, code),

@@ -39,6 +39,6 @@ const ROLE_LABELS: Record<Role, LocalizedText> = {
 };
 
 /** Returns the label that precedes `personName`. */
-export function getRoleLabel(role: Role, language: Language): string {
+export function getAddresseeLabel(role: Role, language: Language): string {
     return localizeText(ROLE_LABELS[role], language);
 }
