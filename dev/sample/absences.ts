@@ -5,16 +5,17 @@ import {
     type Lesson,
     type Timetable,
 } from '@zvono/contract';
+import { runWithMutedAlerts } from './mutedAlerts';
 import type { SampleClass, SampleContext, SampleSchool } from './types';
 
 const ROLL_HISTORY_DAYS = 10;
 const TAKEN_TODAY_LESSON_COUNT = 2;
 
-type Miss = { lessons: Lesson[]; status: AbsenceStatus };
+type AbsentDay = { lessons: Lesson[]; status: AbsenceStatus };
 type SampleAbsence = { lesson: Lesson; studentId: string; status: AbsenceStatus };
 
 /** `dayIndex` counts school days back from the latest one before today. */
-function planChildMiss(lessons: Lesson[], dayIndex: number): Miss | undefined {
+function planChildAbsence(lessons: Lesson[], dayIndex: number): AbsentDay | undefined {
     if (dayIndex === 0) return { lessons: lessons.slice(-2), status: 'pending' };
     if (dayIndex === 2) return { lessons: lessons.slice(0, 1), status: 'pending' };
     if (dayIndex % 90 === 8) return { lessons: lessons.slice(0, 1), status: 'unexcused' };
@@ -23,11 +24,11 @@ function planChildMiss(lessons: Lesson[], dayIndex: number): Miss | undefined {
     return undefined;
 }
 
-function planClassmateMiss(
+function planClassmateAbsence(
     lessons: Lesson[],
     dayIndex: number,
     studentIndex: number,
-): Miss | undefined {
+): AbsentDay | undefined {
     if (studentIndex === 3 && dayIndex < 3) return { lessons, status: 'pending' };
     if (dayIndex < 3) return undefined;
     const dayOffset = dayIndex + studentIndex * 17;
@@ -60,14 +61,16 @@ function planAbsences(
                     ? lesson.studentId === studentId
                     : rosters.get(lesson.subjectId)?.includes(studentId),
             );
-            const miss =
+            const absentDay =
                 studentId === childId
-                    ? planChildMiss(lessons, dayIndex)
-                    : planClassmateMiss(lessons, dayIndex, studentIndex);
-            if (!miss) return [];
+                    ? planChildAbsence(lessons, dayIndex)
+                    : planClassmateAbsence(lessons, dayIndex, studentIndex);
+            if (!absentDay) return [];
             const status =
-                miss.status === 'pending' && !schoolClass.year.isCurrent ? 'excused' : miss.status;
-            return miss.lessons.map((lesson) => ({ lesson, studentId, status }));
+                absentDay.status === 'pending' && !schoolClass.year.isCurrent
+                    ? 'excused'
+                    : absentDay.status;
+            return absentDay.lessons.map((lesson) => ({ lesson, studentId, status }));
         }),
     );
 }
@@ -123,9 +126,9 @@ async function seedClass(
     // The child is the first student and the latest day comes first.
     const alerted = absences.splice(0, schoolClass === school.classes[0] ? 1 : 0);
 
-    await transaction.queryRows('select mute_alerts()');
-    await insertAbsences(context, schoolClass, absences);
-    await transaction.queryRows("set local zvono.alerts_muted = 'off'");
+    await runWithMutedAlerts(transaction, async () => {
+        await insertAbsences(context, schoolClass, absences);
+    });
     await insertAbsences(context, schoolClass, alerted);
 
     await insertRollCalls(context, school.id, [

@@ -1,5 +1,6 @@
 import { addDays, type Attachment, type ClockTime, type ParticipantRole } from '@zvono/contract';
 import { insertRow } from '../../server/src/db/rows';
+import { runWithMutedAlerts } from './mutedAlerts';
 import type { SeedContext } from './types';
 
 export type SampleParticipant = { role: ParticipantRole; profileId: string; staffId?: string };
@@ -41,20 +42,21 @@ export async function insertConversation(
 
     for (const { from, daysAgo, time, body, attachment, isUnread } of messages) {
         const recipient = from === 'family' ? teacher : family;
-        if (!isUnread) await transaction.queryRows('select mute_alerts()');
-        await transaction.queryRows(
-            `insert into messages (conversation_id, sender_id, body, attachments, read_by, sent_at)
+        const insertMessage = async (): Promise<void> => {
+            await transaction.queryRows(
+                `insert into messages (conversation_id, sender_id, body, attachments, read_by, sent_at)
              values ($1, $2, $3, $4, $5, least(now(), $6::timestamp at time zone 'Europe/Sarajevo'))`,
-            [
-                conversationId,
-                participants[from].profileId,
-                body,
-                JSON.stringify(attachment ? [attachment] : []),
-                isUnread ? [] : [recipient.profileId],
-                `${addDays(today, -daysAgo)} ${time}`,
-            ],
-        );
-        await transaction.queryRows("set local zvono.alerts_muted = 'off'");
+                [
+                    conversationId,
+                    participants[from].profileId,
+                    body,
+                    JSON.stringify(attachment ? [attachment] : []),
+                    isUnread ? [] : [recipient.profileId],
+                    `${addDays(today, -daysAgo)} ${time}`,
+                ],
+            );
+        };
+        await (isUnread ? insertMessage() : runWithMutedAlerts(transaction, insertMessage));
         if (attachment) {
             await transaction.queryRows('insert into conversation_files values ($1, $2)', [
                 attachment.fileId,

@@ -9,6 +9,7 @@ import {
 } from '@zvono/contract';
 import { insertRow, type RowValues } from '../../server/src/db/rows';
 import type { Transaction } from '../../server/src/db/transaction';
+import { runWithMutedAlerts } from './mutedAlerts';
 import {
     AFTERNOON_PERIODS,
     GRAMMAR_WEEK,
@@ -161,22 +162,20 @@ async function insertLessonChanges({
 
 export async function seedTimetable(context: SampleContext): Promise<void> {
     const { transaction, grammarSchool, musicSchool } = context;
-    await transaction.queryRows('select mute_alerts()');
+    await runWithMutedAlerts(transaction, async () => {
+        await insertShifts(transaction, grammarSchool.id, grammarSchool.classes[1].id);
+        await insertWeek(transaction, grammarSchool.previousClass, GRAMMAR_WEEK, 0);
+        for (const [classIndex, schoolClass] of grammarSchool.classes.entries()) {
+            await insertWeek(transaction, schoolClass, GRAMMAR_WEEK, classIndex);
+        }
+        await insertDayExceptions(context, grammarSchool.id);
 
-    await insertShifts(transaction, grammarSchool.id, grammarSchool.classes[1].id);
-    await insertWeek(transaction, grammarSchool.previousClass, GRAMMAR_WEEK, 0);
-    for (const [classIndex, schoolClass] of grammarSchool.classes.entries()) {
-        await insertWeek(transaction, schoolClass, GRAMMAR_WEEK, classIndex);
-    }
-    await insertDayExceptions(context, grammarSchool.id);
-
-    await insertShifts(transaction, musicSchool.id, musicSchool.classes[0].id);
-    for (const schoolClass of [musicSchool.previousClass, ...musicSchool.classes]) {
-        await insertWeek(transaction, schoolClass, MUSIC_WEEK, 0);
-        await insertIndividualLessons(transaction, schoolClass);
-    }
-    await insertDayExceptions(context, musicSchool.id);
-
-    await transaction.queryRows("set local zvono.alerts_muted = 'off'");
+        await insertShifts(transaction, musicSchool.id, musicSchool.classes[0].id);
+        for (const schoolClass of [musicSchool.previousClass, ...musicSchool.classes]) {
+            await insertWeek(transaction, schoolClass, MUSIC_WEEK, 0);
+            await insertIndividualLessons(transaction, schoolClass);
+        }
+        await insertDayExceptions(context, musicSchool.id);
+    });
     await insertLessonChanges(context);
 }
