@@ -7,9 +7,9 @@ import AppText from '@/components/ui/AppText';
 import IconWell from '@/components/ui/IconWell';
 import { useFormat } from '@/src/i18n/useFormat';
 
-type Props = { document: Omit<Attachment, 'fileId'>; onNavy?: boolean; isLoading?: boolean };
+type Props = { document: Omit<Attachment, 'fileId'>; onHero?: boolean; isLoading?: boolean };
 
-export default function DocumentSummary({ document, onNavy, isLoading }: Props): ReactNode {
+export default function DocumentSummary({ document, onHero, isLoading }: Props): ReactNode {
     const { t } = useTranslation();
     const { language } = useFormat();
     const isPdf = document.mime === 'application/pdf';
@@ -20,10 +20,10 @@ export default function DocumentSummary({ document, onNavy, isLoading }: Props):
                 tone={isPdf ? 'danger' : 'info'}
             />
             <View style={styles.shrink}>
-                <AppText variant="strong" color={onNavy ? 'heroText' : 'text'} numberOfLines={2}>
+                <AppText variant="strong" color={onHero ? 'heroText' : 'text'} numberOfLines={2}>
                     {document.name}
                 </AppText>
-                <AppText variant="caption" color={onNavy ? 'heroMuted' : 'muted'}>
+                <AppText variant="caption" color={onHero ? 'heroMuted' : 'muted'}>
                     {isLoading ? t('common.loading') : formatFileSize(document.size, language)}
                 </AppText>
             </View>

@@ -3,7 +3,7 @@ import { accountStorage } from './accountStorage';
 import type { AttachmentStorage } from './attachmentStorageTypes';
 
 // Files are too large for sessionStorage, and Cache Storage outlives the tab. So they are encrypted
-// with a key kept in accountStorage, which is gone when a tab that is not kept signed in closes.
+// with a key kept in accountStorage, which is cleared when a tab that is not kept signed in closes.
 const CONFIG_KEY = 'attachmentStorage';
 const TAB_CACHE_PREFIX = 'zvono.tab-attachments';
 const PERSISTENT_CACHE_NAME = 'zvono.attachments';

@@ -2,7 +2,7 @@
 export type AttachmentStorage = {
     /** Copies the file at `uri` and returns its storage key. */
     storeFile: (uri: string) => Promise<string>;
-    /** Rejects with the attachment_missing refusal when the file is gone. */
+    /** Rejects with the attachment_missing refusal when the file does not exist. */
     getFileUri: (storageKey: string) => Promise<string>;
     deleteFile: (storageKey: string) => Promise<void>;
     /** Deletes the stored files and any cached photos. */

@@ -118,7 +118,7 @@ export function sendFrameRequest(
         const timeoutTimer = setTimeout(settleRequest, RESPONSE_TIMEOUT_MS);
         const unsubscribe = subscribeToFrames((frame) => {
             if (frame.clientId === request.clientId) settleRequest(frame);
-            // Either frame means that the socket that carried the request is gone.
+            // Either frame means that the socket that carried the request has closed.
             else if (frame.type === 'disconnected' || frame.type === 'ready') settleRequest();
         });
 

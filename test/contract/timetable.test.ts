@@ -228,7 +228,7 @@ describe('clashes', () => {
         ).toMatchObject([{ kind: 'student', name: 'Ana' }]);
     });
 
-    test('individual lessons of different pupils do not clash', () => {
+    test('individual lessons of different students do not clash', () => {
         const timetable = buildMondayTimetable({
             slots: [buildSlot({ studentId: 'ana', studentName: 'Ana' })],
         });

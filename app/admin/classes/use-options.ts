@@ -3,7 +3,7 @@ import type { Option } from '@/components/ui/option';
 import { useClasses, useStaff, useYears } from '@/hooks/use-school';
 import { joinDetails } from '@/src/utils/text';
 
-/** The active teachers after an option for nobody. `assignedId` is offered whatever its role. */
+/** The active teachers after a null option. `assignedId` is offered whatever its role. */
 export function useTeacherOptions(
     noneLabel: string,
     assignedId?: string | null,

@@ -61,7 +61,7 @@ function EnrolmentRow({ enrolment }: { enrolment: StudentEnrolment }): ReactNode
     );
 }
 
-function StudentProfile({ student, onOpenForm }: ProfileProps): ReactNode {
+function StudentSummary({ student, onOpenForm }: ProfileProps): ReactNode {
     const { t } = useTranslation();
     const { formatDate } = useFormat();
     const facts = [
@@ -125,7 +125,7 @@ export default function StudentDetailScreen(): ReactNode {
                 {(student) => (
                     <>
                         <SplitColumns
-                            first={<StudentProfile student={student} onOpenForm={setOpenForm} />}
+                            first={<StudentSummary student={student} onOpenForm={setOpenForm} />}
                             second={
                                 <>
                                     <PersonAccess studentId={studentId} />

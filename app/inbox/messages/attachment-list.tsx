@@ -16,9 +16,9 @@ import { showError } from '@/src/utils/toast';
 import { useAsyncAction } from '@/src/utils/useAsyncAction';
 import { useIsOffline } from '@/src/utils/useIsOffline';
 
-type ItemProps<Item> = { attachment: Item; onNavy?: boolean };
+type ItemProps<Item> = { attachment: Item; onHero?: boolean };
 
-function PhotoTile({ attachment, onNavy }: ItemProps<Attachment | QueuedAttachment>): ReactNode {
+function PhotoTile({ attachment, onHero }: ItemProps<Attachment | QueuedAttachment>): ReactNode {
     const { t } = useTranslation();
     const colors = useColors();
     const source = usePhotoSource(attachment);
@@ -32,10 +32,10 @@ function PhotoTile({ attachment, onNavy }: ItemProps<Attachment | QueuedAttachme
                 onPress={() => setIsOpen(true)}
                 style={[
                     styles.photo,
-                    { backgroundColor: onNavy ? colors.heroControl : colors.well },
+                    { backgroundColor: onHero ? colors.heroControl : colors.well },
                 ]}
             >
-                <Icon name="image-outline" size={36} color={onNavy ? 'heroText' : 'accent'} />
+                <Icon name="image-outline" size={36} color={onHero ? 'heroText' : 'accent'} />
                 {/* A photo that failed offline is mounted again, and so retried, once back online. */}
                 {hasFailed && isOffline ? null : (
                     <Image
@@ -62,7 +62,7 @@ function PhotoTile({ attachment, onNavy }: ItemProps<Attachment | QueuedAttachme
     );
 }
 
-function DocumentButton({ attachment, onNavy }: ItemProps<Attachment>): ReactNode {
+function DocumentButton({ attachment, onHero }: ItemProps<Attachment>): ReactNode {
     const { t } = useTranslation();
     const { run, isPending } = useAsyncAction(() => downloadAttachment(attachment), showError);
     return (
@@ -71,14 +71,14 @@ function DocumentButton({ attachment, onNavy }: ItemProps<Attachment>): ReactNod
             onPress={run}
             style={styles.document}
         >
-            <DocumentSummary document={attachment} onNavy={onNavy} isLoading={isPending} />
+            <DocumentSummary document={attachment} onHero={onHero} isLoading={isPending} />
         </Touchable>
     );
 }
 
-type Props = { attachments: (Attachment | QueuedAttachment)[]; onNavy?: boolean };
+type Props = { attachments: (Attachment | QueuedAttachment)[]; onHero?: boolean };
 
-export default function AttachmentList({ attachments, onNavy }: Props): ReactNode {
+export default function AttachmentList({ attachments, onHero }: Props): ReactNode {
     const photos = attachments.filter(({ mime }) => isImageMime(mime));
     const documents = attachments.filter(({ mime }) => !isImageMime(mime));
     return (
@@ -86,15 +86,15 @@ export default function AttachmentList({ attachments, onNavy }: Props): ReactNod
             {photos.length > 0 ? (
                 <Row wrap gap="xxs" style={styles.photos}>
                     {photos.map((photo, index) => (
-                        <PhotoTile key={index} attachment={photo} onNavy={onNavy} />
+                        <PhotoTile key={index} attachment={photo} onHero={onHero} />
                     ))}
                 </Row>
             ) : null}
             {documents.map((document, index) =>
                 'storageKey' in document ? (
-                    <DocumentSummary key={index} document={document} onNavy={onNavy} />
+                    <DocumentSummary key={index} document={document} onHero={onHero} />
                 ) : (
-                    <DocumentButton key={index} attachment={document} onNavy={onNavy} />
+                    <DocumentButton key={index} attachment={document} onHero={onHero} />
                 ),
             )}
         </>

@@ -26,7 +26,7 @@ export default function MessageRow({ message, participants = [] }: Props): React
                 status={message.failure ? 'failed' : 'sending'}
                 footer={<DeliveryDetails message={message} />}
             >
-                <AttachmentList onNavy attachments={message.attachments} />
+                <AttachmentList onHero attachments={message.attachments} />
                 {message.target.kind === 'excuse' ? (
                     <ExcusePill period={message.target.period} />
                 ) : null}
@@ -50,7 +50,7 @@ export default function MessageRow({ message, participants = [] }: Props): React
             time={getSchoolClock(timeZone, message.sentAt).time}
             status={isOwn ? status : undefined}
         >
-            <AttachmentList onNavy={isOwn} attachments={message.attachments} />
+            <AttachmentList onHero={isOwn} attachments={message.attachments} />
             {message.excuse ? <ExcusePill period={message.excuse} /> : null}
         </MessageBubble>
     );

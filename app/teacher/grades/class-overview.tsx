@@ -17,7 +17,7 @@ import Page from '../../shell/page';
 import ManagedClassPage, { type ManagedClassProps } from '../managed-class-page';
 import { useFinalPeriod } from './use-final-period';
 
-function OverviewContent({ classGrades }: { classGrades: ClassGrades }): ReactNode {
+function ClassResults({ classGrades }: { classGrades: ClassGrades }): ReactNode {
     const { t } = useTranslation();
     const rows = buildClassOverview(classGrades);
     if (rows.length === 0) return <NoStudentsState />;
@@ -72,7 +72,7 @@ function OverviewPage({ schoolClass, classPicker }: ManagedClassProps): ReactNod
             }
         >
             <QueryView query={query}>
-                {(classGrades) => <OverviewContent classGrades={classGrades} />}
+                {(classGrades) => <ClassResults classGrades={classGrades} />}
             </QueryView>
         </Page>
     );

@@ -1,7 +1,7 @@
 import type { ServerContext } from '../context';
 import type { JobTable } from './job';
 
-/** Deletes the content first, so that a failure leaves a row for the next sweep to find. */
+/** Deletes the content first, so that a failure leaves a row for the next cleanup job to find. */
 export async function deleteUpload(
     { fileStore, ownerPool }: ServerContext,
     fileId: string,

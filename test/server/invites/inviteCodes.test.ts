@@ -200,7 +200,7 @@ describe('printing slips', () => {
 test.each([
     ['29 days', 1],
     ['31 days', 0],
-])('%s after its expiry, the sweep leaves %i invite', async (age, expectedCount) => {
+])('%s after its expiry, the cleanup job leaves %i invite', async (age, expectedCount) => {
     const id = await insertRow('invite_codes', parentInvite);
     await queryRows('update invite_codes set expires_at = now() - $2::interval where id = $1', [
         id,

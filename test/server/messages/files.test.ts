@@ -198,7 +198,7 @@ describe('attaching', () => {
     });
 });
 
-describe('the sweep', () => {
+describe('the cleanup job', () => {
     test.each([
         ['deletes', 'uploaded', '25 hours', NOTHING_STORED],
         ['deletes', 'uploading', '2 hours', NOTHING_STORED],

@@ -15,7 +15,7 @@ export function registerFilesRoutes(router: Router, context: ServerContext): voi
 
     router.post('/files', async (request, response) => {
         const fileId = randomUUID();
-        // The row comes first: it authenticates the caller and lets the sweep find a cut-off upload.
+        // The row comes first: it authenticates the caller and lets the cleanup job find an aborted upload.
         await db.transact(request, (transaction) =>
             insertRow(transaction, 'files', { id: fileId }),
         );
