@@ -31,7 +31,7 @@ export default function RollLessonChip({ lessons, value, onChange }: Props): Rea
     ];
     return (
         <SelectChip
-            label={t('absences.lesson')}
+            label={t('common.lesson')}
             options={choices.map(({ lessonNo, studentName, description }, index) => ({
                 value: index,
                 label: joinDetails(t('timetable.lessonNo', { lessonNo }), studentName),

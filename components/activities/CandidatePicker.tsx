@@ -25,7 +25,7 @@ export default function CandidatePicker({
     onChange,
 }: Props): ReactNode {
     const { t } = useTranslation();
-    const allClassesLabel = t('activities.allClasses');
+    const allClassesLabel = t('common.allClasses');
     const [search, setSearch] = useState('');
     const [groupLabel, setGroupLabel] = useState<string>(allClassesLabel);
 

@@ -68,7 +68,7 @@ function ChangeRow({ change, authorName, timeZone }: RowProps): ReactNode {
             leading={
                 <IconWell tone="neutral" icon={after ? 'pencil-outline' : 'trash-can-outline'} />
             }
-            title={t(after ? 'grades.corrected' : 'grades.history.deleted')}
+            title={t(after ? 'grades.corrected' : 'common.deleted')}
             trailing={values}
         >
             <AppText variant="caption">{[...descriptions].join(' → ')}</AppText>

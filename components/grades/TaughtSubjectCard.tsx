@@ -26,7 +26,7 @@ export default function TaughtSubjectCard({ subject, onPress }: Props): ReactNod
                 <AppText variant="heading">{name}</AppText>
                 <AppText variant="caption" color="muted">
                     {wholeClass
-                        ? t('classBook.wholeClass')
+                        ? t('common.wholeClass')
                         : joinDetails(
                               t('classBook.group'),
                               t('common.studentCount', { count: studentIds.length }),

@@ -16,7 +16,7 @@ export default function NotificationRow({ item, timeLabel, onPress }: Props): Re
     const unreadDot = (
         <View
             role="img"
-            aria-label={t('notifications.unread')}
+            aria-label={t('common.unread')}
             style={[styles.dot, { backgroundColor: colors.selected }]}
         />
     );

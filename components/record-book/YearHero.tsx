@@ -19,7 +19,7 @@ export default function YearHero({
     return (
         <HeroCard>
             <AppText variant="label" color="gold">
-                {t(yearSuccess ? 'recordBook.overallSuccess' : 'recordBook.overallAverage')}
+                {t(yearSuccess ? 'grades.overallSuccess' : 'grades.overallAverage')}
             </AppText>
             <Row wrap spread>
                 <AppText variant="figure" color="heroText">

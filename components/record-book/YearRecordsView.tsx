@@ -44,18 +44,18 @@ export default function YearRecordsView({ records, isInProgress }: Props): React
                 />
                 {summary.yearSuccess ? (
                     <DetailRow
-                        label={t('recordBook.overallAverage')}
+                        label={t('grades.overallAverage')}
                         value={formatAverage(summary.overallAverage, language)}
                     />
                 ) : null}
             </ListCard>
-            <Section title={t('recordBook.finalGrades')}>
+            <Section title={t('classBook.finals.title')}>
                 <FinalGradeTable subjects={summary.subjects} />
             </Section>
             <Section title={t('absences.title')}>
                 <TotalsTiles totals={absences} />
             </Section>
-            <Section title={t('recordBook.behaviour')}>
+            <Section title={t('conduct.behaviour')}>
                 <ListCard>
                     {TERMS.map((term) => (
                         <DetailRow
@@ -67,7 +67,7 @@ export default function YearRecordsView({ records, isInProgress }: Props): React
                 </ListCard>
             </Section>
             {commendations.length > 0 ? (
-                <Section title={t('recordBook.commendations')}>
+                <Section title={t('conduct.commendations')}>
                     <ListCard>
                         {commendations.map(({ id, value, reason, date }) => (
                             <ListRow

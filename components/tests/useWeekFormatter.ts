@@ -9,8 +9,8 @@ export function useWeekFormatter(today: IsoDate): (date: IsoDate) => string {
     const currentWeekStart = getWeekStart(today);
     return (date) => {
         const weekStart = getWeekStart(date);
-        if (weekStart === currentWeekStart) return t('tests.thisWeek');
-        if (weekStart === addDays(currentWeekStart, 7)) return t('tests.nextWeek');
+        if (weekStart === currentWeekStart) return t('timetable.thisWeek');
+        if (weekStart === addDays(currentWeekStart, 7)) return t('timetable.nextWeek');
         return `${formatDate(weekStart)} – ${formatDate(addDays(weekStart, 6))}`;
     };
 }

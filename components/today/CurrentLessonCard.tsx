@@ -55,7 +55,7 @@ export default function CurrentLessonCard(props: DayLessonProps): ReactNode {
                     <Button
                         variant={rollCall ? 'primary' : 'secondary'}
                         icon="notebook-edit-outline"
-                        label={t('today.grades')}
+                        label={t('grades.title')}
                         onPress={onOpenGrades}
                         style={styles.button}
                     />

@@ -17,7 +17,7 @@ export default function ExpandableSection<Item>({
     const [isExpanded, setIsExpanded] = useState(false);
     if (items.length === 0) return null;
     const toggle = {
-        label: t(isExpanded ? 'setup.overview.showFewer' : 'common.seeAll'),
+        label: t(isExpanded ? 'common.showFewer' : 'common.seeAll'),
         onPress: () => setIsExpanded(!isExpanded),
     };
     return (

@@ -58,7 +58,7 @@ function ExportList({
                     icon="account-group-outline"
                     label={t('common.class')}
                     options={[
-                        { value: null, label: t('classBook.exports.allClasses') },
+                        { value: null, label: t('common.allClasses') },
                         ...listNameOptions(yearClasses),
                     ]}
                     value={schoolClass?.id ?? null}

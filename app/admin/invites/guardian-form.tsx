@@ -32,7 +32,7 @@ export default function GuardianForm({ person, invitee, onClose }: Props): React
             <TextField
                 control={form.control}
                 name="fullName"
-                label={t('invites.fullName')}
+                label={t('common.fullName')}
                 autoCapitalize="words"
                 autoComplete="off"
             />

@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import InviteStatusPill from '@/components/invites/InviteStatusPill';
 import JoinProgressCard from '@/components/invites/JoinProgressCard';
-import Sheet from '@/components/layout/Sheet';
 import RecordList from '@/components/layout/RecordList';
 import type { RecordView } from '@/components/layout/RecordRow';
+import Sheet from '@/components/layout/Sheet';
 import Avatar from '@/components/ui/Avatar';
 import Banner from '@/components/ui/Banner';
 import { useActiveStaff } from '@/hooks/use-session';
@@ -54,7 +54,7 @@ export default function InviteRoster({ group, people }: Props): ReactNode {
     const view: RecordView<PersonInvitees> = {
         columns: [
             {
-                title: t(group === 'staff' ? 'invites.fullName' : 'common.student'),
+                title: t(group === 'staff' ? 'common.fullName' : 'common.student'),
                 flex: 1.3,
                 renderCell: (person) => person.fullName,
             },

@@ -21,7 +21,7 @@ export default function MailInviteForm({ invite, email, ...sheet }: Props): Reac
         <FormSheet
             {...sheet}
             form={form}
-            submitLabel={t('invites.send')}
+            submitLabel={t('common.send')}
             successMessage={t('invites.sent', { count: 1 })}
             onSubmit={(recipient) => sendInvites([{ ...invite, ...recipient }])}
         >

@@ -66,7 +66,7 @@ function StudentSummary({ student, onOpenForm }: ProfileProps): ReactNode {
     const { formatDate } = useFormat();
     const facts = [
         { label: t('setup.students.studentNo'), value: student.studentNo },
-        { label: t('setup.students.birthDate'), value: formatDate(student.birthDate, 'long') },
+        { label: t('common.birthDate'), value: formatDate(student.birthDate, 'long') },
         { label: t('setup.students.programme'), value: student.programme },
     ];
     return (
@@ -79,7 +79,7 @@ function StudentSummary({ student, onOpenForm }: ProfileProps): ReactNode {
             <ListCard>
                 <ListRow
                     leading={<IconWell icon="card-account-details-outline" />}
-                    title={t('setup.students.recordBook')}
+                    title={t('recordBook.title')}
                     subtitle={t('setup.students.recordBookHint')}
                     onPress={() => openScreen('StudentRecordBook', { studentId: student.id })}
                 />

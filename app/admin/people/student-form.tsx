@@ -53,7 +53,7 @@ export default function StudentForm({ studentId, initialValues, onClose }: Props
                 name="birthDate"
                 mode="date"
                 maxDate={today}
-                label={t('setup.students.birthDate')}
+                label={t('common.birthDate')}
             />
             {studentId ? null : (
                 <SelectField

@@ -27,7 +27,7 @@ export function useStudentView(): RecordView<Student> {
             { title: t('common.class'), flex: 0.8, renderCell: renderClassPill },
             { title: t('setup.students.studentNo'), renderCell: (student) => student.studentNo },
             {
-                title: t('setup.students.birthDate'),
+                title: t('common.birthDate'),
                 renderCell: (student) => formatDate(student.birthDate, 'numeric'),
             },
             {

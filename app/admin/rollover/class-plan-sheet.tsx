@@ -36,7 +36,7 @@ function NextClassNameForm({ name, onSubmit, onClose }: NameFormProps): ReactNod
             <TextField
                 control={form.control}
                 name="name"
-                label={t('rollover.className')}
+                label={t('setup.classes.name')}
                 autoCorrect={false}
             />
         </FormSheet>

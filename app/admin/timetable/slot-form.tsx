@@ -178,7 +178,7 @@ export default function SlotForm(props: Props): ReactNode {
                             label: t(
                                 subject?.wholeClass === false
                                     ? 'timetableSetup.editor.wholeGroup'
-                                    : 'timetableSetup.editor.wholeClass',
+                                    : 'common.wholeClass',
                             ),
                         },
                         ...students.map(({ id, fullName }) => ({
@@ -194,13 +194,13 @@ export default function SlotForm(props: Props): ReactNode {
                     <SelectField
                         control={control}
                         name="weekday"
-                        label={t('timetableSetup.editor.day')}
+                        label={t('common.day')}
                         options={listWeekdayOptions(SCHOOL_WEEKDAYS, language)}
                     />
                     <SelectField
                         control={control}
                         name="lessonNo"
-                        label={t('timetableSetup.editor.lesson')}
+                        label={t('common.lesson')}
                         options={LESSON_NUMBERS.map((value) => ({
                             value,
                             label: t('timetable.lessonNo', { lessonNo: value }),

@@ -31,7 +31,7 @@ function AverageTile(): ReactNode {
     );
     return (
         <StatTile
-            label={t('home.average')}
+            label={t('grades.average')}
             value={formatAverage(average, language)}
             onPress={() => openScreen('Grades')}
         />
@@ -43,7 +43,7 @@ function UnexcusedTile(): ReactNode {
     const count = mapQuery(useStudentAbsences(), countAbsences).data?.unexcused;
     return (
         <StatTile
-            label={t('home.unexcused')}
+            label={t('absences.totals.unexcused')}
             value={count ?? '–'}
             tone={count ? 'danger' : undefined}
             onPress={() => openScreen('Absences', count ? { status: 'unexcused' } : undefined)}

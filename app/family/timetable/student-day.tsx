@@ -53,7 +53,7 @@ export default function StudentDay({ timetable, date, tests, activities }: Props
             icon: ACTIVITY_STYLES[meeting.category].icon,
             title: meeting.name,
             subtitle: joinDetails(
-                t('timetable.activity'),
+                t('activities.activity'),
                 formatRoom(t, meeting.room),
                 meeting.leaderName,
             ),

@@ -65,7 +65,7 @@ export default function InboxList(): ReactNode {
                     label={t('notifications.filter')}
                     options={[
                         { value: undefined, label: t('common.all') },
-                        { value: true, label: t('notifications.unread') },
+                        { value: true, label: t('common.unread') },
                     ]}
                     value={filter.unread}
                     onChange={(unread) => setFilter({ ...filter, unread })}
@@ -88,11 +88,7 @@ export default function InboxList(): ReactNode {
                     <AppText variant="strong">
                         {t('common.newCount', { total: unreadCount })}
                     </AppText>
-                    <Button
-                        variant="text"
-                        label={t('notifications.markAllRead')}
-                        onPress={markAllRead}
-                    />
+                    <Button variant="text" label={t('common.markAllRead')} onPress={markAllRead} />
                 </Row>
             ) : null}
         </>

@@ -78,10 +78,7 @@ export default function CalendarPage({ query, classes, editableKind }: Props): R
                 <Row>
                     <SelectChip
                         label={t('common.class')}
-                        options={[
-                            { value: null, label: t('calendar.allClasses') },
-                            ...classOptions,
-                        ]}
+                        options={[{ value: null, label: t('common.allClasses') }, ...classOptions]}
                         value={classId}
                         onChange={setClassId}
                     />

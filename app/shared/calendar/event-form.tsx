@@ -92,7 +92,7 @@ export default function EventForm({
                     control={control}
                     name="classId"
                     label={t('calendar.audience')}
-                    options={[{ value: null, label: t('calendar.wholeSchool') }, ...classOptions]}
+                    options={[{ value: null, label: t('common.wholeSchool') }, ...classOptions]}
                 />
             ) : null}
             <DateTimeField

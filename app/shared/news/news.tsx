@@ -25,7 +25,7 @@ function NewsList({ items, onEndReached }: ListProps): ReactNode {
     const [latest, ...earlier] = items;
     const newIds = items.filter((item) => item.isNew).map((item) => item.id);
     const markAllAction = {
-        label: t('news.markAllRead'),
+        label: t('common.markAllRead'),
         onPress: () => markNewsItemsRead(newIds).catch(showError),
     };
 

@@ -32,7 +32,7 @@ export default function RecordBookView({ book, onOpenYear }: Props): ReactNode {
             <IdentityCard book={book} />
             <ListCard>
                 <DetailRow
-                    label={t('recordBook.birthDate')}
+                    label={t('common.birthDate')}
                     value={formatDate(book.birthDate, 'long')}
                 />
                 <DetailRow

@@ -70,7 +70,7 @@ export default function ActivityForm({ activity, onClose }: Props): ReactNode {
             <SelectField
                 control={control}
                 name="category"
-                label={t('activities.fields.category')}
+                label={t('common.kind')}
                 options={ACTIVITY_CATEGORIES.map((value) => ({
                     value,
                     label: t(`activities.categories.${value}`),

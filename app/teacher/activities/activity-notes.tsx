@@ -36,7 +36,7 @@ function NoteForm({ activityId, note, onClose }: FormProps): ReactNode {
             <ChoiceField
                 control={control}
                 name="kind"
-                label={t('activities.fields.category')}
+                label={t('common.kind')}
                 options={ACTIVITY_NOTE_KINDS.map((value) => ({
                     value,
                     label: t(`activities.notes.kinds.${value}`),

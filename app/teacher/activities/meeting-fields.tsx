@@ -38,7 +38,7 @@ export default function MeetingFields({ control }: Props): ReactNode {
                             <SelectField
                                 control={control}
                                 name={`meetings.${index}.weekday`}
-                                label={t('activities.fields.weekday')}
+                                label={t('common.day')}
                                 options={weekdayOptions}
                             />
                         </Column>

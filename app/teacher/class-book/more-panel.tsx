@@ -23,7 +23,7 @@ export default function MorePanel({ subject, frame }: ClassBookPanelProps): Reac
                     />
                     <MenuTile
                         icon="book-open-page-variant-outline"
-                        title={t('classBook.links.reading')}
+                        title={t('reading.title')}
                         subtitle={t('classBook.links.readingHint')}
                         onPress={() => openScreen('SubjectReading', params)}
                     />

@@ -25,7 +25,7 @@ export default function SubjectList({ subjects }: Props): ReactNode {
                     }
                     title={name}
                     subtitle={joinDetails(
-                        teacherName ?? t('classBook.noTeacher'),
+                        teacherName ?? t('common.noTeacher'),
                         !wholeClass && t('classBook.group'),
                     )}
                     onPress={() => openScreen('SubjectBook', { subjectId: id })}

@@ -84,9 +84,9 @@ export default function ConductNoteForm({ note, students, year, onClose }: Props
                         label={t('common.student')}
                         options={listStudentOptions(students)}
                     />
-                    <FieldFrame label={t('conduct.kind')}>
+                    <FieldFrame label={t('common.kind')}>
                         <ChipGroup
-                            label={t('conduct.kind')}
+                            label={t('common.kind')}
                             options={NOTE_KINDS.map((noteKind) => ({
                                 value: noteKind,
                                 label: localizeText(CONDUCT_KIND_LABELS[noteKind], language),

@@ -34,7 +34,7 @@ export default function AssessmentChips({ year, value, onChange }: Props): React
         <>
             <Row wrap>
                 <SelectChip
-                    label={t('classBook.entry.kind')}
+                    label={t('common.kind')}
                     options={kindOptions}
                     value={value.kind}
                     onChange={(kind) => onChange({ kind })}

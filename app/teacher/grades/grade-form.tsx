@@ -81,7 +81,7 @@ export default function GradeForm({
             <ChoiceField
                 control={control}
                 name="kind"
-                label={t('classBook.entry.kind')}
+                label={t('common.kind')}
                 options={kindOptions}
             />
             <DateTimeField

@@ -41,7 +41,7 @@ export default function ReadingItemForm({ subjectId, item, onClose }: Props): Re
             <ChoiceField
                 control={form.control}
                 name="mandatory"
-                label={t('reading.kind')}
+                label={t('common.kind')}
                 options={[
                     { value: true, label: t('reading.mandatory') },
                     { value: false, label: t('reading.recommended') },

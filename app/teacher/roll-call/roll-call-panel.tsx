@@ -104,7 +104,7 @@ export default function RollCallPanel({
                                     {t('absences.roll.chooseLessonMessage')}
                                 </AppText>
                                 <ChipGroup
-                                    label={t('absences.lesson')}
+                                    label={t('common.lesson')}
                                     options={LESSON_NUMBERS.map((lessonNo) => ({
                                         value: lessonNo,
                                         label: t('timetable.lessonNo', { lessonNo }),

@@ -105,7 +105,7 @@ export default function TestForm({
             <ChoiceField
                 control={form.control}
                 name="kind"
-                label={t('tests.kind')}
+                label={t('common.kind')}
                 options={listLabelOptions(TEST_KIND_LABELS, language)}
             />
             <TextField control={form.control} name="topic" label={t('tests.topic')} />

@@ -26,7 +26,6 @@ export default defineTexts(
             all: 'Corrections and deletions',
             count_one: '{{count}} change',
             count_other: '{{count}} changes',
-            deleted: 'Deleted',
             noteChange: 'Note: {{before}} → {{after}}',
         },
         target: {
@@ -71,7 +70,6 @@ export default defineTexts(
             count_one: '{{count}} измјена',
             count_few: '{{count}} измјене',
             count_other: '{{count}} измјена',
-            deleted: 'Обрисано',
             noteChange: 'Биљешка: {{before}} → {{after}}',
         },
         target: {

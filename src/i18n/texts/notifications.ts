@@ -4,11 +4,9 @@ export default defineTexts(
     {
         inbox: 'Inbox',
         settings: 'Settings',
-        unread: 'Unread',
         filter: 'Show',
         category: 'Category',
         allCategories: 'All categories',
-        markAllRead: 'Mark all as read',
         emptyTitle: 'No notifications yet',
         emptyMessage: 'New grades, absences, messages, tests and news will appear here.',
         noMatchesTitle: 'Nothing here',
@@ -43,11 +41,9 @@ export default defineTexts(
     {
         inbox: 'Примљена',
         settings: 'Подешавања',
-        unread: 'Непрочитано',
         filter: 'Прикажи',
         category: 'Врста',
         allCategories: 'Све врсте',
-        markAllRead: 'Означи све као прочитано',
         emptyTitle: 'Још нема обавјештења',
         emptyMessage: 'Овдје ће стизати нове оцјене, изостанци, поруке, провјере и вијести.',
         noMatchesTitle: 'Овдје нема ничега',

@@ -23,7 +23,6 @@ export default defineTexts(
         edit: 'Edit the title',
         bookTitle: 'Title',
         author: 'Author',
-        kind: 'Kind',
         deleteMessage: "The title is removed from the list, together with the students' ticks.",
     },
     {
@@ -49,7 +48,6 @@ export default defineTexts(
         edit: 'Измијени наслов',
         bookTitle: 'Наслов',
         author: 'Аутор',
-        kind: 'Врста лектире',
         deleteMessage: 'Наслов се уклања са списка, заједно са ознакама ученика.',
     },
 );

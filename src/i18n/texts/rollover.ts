@@ -26,7 +26,6 @@ export default defineTexts(
         failingGrade: 'Has a final grade of 1',
         becomes: 'Becomes {{name}}',
         nextClass: 'Next year’s class',
-        className: 'Class name',
         planUpdated: 'Plan updated',
         preview: 'Preview',
         stillRunning:
@@ -77,7 +76,6 @@ export default defineTexts(
         failingGrade: 'Има закључену јединицу',
         becomes: 'Постаје {{name}}',
         nextClass: 'Одјељење у новој години',
-        className: 'Назив одјељења',
         planUpdated: 'План је измијењен',
         preview: 'Преглед',
         stillRunning:
