@@ -34,5 +34,5 @@ function defineAlert(title: LocalizedText): AlertTable[string] {
 export const absencesAlerts: AlertTable = {
     absence_new: defineAlert({ en: 'New absence', sr: 'Нови изостанак' }),
     absence_excused: defineAlert({ en: 'Absence excused', sr: 'Изостанак је оправдан' }),
-    absence_unexcused: defineAlert({ en: 'Absence not excused', sr: 'Изостанак није оправдан' }),
+    absence_unexcused: defineAlert({ en: 'Absence not excused', sr: 'Изостанак је неоправдан' }),
 };

@@ -25,7 +25,7 @@ export const accountsRefusals = {
     },
     email_taken: {
         en: 'This address belongs to an existing account. Use “Forgot your password?” to get back into it.',
-        sr: 'Ова адреса припада постојећем налогу. Приступ му можете вратити преко „Заборавили сте лозинку?“.',
+        sr: 'Ова адреса припада постојећем налогу. Да бисте му поново приступили, изаберите „Заборавили сте лозинку?“.',
     },
     already_linked: {
         field: 'code',

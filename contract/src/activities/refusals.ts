@@ -3,7 +3,7 @@ import type { RefusalTable } from '../core';
 export const activitiesRefusals = {
     list_full: {
         en: 'This list holds at most {{max}} entries. Delete one before adding another.',
-        sr: 'Највећи број ставки на овој листи је {{max}}. Обришите неку прије додавања нове.',
+        sr: 'Највећи број ставки на овом списку је {{max}}. Обришите неку прије додавања нове.',
     },
     activity_archived: {
         en: 'This activity has ended and takes no members.',

@@ -32,7 +32,7 @@ export const coreRefusals = {
     server_error: {
         status: 500,
         en: 'Something went wrong on our side. Please try again.',
-        sr: 'Дошло је до грешке на нашој страни. Покушајте поново.',
+        sr: 'Дошло је до грешке на серверу. Покушајте поново.',
     },
     unavailable: {
         status: 503,
@@ -57,7 +57,7 @@ export const coreRefusals = {
     },
     too_many_items: {
         en: 'At most {{max}} can be saved at once.',
-        sr: 'Одједном се може сачувати највише {{max}}.',
+        sr: 'Највећи број ставки у једном уносу је {{max}}.',
     },
     duplicate: { en: 'This already exists.', sr: 'Ово већ постоји.' },
     in_use: {

@@ -13,7 +13,7 @@ export const timetableRefusals = {
         constraint: 'timetable_slots_times_check',
         field: 'end',
         en: 'A lesson needs a start and a later end.',
-        sr: 'Час мора имати почетак и крај послије њега.',
+        sr: 'Упишите почетак и крај часа. Крај мора бити послије почетка.',
     },
     slot_duplicate: {
         constraint: 'timetable_slots_lesson_key',
@@ -71,7 +71,7 @@ export const timetableRefusals = {
     lesson_already_changed: {
         constraint: 'lesson_changes_lesson_key',
         en: 'This lesson already has a change on that date. Edit that one.',
-        sr: 'За овај час већ постоји измјена тог дана. Уредите постојећу.',
+        sr: 'За овај час већ постоји измјена тог дана. Измијените постојећу.',
     },
     lesson_change_invalid: {
         constraint: 'lesson_changes_effect_check',

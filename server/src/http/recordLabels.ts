@@ -6,7 +6,7 @@ const RECORD_LABELS: Record<string, LocalizedText> = {
     absences: { en: 'absences', sr: 'изостанци' },
     activities: { en: 'activities', sr: 'секције' },
     activity_members: { en: 'activity memberships', sr: 'чланства у секцијама' },
-    activity_notes: { en: 'activity notes', sr: 'биљешке секције' },
+    activity_notes: { en: 'activity notes', sr: 'објаве секције' },
     calendar_events: { en: 'calendar events', sr: 'догађаји у календару' },
     classes: { en: 'classes', sr: 'одјељења' },
     conduct_entries: { en: 'conduct entries', sr: 'записи о владању' },

@@ -42,7 +42,7 @@ export default defineTexts(
         weekCount_one: '{{count}} догађај ове седмице',
         weekCount_few: '{{count}} догађаја ове седмице',
         weekCount_other: '{{count}} догађаја ове седмице',
-        nextEvent: 'Сљедеће: {{date}}',
+        nextEvent: 'Сљедећи: {{date}}',
         kinds: {
             holiday: 'Нема наставе',
             makeUpDay: 'Надокнада',
@@ -52,7 +52,7 @@ export default defineTexts(
         },
         add: { event: 'Додај догађај', reminder: 'Додај подсјетник' },
         new: { event: 'Нови догађај', reminder: 'Нови подсјетник' },
-        edit: { event: 'Измјена догађаја', reminder: 'Измјена подсјетника' },
+        edit: { event: 'Измијени догађај', reminder: 'Измијени подсјетник' },
         reminders: 'Подсјетници',
         notifiesAtStart: 'Апликација на телефону подсјетиће вас у вријеме почетка.',
         notifiesInMorning: 'Апликација на телефону подсјетиће вас тог јутра у {{time}}.',
@@ -70,6 +70,6 @@ export default defineTexts(
         lastDay: 'Посљедњи дан',
         schoolTime: 'По времену школе',
         optional: 'Није обавезно',
-        removeEnd: 'Уклони вријеме краја',
+        removeEnd: 'Уклони вријеме завршетка',
     },
 );

@@ -19,9 +19,9 @@ export default defineTexts(
             finalGradesHint: 'For term 1 and the end of the year',
             readingHint: 'Titles, and who has read them',
             conduct: 'Conduct',
-            conductHint: 'Behaviour, praise and measures',
+            conductHint: 'Behaviour, commendations, measures',
             activities: 'Activities',
-            activitiesHint: 'Who is in which section',
+            activitiesHint: 'Who is in which activity',
             overview: 'Class overview',
             overviewHint: 'Every student in every subject',
             absences: 'Absences',
@@ -52,7 +52,7 @@ export default defineTexts(
             deleteMessage:
                 'It stops counting toward the average. The family still sees it in the history.',
             yearClosed: 'This school year is over, so its grades can only be read.',
-            otherTeacher: "Only this subject's teacher enters its grades.",
+            otherTeacher: 'Only this subject’s teacher enters its grades.',
         },
         finals: {
             title: 'Final grades',
@@ -74,11 +74,11 @@ export default defineTexts(
         exports: {
             title: 'Export',
             tileHint: 'Students, grades, absences',
-            heading: "Your school's data, as spreadsheets",
+            heading: 'Your school’s data, as spreadsheets',
             intro: 'XLSX files that open in Excel and LibreOffice.',
             downloadKind: 'Download: {{name}}',
             privacy:
-                "These files hold children's personal data. Keep them where only the school's staff can open them.",
+                'These files hold children’s personal data. Keep them where only the school’s staff can open them.',
             students: 'Students',
             studentsHint: 'Class, student number, date of birth and programme',
             grades: 'Grades',
@@ -126,7 +126,7 @@ export default defineTexts(
             classAverage: 'Просјек одјељења {{average}}',
             tapHint: 'Додирните име да додате, исправите или обришете једну оцјену.',
             keyboardHint:
-                'Упишите оцјену и притисните Enter; ↑ и ↓ мијењају ученика. За исправку оцјене кликните на име.',
+                'Упишите оцјену и притисните Enter; тастерима ↑ и ↓ крећете се кроз списак. За исправку оцјене кликните на име.',
             saveEmpty: 'Сачувај оцјене',
             save_one: 'Сачувај {{count}} оцјену',
             save_few: 'Сачувај {{count}} оцјене',
@@ -135,7 +135,7 @@ export default defineTexts(
             saved_few: 'Сачуване су {{count}} оцјене',
             saved_other: 'Сачувано је {{count}} оцјена',
             add: 'Додај оцјену',
-            edit: 'Исправка оцјене',
+            edit: 'Исправи оцјену',
             editHint: 'Породица добија обавјештење о исправци и види шта је измијењено.',
             deleteMessage:
                 'Оцјена више неће улазити у просјек. Породица ће је и даље видјети у историји измјена.',
@@ -156,9 +156,9 @@ export default defineTexts(
         overview: {
             download: 'Сачувај као табелу',
             failing: 'Недовољан',
-            failingCount_one: '{{count}} ученик са недовољном',
-            failingCount_few: '{{count}} ученика са недовољном',
-            failingCount_other: '{{count}} ученика са недовољном',
+            failingCount_one: '{{count}} ученик са недовољном оцјеном',
+            failingCount_few: '{{count}} ученика са недовољном оцјеном',
+            failingCount_other: '{{count}} ученика са недовољном оцјеном',
             noneFailing: 'Нема недовољних',
         },
         exports: {

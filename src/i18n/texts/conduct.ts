@@ -30,9 +30,9 @@ export default defineTexts(
             written: 'Written commendation',
             award: 'Award',
             warning: 'Warning',
-            teacherReprimand: "Class teacher's reprimand",
-            councilReprimand: "Class council's reprimand",
-            principalReprimand: "Principal's reprimand",
+            teacherReprimand: 'Class teacher’s reprimand',
+            councilReprimand: 'Class council’s reprimand',
+            principalReprimand: 'Principal’s reprimand',
         },
     },
     {
@@ -51,12 +51,11 @@ export default defineTexts(
         gradedCount: 'Оцијењено {{graded}} од {{total}}',
         gradeRest: 'Осталима упиши примјерно',
         gradeRestTitle: 'Примјерно за све неоцијењене?',
-        gradeRestMessage_one:
-            'Ову оцјену добија {{count}} ученик, а породице ће бити обавијештене.',
+        gradeRestMessage_one: 'Ову оцјену добија {{count}} ученик. Родитељи ће бити обавијештени.',
         gradeRestMessage_few:
-            'Ову оцјену добијају {{count}} ученика, а породице ће бити обавијештене.',
+            'Ову оцјену добијају {{count}} ученика. Родитељи ће бити обавијештени.',
         gradeRestMessage_other:
-            'Ову оцјену добија {{count}} ученика, а породице ће бити обавијештене.',
+            'Ову оцјену добија {{count}} ученика. Родитељи ће бити обавијештени.',
         noStudents: 'Ово одјељење нема ученика',
         add: 'Упиши похвалу или мјеру',
         edit: 'Исправи запис',

@@ -3,7 +3,7 @@ import { defineTexts } from '../defineTexts';
 export default defineTexts(
     { unread: 'Unread', recentGrades: 'Recent grades' },
     {
-        unread: 'Непрочитане',
+        unread: 'Нове поруке',
         recentGrades: 'Најновије оцјене',
     },
 );

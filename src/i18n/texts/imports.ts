@@ -22,7 +22,7 @@ export default defineTexts(
                 'Missing classes are created. Importing again updates students by their number and adds nobody twice.',
             staff: 'Everyone is a teacher unless the role says Administrator. People already on the list are not added twice.',
             subjects:
-                'Import the staff first. For a language group or one teacher’s pupils, list their student numbers.',
+                'Import the staff first. For a language group or one teacher’s students, list their student numbers.',
             timetable:
                 'Import the subjects first. Times come from the bell schedule unless the row has its own. A student number makes it an individual lesson.',
         },
@@ -80,7 +80,7 @@ export default defineTexts(
         },
         hints: {
             students:
-                'Одјељења која недостају биће направљена. Поновни увоз ажурира ученике по броју и никога не додаје двапут.',
+                'Одјељења која недостају биће додата. Поновни увоз ажурира ученике по броју и никога не додаје двапут.',
             staff: 'Сви су наставници, осим ако у улози пише Администратор. Они који су већ на списку не додају се двапут.',
             subjects:
                 'Прво увезите запослене. За језичку групу или класу једног наставника наведите бројеве ученика.',
@@ -114,7 +114,7 @@ export default defineTexts(
             unchanged: 'Без измјена',
             invalid: 'Неисправно',
         },
-        newClasses: 'Чувањем настају и ова одјељења: {{names}}',
+        newClasses: 'Чувањем се додају и ова одјељења: {{names}}',
         fixErrors:
             'Ништа се не чува док сви редови нису исправни. Исправите датотеку и изаберите је поново.',
         nothingToSave: 'Све из ове датотеке је већ сачувано.',

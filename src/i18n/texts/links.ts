@@ -69,7 +69,7 @@ export default defineTexts(
         copied: 'Адреса је копирана',
         share: 'Подијели',
         add: 'Додај линк',
-        edit: 'Измјена линка',
+        edit: 'Измијени линк',
         moveUp: 'Помјери горе: {{title}}',
         moveDown: 'Помјери доље: {{title}}',
         fields: {

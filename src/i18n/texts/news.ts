@@ -43,6 +43,6 @@ export default defineTexts(
         previewHint: 'Овако ће ваш текст изгледати на врху вијести.',
         publish: 'Објави',
         published: 'Објављено',
-        deleteMessage: 'Вијест се уклања са листе и из свих обавјештења.',
+        deleteMessage: 'Вијест се уклања са списка и из свих обавјештења.',
     },
 );

@@ -23,7 +23,7 @@ export default defineTexts(
         edit: 'Edit the title',
         bookTitle: 'Title',
         author: 'Author',
-        deleteMessage: "The title is removed from the list, together with the students' ticks.",
+        deleteMessage: 'The title is removed from the list, together with the students’ ticks.',
     },
     {
         title: 'Лектира',

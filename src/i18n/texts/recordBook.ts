@@ -45,7 +45,7 @@ export default defineTexts(
         restricted: 'Није вам доступно',
         restrictedHint: 'Ову годину могу отворити породица и администратор школе.',
         savePdf: 'Сачувај као PDF',
-        printClass: 'Штампај за цијело одјељење',
+        printClass: 'Одштампај за цијело одјељење',
         printClassHint: 'Један PDF за ову школску годину, сваки ученик на посебном листу.',
         reportMistake: 'Пријави грешку',
         mistakeSubject: 'Грешка у ђачкој књижици',

@@ -72,7 +72,7 @@ export default defineTexts(
             undecided: 'Без одлуке',
         },
         destinations: { promoted: 'У {{name}}', repeated: 'Понавља {{name}}' },
-        undecidedHint: 'Одлучите касније, на примјер послије поправног',
+        undecidedHint: 'Одлучите касније, на примјер послије поправног испита',
         failingGrade: 'Има закључену јединицу',
         becomes: 'Постаје {{name}}',
         nextClass: 'Одјељење у новој години',

@@ -16,7 +16,7 @@ export default defineTexts(
             allRollsTakenHint: 'A lesson appears here when it starts.',
         },
         checklist: {
-            title: 'Set-up checklist',
+            title: 'Setup checklist',
             progress: '{{value}} of {{total}} steps done',
             complete: 'The school is ready',
             show: 'Show steps',
@@ -50,8 +50,7 @@ export default defineTexts(
             startDate: 'First day',
             termSplit: 'Term 2 begins',
             endDate: 'Last day',
-            endDateHint:
-                'After this day the year is closed to edits, so include the make-up exams.',
+            endDateHint: 'After this day the year is closed to edits, so include the resits.',
             status: 'Status',
             statuses: { current: 'Current', upcoming: 'Upcoming', closed: 'Closed' },
             empty: 'No school year yet',
@@ -182,7 +181,7 @@ export default defineTexts(
             hints: {
                 year: 'Датуми и полугодишта',
                 staff: 'Додајте или увезите наставнике',
-                classes: 'Настају и при увозу ученика',
+                classes: 'Додају се и увозом ученика',
                 subjects: 'Ко шта предаје у ком одјељењу',
                 students: 'Једна табела за цијелу школу',
                 timetable: 'Часови по данима и одјељењима',
@@ -198,7 +197,7 @@ export default defineTexts(
             termSplit: 'Почетак другог полугодишта',
             endDate: 'Посљедњи дан',
             endDateHint:
-                'Послије овог дана година се закључава, зато обухватите и поправне испите.',
+                'Послије овог дана година се закључује, зато обухватите и поправне испите.',
             status: 'Статус',
             statuses: { current: 'Текућа', upcoming: 'Предстоји', closed: 'Завршена' },
             empty: 'Још нема школске године',
@@ -219,7 +218,7 @@ export default defineTexts(
             count_other: '{{count}} одјељења',
             lessons: 'Часова седмично',
             emptyHint:
-                'Додајте их једно по једно или увезите ученике, па ће одјељења настати сама.',
+                'Додајте их једно по једно или увезите ученике, па ће одјељења бити додата аутоматски.',
             missing: 'Ово одјељење више не постоји',
         },
         subjects: {
@@ -233,11 +232,11 @@ export default defineTexts(
             roster: 'Ко га похађа',
             wholeClass: 'Цијело одјељење',
             group: 'Група',
-            groupSize: 'Група од {{total}}',
+            groupSize: 'Група ({{total}})',
             members: 'Ученика у групи: {{total}}',
             copy: 'Копирај из другог одјељења',
             copySource: 'Копирај из',
-            copyHint: 'Предмети које одјељење већ има се прескачу. Групе се копирају без ученика.',
+            copyHint: 'Прескачу се предмети које одјељење већ има. Групе се копирају без ученика.',
             copySubmit: 'Копирај предмете',
             empty: 'Још нема предмета',
             emptyHint: 'Додајте предмете овог одјељења или их копирајте из другог.',
@@ -245,9 +244,9 @@ export default defineTexts(
         students: {
             title: 'Ученици',
             add: 'Додај ученика',
-            edit: 'Измијени ученика',
+            edit: 'Измијени податке ученика',
             search: 'Име или број ученика',
-            surname: 'Презиме за азбучни ред',
+            surname: 'Презиме за сортирање',
             surnameHint: 'Ако остане празно, узима се посљедња ријеч имена.',
             studentNo: 'Број ученика',
             programme: 'Смјер',
@@ -264,7 +263,7 @@ export default defineTexts(
             leave: 'Евидентирај испис',
             leaveDate: 'Посљедњи дан у школи',
             leaveHint: 'Ученик се уклања са спискова одјељења. Сви записи остају сачувани.',
-            history: 'Похађана одјељења',
+            history: 'Досадашња одјељења',
             since: 'Од {{date}}',
             endReasons: {
                 current: 'Похађа',
@@ -279,7 +278,7 @@ export default defineTexts(
         staff: {
             title: 'Запослени',
             add: 'Додај запосленог',
-            edit: 'Измијени запосленог',
+            edit: 'Измијени податке запосленог',
             teacherCount_one: '{{count}} наставник',
             teacherCount_few: '{{count}} наставника',
             teacherCount_other: '{{count}} наставника',

@@ -48,8 +48,8 @@ export default defineTexts(
     },
     {
         title: 'Провјере',
-        nextTests: 'Наредне провјере',
-        nextTest: 'Наредна провјера',
+        nextTests: 'Сљедеће провјере',
+        nextTest: 'Сљедећа провјера',
         nextOn: 'Слиједи: {{day}}',
         upcoming: 'Предстојеће',
         past: 'Одржане',

@@ -64,7 +64,7 @@ export default defineTexts(
         lastWeek: 'Прошла седмица',
         thisWeek: 'Ова седмица',
         nextWeek: 'Сљедећа седмица',
-        coveredBy: 'Мијења вас {{name}}',
+        coveredBy: 'Замјењује вас {{name}}',
         insteadOf: 'Иначе предаје {{name}}',
         marks: {
             now: 'Сада',

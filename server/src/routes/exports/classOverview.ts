@@ -25,7 +25,7 @@ const TEXTS = {
     finalGrades: { en: 'Final grades', sr: 'Закључне оцјене' },
     student: { en: 'Student', sr: 'Ученик' },
     overallAverage: { en: 'Overall average', sr: 'Укупан просјек' },
-    failingSubjects: { en: 'Failing in', sr: 'Недовољни предмети' },
+    failingSubjects: { en: 'Failing in', sr: 'Недовољне оцјене' },
     success: { en: 'Overall success', sr: 'Општи успјех' },
 };
 
