@@ -1,10 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import DiscardDialog from '@/components/layout/DiscardDialog';
 import Sheet, { type SheetProps } from '@/components/layout/Sheet';
-import { showSuccess } from '@/src/utils/toast';
+import { showError, showSuccess } from '@/src/utils/toast';
+import { useAsyncAction } from '@/src/utils/useAsyncAction';
+import { useIsOffline } from '@/src/utils/useIsOffline';
 import ConfirmButton from './ConfirmButton';
+import { EnterKeyContext } from './enterKeyContext';
 import FormError from './FormError';
 import SaveButton from './SaveButton';
 import { submitForm } from './submitForm';
@@ -33,6 +37,7 @@ export default function FormSheet<Values extends FieldValues, Output>({
 }: Props<Values, Output>): ReactNode {
     const { t } = useTranslation();
     const { isDirty } = useFormState({ control: form.control });
+    const isOffline = useIsOffline();
     const [isDiscardOpen, setIsDiscardOpen] = useState(false);
 
     async function saveValues(values: Output): Promise<void> {
@@ -47,13 +52,15 @@ export default function FormSheet<Values extends FieldValues, Output>({
         showSuccess(t('common.deleted'));
     }
 
+    // The button and the Enter key share one action, so that they cannot both submit.
+    const submission = useAsyncAction(() => submitForm(form, saveValues), showError);
+    // On a phone the return key only closes the keyboard.
+    const submitsOnEnter = Platform.OS === 'web' && !isOffline;
+
     const footer = (
         <>
             <FormError control={form.control} />
-            <SaveButton
-                label={submitLabel ?? t('common.save')}
-                onPress={() => submitForm(form, saveValues)}
-            />
+            <SaveButton label={submitLabel ?? t('common.save')} onPress={submission.run} />
         </>
     );
     return (
@@ -62,7 +69,9 @@ export default function FormSheet<Values extends FieldValues, Output>({
             footer={footer}
             onClose={isDirty ? () => setIsDiscardOpen(true) : onClose}
         >
-            {children}
+            <EnterKeyContext value={submitsOnEnter ? submission.run : undefined}>
+                {children}
+            </EnterKeyContext>
             {onDelete ? (
                 <ConfirmButton
                     compact

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { EnterKeyContext } from './enterKeyContext';
 import FieldFrame from './FieldFrame';
 import type { FieldProps } from './fieldProps';
 import TextBox, { type TextBoxProps } from './TextBox';
@@ -17,9 +18,11 @@ export default function TextField<Values extends FieldValues, Output>({
         field: { ref, value, onChange, onBlur },
         fieldState: { error },
     } = useController({ control, name });
+    const handleEnterKey = use(EnterKeyContext);
     return (
         <FieldFrame label={props.label} hint={hint} error={error?.message}>
             <TextBox
+                onSubmitEditing={props.multiline ? undefined : handleEnterKey}
                 {...props}
                 ref={ref}
                 value={value ?? ''}
