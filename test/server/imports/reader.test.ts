@@ -209,3 +209,15 @@ test('the template formats student numbers as text', async () => {
     expect(strFromU8(entries['xl/worksheets/sheet1.xml'])).toMatch(/<c r="A900" s="\d+"\/>/);
     expect(strFromU8(entries['xl/styles.xml'])).toMatch(/numFmtId="49"|formatCode="@"/);
 });
+
+test('a number that a cell format pads with zeros is read as it is displayed', async () => {
+    const workbook = await writeXlsxFile([
+        TITLES,
+        [{ value: 42, type: Number, format: '0000' }, 'Iva Lukić', '3.4.2010', 'II-3'],
+        [43, 'Ivan Lukić', '3.4.2010', 'II-3'],
+    ]).toBuffer();
+
+    const { body } = await previewStudents(workbook);
+
+    expect(body.rows.map(({ details }) => details[0])).toEqual(['0042', '43']);
+});

@@ -1,7 +1,8 @@
 import { IMPORT_LIMITS, Refusal } from '@zvono/contract';
-import { strFromU8, unzipSync } from 'fflate';
-// This entry point unzips with fflate, so it reads the same entries that checkWorkbookSize measures.
+import { strFromU8, unzipSync, type Unzipped } from 'fflate';
+// This entry point unzips with fflate, so it reads the same entries that unzipWorkbook measures.
 import readXlsxFile from 'read-excel-file/universal';
+import { applyZeroPadding } from './zeroPadding';
 
 export type Sheet = { name: string; rows: string[][] };
 
@@ -28,7 +29,8 @@ function countPaddedCells(sheetXml: string): number {
     return rowCount + filledRowCount * filledColumnCount;
 }
 
-function checkWorkbookSize(content: Buffer): void {
+/** Refuses a workbook that is too large to read. */
+function unzipWorkbook(content: Buffer): Unzipped {
     let unpackedBytes = 0;
     const entries = unzipSync(content, {
         filter({ size, originalSize }) {
@@ -45,6 +47,12 @@ function checkWorkbookSize(content: Buffer): void {
         .reduce((sum, xml) => sum + countPaddedCells(xml), 0);
     if (cellCount > MAX_CELL_COUNT)
         throw new Refusal('import_table_too_large', { params: IMPORT_LIMITS });
+    return entries;
+}
+
+/** A value that applyZeroPadding gave leading zeros stays text. */
+function parseNumber(text: string): number | string {
+    return /^0\d+$/.test(text) ? text : Number(text);
 }
 
 /** A date cell becomes `YYYY-MM-DD` and a time cell `HH:mm`. */
@@ -57,8 +65,8 @@ function formatCell(value: unknown): string {
 }
 
 export async function readWorkbook(content: Buffer): Promise<Sheet[]> {
-    checkWorkbookSize(content);
-    const sheets = await readXlsxFile(new Uint8Array(content).buffer);
+    const workbook = applyZeroPadding(unzipWorkbook(content)) ?? content;
+    const sheets = await readXlsxFile(new Uint8Array(workbook).buffer, { parseNumber });
     return sheets.map(({ sheet, data }) => ({
         name: sheet,
         rows: data.map((row) => row.map(formatCell)),
