@@ -11,8 +11,8 @@ export const messagesRefusals = {
         sr: 'Овој особи не можете писати у вези са овим учеником.',
     },
     conversation_closed: {
-        en: 'Nobody else is in this conversation any more, so it takes no new messages.',
-        sr: 'У овом разговору више нема других учесника, па слање нових порука није могуће.',
+        en: 'This conversation is closed, so it takes no new messages.',
+        sr: 'Разговор је затворен, па слање нових порука није могуће.',
     },
     class_has_no_parents: {
         en: 'No parent of this class has joined Zvono yet.',
