@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import DiscardDialog from '@/components/layout/DiscardDialog';
 import Sheet, { type SheetProps } from '@/components/layout/Sheet';
-import { showError, showSuccess } from '@/src/utils/toast';
-import { useAsyncAction } from '@/src/utils/useAsyncAction';
+import { showSuccess } from '@/src/utils/toast';
 import { useIsOffline } from '@/src/utils/useIsOffline';
 import ConfirmButton from './ConfirmButton';
 import { EnterKeyContext } from './enterKeyContext';
@@ -36,7 +35,7 @@ export default function FormSheet<Values extends FieldValues, Output>({
     ...titles
 }: Props<Values, Output>): ReactNode {
     const { t } = useTranslation();
-    const { isDirty } = useFormState({ control: form.control });
+    const { isDirty, isSubmitting } = useFormState({ control: form.control });
     const isOffline = useIsOffline();
     const [isDiscardOpen, setIsDiscardOpen] = useState(false);
 
@@ -52,15 +51,17 @@ export default function FormSheet<Values extends FieldValues, Output>({
         showSuccess(t('common.deleted'));
     }
 
-    // The button and the Enter key share one action, so that they cannot both submit.
-    const submission = useAsyncAction(() => submitForm(form, saveValues), showError);
+    async function handleSubmit(): Promise<void> {
+        if (!isSubmitting) await submitForm(form, saveValues);
+    }
+
     // On a phone the return key only closes the keyboard.
     const submitsOnEnter = Platform.OS === 'web' && !isOffline;
 
     const footer = (
         <>
             <FormError control={form.control} />
-            <SaveButton label={submitLabel ?? t('common.save')} onPress={submission.run} />
+            <SaveButton label={submitLabel ?? t('common.save')} onPress={handleSubmit} />
         </>
     );
     return (
@@ -69,7 +70,7 @@ export default function FormSheet<Values extends FieldValues, Output>({
             footer={footer}
             onClose={isDirty ? () => setIsDiscardOpen(true) : onClose}
         >
-            <EnterKeyContext value={submitsOnEnter ? submission.run : undefined}>
+            <EnterKeyContext value={submitsOnEnter ? handleSubmit : undefined}>
                 {children}
             </EnterKeyContext>
             {onDelete ? (

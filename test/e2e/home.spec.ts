@@ -37,6 +37,27 @@ test("Home's figures lead to screens that agree with them", async ({ backend, op
     await expect(page.getByRole('checkbox', { name: 'Unexcused: 1' })).toBeChecked();
 });
 
+test('a missed lesson on Home opens its excuse', async ({ backend, openApp }) => {
+    const school = await createSchool(backend);
+    await createAbsence(school);
+    const page = await openApp(school.parent);
+
+    await pressButton(page, /^1 missed lesson/);
+
+    await expect(page.getByRole('checkbox', { name: 'Lesson 3' })).toBeChecked();
+});
+
+test('a recent grade leads to a message to its teacher', async ({ backend, openApp }) => {
+    const school = await createSchool(backend);
+    await addGrades(school, [4]);
+    const page = await openApp(school.parent);
+
+    await pressButton(page, /Mathematics Oral/);
+    await pressButton(page, /^Message the teacher/);
+
+    await expect(findButton(page, /^To: Marko Savić/)).toBeVisible();
+});
+
 test("acceptance check 9: after a switch, every screen shows the second child's data", async ({
     backend,
     openApp,

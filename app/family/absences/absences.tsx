@@ -1,4 +1,4 @@
-import { findExcuse, type Absence } from '@zvono/contract';
+import { type Absence } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
@@ -13,6 +13,7 @@ import { openScreen, useScreenParams, useSetScreenParams } from '@/src/navigatio
 import { combineQueries } from '@/src/utils/queryState';
 import AbsenceHistory from '../../shared/absences/absence-history';
 import Page from '../../shell/page';
+import { listAbsencesWithoutExcuse, openNewExcuse } from './missing-excuses';
 
 export default function AbsencesScreen(): ReactNode {
     const { t } = useTranslation();
@@ -26,16 +27,13 @@ export default function AbsencesScreen(): ReactNode {
 
     /** `absences` are of one day. */
     function renderExcuseButton(absences: Absence[]): ReactNode {
-        const uncovered = absences.filter(
-            (absence) => absence.status === 'pending' && !findExcuse(excuses, absence),
-        );
+        const uncovered = listAbsencesWithoutExcuse(absences, excuses);
         if (!isParent || uncovered.length === 0) return null;
-        const lessonNos = uncovered.map(({ lessonNo }) => lessonNo).join(',');
         return (
             <Button
                 icon="paperclip"
                 label={t('absences.sendExcuse')}
-                onPress={() => openScreen('NewExcuse', { date: uncovered[0].date, lessonNos })}
+                onPress={() => openNewExcuse(uncovered)}
             />
         );
     }

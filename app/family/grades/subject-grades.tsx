@@ -25,6 +25,7 @@ import { useStudentGrades, type YearGrades } from '@/hooks/use-grades';
 import { useMembership } from '@/hooks/use-session';
 import { openScreen, useScreenParams } from '@/src/navigation/navigate';
 import Page from '../../shell/page';
+import SubjectTeacherCard from './subject-teacher-card';
 import { useGradePeriod } from './use-grade-period';
 import { useNewGradeIds } from './use-new-grade-ids';
 import { useYearEyebrow } from './use-year-eyebrow';
@@ -88,6 +89,13 @@ function SubjectDetails({
                     message={t('grades.emptyHint')}
                 />
             )}
+            {year.isOpen && subject.isTaken && subject.teacherId ? (
+                <SubjectTeacherCard
+                    staffId={subject.teacherId}
+                    teacherName={staffNames[subject.teacherId]}
+                    subjectName={subject.name}
+                />
+            ) : null}
             {periodChanges.length > 0 ? (
                 <ListCard>
                     <ListRow

@@ -16,6 +16,7 @@ import { openScreen } from '@/src/navigation/navigate';
 import { mapQuery } from '@/src/utils/queryState';
 import LatestNewsWidget from '../../shared/news/latest-news-widget';
 import HeroPage from '../../shell/hero-page';
+import MissingExcusesWidget from '../absences/missing-excuses-widget';
 import RecentGradesWidget from '../grades/recent-grades-widget';
 import NextTestsWidget from '../tests/next-tests-widget';
 import TodayWidget from '../timetable/today-widget';
@@ -76,6 +77,7 @@ export default function HomeScreen(): ReactNode {
     return (
         <HeroPage stats={stats}>
             <StaleBanner query={gradesQuery} />
+            <MissingExcusesWidget />
             <TodayWidget />
             <NextTestsWidget />
             <RecentGradesWidget />

@@ -1,7 +1,6 @@
 import type { NewsItem } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import Row from '@/components/layout/Row';
 import { formatAudience, formatExcerpt } from '@/components/news/newsText';
 import AppText from '@/components/ui/AppText';
 import IconWell from '@/components/ui/IconWell';
@@ -26,17 +25,16 @@ export default function NewsRow({ item }: Props): ReactNode {
                     <IconWell icon="bullhorn-outline" />
                 )
             }
+            trailing={item.isNew ? <Pill label={t('common.new')} /> : null}
             onPress={() => openScreen('NewsItem', { newsId: item.id })}
         >
             <AppText variant="caption" color="muted" numberOfLines={2}>
                 {formatExcerpt(item.body)}
             </AppText>
-            <Row wrap>
-                {item.isNew ? <Pill label={t('common.new')} /> : null}
-                <AppText variant="captionStrong" color="accent">
-                    {joinDetails(formatAudience(t, item.className), formatTime(item.createdAt))}
-                </AppText>
-            </Row>
+
+            <AppText variant="captionStrong" color="accent">
+                {joinDetails(formatAudience(t, item.className), formatTime(item.createdAt))}
+            </AppText>
         </ListRow>
     );
 }

@@ -19,6 +19,7 @@ export default defineTexts(
         otherYears: 'Earlier school years',
         chartLabel: 'Chart of the grades {{values}} and their running average',
         subjectMissing: 'This subject is no longer on the list',
+        messageTeacher: 'Message the teacher',
         allSubjects: 'See all subjects',
         corrected: 'Corrected',
         history: {
@@ -62,6 +63,7 @@ export default defineTexts(
         otherYears: 'Раније школске године',
         chartLabel: 'Графикон оцјена {{values}} и кретања просјека',
         subjectMissing: 'Овај предмет више није на списку',
+        messageTeacher: 'Пиши наставнику',
         allSubjects: 'Прикажи све предмете',
         corrected: 'Исправљено',
         history: {
