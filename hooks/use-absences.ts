@@ -6,8 +6,8 @@ import {
     type AbsenceDecision,
     type AbsenceFilter,
     type AbsenceTotalsFilter,
+    type AbsentStudent,
     type ClassPendingCount,
-    type DayAttendance,
     type IsoDate,
     type Lesson,
     type StudentAbsenceTotals,
@@ -16,7 +16,7 @@ import {
     absencesApi,
     decideAbsences,
     fetchAbsenceTotals,
-    fetchDayAttendance,
+    fetchAbsentStudents,
     fetchPendingCounts,
 } from '@/src/services/absencesApi';
 import { combineQueries, mapQuery, type QueryState } from '@/src/utils/queryState';
@@ -28,7 +28,8 @@ import { useCurrentYear } from './use-school';
 import { useActiveStaff, useActiveStudent } from './use-session';
 import { useSchoolTimetable } from './use-timetable';
 
-export type SchoolAttendance = DayAttendance & {
+export type SchoolAttendance = {
+    absentStudents: AbsentStudent[];
     /** The lessons that have started and whose roll is not taken. */
     lessonsWithoutRoll: Lesson[];
 };
@@ -44,7 +45,7 @@ const pendingCountsQuery = defineQuery('pending-absence-counts', fetchPendingCou
     'students',
     'classes',
 ]);
-const attendanceQuery = defineQuery('attendance', fetchDayAttendance, ['absences']);
+const attendanceQuery = defineQuery('attendance', fetchAbsentStudents, ['absences', 'students']);
 
 export function useAbsences(filter: AbsenceFilter | null): QueryState<Absence[]> {
     return useApiQuery(absencesQuery, filter);
@@ -75,14 +76,14 @@ export function useSchoolAttendance(date: IsoDate): QueryState<SchoolAttendance>
     const year = useCurrentYear();
     const timetable = useSchoolTimetable(year.data?.id);
     const query = combineQueries({
-        attendance: useApiQuery(attendanceQuery, { schoolId: useActiveStaff().schoolId, date }),
+        absentStudents: useApiQuery(attendanceQuery, { schoolId: useActiveStaff().schoolId, date }),
         rollCalls: useRollCalls(date),
         lessons: year.data
             ? mapQuery(timetable, (data) => getLessonsOnDate(data, date))
             : mapQuery(year, (): Lesson[] => []),
     });
-    return mapQuery(query, ({ attendance, rollCalls, lessons }) => ({
-        ...attendance,
+    return mapQuery(query, ({ absentStudents, rollCalls, lessons }) => ({
+        absentStudents,
         lessonsWithoutRoll: lessons.filter(
             (lesson) => isRollDue(lesson, clock) && !findRollCall(rollCalls, lesson),
         ),

@@ -59,13 +59,15 @@ export default function ImportGuide({ kind, onDownloadTemplate }: Props): ReactN
                         {t('imports.columnsHint')}{' '}
                         {t('imports.limits', { size: IMPORT_LIMITS.fileMegabytes })}
                     </AppText>
-                    <Button
-                        compact
-                        variant="secondary"
-                        icon="tray-arrow-down"
-                        label={t('imports.template')}
-                        onPress={onDownloadTemplate}
-                    />
+                    <Row>
+                        <Button
+                            compact
+                            variant="secondary"
+                            icon="tray-arrow-down"
+                            label={t('imports.template')}
+                            onPress={onDownloadTemplate}
+                        />
+                    </Row>
                 </Card>
             </Section>
         </>

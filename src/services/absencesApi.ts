@@ -3,9 +3,9 @@ import type {
     AbsenceDecision,
     AbsenceFilter,
     AbsenceTotalsFilter,
+    AbsentStudent,
     AttendanceFilter,
     ClassPendingCount,
-    DayAttendance,
     PendingCountFilter,
     RollCall,
     RollCallInput,
@@ -39,11 +39,11 @@ export function fetchPendingCounts(
     return fetchList('/pending-absence-counts', filter, options);
 }
 
-export function fetchDayAttendance(
-    params: AttendanceFilter,
+export function fetchAbsentStudents(
+    filter: AttendanceFilter,
     options?: RequestOptions,
-): Promise<DayAttendance> {
-    return sendRequest({ ...options, url: '/attendance', params });
+): Promise<AbsentStudent[]> {
+    return fetchList('/attendance', filter, options);
 }
 
 export function fetchRollSheet(params: RollLesson, options?: RequestOptions): Promise<RollSheet> {

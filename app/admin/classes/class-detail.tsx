@@ -16,7 +16,12 @@ import { combineQueries } from '@/src/utils/queryState';
 import { joinDetails } from '@/src/utils/text';
 import Page from '../../shell/page';
 import ClassForm from './class-form';
-import { ClassStudentsPanel, ClassSubjectsPanel } from './class-panels';
+import {
+    ClassStudentActions,
+    ClassStudentsPanel,
+    ClassSubjectActions,
+    ClassSubjectsPanel,
+} from './class-panels';
 
 const TABS = ['subjects', 'students'] as const;
 
@@ -57,8 +62,9 @@ export default function ClassDetailScreen(): ReactNode {
     const year = query.data?.years.find(({ id }) => id === summary?.yearId);
     const isEditable = year?.isOpen ?? false;
     const Panel = tab === 'subjects' ? ClassSubjectsPanel : ClassStudentsPanel;
+    const Actions = tab === 'subjects' ? ClassSubjectActions : ClassStudentActions;
 
-    const renderHeader = (actions: ReactNode): ReactNode => (
+    const header = (
         <>
             {summary ? <ClassCard summary={summary} /> : null}
             {isEditable ? null : (
@@ -69,7 +75,6 @@ export default function ClassDetailScreen(): ReactNode {
                 value={tab}
                 onChange={setTab}
             />
-            {isEditable ? actions : null}
         </>
     );
 
@@ -79,6 +84,11 @@ export default function ClassDetailScreen(): ReactNode {
             scroll={false}
             eyebrow={joinDetails(t('common.class'), year?.label)}
             title={summary?.name ?? t('common.class')}
+            footer={
+                query.data && summary && isEditable ? (
+                    <Actions schoolClass={summary} students={query.data.students} />
+                ) : null
+            }
             action={
                 isEditable ? (
                     <RoundButton
@@ -97,7 +107,7 @@ export default function ClassDetailScreen(): ReactNode {
                             subjects={subjects}
                             students={students}
                             isEditable={isEditable}
-                            renderHeader={renderHeader}
+                            header={header}
                         />
                     ) : (
                         <EmptyState icon="human-male-board" title={t('setup.classes.missing')} />

@@ -1,9 +1,9 @@
 import type { SchoolClass, Student, Subject } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import ButtonRow from '@/components/layout/ButtonRow';
 import RecordList from '@/components/layout/RecordList';
 import type { RecordView } from '@/components/layout/RecordRow';
-import Row from '@/components/layout/Row';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import IconWell from '@/components/ui/IconWell';
@@ -20,20 +20,20 @@ type ClassPanelProps = {
     subjects: Subject[];
     students: Student[];
     isEditable: boolean;
-    /** The class's card and tabs, followed by the panel's own buttons. */
-    renderHeader: (actions: ReactNode) => ReactNode;
+    /** The class's card and tabs. */
+    header: ReactNode;
 };
+type ActionsProps = Pick<ClassPanelProps, 'schoolClass' | 'students'>;
 
 export function ClassSubjectsPanel({
     schoolClass,
     subjects,
     students,
     isEditable,
-    renderHeader,
+    header,
 }: ClassPanelProps): ReactNode {
     const { t } = useTranslation();
-    const [editor, setEditor] = useState<{ subject?: Subject }>();
-    const [isCopyOpen, setIsCopyOpen] = useState(false);
+    const [editedSubject, setEditedSubject] = useState<Subject>();
     const noTeacherPill = <Pill tone="danger" label={t('setup.noTeacher')} />;
 
     function formatRoster({ wholeClass, studentIds }: Subject): string {
@@ -61,32 +61,15 @@ export function ClassSubjectsPanel({
             ),
             trailing: subject.teacherId ? null : noTeacherPill,
         }),
-        onPress: isEditable ? (subject) => setEditor({ subject }) : undefined,
+        onPress: isEditable ? setEditedSubject : undefined,
     };
-    const actions = (
-        <Row wrap>
-            <Button
-                compact
-                icon="plus"
-                label={t('setup.subjects.add')}
-                onPress={() => setEditor({})}
-            />
-            <Button
-                compact
-                variant="secondary"
-                icon="content-copy"
-                label={t('setup.subjects.copySubmit')}
-                onPress={() => setIsCopyOpen(true)}
-            />
-        </Row>
-    );
 
     return (
         <>
             <RecordList
                 view={view}
                 items={subjects}
-                header={renderHeader(actions)}
+                header={header}
                 empty={
                     <EmptyState
                         icon="book-open-variant"
@@ -95,18 +78,52 @@ export function ClassSubjectsPanel({
                     />
                 }
             />
-            {editor ? (
+            {editedSubject ? (
                 <SubjectForm
                     schoolClass={schoolClass}
-                    subject={editor.subject}
+                    subject={editedSubject}
                     students={students}
-                    onClose={() => setEditor(undefined)}
+                    onClose={() => setEditedSubject(undefined)}
                 />
             ) : null}
-            {isCopyOpen ? (
-                <CopySubjectsForm schoolClass={schoolClass} onClose={() => setIsCopyOpen(false)} />
+        </>
+    );
+}
+
+export function ClassSubjectActions({ schoolClass, students }: ActionsProps): ReactNode {
+    const { t } = useTranslation();
+    const [formName, setFormName] = useState<'add' | 'copy'>();
+    const closeForm = (): void => setFormName(undefined);
+    return (
+        <>
+            <ButtonRow
+                secondary={
+                    <Button
+                        variant="secondary"
+                        label={t('setup.subjects.copySubmit')}
+                        onPress={() => setFormName('copy')}
+                    />
+                }
+                primary={
+                    <Button label={t('setup.subjects.add')} onPress={() => setFormName('add')} />
+                }
+            />
+            {formName === 'add' ? (
+                <SubjectForm schoolClass={schoolClass} students={students} onClose={closeForm} />
+            ) : null}
+            {formName === 'copy' ? (
+                <CopySubjectsForm schoolClass={schoolClass} onClose={closeForm} />
             ) : null}
         </>
+    );
+}
+
+export function ClassStudentActions({ schoolClass }: ActionsProps): ReactNode {
+    return (
+        <ButtonRow
+            secondary={<ImportButton kind="students" yearId={schoolClass.yearId} />}
+            primary={<AddStudentButton classId={schoolClass.id} />}
+        />
     );
 }
 
@@ -114,21 +131,16 @@ export function ClassStudentsPanel({
     schoolClass,
     students,
     isEditable,
-    renderHeader,
+    header,
 }: ClassPanelProps): ReactNode {
     const { t } = useTranslation();
     const view = useStudentView();
-    const actions = (
-        <Row wrap>
-            <AddStudentButton classId={schoolClass.id} />
-            <ImportButton kind="students" yearId={schoolClass.yearId} />
-        </Row>
-    );
+
     return (
         <RecordList
             view={view}
             items={students}
-            header={renderHeader(actions)}
+            header={header}
             empty={
                 <EmptyState
                     icon="account-school-outline"

@@ -1,6 +1,7 @@
 import { findCurrentYear, type ClassSummary } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import ButtonRow from '@/components/layout/ButtonRow';
 import QueryView from '@/components/layout/QueryView';
 import RecordList from '@/components/layout/RecordList';
 import type { RecordView } from '@/components/layout/RecordRow';
@@ -89,25 +90,30 @@ export default function ClassesScreen(): ReactNode {
     const year = years.find(({ id }) => id === selectedYearId) ?? findCurrentYear(years);
     const classes = query.data?.classes.filter(({ yearId }) => yearId === year?.id) ?? [];
 
+    const footer = year?.isOpen ? (
+        <ButtonRow
+            secondary={
+                <ImportButton
+                    kind={classes.length > 0 ? 'subjects' : 'students'}
+                    yearId={year.id}
+                />
+            }
+            primary={
+                <Button
+                    icon="plus"
+                    label={t('setup.classes.add')}
+                    onPress={() => setIsFormOpen(true)}
+                />
+            }
+        />
+    ) : null;
     const header = year ? (
         <>
-            <Row wrap>
-                {year.isOpen ? (
-                    <>
-                        <Button
-                            compact
-                            icon="plus"
-                            label={t('setup.classes.add')}
-                            onPress={() => setIsFormOpen(true)}
-                        />
-                        <ImportButton
-                            kind={classes.length > 0 ? 'subjects' : 'students'}
-                            yearId={year.id}
-                        />
-                    </>
-                ) : null}
-                <YearChip years={years} yearId={year.id} onChange={setSelectedYearId} />
-            </Row>
+            {years.length > 1 ? (
+                <Row>
+                    <YearChip years={years} yearId={year.id} onChange={setSelectedYearId} />
+                </Row>
+            ) : null}
             {year.isOpen ? null : (
                 <Banner tone="neutral" icon="lock-outline" message={t('setup.years.closedHint')} />
             )}
@@ -115,7 +121,7 @@ export default function ClassesScreen(): ReactNode {
     ) : null;
 
     return (
-        <Page wide scroll={false} title={t('setup.classes.title')}>
+        <Page wide scroll={false} title={t('setup.classes.title')} footer={footer}>
             <QueryView query={query}>
                 {() =>
                     year ? (

@@ -10,7 +10,6 @@ export default function ImportButton(params: Props): ReactNode {
     const { t } = useTranslation();
     return (
         <Button
-            compact
             variant="secondary"
             icon="tray-arrow-up"
             label={t('setup.import')}

@@ -23,6 +23,7 @@ import { joinDetails } from '@/src/utils/text';
 import Page from '../../shell/page';
 import NoYearState from '../years/no-year-state';
 import ImportReview from './import-review';
+import MissingBellsBanner from './missing-bells-banner';
 
 type ImportPageProps = { kind: ImportKind; year: SchoolYear; toolbar: ReactNode };
 
@@ -67,6 +68,11 @@ function ImportPage({ kind, year, toolbar }: ImportPageProps): ReactNode {
             toolbar={toolbar}
             footer={footer}
         >
+            {kind === 'timetable' && !draft?.preview.committed ? (
+                <MissingBellsBanner
+                    onFormClose={() => draft && flow.changeOptions(draft.options)}
+                />
+            ) : null}
             {draft ? null : (
                 <ImportGuide
                     kind={kind}
@@ -104,7 +110,7 @@ export default function ImportScreen(): ReactNode {
 
     if (!year) {
         return (
-            <Page title={t('imports.title')}>
+            <Page wide title={t('imports.title')}>
                 <QueryView query={query}>{() => <NoYearState />}</QueryView>
             </Page>
         );

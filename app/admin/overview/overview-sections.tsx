@@ -1,7 +1,8 @@
-import type { ClassSummary } from '@zvono/contract';
+import type { AbsentStudent, ClassSummary } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
+import Avatar from '@/components/ui/Avatar';
 import ExpandableSection from '@/components/ui/ExpandableSection';
 import IconWell from '@/components/ui/IconWell';
 import ListCard from '@/components/ui/ListCard';
@@ -56,6 +57,31 @@ export function MissingRolls({ query }: { query: QueryState<SchoolAttendance> })
                 />
             )}
         </QueryView>
+    );
+}
+
+export function AbsentStudents({
+    students,
+    classes,
+}: ClassesProps & { students: AbsentStudent[] }): ReactNode {
+    const { t } = useTranslation();
+    return (
+        <ExpandableSection
+            title={t('setup.overview.absentToday')}
+            items={students}
+            renderRow={({ id, fullName, classId, lessonCount }) => (
+                <ListRow
+                    key={id}
+                    leading={<Avatar name={fullName} />}
+                    title={fullName}
+                    subtitle={joinDetails(
+                        classes.find((summary) => summary.id === classId)?.name,
+                        t('timetable.lessonCount', { count: lessonCount }),
+                    )}
+                    onPress={() => openScreen('StudentAbsences', { classId, studentId: id })}
+                />
+            )}
+        />
     );
 }
 

@@ -11,7 +11,13 @@ import { useClassSummaries, useCurrentYear, useStaff } from '@/hooks/use-school'
 import { openScreen } from '@/src/navigation/navigate';
 import { combineQueries, mapQuery } from '@/src/utils/queryState';
 import HeroPage from '../../shell/hero-page';
-import { FamiliesByClass, MissingRolls, UnassignedSubjects } from './overview-sections';
+import MissingClassTeachers from './missing-class-teachers';
+import {
+    AbsentStudents,
+    FamiliesByClass,
+    MissingRolls,
+    UnassignedSubjects,
+} from './overview-sections';
 import SetupChecklist from './setup-checklist';
 
 const UNKNOWN_VALUE = '–';
@@ -46,7 +52,7 @@ export default function OverviewScreen(): ReactNode {
                 />
                 <StatTile
                     label={t('setup.overview.absentToday')}
-                    value={attendance.data?.absentStudentCount ?? UNKNOWN_VALUE}
+                    value={attendance.data?.absentStudents.length ?? UNKNOWN_VALUE}
                     onPress={() => openScreen('ClassAbsences')}
                 />
             </StatPair>
@@ -67,7 +73,9 @@ export default function OverviewScreen(): ReactNode {
     );
     const details = (
         <>
+            {query.data?.year?.isOpen ? <MissingClassTeachers classes={classes} /> : null}
             <UnassignedSubjects classes={classes} />
+            <AbsentStudents students={attendance.data?.absentStudents ?? []} classes={classes} />
             <FamiliesByClass classes={classes} />
         </>
     );
@@ -84,7 +92,7 @@ export default function OverviewScreen(): ReactNode {
                                 ) : null}
                             </>
                         }
-                        second={studentCount + unassignedCount > 0 ? details : null}
+                        second={classes.length > 0 ? details : null}
                     />
                 )}
             </QueryView>

@@ -19,6 +19,7 @@ import ProgressMeter from '@/components/ui/ProgressMeter';
 import RoundButton from '@/components/ui/RoundButton';
 import Section from '@/components/ui/Section';
 import { openScreen } from '@/src/navigation/navigate';
+import YearForm from '../years/year-form';
 
 type StepTarget = { open: () => void; importKind?: ImportKind };
 
@@ -74,6 +75,7 @@ function StepRow({ school, step: { name, count, isDone }, stepNumber }: StepRowP
 export default function SetupChecklist({ school }: Props): ReactNode {
     const { t } = useTranslation();
     const [isExpanded, setIsExpanded] = useState(false);
+    const [isYearFormOpen, setIsYearFormOpen] = useState(false);
     const steps = buildSetupChecklist(school);
     const doneCount = steps.filter(({ isDone }) => isDone).length;
     const nextStep = steps.find(({ isDone }) => !isDone);
@@ -104,7 +106,11 @@ export default function SetupChecklist({ school }: Props): ReactNode {
                         label={t('setup.checklist.next', {
                             step: t(`setup.checklist.steps.${nextStep.name}`),
                         })}
-                        onPress={STEP_TARGETS[nextStep.name].open}
+                        onPress={
+                            school.year
+                                ? STEP_TARGETS[nextStep.name].open
+                                : () => setIsYearFormOpen(true)
+                        }
                     />
                 ) : null}
             </Card>
@@ -120,6 +126,7 @@ export default function SetupChecklist({ school }: Props): ReactNode {
                     ))}
                 </ListCard>
             ) : null}
+            {isYearFormOpen ? <YearForm onClose={() => setIsYearFormOpen(false)} /> : null}
         </Section>
     );
 }

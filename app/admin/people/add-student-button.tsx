@@ -30,7 +30,6 @@ export default function AddStudentButton({ classId }: Props): ReactNode {
     return (
         <>
             <Button
-                compact
                 icon="plus"
                 label={t('setup.students.add')}
                 disabled={!students}

@@ -1,13 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import SearchBox from '@/components/forms/SearchBox';
+import ButtonRow from '@/components/layout/ButtonRow';
 import SplitColumns from '@/components/layout/SplitColumns';
 import EmptyState from '@/components/ui/EmptyState';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useScreenParams, useSetScreenParams } from '@/src/navigation/navigate';
 import Page from '../../shell/page';
+import ImportButton from '../imports/import-button';
+import AddStaffButton from './add-staff-button';
+import AddStudentButton from './add-student-button';
 import StaffDirectory from './staff-directory';
-import StudentDirectory from './student-directory';
+import StudentDirectory, { type ClassSelection } from './student-directory';
 
 const TABS = ['students', 'staff'] as const;
 
@@ -16,7 +20,7 @@ export default function PeopleScreen(): ReactNode {
     const tab = useScreenParams<'People'>().tab === 'staff' ? 'staff' : 'students';
     const setParams = useSetScreenParams<'People'>();
     const [search, setSearch] = useState('');
-    const Directory = tab === 'staff' ? StaffDirectory : StudentDirectory;
+    const [classId, setClassId] = useState<ClassSelection>();
 
     const toolbar = (
         <SplitColumns
@@ -36,18 +40,35 @@ export default function PeopleScreen(): ReactNode {
             }
         />
     );
-    return (
-        <Page wide scroll={false} title={t('tabs.people')} toolbar={toolbar}>
-            <Directory
-                search={search.trim()}
-                noResults={
-                    <EmptyState
-                        icon="magnify"
-                        title={t('common.noResults')}
-                        message={t('common.noResultsHint')}
-                    />
-                }
+    const footer = (
+        <ButtonRow
+            secondary={<ImportButton kind={tab} />}
+            primary={
+                tab === 'staff' ? (
+                    <AddStaffButton />
+                ) : (
+                    <AddStudentButton classId={classId ?? undefined} />
+                )
+            }
+        />
+    );
+    const searchProps = {
+        search: search.trim(),
+        noResults: (
+            <EmptyState
+                icon="magnify"
+                title={t('common.noResults')}
+                message={t('common.noResultsHint')}
             />
+        ),
+    };
+    return (
+        <Page wide scroll={false} title={t('tabs.people')} toolbar={toolbar} footer={footer}>
+            {tab === 'staff' ? (
+                <StaffDirectory {...searchProps} />
+            ) : (
+                <StudentDirectory {...searchProps} classId={classId} onClassChange={setClassId} />
+            )}
         </Page>
     );
 }

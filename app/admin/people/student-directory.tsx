@@ -1,5 +1,5 @@
 import { matchesSearch, type Student } from '@zvono/contract';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import SelectChip from '@/components/forms/SelectChip';
 import QueryView from '@/components/layout/QueryView';
@@ -11,13 +11,16 @@ import { useStudents } from '@/hooks/use-school';
 import { useMembership } from '@/hooks/use-session';
 import { mapQuery } from '@/src/utils/queryState';
 import { useClassOptions } from '../classes/use-options';
-import ImportButton from '../imports/import-button';
-import AddStudentButton from './add-student-button';
 import { useStudentView } from './use-student-view';
 
 /** A class id, null for former students, or undefined for every class. */
-type ClassSelection = string | null | undefined;
-type Props = { search: string; noResults: ReactElement };
+export type ClassSelection = string | null | undefined;
+type Props = {
+    search: string;
+    noResults: ReactElement;
+    classId: ClassSelection;
+    onClassChange: (classId: ClassSelection) => void;
+};
 
 /** With every class selected, former students are listed only as search results. */
 function filterStudents(students: Student[], classId: ClassSelection, search: string): Student[] {
@@ -33,19 +36,22 @@ function filterStudents(students: Student[], classId: ClassSelection, search: st
     });
 }
 
-export default function StudentDirectory({ search, noResults }: Props): ReactNode {
+export default function StudentDirectory({
+    search,
+    noResults,
+    classId,
+    onClassChange,
+}: Props): ReactNode {
     const { t } = useTranslation();
     const view = useStudentView();
     const classOptions = useClassOptions(({ isOpen }) => isOpen);
-    const [classId, setClassId] = useState<ClassSelection>();
+
     const query = mapQuery(useStudents({ schoolId: useMembership().schoolId }), (students) =>
         filterStudents(students, classId, search),
     );
 
     const header = (
         <Row wrap>
-            <AddStudentButton classId={classId ?? undefined} />
-            <ImportButton kind="students" />
             <SelectChip
                 label={t('common.class')}
                 options={[
@@ -54,7 +60,7 @@ export default function StudentDirectory({ search, noResults }: Props): ReactNod
                     { value: null, label: t('setup.students.former') },
                 ]}
                 value={classId}
-                onChange={setClassId}
+                onChange={onClassChange}
             />
             <AppText variant="caption" color="muted">
                 {t('common.studentCount', { count: query.data?.length ?? 0 })}

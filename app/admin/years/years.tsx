@@ -5,7 +5,6 @@ import Column from '@/components/layout/Column';
 import QueryView from '@/components/layout/QueryView';
 import RecordList from '@/components/layout/RecordList';
 import type { RecordView } from '@/components/layout/RecordRow';
-import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
 import HeroCard from '@/components/ui/HeroCard';
@@ -91,22 +90,13 @@ export default function YearsScreen(): ReactNode {
         }),
         onPress: (year) => setEditor({ year }),
     };
-    const header = currentYear ? (
-        <>
-            {currentYear.isOpen ? <CurrentYearCard year={currentYear} /> : null}
-            <Row wrap>
-                <Button
-                    compact
-                    icon="plus"
-                    label={t('setup.years.add')}
-                    onPress={() => setEditor({})}
-                />
-            </Row>
-        </>
+    const header = currentYear?.isOpen ? <CurrentYearCard year={currentYear} /> : null;
+    const footer = currentYear ? (
+        <Button icon="plus" label={t('setup.years.add')} onPress={() => setEditor({})} />
     ) : null;
 
     return (
-        <Page wide scroll={false} title={t('setup.years.title')}>
+        <Page wide scroll={false} title={t('setup.years.title')} footer={footer}>
             <QueryView query={query}>
                 {(years) => (
                     <RecordList view={view} items={years} header={header} empty={<NoYearState />} />

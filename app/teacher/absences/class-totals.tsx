@@ -13,7 +13,7 @@ import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
 import PeriodControl from '@/components/school/PeriodControl';
 import EmptyState from '@/components/ui/EmptyState';
-import ListCard from '@/components/ui/ListCard';
+import SplitListCard from '@/components/ui/SplitListCard';
 import StatTile from '@/components/ui/StatTile';
 import { useAbsenceTotals } from '@/hooks/use-absences';
 import { openScreen } from '@/src/navigation/navigate';
@@ -39,7 +39,7 @@ export default function ClassTotals({ classId }: Props): ReactNode {
                         />
                     ))}
                 </Row>
-                <ListCard>
+                <SplitListCard>
                     {students.map((student) => (
                         <TotalsRow
                             key={student.id}
@@ -51,7 +51,7 @@ export default function ClassTotals({ classId }: Props): ReactNode {
                             }
                         />
                     ))}
-                </ListCard>
+                </SplitListCard>
             </>
         );
     }

@@ -6,13 +6,13 @@ import Page from '@/app/shell/page';
 import { ACTIVITY_STYLES } from '@/components/activities/activityStyles';
 import { useActivityFormat } from '@/components/activities/useActivityFormat';
 import QueryView from '@/components/layout/QueryView';
+import RecordCard from '@/components/layout/RecordCard';
+import type { RecordView } from '@/components/layout/RecordRow';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import IconWell from '@/components/ui/IconWell';
-import ListCard from '@/components/ui/ListCard';
-import ListRow from '@/components/ui/ListRow';
 import Pill from '@/components/ui/Pill';
 import Section from '@/components/ui/Section';
 import { useSchoolActivities } from '@/hooks/use-activities';
@@ -24,39 +24,75 @@ import ActivityForm from './activity-form';
 
 const GROUP_NAMES = ['led', 'other', 'archived'] as const;
 
-function ActivityRow({ activity }: { activity: ActivitySummary }): ReactNode {
+function useActivityView(): RecordView<ActivitySummary> {
     const { t } = useTranslation();
     const { formatSchedule } = useActivityFormat();
-    const { id, name, category, leaderName, memberCount, requestCount } = activity;
-    return (
-        <ListRow
-            leading={<IconWell {...ACTIVITY_STYLES[category]} />}
-            title={name}
-            subtitle={joinDetails(
-                leaderName ?? t('activities.noLeader'),
-                memberCount !== null && t('activities.memberCount', { count: memberCount }),
-            )}
-            onPress={() => openScreen('ManageActivity', { activityId: id })}
-        >
-            <AppText variant="captionStrong" color="accent">
-                {formatSchedule(activity)}
-            </AppText>
-            {requestCount ? (
-                <Row style={styles.pillRow}>
-                    <Pill
-                        tone="warning"
-                        icon="timer-sand"
-                        label={t('activities.requestCount', { count: requestCount })}
-                    />
-                </Row>
-            ) : null}
-        </ListRow>
-    );
+
+    function renderRequestPill({ requestCount }: ActivitySummary): ReactNode {
+        if (!requestCount) return null;
+        return (
+            <Pill
+                tone="warning"
+                icon="timer-sand"
+                label={t('activities.requestCount', { count: requestCount })}
+            />
+        );
+    }
+
+    return {
+        columns: [
+            {
+                title: t('activities.activity'),
+                flex: 1.4,
+                renderCell: ({ name, category }) => (
+                    <>
+                        <IconWell {...ACTIVITY_STYLES[category]} />
+                        <AppText variant="strong">{name}</AppText>
+                    </>
+                ),
+            },
+            {
+                title: t('activities.leader'),
+                renderCell: ({ leaderName }) => leaderName ?? t('activities.noLeader'),
+            },
+            { title: t('activities.meetings'), flex: 1.5, renderCell: formatSchedule },
+            {
+                title: t('activities.members'),
+                renderCell: (activity) => (
+                    <>
+                        <AppText>{activity.memberCount ?? '–'}</AppText>
+                        {renderRequestPill(activity)}
+                    </>
+                ),
+            },
+        ],
+        describeItem: (activity) => ({
+            leading: <IconWell {...ACTIVITY_STYLES[activity.category]} />,
+            title: activity.name,
+            subtitle: joinDetails(
+                activity.leaderName ?? t('activities.noLeader'),
+                activity.memberCount !== null &&
+                    t('activities.memberCount', { count: activity.memberCount }),
+            ),
+            children: (
+                <>
+                    <AppText variant="captionStrong" color="accent">
+                        {formatSchedule(activity)}
+                    </AppText>
+                    {activity.requestCount ? (
+                        <Row style={styles.pillRow}>{renderRequestPill(activity)}</Row>
+                    ) : null}
+                </>
+            ),
+        }),
+        onPress: ({ id }) => openScreen('ManageActivity', { activityId: id }),
+    };
 }
 
 export default function ManageActivitiesScreen(): ReactNode {
     const { t } = useTranslation();
     const { staffId } = useActiveStaff();
+    const view = useActivityView();
     const query = useSchoolActivities();
     const [isFormOpen, setIsFormOpen] = useState(false);
 
@@ -69,17 +105,14 @@ export default function ManageActivitiesScreen(): ReactNode {
         const groups = groupBy(activities, getGroupName);
         return GROUP_NAMES.filter((name) => groups.has(name)).map((name) => (
             <Section key={name} title={t(`activities.groups.${name}`)}>
-                <ListCard>
-                    {groups.get(name)?.map((activity) => (
-                        <ActivityRow key={activity.id} activity={activity} />
-                    ))}
-                </ListCard>
+                <RecordCard view={view} items={groups.get(name) ?? []} />
             </Section>
         ));
     }
 
     return (
         <Page
+            wide
             title={t('activities.title')}
             footer={
                 <Button

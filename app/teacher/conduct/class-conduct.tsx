@@ -5,13 +5,16 @@ import ConductNoteCard from '@/components/conduct/ConductNoteCard';
 import ConductTotals from '@/components/conduct/ConductTotals';
 import NoConductNotes from '@/components/conduct/NoConductNotes';
 import QueryView from '@/components/layout/QueryView';
+import SplitColumns from '@/components/layout/SplitColumns';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
+import Section from '@/components/ui/Section';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useClassConduct } from '@/hooks/use-conduct';
 import { useClasses, useStudents, useYears } from '@/hooks/use-school';
 import { useActiveStaff } from '@/hooks/use-session';
 import { useScreenParams } from '@/src/navigation/navigate';
+import { useIsWide } from '@/src/theme';
 import { combineQueries } from '@/src/utils/queryState';
 import Page from '../../shell/page';
 import BehaviourList from './behaviour-list';
@@ -47,6 +50,7 @@ function NoteList({ notes, students, onEdit }: NoteListProps): ReactNode {
 
 export default function ClassConductScreen(): ReactNode {
     const { t } = useTranslation();
+    const isWide = useIsWide();
     const { classId } = useScreenParams<'ClassConduct'>();
     const query = combineQueries({
         entries: useClassConduct(classId),
@@ -60,47 +64,56 @@ export default function ClassConductScreen(): ReactNode {
     const { entries = [], students = [], classes, years } = query.data ?? {};
     const schoolClass = classes?.find(({ id }) => id === classId);
     const year = years?.find(({ id }) => id === schoolClass?.yearId);
-    const canAdd = tab === 'notes' && year?.isOpen && students.length > 0;
+    const canAdd = (isWide || tab === 'notes') && year?.isOpen && students.length > 0;
     const tabs = [
         { value: 'notes', label: t('conduct.notesTab') },
         { value: 'behaviour', label: t('conduct.behaviour') },
     ] as const;
 
-    function renderTab(): ReactNode {
+    function renderContent(): ReactNode {
         if (!schoolClass || !year || students.length === 0) {
             return <EmptyState icon="account-group-outline" title={t('conduct.noStudents')} />;
         }
-        if (tab === 'behaviour') {
-            return (
-                <BehaviourList
-                    schoolClass={schoolClass}
-                    year={year}
-                    students={students}
-                    entries={entries}
-                />
-            );
-        }
-        return (
+        const behaviourList = (
+            <BehaviourList
+                schoolClass={schoolClass}
+                year={year}
+                students={students}
+                entries={entries}
+            />
+        );
+        const noteList = (
             <NoteList
                 notes={listConductNotes(entries)}
                 students={students}
                 onEdit={year.isOpen ? (note) => setEditor({ note }) : undefined}
             />
         );
+        if (isWide)
+            return (
+                <SplitColumns
+                    first={<Section title={t('conduct.notesTab')}>{noteList}</Section>}
+                    second={<Section title={t('conduct.behaviour')}>{behaviourList}</Section>}
+                />
+            );
+        return tab === 'notes' ? noteList : behaviourList;
     }
 
     return (
         <Page
+            wide
             title={t('conduct.title')}
             eyebrow={schoolClass?.name}
-            toolbar={<SegmentedControl options={tabs} value={tab} onChange={setTab} />}
+            toolbar={
+                isWide ? null : <SegmentedControl options={tabs} value={tab} onChange={setTab} />
+            }
             footer={
                 canAdd ? (
                     <Button icon="plus" label={t('conduct.add')} onPress={() => setEditor({})} />
                 ) : null
             }
         >
-            <QueryView query={query}>{renderTab}</QueryView>
+            <QueryView query={query}>{renderContent}</QueryView>
             {editor && year ? (
                 <ConductNoteForm
                     note={editor.note}

@@ -100,6 +100,7 @@ function FinalGradesForm({
     );
     return (
         <Page
+            wide
             title={t('classBook.finals.title')}
             eyebrow={joinDetails(subject.className, subject.name)}
             toolbar={periodControl}
@@ -159,7 +160,7 @@ export default function FinalGradesScreen(): ReactNode {
     return query.data ? (
         <FinalGradesForm book={query.data} staleBanner={<StaleBanner query={query} />} />
     ) : (
-        <Page title={t('classBook.finals.title')}>
+        <Page wide title={t('classBook.finals.title')}>
             <QueryView query={query}>{() => null}</QueryView>
         </Page>
     );

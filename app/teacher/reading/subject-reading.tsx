@@ -7,6 +7,7 @@ import {
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import CardGrid from '@/components/layout/CardGrid';
 import QueryView from '@/components/layout/QueryView';
 import ReadersSheet from '@/components/reading/ReadersSheet';
 import ReadingItemCard from '@/components/reading/ReadingItemCard';
@@ -55,15 +56,17 @@ function SubjectItems({ items, marks, roster, onEdit }: ListProps): ReactNode {
                 )}
                 progress={progress}
             />
-            {rows.map(({ item, readers }) => (
-                <ReadingItemCard
-                    key={item.id}
-                    item={item}
-                    progress={{ readCount: readers.length, totalCount: roster.length }}
-                    onShowReaders={() => setSelectedId(item.id)}
-                    onEdit={onEdit && (() => onEdit(item))}
-                />
-            ))}
+            <CardGrid>
+                {rows.map(({ item, readers }) => (
+                    <ReadingItemCard
+                        key={item.id}
+                        item={item}
+                        progress={{ readCount: readers.length, totalCount: roster.length }}
+                        onShowReaders={() => setSelectedId(item.id)}
+                        onEdit={onEdit && (() => onEdit(item))}
+                    />
+                ))}
+            </CardGrid>
             {selected ? (
                 <ReadersSheet {...selected} roster={roster} onClose={() => setSelectedId(null)} />
             ) : null}
@@ -84,6 +87,7 @@ export default function SubjectReadingScreen(): ReactNode {
     const { subject, canGrade: canEdit } = query.data?.book ?? {};
     return (
         <Page
+            wide
             title={t('reading.title')}
             eyebrow={subject && joinDetails(subject.className, subject.name)}
             footer={

@@ -2,7 +2,7 @@ import type { RollLesson, RollStudent } from '@zvono/contract';
 import { selectionAsync } from 'expo-haptics';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import RollList from '@/components/absences/RollList';
+import RollRow from '@/components/absences/RollRow';
 import SaveButton from '@/components/forms/SaveButton';
 import Column from '@/components/layout/Column';
 import QueryView from '@/components/layout/QueryView';
@@ -10,8 +10,8 @@ import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
 import EmptyState from '@/components/ui/EmptyState';
+import SplitListCard from '@/components/ui/SplitListCard';
 import { useRollSheet, useSaveRollCall } from '@/hooks/use-roll-calls';
-import { useIsWide } from '@/src/theme';
 import { showSuccess } from '@/src/utils/toast';
 import Page from '../../shell/page';
 import type { ClassBookPanelProps } from '../class-book/panel-props';
@@ -21,7 +21,7 @@ type Props = Omit<ClassBookPanelProps, 'subject'> & { lesson: RollLesson; onSave
 /** The page of one lesson's roll. Give it a new `key` when `lesson` changes. */
 export default function RollCallForm({ lesson, frame, onDirtyChange, onSaved }: Props): ReactNode {
     const { t } = useTranslation();
-    const isWide = useIsWide();
+
     const query = useRollSheet(lesson);
     const saveRollCall = useSaveRollCall();
     // Only the taps are kept, so what a colleague saves meanwhile still shows and is not overwritten.
@@ -99,12 +99,17 @@ export default function RollCallForm({ lesson, frame, onDirtyChange, onSaved }: 
                                     message={t('absences.roll.hint')}
                                 />
                             )}
-                            <RollList
-                                students={students}
-                                hasTwoColumns={isWide && frame.wide === true}
-                                isAbsent={isAbsent}
-                                onToggle={toggleStudent}
-                            />
+                            <SplitListCard>
+                                {students.map((student, index) => (
+                                    <RollRow
+                                        key={student.id}
+                                        student={student}
+                                        rowNumber={index + 1}
+                                        isAbsent={isAbsent(student)}
+                                        onToggle={() => toggleStudent(student)}
+                                    />
+                                ))}
+                            </SplitListCard>
                         </>
                     )
                 }

@@ -1,9 +1,8 @@
 import { splitTestsByDate, type Subject, type TestAnnouncement } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import Column from '@/components/layout/Column';
 import QueryView from '@/components/layout/QueryView';
+import SplitColumns from '@/components/layout/SplitColumns';
 import ClassLoadCard from '@/components/tests/ClassLoadCard';
 import TestSection from '@/components/tests/TestSection';
 import Button from '@/components/ui/Button';
@@ -12,7 +11,6 @@ import { useToday } from '@/hooks/use-clock';
 import { useSubjectBook } from '@/hooks/use-grades';
 import { useTests } from '@/hooks/use-tests';
 import { useClassTimetable } from '@/hooks/use-timetable';
-import { useIsWide } from '@/src/theme';
 import { combineQueries } from '@/src/utils/queryState';
 import Page from '../../shell/page';
 import type { ClassBookPanelProps } from '../class-book/panel-props';
@@ -28,7 +26,7 @@ type ListProps = {
 function ClassTests({ subject, tests, onEdit }: ListProps): ReactNode {
     const { t } = useTranslation();
     const today = useToday();
-    const isWide = useIsWide();
+
     const own = splitTestsByDate(
         tests.filter(({ subjectId }) => subjectId === subject.id),
         today,
@@ -37,42 +35,40 @@ function ClassTests({ subject, tests, onEdit }: ListProps): ReactNode {
         tests.filter(({ subjectId }) => subjectId !== subject.id),
         today,
     );
+    const ownTests = (
+        <>
+            <ClassLoadCard
+                className={subject.className}
+                testDates={tests.map(({ date }) => date)}
+                today={today}
+            />
+            {own.upcoming.length === 0 ? (
+                <EmptyState
+                    icon="file-document-edit-outline"
+                    title={t('tests.noUpcoming')}
+                    message={t(onEdit ? 'tests.noSubjectTestsHint' : 'tests.noUpcomingHint')}
+                />
+            ) : null}
+            <TestSection
+                title={t('tests.upcoming')}
+                tests={own.upcoming}
+                today={today}
+                onSelect={onEdit}
+            />
+            <TestSection title={t('tests.past')} tests={own.past} today={today} onSelect={onEdit} />
+        </>
+    );
     return (
-        <Column gap={isWide ? 'xl' : 'sm'} style={isWide && styles.columns}>
-            <Column gap="sm" grow={isWide}>
-                <ClassLoadCard
-                    className={subject.className}
-                    testDates={tests.map(({ date }) => date)}
-                    today={today}
-                />
-                {own.upcoming.length === 0 ? (
-                    <EmptyState
-                        icon="file-document-edit-outline"
-                        title={t('tests.noUpcoming')}
-                        message={t(onEdit ? 'tests.noSubjectTestsHint' : 'tests.noUpcomingHint')}
-                    />
-                ) : null}
-                <TestSection
-                    title={t('tests.upcoming')}
-                    tests={own.upcoming}
-                    today={today}
-                    onSelect={onEdit}
-                />
-                <TestSection
-                    title={t('tests.past')}
-                    tests={own.past}
-                    today={today}
-                    onSelect={onEdit}
-                />
-            </Column>
-            <Column grow={isWide}>
+        <SplitColumns
+            first={ownTests}
+            second={
                 <TestSection
                     title={t('tests.otherSubjects')}
                     tests={others.upcoming}
                     today={today}
                 />
-            </Column>
-        </Column>
+            }
+        />
     );
 }
 
@@ -118,7 +114,3 @@ export default function TestsPanel({ subject, frame }: ClassBookPanelProps): Rea
         </Page>
     );
 }
-
-const styles = StyleSheet.create({
-    columns: { flexDirection: 'row' },
-});

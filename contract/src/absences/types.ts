@@ -49,4 +49,4 @@ export type RollSheet = {
     students: RollStudent[];
 };
 
-export type DayAttendance = { absentStudentCount: number };
+export type AbsentStudent = { id: string; fullName: string; classId: string; lessonCount: number };

@@ -1,6 +1,6 @@
 import type { LocalizedText } from '../core';
 
-export const IMPORT_KINDS = ['students', 'staff', 'subjects', 'timetable'] as const;
+export const IMPORT_KINDS = ['staff', 'students', 'subjects', 'timetable'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
 export const IMPORT_FIELD_LABELS = {

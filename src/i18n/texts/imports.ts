@@ -26,6 +26,8 @@ export default defineTexts(
             timetable:
                 'Import the subjects first. Times come from the bell schedule unless the row has its own. A student number makes it an individual lesson.',
         },
+        missingBells:
+            'The school has no bell schedule yet. Add one, unless your file gives the start and end of every lesson.',
         chooseFile: 'Choose a file',
         chooseAnother: 'Choose another file',
         limits: 'XLSX or CSV UTF-8, up to {{size}} MB. You check a preview before anything is saved.',
@@ -87,6 +89,8 @@ export default defineTexts(
             timetable:
                 'Прво увезите предмете. Вријеме се узима из распореда звоњења, осим ако га ред сам наводи. Број ученика означава индивидуални час.',
         },
+        missingBells:
+            'Школа још нема распоред звоњења. Додајте га, осим ако у датотеци пишу почетак и крај сваког часа.',
         chooseFile: 'Изабери датотеку',
         chooseAnother: 'Изабери другу датотеку',
         limits: 'XLSX или CSV UTF-8, до {{size}} MB. Прије чувања добијате преглед.',

@@ -125,13 +125,15 @@ test('an individual lesson’s roll leaves other pupils’ absences alone', asyn
     expect(await listAbsences(school)).toMatchObject([{ studentId: school.studentId }]);
 });
 
-test('the day’s attendance counts a student once', async () => {
+test('the day’s attendance lists a student once', async () => {
     await createAbsence(school, { lessonNo: 1 });
     await createAbsence(school, { lessonNo: 2 });
     const { body } = await school.admin.get(
         `/attendance?schoolId=${school.schoolId}&date=${school.today}`,
     );
-    expect(body).toEqual({ absentStudentCount: 1 });
+    expect(body.items).toEqual([
+        { id: school.studentId, fullName: 'Ana Kovač', classId: school.classId, lessonCount: 2 },
+    ]);
 });
 
 test('a student who changed class is not on the new class’s earlier rolls', async () => {

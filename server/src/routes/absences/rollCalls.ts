@@ -22,9 +22,13 @@ const SELECT_ROLL_SHEET = `
     select class_name as "className", subject_name as "subjectName", is_taken as "isTaken", students
     from get_roll_sheet($1, $2, $3, $4)`;
 
-const SELECT_DAY_ATTENDANCE = `
-    select count(distinct student_id) as "absentStudentCount"
-    from absences where school_id = $1 and date = $2`;
+// A student who changed class that day is listed once, under the class of the last missed lesson.
+const SELECT_ABSENT_STUDENTS = `
+    select s.id, s.full_name as "fullName", count(*) as "lessonCount",
+        (array_agg(a.class_id order by a.lesson_no desc))[1] as "classId"
+    from absences a join students s on s.id = a.student_id
+    where a.school_id = $1 and s.school_id = $1 and a.date = $2
+    group by s.id order by s.sort_key`;
 
 export function registerRollCallRoutes(router: Router, { db }: ServerContext): void {
     router.get('/roll-calls', async (request, response) => {
@@ -65,6 +69,6 @@ export function registerRollCallRoutes(router: Router, { db }: ServerContext): v
 
     router.get('/attendance', async (request, response) => {
         const { schoolId, date } = parseInput(attendanceFilterSchema, request.query);
-        sendJson(response, await db.readRow(request, SELECT_DAY_ATTENDANCE, [schoolId, date]));
+        sendJson(response, await db.readList(request, SELECT_ABSENT_STUDENTS, [schoolId, date]));
     });
 }
