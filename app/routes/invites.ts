@@ -3,7 +3,7 @@ import ClassInvitesTile from '../admin/invites/class-invites-tile';
 
 declare global {
     interface ScreenParams {
-        ClassInvites: { classId?: string } | undefined;
+        ClassInvites: { classId?: string; group?: 'parents' | 'students' | 'staff' } | undefined;
     }
 }
 

@@ -35,6 +35,15 @@ test.each([
     expect(suggestStudentNo(studentNumbers)).toBe(expected);
 });
 
+test('a step names the first class that is not ready', () => {
+    const classes = [
+        { ...READY_CLASS, id: 'ready' },
+        { ...READY_CLASS, id: 'empty', lessonCount: 0 },
+    ];
+    const steps = buildSetupChecklist({ year: null, staff: [], classes } as SchoolSetupData);
+    expect(steps.find(({ name }) => name === 'timetable')?.nextClassId).toBe('empty');
+});
+
 test('a step stays open while one class lacks it', () => {
     expect(listOpenSteps({ classes: [READY_CLASS, { ...READY_CLASS, lessonCount: 0 }] })).toEqual([
         'timetable',

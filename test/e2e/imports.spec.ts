@@ -89,3 +89,19 @@ test('a column that was not recognised can be matched by hand', async ({ backend
         { studentNo: '0007' },
     ]);
 });
+
+test('a timetable without times is checked again after a bell schedule is added', async ({
+    backend,
+    openApp,
+}) => {
+    const { admin } = await createSchool(backend);
+    const page = await openApp(admin, '/setup/import?kind=timetable');
+    await chooseFile(page, 'Class;Day;Lesson;Subject\nII-3;Monday;1;Mathematics');
+    await expect(findText(page, /would have no times/)).toBeVisible();
+
+    await pressButton(page, 'Add bell schedule');
+    await pressButton(page, 'Save');
+    await pressButton(page, 'Save 1 row');
+
+    await expect(findText(page, 'Import saved')).toBeVisible();
+});

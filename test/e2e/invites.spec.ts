@@ -1,6 +1,6 @@
 import { issueCode, readMailbox } from '../support/accounts';
-import { createSchool, createStudent } from '../support/school';
-import { fillField, findText, pressButton } from './support/actions';
+import { createEmptySchool, createSchool, createStudent } from '../support/school';
+import { fillField, findButton, findText, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test("an admin mails a class's invites and prints slips for the rest", async ({
@@ -19,14 +19,25 @@ test("an admin mails a class's invites and prints slips for the rest", async ({
 
     await pressButton(page, 'Invite everyone');
     await pressButton(page, 'Send 1 e-mail');
-    await expect(page.getByRole('dialog')).toBeHidden();
-    await pressButton(page, 'Invite everyone');
+    await expect(findButton(page, 'Send 0 e-mails')).toBeDisabled();
     const download = page.waitForEvent('download');
     await pressButton(page, 'Print 1 slip');
 
     expect((await download).suggestedFilename()).toMatch(/\.pdf$/);
     expect(await readMailbox(backend, email)).toHaveLength(1);
     await expect(findText(page, 'Invited: 2')).toBeVisible();
+});
+
+test('staff can be invited before the first class exists', async ({ backend, openApp }) => {
+    const { admin } = await createEmptySchool(backend);
+    await admin.post('/staff', { fullName: 'Jelena Ilić', role: 'teacher' });
+    const page = await openApp(admin);
+
+    await pressButton(page, /^Invite the staff/);
+    await pressButton(page, 'Invite everyone');
+    await pressButton(page, 'Print 1 slip');
+
+    await expect(findText(page, 'Invited: 1')).toBeVisible();
 });
 
 test("unlinking takes the child off the parent's open screen until a new code is added", async ({

@@ -1,3 +1,4 @@
+import { createAbsence } from '../support/absences';
 import { createSchool } from '../support/school';
 import {
     fillField,
@@ -86,4 +87,33 @@ test("a retired teacher's subject shows on the Overview", async ({ backend, open
     await openTab(page, 'Overview');
 
     await expect(findButton(page, 'Subjects without a teacher: 1')).toBeVisible();
+});
+
+test('a class teacher is chosen from the Overview', async ({ backend, openApp }) => {
+    const { admin, yearId, teacher } = await createSchool(backend);
+    await admin.post('/classes', { yearId, name: 'III-1' });
+    const page = await openApp(admin);
+
+    await pressButton(page, 'III-1 Choose the class teacher');
+    await page.getByRole('radio', { name: 'Marko Savić' }).click();
+
+    await expect(findButton(page, 'III-1 Choose the class teacher')).toBeHidden();
+    await expect
+        .poll(async () => (await admin.get(`/classes?yearId=${yearId}`)).body.items)
+        .toContainEqual(
+            expect.objectContaining({ name: 'III-1', classTeacherId: teacher.staffId }),
+        );
+});
+
+test('the Overview leads to the absences of a student who is absent today', async ({
+    backend,
+    openApp,
+}) => {
+    const school = await createSchool(backend);
+    await createAbsence(school);
+    const page = await openApp(school.admin);
+
+    await pressButton(page, /Ana Kovač II-3 · 1 lesson$/);
+
+    await expect(findText(page, 'Mathematics')).toBeVisible();
 });

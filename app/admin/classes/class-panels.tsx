@@ -127,12 +127,7 @@ export function ClassStudentActions({ schoolClass }: ActionsProps): ReactNode {
     );
 }
 
-export function ClassStudentsPanel({
-    schoolClass,
-    students,
-    isEditable,
-    header,
-}: ClassPanelProps): ReactNode {
+export function ClassStudentsPanel({ students, isEditable, header }: ClassPanelProps): ReactNode {
     const { t } = useTranslation();
     const view = useStudentView();
 

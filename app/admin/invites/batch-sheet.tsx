@@ -35,7 +35,8 @@ export default function BatchSheet({ groupName, people, onClose }: Props): React
 
     async function mailBatch(): Promise<void> {
         await sendInvites(mailableInvites);
-        onClose();
+        // The sheet stays open for the slips of those without an address.
+        if (missingEmailCount === 0) onClose();
         showSuccess(t('invites.sent', { count: mailableInvites.length }));
     }
 

@@ -1,4 +1,4 @@
-import { getCombinedStatus, type PersonInvitees } from '@zvono/contract';
+import { formatSurnameFirst, getCombinedStatus, type PersonInvitees } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import InviteStatusPill from '@/components/invites/InviteStatusPill';
@@ -26,6 +26,10 @@ function describeInvitees({ invitees }: PersonInvitees): string {
     return joinDetails(
         ...invitees.map(({ role, fullName, email }) => (role === 'parent' ? fullName : email)),
     );
+}
+
+function formatName({ fullName, surname }: PersonInvitees): string {
+    return surname ? formatSurnameFirst({ fullName, surname }) : fullName;
 }
 
 function formatEmails({ invitees }: PersonInvitees): string {
@@ -56,7 +60,7 @@ export default function InviteRoster({ group, people }: Props): ReactNode {
             {
                 title: t(group === 'staff' ? 'common.fullName' : 'common.student'),
                 flex: 1.3,
-                renderCell: (person) => person.fullName,
+                renderCell: formatName,
             },
             ...(group === 'parents' ? [guardiansColumn] : []),
             ...(isAdmin ? [emailColumn] : []),
@@ -64,7 +68,7 @@ export default function InviteRoster({ group, people }: Props): ReactNode {
         ],
         describeItem: (person) => ({
             leading: <Avatar name={person.fullName} />,
-            title: person.fullName,
+            title: formatName(person),
             subtitle: describeInvitees(person),
             trailing: renderStatus(person),
         }),

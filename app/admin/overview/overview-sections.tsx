@@ -1,4 +1,4 @@
-import type { AbsentStudent, ClassSummary } from '@zvono/contract';
+import type { AbsentStudent, ClassSummary, Staff } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
@@ -14,6 +14,7 @@ import { openScreen } from '@/src/navigation/navigate';
 import { mapQuery, type QueryState } from '@/src/utils/queryState';
 import { joinDetails } from '@/src/utils/text';
 import { openRollCall } from '../../teacher/roll-call/open-roll-call';
+import { getStaffStatus } from '../people/staff-status';
 
 type ClassesProps = { classes: ClassSummary[] };
 
@@ -101,6 +102,29 @@ export function UnassignedSubjects({ classes }: ClassesProps): ReactNode {
                 />
             )}
         />
+    );
+}
+
+/** Renders nothing once everyone has joined. */
+export function StaffWithoutLogin({ staff }: { staff: Staff[] }): ReactNode {
+    const { t } = useTranslation();
+    const statuses = staff.filter(({ retired }) => !retired).map(getStaffStatus);
+    const joinedCount = statuses.filter((status) => status === 'joined').length;
+    if (joinedCount === statuses.length) return null;
+    return (
+        <Section title={t('invites.joinedLabels.staff')}>
+            <ListCard>
+                <ListRow
+                    leading={<IconWell icon="ticket-confirmation-outline" />}
+                    title={t('setup.overview.inviteStaff')}
+                    subtitle={t('invites.joinedCount', {
+                        joined: joinedCount,
+                        total: statuses.length,
+                    })}
+                    onPress={() => openScreen('ClassInvites', { group: 'staff' })}
+                />
+            </ListCard>
+        </Section>
     );
 }
 

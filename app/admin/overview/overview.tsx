@@ -16,6 +16,7 @@ import {
     AbsentStudents,
     FamiliesByClass,
     MissingRolls,
+    StaffWithoutLogin,
     UnassignedSubjects,
 } from './overview-sections';
 import SetupChecklist from './setup-checklist';
@@ -37,6 +38,7 @@ export default function OverviewScreen(): ReactNode {
         }),
     );
     const classes = query.data?.classes ?? [];
+    const staff = query.data?.staff ?? [];
     const studentCount = sumClasses(classes, (summary) => summary.studentCount);
     const joinedCount = sumClasses(classes, (summary) => summary.joinedFamilyCount);
     const unassignedCount = sumClasses(classes, (summary) => summary.unassignedSubjectNames.length);
@@ -76,6 +78,7 @@ export default function OverviewScreen(): ReactNode {
             {query.data?.year?.isOpen ? <MissingClassTeachers classes={classes} /> : null}
             <UnassignedSubjects classes={classes} />
             <AbsentStudents students={attendance.data?.absentStudents ?? []} classes={classes} />
+            <StaffWithoutLogin staff={staff} />
             <FamiliesByClass classes={classes} />
         </>
     );
@@ -92,7 +95,7 @@ export default function OverviewScreen(): ReactNode {
                                 ) : null}
                             </>
                         }
-                        second={classes.length > 0 ? details : null}
+                        second={classes.length > 0 || staff.length > 1 ? details : null}
                     />
                 )}
             </QueryView>

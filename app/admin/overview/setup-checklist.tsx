@@ -21,7 +21,7 @@ import Section from '@/components/ui/Section';
 import { openScreen } from '@/src/navigation/navigate';
 import YearForm from '../years/year-form';
 
-type StepTarget = { open: () => void; importKind?: ImportKind };
+type StepTarget = { open: (classId?: string) => void; importKind?: ImportKind };
 
 const STEP_TARGETS: Record<SetupStepName, StepTarget> = {
     year: { open: () => openScreen('Years') },
@@ -29,14 +29,21 @@ const STEP_TARGETS: Record<SetupStepName, StepTarget> = {
     classes: { open: () => openScreen('Classes') },
     subjects: { open: () => openScreen('Classes'), importKind: 'subjects' },
     students: { open: () => openScreen('People', { tab: 'students' }), importKind: 'students' },
-    timetable: { open: () => openScreen('TimetableEditor'), importKind: 'timetable' },
-    invites: { open: () => openScreen('ClassInvites') },
+    timetable: {
+        open: (classId) => openScreen('TimetableEditor', { classId }),
+        importKind: 'timetable',
+    },
+    invites: { open: (classId) => openScreen('ClassInvites', { classId }) },
 };
 
 type Props = { school: SchoolSetupData };
 type StepRowProps = Props & { step: SetupStep; stepNumber: number };
 
-function StepRow({ school, step: { name, count, isDone }, stepNumber }: StepRowProps): ReactNode {
+function StepRow({
+    school,
+    step: { name, count, isDone, nextClassId },
+    stepNumber,
+}: StepRowProps): ReactNode {
     const { t } = useTranslation();
     const { open, importKind } = STEP_TARGETS[name];
     const title = t(`setup.checklist.steps.${name}`);
@@ -67,7 +74,7 @@ function StepRow({ school, step: { name, count, isDone }, stepNumber }: StepRowP
                     />
                 ) : null
             }
-            onPress={open}
+            onPress={() => open(nextClassId)}
         />
     );
 }
@@ -84,6 +91,11 @@ export default function SetupChecklist({ school }: Props): ReactNode {
         label: t(isExpanded ? 'setup.checklist.hide' : 'setup.checklist.show'),
         onPress: () => setIsExpanded(!isExpanded),
     };
+
+    function startStep({ name, nextClassId }: SetupStep): void {
+        if (school.year) STEP_TARGETS[name].open(nextClassId);
+        else setIsYearFormOpen(true);
+    }
 
     return (
         <Section title={t('setup.checklist.title')} action={nextStep ? undefined : toggle}>
@@ -106,11 +118,7 @@ export default function SetupChecklist({ school }: Props): ReactNode {
                         label={t('setup.checklist.next', {
                             step: t(`setup.checklist.steps.${nextStep.name}`),
                         })}
-                        onPress={
-                            school.year
-                                ? STEP_TARGETS[nextStep.name].open
-                                : () => setIsYearFormOpen(true)
-                        }
+                        onPress={() => startStep(nextStep)}
                     />
                 ) : null}
             </Card>

@@ -27,6 +27,8 @@ export type PersonInvitees = {
     id: string;
     kind: 'student' | 'staff';
     fullName: string;
+    /** Null for staff. */
+    surname: string | null;
     invitees: Invitee[];
 };
 

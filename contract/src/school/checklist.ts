@@ -8,6 +8,8 @@ export type SetupStep = {
     isDone: boolean;
     /** Records for the first three steps; for the others, the classes that are ready. */
     count: number;
+    /** The first class that is not ready. */
+    nextClassId?: string;
 };
 
 /** `classes` are those of `year`. */
@@ -23,7 +25,8 @@ export function buildSetupChecklist({ year, staff, classes }: SchoolSetupData): 
         isReady: (summary: ClassSummary) => boolean,
     ): SetupStep {
         const count = classes.filter(isReady).length;
-        return { name, count, isDone: count > 0 && count === classes.length };
+        const nextClassId = classes.find((summary) => !isReady(summary))?.id;
+        return { name, count, nextClassId, isDone: count > 0 && count === classes.length };
     }
 
     return [

@@ -16,8 +16,8 @@ import {
 } from '../../http/rowHandlers';
 
 const PERSON_COLUMNS = 'id, full_name as "fullName", list_invitees(id) as invitees';
-const SELECT_STUDENTS = `select 'student' as kind, ${PERSON_COLUMNS} from students`;
-const SELECT_STAFF = `select 'staff' as kind, ${PERSON_COLUMNS} from staff`;
+const SELECT_STUDENTS = `select 'student' as kind, surname, ${PERSON_COLUMNS} from students`;
+const SELECT_STAFF = `select 'staff' as kind, null as surname, ${PERSON_COLUMNS} from staff`;
 
 const CONTACTS: RowResource = {
     table: 'guardian_contacts',
