@@ -3,7 +3,6 @@ import { IDS } from '../accounts';
 export const STUDENT = { id: IDS.student, fullName: 'Ana Kovač', surname: 'Kovač' };
 
 export function setAbsencesDefaults(api) {
-    api.setHandler('GET /attendance', () => ({ absentStudentCount: 0 }));
     api.setHandler('GET /push-status', () => ({ hasGateway: false }));
     api.setHandler('GET /roll-sheet', () => ({
         className: 'II-3',
