@@ -8,6 +8,7 @@ import Button from '@/components/ui/Button';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useInvitees } from '@/hooks/use-invites';
 import { useActiveStaff } from '@/hooks/use-session';
+import { useScreenParams, useSetScreenParams } from '@/src/navigation/navigate';
 import { joinDetails } from '@/src/utils/text';
 import Page from '../../shell/page';
 import ManagedClassPage from '../../teacher/managed-class-page';
@@ -70,13 +71,21 @@ function InvitesPage({ title, toolbar, group, filter, className }: Props): React
 export default function ClassInvitesScreen(): ReactNode {
     const { t } = useTranslation();
     const { role, schoolId } = useActiveStaff();
-    const [group, setGroup] = useState<InviteGroup>('parents');
+    const params = useScreenParams<'ClassInvites'>();
+    const setParams = useSetScreenParams<'ClassInvites'>();
+    const group = GROUPS_BY_ROLE[role].find((name) => name === params.group) ?? 'parents';
     const title = t(role === 'admin' ? 'invites.title' : 'invites.families');
     const options = GROUPS_BY_ROLE[role].map((value) => ({
         value,
         label: t(`invites.groups.${value}`),
     }));
-    const groupControl = <SegmentedControl options={options} value={group} onChange={setGroup} />;
+    const groupControl = (
+        <SegmentedControl
+            options={options}
+            value={group}
+            onChange={(value) => setParams({ group: value })}
+        />
+    );
 
     if (group === 'staff') {
         return (
