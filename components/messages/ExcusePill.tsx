@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Row from '@/components/layout/Row';
 import Pill from '@/components/ui/Pill';
 import { useFormat } from '@/src/i18n/useFormat';
-import { formatExcuseLabel } from './labels';
+import { formatExcuseLabel } from './excuseText';
 
 type Props = { period: ExcusePeriod };
 

@@ -7,7 +7,7 @@ import {
     formatConversationTitle,
     formatReadCount,
     isOpenedByRecipient,
-} from '@/components/messages/labels';
+} from '@/components/messages/conversationText';
 import ListRow from '@/components/ui/ListRow';
 import Pill from '@/components/ui/Pill';
 import { openScreen } from '@/src/navigation/navigate';

@@ -1,5 +1,5 @@
 import { groupBy, matchesSearch, type Conversation } from '@zvono/contract';
-import { listCounterparts } from '@/components/messages/labels';
+import { listCounterparts } from '@/components/messages/conversationText';
 import { joinDetails } from '@/src/utils/text';
 
 /** A row of the list: one conversation, or a class message with the conversations it started. */

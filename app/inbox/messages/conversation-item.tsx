@@ -7,7 +7,7 @@ import {
     formatCounterpart,
     formatPreview,
     formatReadCount,
-} from '@/components/messages/labels';
+} from '@/components/messages/conversationText';
 import Avatar from '@/components/ui/Avatar';
 import IconWell from '@/components/ui/IconWell';
 import { useToday } from '@/hooks/use-clock';

@@ -6,14 +6,14 @@ import { StyleSheet, View } from 'react-native';
 import DateTimeField from '@/components/forms/DateTimeField';
 import Column from '@/components/layout/Column';
 import Row from '@/components/layout/Row';
-import { formatExcusePeriod } from '@/components/messages/labels';
-import LessonPicker from '@/components/messages/LessonPicker';
+import { formatExcusePeriod } from '@/components/messages/excuseText';
+import LessonNumberPicker from '@/components/messages/LessonNumberPicker';
 import IconWell from '@/components/ui/IconWell';
 import ListRow from '@/components/ui/ListRow';
 import RoundButton from '@/components/ui/RoundButton';
 import { useFormat } from '@/src/i18n/useFormat';
 import { spacing } from '@/src/theme';
-import type { ExcuseFormValues } from './excuse-form';
+import type { ExcuseFormValues } from './excuse-form-schema';
 
 const DATE_FIELDS = ['fromDate', 'toDate'] as const;
 
@@ -72,7 +72,7 @@ export default function ExcusePeriodFields({ form, year, isPrefilled }: Props): 
                 ))}
             </Row>
             {fromDate === toDate ? (
-                <LessonPicker
+                <LessonNumberPicker
                     value={lessonNos}
                     onChange={(value) => setValue('lessonNos', value, { shouldDirty: true })}
                 />

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import TextField from '@/components/forms/TextField';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
-import { formatExcuseLabel } from '@/components/messages/labels';
+import { formatExcuseLabel } from '@/components/messages/excuseText';
 import NotJoinedBanner from '@/components/messages/NotJoinedBanner';
 import AppText from '@/components/ui/AppText';
 import Avatar from '@/components/ui/Avatar';
@@ -23,7 +23,7 @@ import { useFormat } from '@/src/i18n/useFormat';
 import { useScreenParams } from '@/src/navigation/navigate';
 import Page from '../../shell/page';
 import ComposePage, { type NewAddress } from './compose-page';
-import { createExcuseFormSchema, type ExcuseFormValues } from './excuse-form';
+import { createExcuseFormSchema, type ExcuseFormValues } from './excuse-form-schema';
 import ExcusePeriodFields from './excuse-period-fields';
 
 const REASONS = ['illness', 'doctor', 'family'] as const;

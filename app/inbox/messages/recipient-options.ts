@@ -1,6 +1,6 @@
 import { compareNames, groupBy, type Contact } from '@zvono/contract';
 import type { TFunction } from 'i18next';
-import { formatRole } from '@/components/messages/labels';
+import { formatRole } from '@/components/messages/conversationText';
 import type { Option } from '@/components/ui/option';
 import type { MessageTarget } from '@/src/state/outbox';
 import { joinDetails } from '@/src/utils/text';

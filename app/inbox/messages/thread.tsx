@@ -8,7 +8,7 @@ import {
     formatConversationTitle,
     formatCounterpart,
     listCounterparts,
-} from '@/components/messages/labels';
+} from '@/components/messages/conversationText';
 import NotJoinedBanner from '@/components/messages/NotJoinedBanner';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';

@@ -11,7 +11,7 @@ import { radii, TOUCH_TARGET, useColors } from '@/src/theme';
 /** Null stands for the whole day. */
 type Props = { value: number[] | null; onChange: (lessonNos: number[] | null) => void };
 
-export default function LessonPicker({ value, onChange }: Props): ReactNode {
+export default function LessonNumberPicker({ value, onChange }: Props): ReactNode {
     const { t } = useTranslation();
     const colors = useColors();
     const selectedNos = value ?? [];

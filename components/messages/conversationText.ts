@@ -1,37 +1,11 @@
 import {
-    formatDate,
-    formatNumberRanges,
     getFirstName,
     type Conversation,
-    type ExcusePeriod,
-    type Language,
     type LastMessage,
     type Participant,
 } from '@zvono/contract';
 import type { TFunction } from 'i18next';
 import { joinDetails } from '@/src/utils/text';
-
-/** "16 Nov, lessons 5–6". */
-export function formatExcusePeriod(
-    { fromDate, toDate, lessonNos }: ExcusePeriod,
-    t: TFunction,
-    language: Language,
-): string {
-    const days = [...new Set([fromDate, toDate])]
-        .map((date) => formatDate(date, language))
-        .join(' – ');
-    const lessons =
-        lessonNos &&
-        t('messages.excuse.lessons', {
-            count: lessonNos.length,
-            numbers: formatNumberRanges(lessonNos),
-        });
-    return lessons ? `${days}, ${lessons}` : days;
-}
-
-export function formatExcuseLabel(period: ExcusePeriod, t: TFunction, language: Language): string {
-    return joinDetails(t('messages.excuse.label'), formatExcusePeriod(period, t, language));
-}
 
 export function formatRole(
     { role, isClassTeacher }: Pick<Participant, 'role' | 'isClassTeacher'>,

@@ -1,0 +1,25 @@
+import { formatDate, formatNumberRanges, type ExcusePeriod, type Language } from '@zvono/contract';
+import type { TFunction } from 'i18next';
+import { joinDetails } from '@/src/utils/text';
+
+/** "16 Nov, lessons 5–6". */
+export function formatExcusePeriod(
+    { fromDate, toDate, lessonNos }: ExcusePeriod,
+    t: TFunction,
+    language: Language,
+): string {
+    const days = [...new Set([fromDate, toDate])]
+        .map((date) => formatDate(date, language))
+        .join(' – ');
+    const lessons =
+        lessonNos &&
+        t('messages.excuse.lessons', {
+            count: lessonNos.length,
+            numbers: formatNumberRanges(lessonNos),
+        });
+    return lessons ? `${days}, ${lessons}` : days;
+}
+
+export function formatExcuseLabel(period: ExcusePeriod, t: TFunction, language: Language): string {
+    return joinDetails(t('messages.excuse.label'), formatExcusePeriod(period, t, language));
+}
