@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { classQuerySchema, dateSchema, idSchema } from '../core';
+import { TERMS } from '../school/years';
 import { lessonNoSchema } from '../timetable/schemas';
 import { ABSENCE_STATUSES } from './types';
 
@@ -32,10 +33,7 @@ export const absenceFilterSchema = z
 export type AbsenceFilter = z.infer<typeof absenceFilterSchema>;
 
 export const absenceTotalsFilterSchema = classQuerySchema.extend({
-    term: z.coerce
-        .number()
-        .pipe(z.literal([1, 2]))
-        .optional(),
+    term: z.coerce.number().pipe(z.literal(TERMS)).optional(),
 });
 export type AbsenceTotalsFilter = z.infer<typeof absenceTotalsFilterSchema>;
 

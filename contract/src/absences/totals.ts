@@ -1,4 +1,4 @@
-import { compareNames, groupBy } from '../core';
+import { compareNames, getMonthStart, groupBy, sumBy } from '../core';
 import type { Absence, AbsenceTotals, ClassPendingCount } from './types';
 
 export type AbsenceGroup = { key: string; absences: Absence[] };
@@ -14,7 +14,7 @@ export function sumAbsenceTotals({ excused, unexcused, pending }: AbsenceTotals)
 }
 
 export function sumPendingCounts(counts: ClassPendingCount[]): number {
-    return counts.reduce((total, { pendingCount }) => total + pendingCount, 0);
+    return sumBy(counts, ({ pendingCount }) => pendingCount);
 }
 
 function groupAbsences(absences: Absence[], getKey: (absence: Absence) => string): AbsenceGroup[] {
@@ -32,7 +32,7 @@ export function groupAbsencesByDate(absences: Absence[]): AbsenceGroup[] {
 
 /** Keyed by the first day of the month, earliest first. */
 export function groupAbsencesByMonth(absences: Absence[]): AbsenceGroup[] {
-    return groupAbsences(absences, ({ date }) => `${date.slice(0, 7)}-01`).sort((first, second) =>
+    return groupAbsences(absences, ({ date }) => getMonthStart(date)).sort((first, second) =>
         first.key.localeCompare(second.key),
     );
 }

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { createTextSchema, idSchema, nameSchema, timeSchema } from '../core';
+import { createTextSchema, idSchema, nameSchema, timeSchema, WEEKDAYS } from '../core';
 import { ACTIVITY_CATEGORIES, ACTIVITY_NOTE_KINDS } from './types';
 
 export const MAX_ACTIVITY_MEETINGS = 7;
@@ -7,7 +7,7 @@ const MAX_MEMBERS_PER_BATCH = 200;
 
 const meetingSchema = z
     .object({
-        weekday: z.int().min(1).max(7),
+        weekday: z.literal(WEEKDAYS),
         start: timeSchema,
         end: timeSchema,
         room: createTextSchema(40).default(''),

@@ -9,7 +9,7 @@ import {
     type Language,
     type LocalizedText,
 } from '../core';
-import type { Term } from '../school/years';
+import { TERMS, type Term } from '../school/years';
 import {
     BEHAVIOUR_GRADE_LABELS,
     BEHAVIOUR_GRADES,
@@ -45,7 +45,7 @@ export type BehaviourEntry = EntryBase & { kind: 'behaviourGrade'; value: Behavi
 export type ConductNote = EntryBase & { kind: 'commendation' | 'measure'; value: string };
 export type ConductEntry = BehaviourEntry | ConductNote;
 
-const termSchema = z.literal([1, 2]);
+const termSchema = z.literal(TERMS);
 const editableFields = {
     value: nameSchema,
     reason: createTextSchema(MAX_REASON_LENGTH).optional(),

@@ -12,3 +12,16 @@ export function groupBy<Item, Key>(
     }
     return groups;
 }
+
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+    return items.reduce((sum, item) => sum + getValue(item), 0);
+}
+
+export function areDistinct(values: readonly unknown[]): boolean {
+    return new Set(values).size === values.length;
+}
+
+/** A copy of `items` without `item` if it was present, and with it otherwise. */
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+    return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}

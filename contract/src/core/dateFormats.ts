@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import type { IsoDate } from './dates';
+import type { DateSpan, IsoDate } from './dates';
 import type { Language } from './language';
 import { capitalizeText, convertToLatin } from './script';
 
@@ -55,4 +55,14 @@ export function formatWeekday(
     style: 'weekday' | 'weekdayShort' = 'weekday',
 ): string {
     return capitalizeText(formatDate(dayjs(0).day(weekday).toDate(), language, style));
+}
+
+/** "Mon 4 Jan – Fri 8 Jan", or one date when the two are equal. */
+export function formatDateSpan(
+    { startDate, endDate }: DateSpan,
+    language: Language,
+    style: DateStyle = 'shortWithWeekday',
+): string {
+    const dates = startDate === endDate ? [startDate] : [startDate, endDate];
+    return dates.map((date) => formatDate(date, language, style)).join(' – ');
 }

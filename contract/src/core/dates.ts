@@ -6,9 +6,13 @@ export type IsoDate = string;
 export type ClockTime = string;
 /** An instant in ISO 8601 with an offset. */
 export type Timestamp = string;
+/** Both dates are inclusive. */
+export type DateSpan = { startDate: IsoDate; endDate: IsoDate };
 export type SchoolClock = { date: IsoDate; time: ClockTime };
 
 export const ISO_DATE_FORMAT = 'YYYY-MM-DD';
+/** Monday to Sunday. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 const clockFormatters = new Map<string, Intl.DateTimeFormat>();
 
@@ -51,6 +55,18 @@ export function getWeekday(date: IsoDate): number {
 
 export function getWeekStart(date: IsoDate): IsoDate {
     return addDays(date, 1 - getWeekday(date));
+}
+
+export function getMonthStart(date: IsoDate): IsoDate {
+    return `${date.slice(0, 7)}-01`;
+}
+
+export function isSameCalendarYear(first: IsoDate, second: IsoDate): boolean {
+    return first.slice(0, 4) === second.slice(0, 4);
+}
+
+export function isDateInSpan(date: IsoDate, { startDate, endDate }: DateSpan): boolean {
+    return startDate <= date && date <= endDate;
 }
 
 export function convertToMinutes(time: ClockTime): number {

@@ -1,5 +1,13 @@
 import * as z from 'zod';
-import { createTextSchema, dateSchema, idSchema, timestampSchema, type IsoDate } from '../core';
+import {
+    areDistinct,
+    createTextSchema,
+    dateSchema,
+    idSchema,
+    isDateInSpan,
+    timestampSchema,
+    type IsoDate,
+} from '../core';
 import type { SchoolYear } from '../school';
 import { FINAL_PERIODS, GRADE_KINDS, GRADE_VALUES } from './types';
 
@@ -11,7 +19,7 @@ const noteSchema = createTextSchema(MAX_GRADE_NOTE_LENGTH);
 const detailsShape = { kind: z.enum(GRADE_KINDS), date: dateSchema, note: noteSchema.optional() };
 
 function hasDistinctStudents(entries: { studentId: string }[]): boolean {
-    return new Set(entries.map(({ studentId }) => studentId.toLowerCase())).size === entries.length;
+    return areDistinct(entries.map(({ studentId }) => studentId.toLowerCase()));
 }
 
 export const gradeInputSchema = z.object({
@@ -91,7 +99,7 @@ export const typedGradeSchema = z
 export function createGradeDateSchema(year: SchoolYear, today: IsoDate): typeof dateSchema {
     return dateSchema
         .refine((date) => date <= today, 'date_in_future')
-        .refine((date) => date >= year.startDate && date <= year.endDate, 'date_outside_year');
+        .refine((date) => isDateInSpan(date, year), 'date_outside_year');
 }
 
 export const gradeFormSchema = z.object({ value: typedGradeSchema, ...detailsShape });

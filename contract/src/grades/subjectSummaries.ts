@@ -1,4 +1,4 @@
-import { compareNames, groupBy, type IsoDate, type Timestamp } from '../core';
+import { compareNames, getMonthStart, groupBy, type IsoDate, type Timestamp } from '../core';
 import { getTerm, type Period, type SchoolYear } from '../school';
 import { calculateAverage, calculateOverallAverage, type Hundredths } from './averages';
 import type {
@@ -114,7 +114,7 @@ export function summarizePeriod(
 
 /** The overall average at the end of each month that has a grade, oldest first. */
 export function listMonthlyAverages(subjects: readonly PeriodSummary[]): MonthlyAverage[] {
-    const getMonth = ({ date }: GradeEntry): IsoDate => `${date.slice(0, 7)}-01`;
+    const getMonth = ({ date }: GradeEntry): IsoDate => getMonthStart(date);
     const months = new Set(subjects.flatMap(({ grades }) => grades.map(getMonth)));
     return [...months].sort().flatMap((month) => {
         const average = calculateOverallAverage(

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { Role } from '../accounts';
-import { createTextSchema, idSchema, nameSchema } from '../core';
+import { areDistinct, createTextSchema, idSchema, nameSchema } from '../core';
 import { linkUrlSchema } from './url';
 
 const MAX_LINKS_PER_SCHOOL = 200;
@@ -56,7 +56,7 @@ export const linkOrderSchema = z.object({
         .array(idSchema)
         .min(1, 'required')
         .max(MAX_LINKS_PER_SCHOOL)
-        .refine((ids) => new Set(ids).size === ids.length, 'invalid_value'),
+        .refine(areDistinct, 'invalid_value'),
 });
 
 const AUDIENCE_BY_ROLE: Record<Role, LinkAudience> = {

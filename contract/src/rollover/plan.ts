@@ -1,5 +1,3 @@
-import dayjs from 'dayjs';
-import { addDays, ISO_DATE_FORMAT, type IsoDate } from '../core';
 import type { SchoolClass } from '../school';
 import { findClassLevel, isFinalClass, suggestNextClassName } from './classNames';
 import type { NextYear, RolloverInput, RolloverSource, RolloverStudent } from './schemas';
@@ -27,22 +25,6 @@ export type PlannedStudent = RolloverStudent & { decision: YearDecision };
 export type PlannedClass = SourceClass & { decision: YearDecision; students: PlannedStudent[] };
 
 const UNDECIDED: YearDecision = { outcome: 'undecided' };
-
-function addYear(date: IsoDate): IsoDate {
-    return dayjs(date).add(1, 'year').format(ISO_DATE_FORMAT);
-}
-
-export function suggestNextYear(year: NextYear): NextYear {
-    const anniversary = addYear(year.startDate);
-    return {
-        label: year.label.replace(/\d+/g, (digits) =>
-            String(Number(digits) + 1).padStart(digits.length, '0'),
-        ),
-        startDate: anniversary > year.endDate ? anniversary : addDays(year.endDate, 1),
-        termSplit: addYear(year.termSplit),
-        endDate: addYear(year.endDate),
-    };
-}
 
 function suggestClassDecision(name: string): YearDecision {
     const className = suggestNextClassName(name);

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idSchema } from '../core';
+import { areDistinct, idSchema } from '../core';
 import { classSchema, schoolYearSchema } from '../school';
 
 const MAX_CLASS_COUNT = 400;
@@ -49,8 +49,7 @@ export const rolloverSchema = z.object({
         .array(decisionSchema)
         .max(MAX_DECISION_COUNT)
         .refine(
-            (decisions) =>
-                new Set(decisions.map(({ studentId }) => studentId)).size === decisions.length,
+            (decisions) => areDistinct(decisions.map(({ studentId }) => studentId)),
             'duplicate',
         ),
 });

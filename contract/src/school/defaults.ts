@@ -1,4 +1,4 @@
-import type { IsoDate } from '../core';
+import { addDays, ISO_DATE_FORMAT, type IsoDate } from '../core';
 import type { SchoolYearInput } from './schemas';
 
 /** September to August. From July on it is the coming year. */
@@ -9,6 +9,25 @@ export function suggestFirstYear(today: IsoDate): SchoolYearInput {
         startDate: `${startYear}-09-01`,
         termSplit: `${startYear + 1}-01-20`,
         endDate: `${startYear + 1}-08-31`,
+    };
+}
+
+/** "0142" gives "0143". */
+function incrementDigits(digits: string): string {
+    return String(Number(digits) + 1).padStart(digits.length, '0');
+}
+
+function addYear(date: IsoDate): IsoDate {
+    return dayjs(date).add(1, 'year').format(ISO_DATE_FORMAT);
+}
+
+export function suggestNextYear(year: SchoolYearInput): SchoolYearInput {
+    const anniversary = addYear(year.startDate);
+    return {
+        label: year.label.replace(/\d+/g, incrementDigits),
+        startDate: anniversary > year.endDate ? anniversary : addDays(year.endDate, 1),
+        termSplit: addYear(year.termSplit),
+        endDate: addYear(year.endDate),
     };
 }
 
@@ -23,7 +42,5 @@ export function suggestStudentNo(studentNumbers: string[]): string {
                     : best,
             '0',
         );
-    return highest.replace(/\d{1,9}$/, (digits) =>
-        String(Number(digits) + 1).padStart(digits.length, '0'),
-    );
+    return highest.replace(/\d{1,9}$/, incrementDigits);
 }

@@ -1,7 +1,8 @@
 import type { IsoDate } from '../core';
 import type { SchoolYear } from './types';
 
-export type Term = 1 | 2;
+export const TERMS = [1, 2] as const;
+export type Term = (typeof TERMS)[number];
 export type Period = Term | 'year';
 
 export function getTerm(year: Pick<SchoolYear, 'termSplit'>, date: IsoDate): Term {

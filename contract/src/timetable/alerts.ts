@@ -1,5 +1,12 @@
-import { formatDate, localizeText, type AlertTable, type Language, type TextParams } from '../core';
-import { formatDateSpan, formatFollowedWeekday } from './labels';
+import {
+    formatDate,
+    formatDateSpan,
+    localizeText,
+    type AlertTable,
+    type Language,
+    type TextParams,
+} from '../core';
+import { formatFollowedWeekday } from './labels';
 
 const TEXTS = {
     holiday: { en: 'No school', sr: 'Нема наставе' },

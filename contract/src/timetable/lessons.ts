@@ -1,12 +1,10 @@
-import { addDays, getWeekday, type IsoDate, type SchoolClock } from '../core';
+import { addDays, getWeekday, isDateInSpan, type IsoDate, type SchoolClock } from '../core';
 import { findSlotTimes, getWeekRotation } from './shifts';
 import type { DayException, Lesson, Timetable } from './types';
 
 /** Of overlapping holidays, the one that starts last: a feast rather than the break around it. */
 export function findDayException(timetable: Timetable, date: IsoDate): DayException | undefined {
-    return timetable.exceptions
-        .filter(({ startDate, endDate }) => startDate <= date && date <= endDate)
-        .at(-1);
+    return timetable.exceptions.filter((exception) => isDateInSpan(date, exception)).at(-1);
 }
 
 /** The weekday whose slots apply on `date`; null on a holiday and outside the school year. */
