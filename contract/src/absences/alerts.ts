@@ -1,5 +1,5 @@
 import {
-    formatDate,
+    formatDateSpan,
     localizeText,
     type AlertTable,
     type Language,
@@ -8,31 +8,35 @@ import {
 } from '../core';
 
 const ONE_LESSON: LocalizedText = {
-    en: '{{studentName}} · {{subjectName}}, lesson {{lessonNo}}, {{dates}}',
-    sr: '{{studentName}} · {{subjectName}}, {{lessonNo}}. час, {{dates}}',
+    en: '{{subjectName}}, lesson {{lessonNo}}, {{dates}}',
+    sr: '{{subjectName}}, {{lessonNo}}. час, {{dates}}',
 };
+
 const SEVERAL_LESSONS: LocalizedText = {
-    en: '{{studentName}} · {{lessonCount}} lessons, {{dates}}',
-    sr: '{{studentName}} · {{dates}}, број часова: {{lessonCount}}',
+    en: '{{lessonCount}} lessons, {{dates}}',
+    sr: '{{dates}}, број часова: {{lessonCount}}',
 };
 
-function formatBody(params: TextParams, language: Language): string {
-    const dates = [...new Set([params.firstDate ?? params.date, params.date])]
-        .map((date) => formatDate(String(date), language))
-        .join(' – ');
+function formatLessons(params: TextParams, language: Language): string {
+    const span = {
+        startDate: String(params.firstDate ?? params.date),
+        endDate: String(params.date),
+    };
     const text = Number(params.lessonCount) > 1 ? SEVERAL_LESSONS : ONE_LESSON;
-    return localizeText(text, language, { ...params, dates });
-}
-
-function defineAlert(title: LocalizedText): AlertTable[string] {
-    return (params, language) => ({
-        title: localizeText(title, language),
-        body: formatBody(params, language),
+    return localizeText(text, language, {
+        ...params,
+        dates: formatDateSpan(span, language, 'short'),
     });
 }
 
 export const absencesAlerts: AlertTable = {
-    absence_new: defineAlert({ en: 'New absence', sr: 'Нови изостанак' }),
-    absence_excused: defineAlert({ en: 'Absence excused', sr: 'Изостанак је оправдан' }),
-    absence_unexcused: defineAlert({ en: 'Absence not excused', sr: 'Изостанак је неоправдан' }),
+    absence_new: defineAlert({ en: 'New absence', sr: 'Нови изостанак' }, formatLessons),
+    absence_excused: defineAlert(
+        { en: 'Absence excused', sr: 'Изостанак је оправдан' },
+        formatLessons,
+    ),
+    absence_unexcused: defineAlert(
+        { en: 'Absence not excused', sr: 'Изостанак није оправдан' },
+        formatLessons,
+    ),
 };

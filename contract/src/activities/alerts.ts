@@ -1,33 +1,23 @@
-import { localizeText, type AlertTable, type LocalizedText } from '../core';
-
-function defineAlert(title: LocalizedText, body: LocalizedText): AlertTable[string] {
-    return (params, language) => ({
-        title: localizeText(title, language, params),
-        body: localizeText(body, language, params),
-    });
-}
+import type { AlertTable } from '../core';
 
 export const activitiesAlerts: AlertTable = {
     activity_requested: defineAlert(
         { en: 'Request to join', sr: 'Пријава за секцију' },
         {
             en: '{{requesterName}} asks to join {{activityName}}.',
-            sr: '{{requesterName}} жели у секцију: {{activityName}}.',
+            sr: '{{requesterName}} се пријављује за секцију: {{activityName}}.',
         },
     ),
     activity_joined: defineAlert(
         { en: 'New activity', sr: 'Нова секција' },
-        {
-            en: '{{studentName}} is now a member of {{activityName}}.',
-            sr: '{{studentName}} је сада члан секције: {{activityName}}.',
-        },
+        { en: 'Now a member of {{activityName}}', sr: 'Од сада члан секције: {{activityName}}' },
     ),
     activity_declined: defineAlert(
         { en: 'Request declined', sr: 'Пријава није прихваћена' },
-        { en: '{{studentName}} · {{activityName}}', sr: '{{studentName}} · {{activityName}}' },
+        ({ activityName }) => activityName,
     ),
     activity_note: defineAlert(
         { en: '{{activityName}}: new note', sr: '{{activityName}}: нова објава' },
-        { en: '{{studentName}} · {{noteTitle}}', sr: '{{studentName}} · {{noteTitle}}' },
+        ({ noteTitle }) => noteTitle,
     ),
 };

@@ -1,15 +1,15 @@
-import { localizeText, type AlertTable, type LocalizedText } from '../core';
+import { defineAlert, localizeText, type AlertTable, type LocalizedText } from '../core';
 import { CONDUCT_KIND_LABELS, formatConductValue, type ConductKind } from './entries';
 
 function defineConductAlert(title: LocalizedText): AlertTable[string] {
-    return (params, language) => {
-        const entry = { kind: params.entryKind as ConductKind, value: String(params.value) };
-        const kind = localizeText(CONDUCT_KIND_LABELS[entry.kind], language).toLowerCase();
-        return {
-            title: localizeText(title, language, { kind }),
-            body: `${params.studentName}: ${formatConductValue(entry, language)}`,
-        };
-    };
+    return defineAlert(
+        ({ entryKind }, language) => {
+            const kind = localizeText(CONDUCT_KIND_LABELS[entryKind as ConductKind], language);
+            return localizeText(title, language, { kind: kind.toLowerCase() });
+        },
+        ({ entryKind, value }, language) =>
+            formatConductValue({ kind: entryKind as ConductKind, value: String(value) }, language),
+    );
 }
 
 export const conductAlerts: AlertTable = {

@@ -1,27 +1,23 @@
-import { localizeText, type AlertTable, type LocalizedText } from '../core';
+import { defineAlert, localizeText, type AlertTable, type LocalizedText } from '../core';
 import { FINAL_PERIOD_LABELS } from './labels';
 import type { FinalPeriod } from './types';
 
 /** The body reads "Ana Kovač · Mathematics: 3 → 4", with the period added for a final grade. */
-function createGradeAlert(title: LocalizedText): AlertTable[string] {
-    return ({ studentName, subjectName, period, value, previousValue }, language) => {
-        const values = previousValue ? `${previousValue} → ${value}` : value;
-        const periodLabel =
-            period && localizeText(FINAL_PERIOD_LABELS[period as FinalPeriod], language);
-        return {
-            title: localizeText(title, language),
-            body: [studentName, periodLabel, `${subjectName}: ${values}`]
-                .filter(Boolean)
-                .join(' · '),
-        };
-    };
+function defineGradeAlert(title: LocalizedText): AlertTable[string] {
+    return defineAlert(
+        title,
+        ({ period }, language) =>
+            period && localizeText(FINAL_PERIOD_LABELS[period as FinalPeriod], language),
+        ({ subjectName, value, previousValue }) =>
+            `${subjectName}: ${previousValue ? `${previousValue} → ${value}` : value}`,
+    );
 }
 
 export const gradesAlerts: AlertTable = {
-    grade_added: createGradeAlert({ en: 'New grade', sr: 'Нова оцјена' }),
-    grade_corrected: createGradeAlert({ en: 'Grade corrected', sr: 'Исправљена оцјена' }),
-    final_grade_added: createGradeAlert({ en: 'Final grade', sr: 'Закључна оцјена' }),
-    final_grade_corrected: createGradeAlert({
+    grade_added: defineGradeAlert({ en: 'New grade', sr: 'Нова оцјена' }),
+    grade_corrected: defineGradeAlert({ en: 'Grade corrected', sr: 'Исправљена оцјена' }),
+    final_grade_added: defineGradeAlert({ en: 'Final grade', sr: 'Закључна оцјена' }),
+    final_grade_corrected: defineGradeAlert({
         en: 'Final grade corrected',
         sr: 'Исправљена закључна оцјена',
     }),

@@ -1,14 +1,8 @@
-import { localizeText, type AlertTable } from '../core';
-
-const TITLE = { en: 'New message', sr: 'Нова порука' };
-const BODY = {
-    en: '{{studentName}} · {{senderName}}: {{subject}}',
-    sr: '{{studentName}} · {{senderName}}: {{subject}}',
-};
+import { defineAlert, type AlertTable } from '../core';
 
 export const messagesAlerts: AlertTable = {
-    message_received: (params, language) => ({
-        title: localizeText(TITLE, language),
-        body: localizeText(BODY, language, params),
-    }),
+    message_received: defineAlert(
+        { en: 'New message', sr: 'Нова порука' },
+        ({ senderName, subject }) => [senderName, subject].filter(Boolean).join(': '),
+    ),
 };

@@ -1,4 +1,4 @@
-import { localizeText, type AlertTable, type LocalizedText } from '../core';
+import { defineAlert, localizeText, type AlertTable, type LocalizedText } from '../core';
 
 const SCHOOL_TITLE: LocalizedText = { en: 'School news', sr: 'Вијест из школе' };
 const CLASS_TITLE: LocalizedText = {
@@ -7,9 +7,9 @@ const CLASS_TITLE: LocalizedText = {
 };
 
 export const newsAlerts: AlertTable = {
-    news_published: (params, language) => ({
-        title: localizeText(params.className ? CLASS_TITLE : SCHOOL_TITLE, language, params),
-        // Staff receive this alert without a student.
-        body: [params.studentName, params.title].filter(Boolean).join(' · '),
-    }),
+    news_published: defineAlert(
+        (params, language) =>
+            localizeText(params.className ? CLASS_TITLE : SCHOOL_TITLE, language, params),
+        ({ title }) => title,
+    ),
 };

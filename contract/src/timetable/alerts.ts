@@ -1,9 +1,11 @@
 import {
+    defineAlert,
     formatDate,
     formatDateSpan,
     localizeText,
     type AlertTable,
     type Language,
+    type LocalizedText,
     type TextParams,
 } from '../core';
 import { formatFollowedWeekday } from './labels';
@@ -19,58 +21,47 @@ const TEXTS = {
     room: { en: 'room: {{room}}', sr: 'учионица: {{room}}' },
 };
 
-/** "Ana Kovač: Physics · Tue 17 Nov". Staff alerts have no student, so `prefix` may be empty. */
-function formatBody(prefix: TextParams[string], details: TextParams[string][]): string {
-    const text = details.filter(Boolean).join(' · ');
-    return prefix ? `${prefix}: ${text}` : text;
+/** A teacher's alert has no student, so it names the class instead. */
+function formatClass({ studentName, className }: TextParams): TextParams[string] {
+    return studentName ? null : className;
 }
 
-function formatAlertDate(date: TextParams[string], language: Language): string {
+function formatAlertDate({ date }: TextParams, language: Language): string {
     return formatDate(String(date), language, 'shortWithWeekday');
 }
 
-function formatLessonBody(params: TextParams, language: Language): string {
-    return formatBody(params.studentName ?? params.className, [
-        params.subjectName,
-        formatAlertDate(params.date, language),
-        localizeText(TEXTS.lessonNo, language, params),
-        params.substituteName && localizeText(TEXTS.substitute, language, params),
-        params.room && localizeText(TEXTS.room, language, params),
-    ]);
+function defineLessonAlert(title: LocalizedText): AlertTable[string] {
+    return defineAlert(
+        title,
+        formatClass,
+        ({ subjectName }) => subjectName,
+        formatAlertDate,
+        TEXTS.lessonNo,
+        (params, language) =>
+            params.substituteName && localizeText(TEXTS.substitute, language, params),
+        (params, language) => params.room && localizeText(TEXTS.room, language, params),
+    );
 }
 
 export const timetableAlerts: AlertTable = {
-    holiday: (params, language) => ({
-        title: localizeText(TEXTS.holiday, language),
-        body: formatBody(params.studentName, [
-            params.name,
-            formatDateSpan(
-                { startDate: String(params.date), endDate: String(params.endDate) },
-                language,
-            ),
-        ]),
-    }),
-    make_up_day: (params, language) => ({
-        title: localizeText(TEXTS.makeUpDay, language),
-        body: formatBody(params.studentName, [
-            params.name,
-            formatAlertDate(params.date, language),
-            formatFollowedWeekday(Number(params.followsWeekday), language),
-        ]),
-    }),
-    timetable_change_withdrawn: (params, language) => ({
-        title: localizeText(TEXTS.changeWithdrawn, language),
-        body: formatBody(params.studentName ?? params.className, [
-            params.subjectName ?? params.name,
-            formatAlertDate(params.date, language),
-        ]),
-    }),
-    lesson_cancelled: (params, language) => ({
-        title: localizeText(TEXTS.lessonCancelled, language),
-        body: formatLessonBody(params, language),
-    }),
-    lesson_changed: (params, language) => ({
-        title: localizeText(TEXTS.lessonChanged, language),
-        body: formatLessonBody(params, language),
-    }),
+    holiday: defineAlert(
+        TEXTS.holiday,
+        ({ name }) => name,
+        ({ date, endDate }, language) =>
+            formatDateSpan({ startDate: String(date), endDate: String(endDate) }, language),
+    ),
+    make_up_day: defineAlert(
+        TEXTS.makeUpDay,
+        ({ name }) => name,
+        formatAlertDate,
+        ({ followsWeekday }, language) => formatFollowedWeekday(Number(followsWeekday), language),
+    ),
+    timetable_change_withdrawn: defineAlert(
+        TEXTS.changeWithdrawn,
+        formatClass,
+        ({ subjectName, name }) => subjectName ?? name,
+        formatAlertDate,
+    ),
+    lesson_cancelled: defineLessonAlert(TEXTS.lessonCancelled),
+    lesson_changed: defineLessonAlert(TEXTS.lessonChanged),
 };

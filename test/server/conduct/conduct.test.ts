@@ -189,7 +189,7 @@ describe('alerts', () => {
         await setBehaviour(school);
 
         expect((await school.parent.get('/notifications')).body.items).toMatchObject([
-            { category: 'grades', title: 'New behaviour grade', body: 'Ana Kovač: Exemplary' },
+            { category: 'grades', title: 'New behaviour grade', body: 'Ana Kovač · Exemplary' },
         ]);
     });
 
@@ -200,7 +200,7 @@ describe('alerts', () => {
         await school.classTeacher.patch(`/conduct-entries/${id}`, { value: 'dobro' });
 
         expect((await school.parent.get('/notifications')).body.items).toMatchObject([
-            { title: 'Corrected behaviour grade', body: 'Ana Kovač: Good' },
+            { title: 'Corrected behaviour grade', body: 'Ana Kovač · Good' },
         ]);
     });
 

@@ -158,7 +158,7 @@ describe('alerts', () => {
         const { otherTeacher, postChange } = await createSchoolWithLesson();
         await postChange({ substituteId: otherTeacher.staffId });
         expect(await fetchAlerts(otherTeacher)).toMatchObject([
-            { body: expect.stringContaining('II-3: Mathematics') },
+            { body: expect.stringContaining('II-3 · Mathematics') },
         ]);
     });
 
