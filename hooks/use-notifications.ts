@@ -1,10 +1,11 @@
 import { useInfiniteQuery, useMutation, type InfiniteData } from '@tanstack/react-query';
-import type {
-    AlertCategory,
-    List,
-    NotificationFilter,
-    NotificationItem,
-    PushStatus,
+import {
+    sumBy,
+    type AlertCategory,
+    type List,
+    type NotificationFilter,
+    type NotificationItem,
+    type PushStatus,
 } from '@zvono/contract';
 import { useFormat } from '@/src/i18n/useFormat';
 import { updateAccount } from '@/src/services/accountApi';
@@ -40,7 +41,7 @@ const pushStatusQuery = defineQuery('push-status', (_params: undefined, options)
 export function useUnreadAlertCounts(): UnreadAlertCounts {
     const counts = useApiQuery(unreadCountsQuery, undefined).data ?? [];
     return {
-        total: counts.reduce((total, { unreadCount }) => total + unreadCount, 0),
+        total: sumBy(counts, ({ unreadCount }) => unreadCount),
         byMembershipId: Object.fromEntries(
             counts.map((count) => [count.membershipId, count.unreadCount]),
         ),

@@ -1,4 +1,10 @@
-import { compareNames, groupBy, matchesSearch, type ActivityStudent } from '@zvono/contract';
+import {
+    compareNames,
+    groupBy,
+    matchesSearch,
+    toggleItem,
+    type ActivityStudent,
+} from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import SearchBox from '../forms/SearchBox';
@@ -44,14 +50,6 @@ export default function CandidatePicker({
         matchesSearch(fullName, search),
     );
 
-    function toggleStudent(id: string): void {
-        onChange(
-            selectedIds.includes(id)
-                ? selectedIds.filter((other) => other !== id)
-                : [...selectedIds, id],
-        );
-    }
-
     function selectMatches(): void {
         onChange([...new Set([...selectedIds, ...matches.map(({ id }) => id)])]);
     }
@@ -81,7 +79,7 @@ export default function CandidatePicker({
                         title={fullName}
                         subtitle={className}
                         checked={selectedIds.includes(id)}
-                        onPress={() => toggleStudent(id)}
+                        onPress={() => onChange(toggleItem(selectedIds, id))}
                     />
                 ))}
             </Column>

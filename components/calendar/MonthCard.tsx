@@ -4,6 +4,7 @@ import {
     formatWeekday,
     ISO_DATE_FORMAT,
     listEntryKinds,
+    WEEKDAYS,
 } from '@zvono/contract';
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
@@ -21,7 +22,6 @@ import CalendarDay, { MAX_CALENDAR_FONT_SCALE, MonthContext, type MonthState } f
 import EntryDot from './EntryDot';
 
 const MONDAY = 1;
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 function WeekdayHeader(): ReactNode {
     const { language } = useFormat();

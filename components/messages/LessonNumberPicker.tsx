@@ -1,4 +1,4 @@
-import { LESSON_NUMBERS } from '@zvono/contract';
+import { LESSON_NUMBERS, toggleItem } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -17,9 +17,7 @@ export default function LessonNumberPicker({ value, onChange }: Props): ReactNod
     const selectedNos = value ?? [];
 
     function toggleLesson(toggledNo: number): void {
-        const lessonNos = selectedNos.includes(toggledNo)
-            ? selectedNos.filter((lessonNo) => lessonNo !== toggledNo)
-            : [...selectedNos, toggledNo];
+        const lessonNos = toggleItem(selectedNos, toggledNo);
         onChange(lessonNos.length > 0 ? lessonNos : null);
     }
 
@@ -36,7 +34,7 @@ export default function LessonNumberPicker({ value, onChange }: Props): ReactNod
                             key={lessonNo}
                             role="checkbox"
                             aria-checked={isSelected}
-                            aria-label={t('messages.excuse.lessonNo', { number: lessonNo })}
+                            aria-label={t('timetable.lessonNo', { lessonNo })}
                             onPress={() => toggleLesson(lessonNo)}
                             style={[
                                 styles.lesson,

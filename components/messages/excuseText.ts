@@ -1,4 +1,9 @@
-import { formatDate, formatNumberRanges, type ExcusePeriod, type Language } from '@zvono/contract';
+import {
+    formatDateSpan,
+    formatNumberRanges,
+    type ExcusePeriod,
+    type Language,
+} from '@zvono/contract';
 import type { TFunction } from 'i18next';
 import { joinDetails } from '@/src/utils/text';
 
@@ -8,9 +13,7 @@ export function formatExcusePeriod(
     t: TFunction,
     language: Language,
 ): string {
-    const days = [...new Set([fromDate, toDate])]
-        .map((date) => formatDate(date, language))
-        .join(' – ');
+    const days = formatDateSpan({ startDate: fromDate, endDate: toDate }, language, 'short');
     const lessons =
         lessonNos &&
         t('messages.excuse.lessons', {

@@ -4,6 +4,7 @@ import {
     formatRecordBehaviour,
     formatRecordSuccess,
     summarizeYearRecords,
+    TERMS,
     type YearRecords,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
@@ -19,8 +20,6 @@ import ListRow from '../ui/ListRow';
 import Section from '../ui/Section';
 import FinalGradeTable from './FinalGradeTable';
 import YearHero from './YearHero';
-
-const TERMS = [1, 2] as const;
 
 type Props = { records: YearRecords; isInProgress: boolean };
 

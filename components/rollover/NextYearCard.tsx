@@ -1,4 +1,4 @@
-import type { NextYear } from '@zvono/contract';
+import { formatDateSpan, type NextYear } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/src/i18n/useFormat';
@@ -12,7 +12,7 @@ type Props = { sourceLabel: string; year: NextYear; onEdit?: () => void };
 
 export default function NextYearCard({ sourceLabel, year, onEdit }: Props): ReactNode {
     const { t } = useTranslation();
-    const { formatDate } = useFormat();
+    const { language } = useFormat();
     return (
         <HeroCard>
             <Row>
@@ -24,7 +24,7 @@ export default function NextYearCard({ sourceLabel, year, onEdit }: Props): Reac
                         {year.label}
                     </AppText>
                     <AppText variant="caption" color="heroMuted">
-                        {`${formatDate(year.startDate, 'long')} – ${formatDate(year.endDate, 'long')}`}
+                        {formatDateSpan(year, language, 'long')}
                     </AppText>
                 </Column>
                 {onEdit ? (

@@ -1,4 +1,4 @@
-import { formatSurnameFirst, type Student } from '@zvono/contract';
+import { formatSurnameFirst, toggleItem, type Student } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -20,14 +20,6 @@ export default function RosterField<Values extends FieldValues, Output>({
     const { field, fieldState } = useController({ control, name });
     const checkedIds: string[] = field.value;
 
-    function toggleStudent(studentId: string): void {
-        field.onChange(
-            checkedIds.includes(studentId)
-                ? checkedIds.filter((id) => id !== studentId)
-                : [...checkedIds, studentId],
-        );
-    }
-
     return (
         <FieldFrame
             label={t('setup.subjects.members', { total: checkedIds.length })}
@@ -39,7 +31,7 @@ export default function RosterField<Values extends FieldValues, Output>({
                     key={student.id}
                     title={formatSurnameFirst(student)}
                     checked={checkedIds.includes(student.id)}
-                    onPress={() => toggleStudent(student.id)}
+                    onPress={() => field.onChange(toggleItem(checkedIds, student.id))}
                 />
             ))}
         </FieldFrame>

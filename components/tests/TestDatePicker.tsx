@@ -1,10 +1,12 @@
 import {
     addDays,
     countDaysBetween,
+    formatDateSpan,
     formatWeekday,
     getTestLoad,
     getWeekStart,
     MAX_TESTS_PER_WEEK,
+    SCHOOL_WEEKDAYS,
     type IsoDate,
     type TestPlan,
 } from '@zvono/contract';
@@ -20,7 +22,6 @@ import { useFormat } from '@/src/i18n/useFormat';
 import { spacing, type Tone } from '@/src/theme';
 import TestDayCell from './TestDayCell';
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6];
 const WEEK_DAY_OFFSETS = [0, 7, 14, 21];
 const PAGE_DAY_COUNT = WEEK_DAY_OFFSETS.length * 7;
 
@@ -57,7 +58,7 @@ function GridLabel({ text, tone }: { text: string; tone?: Tone }): ReactNode {
 /** Four weeks with the class's tests, its full days and the subject's lessons. */
 export default function TestDatePicker({ plan, today, value, onChange }: Props): ReactNode {
     const { t } = useTranslation();
-    const { language, formatDate } = useFormat();
+    const { language } = useFormat();
     const { startDate = today, endDate = today } = plan.timetable.year ?? {};
     const minDate = startDate > today ? startDate : today;
     const firstWeekStart = getWeekStart(minDate);
@@ -69,7 +70,7 @@ export default function TestDatePicker({ plan, today, value, onChange }: Props):
 
     function renderWeek(weekStart: IsoDate): ReactNode {
         const { weekCount } = getTestLoad(plan.testDates, weekStart);
-        const dates = WEEKDAYS.map((weekday) => addDays(weekStart, weekday - 1));
+        const dates = SCHOOL_WEEKDAYS.map((weekday) => addDays(weekStart, weekday - 1));
         return (
             <View key={weekStart} style={styles.week}>
                 {dates.map((date) => (
@@ -101,7 +102,7 @@ export default function TestDatePicker({ plan, today, value, onChange }: Props):
                     onPress={() => setPageIndex(pageIndex - 1)}
                 />
                 <AppText variant="strong" align="center">
-                    {`${formatDate(pageStart)} – ${formatDate(pageEnd)}`}
+                    {formatDateSpan({ startDate: pageStart, endDate: pageEnd }, language, 'short')}
                 </AppText>
                 <RoundButton
                     icon="chevron-right"
@@ -112,7 +113,7 @@ export default function TestDatePicker({ plan, today, value, onChange }: Props):
                 />
             </Row>
             <View aria-hidden style={styles.week}>
-                {WEEKDAYS.map((weekday) => (
+                {SCHOOL_WEEKDAYS.map((weekday) => (
                     <GridLabel
                         key={weekday}
                         text={formatWeekday(weekday, language, 'weekdayShort')}

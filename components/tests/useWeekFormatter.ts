@@ -1,16 +1,20 @@
-import { addDays, getWeekStart, type IsoDate } from '@zvono/contract';
+import { addDays, formatDateSpan, getWeekStart, type IsoDate } from '@zvono/contract';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/src/i18n/useFormat';
 
 /** Names the week of a date: "This week", "Next week" or "23 Nov – 29 Nov". */
 export function useWeekFormatter(today: IsoDate): (date: IsoDate) => string {
     const { t } = useTranslation();
-    const { formatDate } = useFormat();
+    const { language } = useFormat();
     const currentWeekStart = getWeekStart(today);
     return (date) => {
         const weekStart = getWeekStart(date);
         if (weekStart === currentWeekStart) return t('timetable.thisWeek');
         if (weekStart === addDays(currentWeekStart, 7)) return t('timetable.nextWeek');
-        return `${formatDate(weekStart)} – ${formatDate(addDays(weekStart, 6))}`;
+        return formatDateSpan(
+            { startDate: weekStart, endDate: addDays(weekStart, 6) },
+            language,
+            'short',
+        );
     };
 }

@@ -1,4 +1,5 @@
 import {
+    formatMemberDates,
     getDefaultSurname,
     type StudentDetails,
     type StudentEnrolment,
@@ -39,17 +40,12 @@ function buildFormValues(student: StudentDetails): Partial<StudentInput> {
 
 function EnrolmentRow({ enrolment }: { enrolment: StudentEnrolment }): ReactNode {
     const { t } = useTranslation();
-    const { formatDate } = useFormat();
-    const { classId, className, yearLabel, startDate, endDate, endReason } = enrolment;
-    const start = formatDate(startDate, 'numeric');
+    const { language } = useFormat();
+    const { classId, className, yearLabel, endReason } = enrolment;
     return (
         <ListRow
             title={joinDetails(className, yearLabel)}
-            subtitle={
-                endDate
-                    ? `${start} – ${formatDate(endDate, 'numeric')}`
-                    : t('setup.students.since', { date: start })
-            }
+            subtitle={formatMemberDates(enrolment, language)}
             trailing={
                 <Pill
                     tone={endReason ? 'neutral' : 'success'}

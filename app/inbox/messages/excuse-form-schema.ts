@@ -2,6 +2,7 @@ import {
     dateSchema,
     excuseLessonNosSchema,
     excusePeriodCheck,
+    isDateInSpan,
     messageBodySchema,
     type ExcusePeriod,
     type SchoolYear,
@@ -15,7 +16,7 @@ export function createExcuseFormSchema(
     year: SchoolYear | undefined,
 ): z.ZodType<ExcuseFormValues, ExcuseFormValues> {
     const dateInYearSchema = dateSchema.refine(
-        (date) => !year || (date >= year.startDate && date <= year.endDate),
+        (date) => !year || isDateInSpan(date, year),
         'date_outside_year',
     );
     return z

@@ -1,4 +1,10 @@
-import { getSchoolClock, type IsoDate, type Message, type Participant } from '@zvono/contract';
+import {
+    getSchoolClock,
+    isSameCalendarYear,
+    type IsoDate,
+    type Message,
+    type Participant,
+} from '@zvono/contract';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
@@ -52,7 +58,7 @@ export default function MessageList({
         const date = getItemDate(item, timeZone);
         const olderItem = items.at(index + 1);
         const isFirstOfDay = !olderItem || getItemDate(olderItem, timeZone) !== date;
-        const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+        const isThisYear = isSameCalendarYear(date, today);
         return (
             <View style={styles.item}>
                 {isFirstOfDay ? (

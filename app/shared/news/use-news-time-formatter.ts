@@ -1,4 +1,4 @@
-import { getSchoolClock, type Timestamp } from '@zvono/contract';
+import { getSchoolClock, isSameCalendarYear, type Timestamp } from '@zvono/contract';
 import { useToday } from '@/hooks/use-clock';
 import { useMembership } from '@/hooks/use-session';
 import { useFormat } from '@/src/i18n/useFormat';
@@ -10,7 +10,7 @@ export function useNewsTimeFormatter(): (createdAt: Timestamp) => string {
     const today = useToday();
     return (createdAt) => {
         const { date, time } = getSchoolClock(timeZone, createdAt);
-        const isSameYear = date.slice(0, 4) === today.slice(0, 4);
+        const isSameYear = isSameCalendarYear(date, today);
         return isSameYear
             ? `${formatDay(date, today, 'short')}, ${time}`
             : formatDay(date, today, 'numeric');

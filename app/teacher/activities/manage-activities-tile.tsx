@@ -1,3 +1,4 @@
+import { sumBy } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import MenuTile from '@/components/ui/MenuTile';
@@ -8,10 +9,7 @@ export default function ManageActivitiesTile(): ReactNode {
     const { t } = useTranslation();
     const { data } = useSchoolActivities();
     const activities = (data ?? []).filter(({ archived }) => !archived);
-    const requestCount = activities.reduce(
-        (total, activity) => total + (activity.requestCount ?? 0),
-        0,
-    );
+    const requestCount = sumBy(activities, (activity) => activity.requestCount ?? 0);
     const subtitle =
         requestCount > 0
             ? t('activities.requestCount', { count: requestCount })

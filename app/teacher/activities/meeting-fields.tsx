@@ -1,5 +1,6 @@
 import {
     MAX_ACTIVITY_MEETINGS,
+    WEEKDAYS,
     type ActivityFormValues,
     type ActivityInput,
 } from '@zvono/contract';
@@ -19,7 +20,6 @@ import RoundButton from '@/components/ui/RoundButton';
 import Section from '@/components/ui/Section';
 import { useFormat } from '@/src/i18n/useFormat';
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const NEW_MEETING = { weekday: 1, start: '14:00', end: '15:00', room: '' };
 
 type Props = { control: Control<ActivityFormValues, unknown, ActivityInput> };

@@ -3,12 +3,12 @@ import {
     formatSurnameFirst,
     getTerm,
     groupBy,
+    TERMS,
     type BehaviourEntry,
     type ConductEntry,
     type SchoolClass,
     type SchoolYear,
     type Student,
-    type Term,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,8 +26,6 @@ import { useSave } from '@/hooks/use-save';
 import { useActiveStaff } from '@/hooks/use-session';
 import { conductApi, createBehaviourGrades } from '@/src/services/conductApi';
 import BehaviourForm from './behaviour-form';
-
-const TERMS: Term[] = [1, 2];
 
 type Props = {
     schoolClass: SchoolClass;

@@ -1,5 +1,5 @@
-import { formatDate, localizeText, type Language } from '../core';
-import type { ActivityMembership, ActivityMemberStatus, StudentActivity } from './types';
+import { formatDate, localizeText, type IsoDate, type Language } from '../core';
+import type { ActivityMemberStatus, StudentActivity } from './types';
 
 const SINCE_TEXT = { en: 'Since {{date}}', sr: 'Од {{date}}' };
 
@@ -10,9 +10,9 @@ export function getActivityStatus({
     return memberships.at(0)?.status;
 }
 
-/** Empty for a request. */
+/** The dates of a membership or an enrolment. Empty without `startDate`, as for a request. */
 export function formatMemberDates(
-    { startDate, endDate }: ActivityMembership,
+    { startDate, endDate }: { startDate: IsoDate | null; endDate: IsoDate | null },
     language: Language,
 ): string {
     if (!startDate) return '';

@@ -1,3 +1,4 @@
+import { sumBy } from '@zvono/contract';
 import { applyTextStyle, PDF_COLORS, PDF_FONTS, PDF_MARGIN, type PdfDocument } from './pdf';
 
 const CELL_PADDING = 8;
@@ -32,7 +33,7 @@ function getRowWidth(document: PdfDocument): number {
 }
 
 function getCellWidth(document: PdfDocument, { cells }: PdfRow, { flex = 1 }: PdfCell): number {
-    const totalFlex = cells.reduce((total, cell) => total + (cell.flex ?? 1), 0);
+    const totalFlex = sumBy(cells, (cell) => cell.flex ?? 1);
     return (getRowWidth(document) * flex) / totalFlex;
 }
 
@@ -83,7 +84,7 @@ export function drawRowAt(document: PdfDocument, row: PdfRow, top: number): void
 
 /** Draws `rows` below the previous ones, on a new page unless all of them fit. */
 export function drawRowGroup(document: PdfDocument, rows: PdfRow[]): void {
-    const height = rows.reduce((total, row) => total + measureRowHeight(document, row), 0);
+    const height = sumBy(rows, (row) => measureRowHeight(document, row));
     if (document.y + height > document.page.maxY()) document.addPage();
     for (const row of rows) drawRowAt(document, row, document.y);
 }

@@ -1,5 +1,5 @@
 import { fork } from 'node:child_process';
-import { Refusal } from '@zvono/contract';
+import { Refusal, sumBy } from '@zvono/contract';
 import pLimit from 'p-limit';
 import { SPREADSHEET_WORKER_PATH } from '../paths';
 import { writeWorkbook, type Worksheet } from './workbook';
@@ -35,10 +35,7 @@ function writeInWorker(worksheets: Worksheet[]): Promise<Buffer> {
 
 /** An XLSX file. Each worksheet starts with a fixed row of column titles. */
 export async function createSpreadsheet(worksheets: Worksheet[]): Promise<Buffer> {
-    const cellCount = worksheets.reduce(
-        (total, { columns, rows }) => total + columns.length * rows.length,
-        0,
-    );
+    const cellCount = sumBy(worksheets, ({ columns, rows }) => columns.length * rows.length);
     if (cellCount <= MAX_IN_PROCESS_CELLS) return writeWorkbook(worksheets);
     if (workerQueue.pendingCount >= MAX_QUEUED_WORKBOOKS) throw new Refusal('too_many_requests');
     return workerQueue(writeInWorker, worksheets);
