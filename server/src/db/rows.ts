@@ -16,10 +16,16 @@ function splitValues(values: RowValues): { columns: string[]; params: SqlParam[]
     };
 }
 
-/** A policy filters a write silently, so this tells a visible row (403) from a hidden one (404). */
-async function refuseWrite(transaction: Transaction, table: string, id: string): Promise<never> {
-    await transaction.queryRow(`select id from ${table} where id = $1`, [id]);
-    throw new Refusal('forbidden');
+/** A policy filters a write silently, so this tells visible rows (403) from hidden ones (404). */
+export async function refuseWrite(
+    transaction: Transaction,
+    table: string,
+    ids: string[],
+): Promise<never> {
+    const visibleRows = await transaction.queryRows(`select from ${table} where id = any($1)`, [
+        ids,
+    ]);
+    throw new Refusal(visibleRows.length === new Set(ids).size ? 'forbidden' : 'not_found');
 }
 
 /** Returns the id of the new row. */
@@ -55,7 +61,7 @@ export async function updateRow(
         `update ${table} set ${assignments.join(', ')} where id = $1 returning id`,
         [id, ...params],
     );
-    if (updated.length === 0) await refuseWrite(transaction, table, id);
+    if (updated.length === 0) await refuseWrite(transaction, table, [id]);
 }
 
 export async function deleteRow(
@@ -66,5 +72,5 @@ export async function deleteRow(
     const deleted = await transaction.queryRows(`delete from ${table} where id = $1 returning id`, [
         id,
     ]);
-    if (deleted.length === 0) await refuseWrite(transaction, table, id);
+    if (deleted.length === 0) await refuseWrite(transaction, table, [id]);
 }

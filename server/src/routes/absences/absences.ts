@@ -6,12 +6,12 @@ import {
     absenceTotalsFilterSchema,
     parseInput,
     pendingCountFilterSchema,
-    Refusal,
 } from '@zvono/contract';
 import type { Router } from 'express';
 import type { ServerContext } from '../../context';
 import { buildFilter } from '../../db/filter';
 import { buildPageSql } from '../../db/page';
+import { refuseWrite } from '../../db/rows';
 import { sendJson } from '../../http/response';
 import {
     createDeleteHandler,
@@ -101,11 +101,7 @@ export function registerAbsenceRecordRoutes(router: Router, { db }: ServerContex
                 'update absences set status = $2 where id = any($1) returning id',
                 [ids, status],
             );
-            if (updated.length === expectedCount) return;
-            const visible = await transaction.queryRows('select from absences where id = any($1)', [
-                ids,
-            ]);
-            throw new Refusal(visible.length === expectedCount ? 'forbidden' : 'not_found');
+            if (updated.length < expectedCount) await refuseWrite(transaction, 'absences', ids);
         });
         response.status(204).end();
     });

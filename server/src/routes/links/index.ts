@@ -3,12 +3,12 @@ import {
     linkPatchSchema,
     linkSchema,
     parseInput,
-    Refusal,
     schoolQuerySchema,
 } from '@zvono/contract';
 import type { Router } from 'express';
 import type { ServerContext } from '../../context';
 import { buildFilter } from '../../db/filter';
+import { refuseWrite } from '../../db/rows';
 import { getIdParam } from '../../http/request';
 import { sendJson } from '../../http/response';
 import {
@@ -44,12 +44,7 @@ export function registerLinksRoutes(router: Router, { db }: ServerContext): void
         const { ids } = parseInput(linkOrderSchema, request.body);
         await db.transact(request, async (transaction) => {
             const updatedRows = await transaction.queryRows(UPDATE_ORDER, [ids]);
-            if (updatedRows.length === ids.length) return;
-            const visibleRows = await transaction.queryRows(
-                'select id from links where id = any($1)',
-                [ids],
-            );
-            throw new Refusal(visibleRows.length === ids.length ? 'forbidden' : 'not_found');
+            if (updatedRows.length < ids.length) await refuseWrite(transaction, 'links', ids);
         });
         response.status(204).end();
     });
