@@ -209,7 +209,7 @@ describe('memberships', () => {
     });
 });
 
-test('the sweep deletes only items older than 180 days', async () => {
+test('the cleanup job deletes only items older than 180 days', async () => {
     await createAbsence(school);
     await ageInbox('2 days');
     await postGrade(school);
