@@ -44,7 +44,7 @@ export default function Composer({ address }: Props): ReactNode {
                 <RoundButton
                     variant="gold"
                     icon="send"
-                    label={t('messages.send')}
+                    label={t('common.send')}
                     disabled={isEmpty || picker.isPreparing}
                     onPress={sendDraft}
                 />

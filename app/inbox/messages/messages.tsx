@@ -80,7 +80,7 @@ export default function MessagesScreen(): ReactNode {
                     <SegmentedControl<Filter>
                         options={[
                             { value: 'all', label: t('common.all') },
-                            { value: 'unread', label: t('messages.unread') },
+                            { value: 'unread', label: t('common.unread') },
                             { value: 'excuses', label: t('messages.excuses') },
                         ]}
                         value={filter}

@@ -68,7 +68,7 @@ function NewExcuseForm({ classTeacher }: { classTeacher: Contact }): ReactNode {
     return (
         <ComposePage
             title={t('messages.excuse.label')}
-            sendLabel={t('messages.excuse.send')}
+            sendLabel={t('absences.sendExcuse')}
             form={form}
             buildAddress={buildAddress}
         >

@@ -68,7 +68,7 @@ function NewMessageForm({ contacts }: { contacts: Contact[] }): ReactNode {
     return (
         <ComposePage
             title={t('messages.newMessage')}
-            sendLabel={t('messages.send')}
+            sendLabel={t('common.send')}
             form={form}
             buildAddress={buildAddress}
         >

@@ -8,7 +8,6 @@ export default defineTexts(
         emptyTitle: 'No messages yet',
         emptyFamily: 'Write to the class teacher, a subject teacher or an activity leader.',
         emptyTeacher: 'Write to a parent, a student or all the parents of a class.',
-        unread: 'Unread',
         excuses: 'Excuses',
         noUnread: 'You have read everything',
         noExcuses: 'No excuses yet',
@@ -36,7 +35,6 @@ export default defineTexts(
         to: 'To',
         subject: 'Subject',
         message: 'Message',
-        send: 'Send',
         recipientCount_one: '{{count}} recipient',
         recipientCount_other: '{{count}} recipients',
         classMessageHint:
@@ -60,7 +58,6 @@ export default defineTexts(
         },
         excuse: {
             label: 'Excuse',
-            send: 'Send excuse',
             lessons_one: 'lesson {{numbers}}',
             lessons_other: 'lessons {{numbers}}',
             period: 'Absences to excuse',
@@ -92,7 +89,6 @@ export default defineTexts(
         emptyTitle: 'Још нема порука',
         emptyFamily: 'Пишите одјељењском старјешини, наставнику или руководиоцу секције.',
         emptyTeacher: 'Пишите родитељу, ученику или свим родитељима једног одјељења.',
-        unread: 'Непрочитано',
         excuses: 'Оправдања',
         noUnread: 'Све сте прочитали',
         noExcuses: 'Још нема оправдања',
@@ -121,7 +117,6 @@ export default defineTexts(
         to: 'Прималац',
         subject: 'Наслов',
         message: 'Порука',
-        send: 'Пошаљи',
         recipientCount_one: '{{count}} прималац',
         recipientCount_few: '{{count}} примаоца',
         recipientCount_other: '{{count}} прималаца',
@@ -146,7 +141,6 @@ export default defineTexts(
         },
         excuse: {
             label: 'Оправдање',
-            send: 'Пошаљи оправдање',
             lessons_one: 'час {{numbers}}',
             lessons_few: 'часови {{numbers}}',
             lessons_other: 'часови {{numbers}}',
