@@ -36,7 +36,7 @@ export const absencesAlerts: AlertTable = {
         formatLessons,
     ),
     absence_unexcused: defineAlert(
-        { en: 'Absence not excused', sr: 'Изостанак није оправдан' },
+        { en: 'Absence not excused', sr: 'Изостанак је неоправдан' },
         formatLessons,
     ),
 };

@@ -19,7 +19,7 @@ export const importsRefusals = {
     import_table_too_large: {
         status: 413,
         en: 'A file can have at most {{rowCount}} rows and {{columnCount}} columns. Delete stray cells outside the list, or split it.',
-        sr: 'Датотека може имати највише {{rowCount}} редова и {{columnCount}} колона. Обришите залутале ћелије изван списка или га подијелите.',
+        sr: 'Датотека може имати највише {{rowCount}} редова и {{columnCount}} колона. Обришите сувишне ћелије изван списка или га подијелите.',
     },
     import_file_unreadable: {
         en: 'This file cannot be read. Save it as XLSX or CSV UTF-8 and try again.',
@@ -31,7 +31,7 @@ export const importsRefusals = {
     },
     import_header_missing: {
         en: 'No column titles were recognised. Add a row of titles above the list, as in the template.',
-        sr: 'Називи колона нису препознати. Изнад списка додајте ред с називима, као у шаблону.',
+        sr: 'Називи колона нису препознати. Изнад списка додајте ред са називима, као у шаблону.',
     },
     import_no_rows: {
         en: 'There are no rows under the column titles.',
@@ -42,12 +42,12 @@ export const importsRefusals = {
         sr: 'Овакав списак постоји на више листова. Изаберите који увозите.',
     },
     import_column_missing: {
-        en: 'No single column was recognised as "{{label}}". Choose it, or add it to the file.',
+        en: 'No single column was recognised as “{{label}}”. Choose it, or add it to the file.',
         sr: 'Није јасно која колона је „{{label}}“. Изаберите је или је додајте у датотеку.',
     },
     import_rows_invalid: {
         en: 'Nothing was saved. Rows with errors: {{rowCount}}. Row {{rowNumber}}: {{reason}}',
-        sr: 'Ништа није сачувано. Редова с грешком: {{rowCount}}. Ред {{rowNumber}}: {{reason}}',
+        sr: 'Ништа није сачувано. Редова са грешком: {{rowCount}}. Ред {{rowNumber}}: {{reason}}',
     },
     import_extra_cells: {
         en: 'This row has more cells than there are column titles. A value may contain the separator; save the file as XLSX.',
@@ -58,15 +58,15 @@ export const importsRefusals = {
         sr: 'Ово се понавља из реда {{rowNumber}}.',
     },
     import_date_invalid: {
-        en: '"{{value}}" is not a possible date. Write it as 03.04.2010.',
-        sr: '„{{value}}“ није могућ датум. Упишите га у облику 03.04.2010.',
+        en: '“{{value}}” is not a possible date. Write it as 03.04.2010.',
+        sr: '„{{value}}“ није исправан датум. Упишите га у облику 03.04.2010.',
     },
     import_date_ambiguous: {
-        en: '"{{value}}" can be read as more than one date. Write it with dots and the full year, as 03.04.2010.',
-        sr: '„{{value}}“ може значити више датума. Упишите га с тачкама и пуном годином, у облику 03.04.2010.',
+        en: '“{{value}}” can be read as more than one date. Write it with dots and the full year, as 03.04.2010.',
+        sr: '„{{value}}“ може значити више датума. Упишите га са тачкама и пуном годином, у облику 03.04.2010.',
     },
     import_date_is_number: {
-        en: '"{{value}}" is a number, not a date. Format the column as dates and save the file again.',
+        en: '“{{value}}” is a number, not a date. Format the column as dates and save the file again.',
         sr: '„{{value}}“ је број, а не датум. Форматирајте колону као датум и поново сачувајте датотеку.',
     },
     import_hidden_characters: {
@@ -74,11 +74,11 @@ export const importsRefusals = {
         sr: 'Ова ћелија садржи невидљиве контролне знакове. Упишите је поново.',
     },
     import_number_rounded: {
-        en: 'The spreadsheet has shortened this number to "{{value}}". Format the column as text and enter it again.',
-        sr: 'Табела је скратила овај број на „{{value}}“. Форматирајте колону као текст и упишите га поново.',
+        en: 'The spreadsheet has shortened this number to “{{value}}”. Format the column as text and enter it again.',
+        sr: 'Програм за табеле је скратио овај број на „{{value}}“. Форматирајте колону као текст и упишите га поново.',
     },
     import_name_ambiguous: {
-        en: 'It is unclear which words of "{{value}}" are the surname. Write it as "Surname, Given name".',
+        en: 'It is unclear which words of “{{value}}” are the surname. Write it as “Surname, Given name”.',
         sr: 'Није јасно шта је презиме у „{{value}}“. Упишите у облику „Презиме, Име“.',
     },
     import_name_incomplete: {
@@ -86,19 +86,19 @@ export const importsRefusals = {
         sr: 'Потребни су и име и презиме.',
     },
     import_name_garbled: {
-        en: 'Letters were lost from "{{value}}". Save the original as XLSX or CSV UTF-8.',
+        en: 'Letters were lost from “{{value}}”. Save the original as XLSX or CSV UTF-8.',
         sr: 'У имену „{{value}}“ недостају слова. Сачувајте оригинал као XLSX или CSV UTF-8.',
     },
     import_class_invalid: {
-        en: '"{{value}}" is not the name of one class. Write one class per row, such as II-3.',
+        en: '“{{value}}” is not the name of one class. Write one class per row, such as II-3.',
         sr: '„{{value}}“ није назив једног одјељења. Упишите једно одјељење по реду, на примјер II-3.',
     },
     import_class_unknown: {
-        en: 'This year has no class "{{value}}". Import students or subjects first.',
+        en: 'This year has no class “{{value}}”. Import students or subjects first.',
         sr: 'У овој години нема одјељења „{{value}}“. Прво увезите ученике или предмете.',
     },
     import_match_ambiguous: {
-        en: '"{{value}}" matches more than one record. Rename one of them so that they differ.',
+        en: '“{{value}}” matches more than one record. Rename one of them so that they differ.',
         sr: '„{{value}}“ одговара већем броју записа. Преименујте један од њих да би се разликовали.',
     },
     import_student_no_repeated: {
@@ -111,7 +111,7 @@ export const importsRefusals = {
     },
     import_student_has_other_no: {
         en: 'A student with this name and date of birth has the number {{studentNo}}.',
-        sr: 'Ученик с овим именом и датумом рођења већ има број {{studentNo}}.',
+        sr: 'Ученик са овим именом и датумом рођења већ има број {{studentNo}}.',
     },
     import_student_left: {
         en: 'This student has left the school. Remove the row, or enrol them again on their page.',
@@ -119,22 +119,22 @@ export const importsRefusals = {
     },
     import_student_not_in_class: {
         en: 'This class has no student with the number {{value}}.',
-        sr: 'У овом одјељењу нема ученика с бројем {{value}}.',
+        sr: 'У овом одјељењу нема ученика са бројем {{value}}.',
     },
     import_role_unknown: {
-        en: '"{{value}}" is not a role. Write "Teacher" or "Administrator".',
+        en: '“{{value}}” is not a role. Write “Teacher” or “Administrator”.',
         sr: '„{{value}}“ није улога. Упишите „Наставник“ или „Администратор“.',
     },
     import_teacher_unknown: {
-        en: '"{{value}}" is not among the teachers. Check the spelling, or import the staff first.',
+        en: '“{{value}}” is not among the teachers. Check the spelling, or import the staff first.',
         sr: '„{{value}}“ није међу наставницима. Провјерите име или прво увезите запослене.',
     },
     import_subject_unknown: {
-        en: 'This class has no subject "{{value}}". Check the spelling, or import the subjects first.',
+        en: 'This class has no subject “{{value}}”. Check the spelling, or import the subjects first.',
         sr: 'Ово одјељење нема предмет „{{value}}“. Провјерите назив или прво увезите предмете.',
     },
     import_subject_ambiguous: {
-        en: 'This class has several groups of "{{value}}". Name the teacher to tell them apart.',
+        en: 'This class has several groups of “{{value}}”. Name the teacher to tell them apart.',
         sr: 'Ово одјељење има више група за предмет „{{value}}“. Упишите наставника да би се разликовале.',
     },
     import_subject_teacher_differs: {
@@ -155,7 +155,7 @@ export const importsRefusals = {
     },
     import_guardian_unlinked: {
         en: '{{name}} was unlinked from this student and is not added again.',
-        sr: 'Родитељ/старатељ ({{name}}) не додаје се поново, јер је његова веза с учеником уклоњена.',
+        sr: 'Родитељ/старатељ ({{name}}) не додаје се поново, јер је његова веза са учеником уклоњена.',
     },
     import_lessons_kept: {
         en: 'Lessons of these classes that are not in the file stay in the timetable: {{lessonCount}}.',

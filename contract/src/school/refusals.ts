@@ -5,13 +5,13 @@ export const schoolRefusals = {
         field: 'label',
         constraint: 'school_years_label_key',
         en: 'A school year with this name already exists.',
-        sr: 'Школска година с овим називом већ постоји.',
+        sr: 'Школска година са овим називом већ постоји.',
     },
     years_overlap: {
         field: 'startDate',
         constraint: 'school_years_overlap_excl',
         en: 'These dates overlap another school year.',
-        sr: 'Ови датуми се преклапају с другом школском годином.',
+        sr: 'Ови датуми се преклапају са другом школском годином.',
     },
     year_ends_before_start: {
         field: 'endDate',
@@ -38,7 +38,7 @@ export const schoolRefusals = {
         field: 'name',
         constraint: 'classes_name_key',
         en: 'This year already has a class with this name.',
-        sr: 'Одјељење с овим називом већ постоји у овој години.',
+        sr: 'Одјељење са овим називом већ постоји у овој години.',
     },
     teacher_retired: {
         en: 'This teacher no longer works at the school.',
@@ -70,8 +70,8 @@ export const schoolRefusals = {
         sr: 'Датум рођења не може бити у будућности.',
     },
     student_in_other_year: {
-        en: 'This student is enrolled in another school year. Use "New school year" to carry students forward.',
-        sr: 'Овај ученик је уписан у другу школску годину. Ученике пренесите кроз „Нова школска година“.',
+        en: 'This student is enrolled in another school year. Use “New school year” to carry students forward.',
+        sr: 'Овај ученик је уписан у другу школску годину. Ученике пренесите на екрану „Нова школска година“.',
     },
     leaving_before_enrolment: {
         field: 'date',

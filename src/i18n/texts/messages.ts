@@ -131,7 +131,7 @@ export default defineTexts(
             hint: 'До 5 фотографија или PDF и DOCX докумената, највише по 10 MB.',
             camera: 'Камера',
             gallery: 'Галерија',
-            files: 'Фајл',
+            files: 'Датотека',
             remove: 'Уклони {{name}}',
             openPhoto: 'Отвори фотографију {{name}}',
             openDocument: 'Отвори документ {{name}}',
@@ -141,7 +141,7 @@ export default defineTexts(
         },
         excuse: {
             label: 'Оправдање',
-            lessons_one: 'час {{numbers}}',
+            lessons_one: '{{numbers}}. час',
             lessons_few: 'часови {{numbers}}',
             lessons_other: 'часови {{numbers}}',
             period: 'Изостанци које правдате',
