@@ -4,7 +4,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { Platform, Share } from 'react-native';
 import { openFile } from '@/src/services/deviceFiles';
 import { IDS } from './support/accounts';
-import { buildRecordBook } from './support/defaults/records';
+import { buildRecordBook } from './support/defaults/recordBook';
 import { createFakeBackend, navigateTo, renderApp } from './support/renderApp';
 import { ACTIVITY, setActivityRows } from './support/rows';
 

@@ -1,6 +1,6 @@
 import { setAbsencesDefaults } from './absences';
 import { setGradesDefaults } from './grades';
-import { setRecordsDefaults } from './records';
+import { setRecordBookDefaults } from './recordBook';
 import { setSetupDefaults } from './setup';
 import { setTimetableDefaults } from './timetable';
 
@@ -8,7 +8,7 @@ import { setTimetableDefaults } from './timetable';
 export function setDefaultHandlers(api) {
     setAbsencesDefaults(api);
     setGradesDefaults(api);
-    setRecordsDefaults(api);
+    setRecordBookDefaults(api);
     setSetupDefaults(api);
     setTimetableDefaults(api);
 }

@@ -32,6 +32,6 @@ export function buildRecordBook(records = {}) {
     };
 }
 
-export function setRecordsDefaults(api) {
+export function setRecordBookDefaults(api) {
     api.setHandler('GET /record-book', () => buildRecordBook());
 }
