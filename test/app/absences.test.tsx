@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addDays } from '@zvono/contract';
 import { IDS, TODAY } from './support/accounts';
+import { pressControl, waitForRequest } from './support/actions';
 import { STUDENT } from './support/defaults/absences';
 import { createFakeBackend, navigateTo, renderApp } from './support/renderApp';
 
@@ -46,14 +47,6 @@ async function renderWithAbsences(role) {
     return api;
 }
 
-async function pressControl(role, name) {
-    fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
-}
-
-function expectRequest(api, request) {
-    return waitFor(() => expect(api.requests).toContainEqual(expect.objectContaining(request)));
-}
-
 test('a total filters the family’s list', async () => {
     await renderWithAbsences('parent');
     await navigateTo('Absences');
@@ -80,7 +73,7 @@ test('a teacher takes the roll from Today', async () => {
     await screen.findByText('1 absent');
     await pressControl('button', 'Save roll call');
 
-    await expectRequest(api, {
+    await waitForRequest(api, {
         path: '/roll-calls',
         body: { subjectId: IDS.subject, date: TODAY, lessonNo: 3, absentStudentIds: [IDS.student] },
     });
@@ -94,7 +87,7 @@ test('the class teacher confirms before an absence is unexcused', async () => {
     await screen.findByText('Mark as unexcused?');
     await pressControl('button', 'Unexcuse');
 
-    await expectRequest(api, { body: { ids: ['pending'], status: 'unexcused' } });
+    await waitForRequest(api, { body: { ids: ['pending'], status: 'unexcused' } });
 });
 
 test('an admin reverts only what was decided', async () => {
@@ -106,5 +99,5 @@ test('an admin reverts only what was decided', async () => {
     await screen.findByText('Revert to pending?');
     await pressControl('button', 'Revert to pending');
 
-    await expectRequest(api, { body: { ids: ['decided'], status: 'pending' } });
+    await waitForRequest(api, { body: { ids: ['decided'], status: 'pending' } });
 });

@@ -3,10 +3,7 @@ import { Refusal } from '@zvono/contract';
 import * as SecureStore from 'expo-secure-store';
 import { buildAccount, IDS } from './support/accounts';
 import { createFakeBackend, navigateTo, renderApp, TAB_ROLE } from './support/renderApp';
-
-async function pressButton(name) {
-    fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-}
+import { pressButton } from './support/actions';
 
 async function signIn() {
     fireEvent.changeText(await screen.findByLabelText('E-mail'), 'user@example.org');

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addDays, formatDate, getWeekStart, Refusal } from '@zvono/contract';
 import { IDS, TODAY } from './support/accounts';
+import { pressControl } from './support/actions';
 import { createFakeBackend, navigateTo, renderApp, TAB_ROLE } from './support/renderApp';
 import { NEWS_ITEM } from './support/rows';
 
@@ -37,10 +38,6 @@ function listPostedBodies(api, path) {
     return api.requests
         .filter((request) => request.method === 'POST' && request.path === path)
         .map(({ body }) => body);
-}
-
-async function pressControl(role, name) {
-    fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 test('Tests lists a held exam under Past', async () => {

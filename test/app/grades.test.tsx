@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '@zvono/contract';
 import { Circle } from 'react-native-svg';
 import { IDS, TODAY } from './support/accounts';
+import { pressControl, waitForRequest } from './support/actions';
 import { buildGradeBook, buildStudentGrades } from './support/defaults/grades';
 import { createFakeBackend, navigateTo, renderApp } from './support/renderApp';
 
@@ -26,14 +27,6 @@ async function renderWithGrades(role, values) {
     backend.api.setHandler('GET /grade-book', () => buildGradeBook({ grades }));
     await renderApp(backend, role);
     return backend.api;
-}
-
-async function pressControl(role, name) {
-    fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-function waitForRequest(api, expected) {
-    return waitFor(() => expect(api.requests).toContainEqual(expect.objectContaining(expected)));
 }
 
 test("Home's average leads to the subjects", async () => {

@@ -9,6 +9,7 @@ import { useOutbox } from '@/src/state/outbox';
 import { TODAY } from './support/accounts';
 import { buildMessage, CONVERSATION_ID, createMessagingBackend } from './support/messages';
 import { navigateTo, renderApp } from './support/renderApp';
+import { pressButton } from './support/actions';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
@@ -38,10 +39,6 @@ function writeCacheFile(name, content) {
     const file = new File(Paths.cache, name);
     file.write(content);
     return file.uri;
-}
-
-async function pressButton(name) {
-    fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 async function sendText(text) {

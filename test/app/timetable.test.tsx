@@ -10,6 +10,7 @@ import {
 import { Platform } from 'react-native';
 import { buildLessonChange, buildSlot } from '../support/timetableRows';
 import { IDS, TODAY } from './support/accounts';
+import { pressButton } from './support/actions';
 import { buildTimetable } from './support/defaults/timetable';
 import { createFakeBackend, navigateTo, renderApp, TAB_ROLE } from './support/renderApp';
 
@@ -24,10 +25,6 @@ async function renderWithTimetable(role, overrides = {}) {
     backend.api.setRows('/day-exceptions', timetable.exceptions);
     backend.api.setRows('/calendar-events', [], calendarEventSchema);
     await renderApp(backend, role);
-}
-
-async function pressButton(name) {
-    fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function pickTime(label, hour, minute) {

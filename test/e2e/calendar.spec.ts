@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { getSchoolClock } from '@zvono/contract';
 import { createSchool } from '../support/school';
 import { fillField, findText, pressButton, selectOption } from './support/actions';
+import { startDownload } from './support/files';
 import { expect, test } from './support/fixtures';
 
 const IN_NEW_YORK = { timezoneId: 'America/New_York' };
@@ -67,10 +68,7 @@ test('the calendar downloads as an .ics file', async ({ backend, openApp }) => {
     await admin.post('/calendar-events', { title: 'Concert', start: new Date().toISOString() });
     const page = await openApp(parent, '/more/calendar');
 
-    const [download] = await Promise.all([
-        page.waitForEvent('download'),
-        pressButton(page, 'Export calendar (.ics)'),
-    ]);
+    const download = await startDownload(page, 'Export calendar (.ics)');
 
     expect(await readFile(await download.path(), 'utf8')).toContain('SUMMARY:Concert');
 });

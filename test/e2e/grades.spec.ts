@@ -12,6 +12,7 @@ import {
     selectOption,
 } from './support/actions';
 import { findToast, waitForPushChannel } from './support/alerts';
+import { startDownload } from './support/files';
 import { expect, test } from './support/fixtures';
 
 const DESKTOP = { viewport: { width: 1280, height: 800 } };
@@ -32,10 +33,7 @@ async function listSavedGrades({ admin }: TestSchool) {
 }
 
 async function downloadFirstSheet(page: Page, buttonName: string) {
-    const [download] = await Promise.all([
-        page.waitForEvent('download'),
-        pressButton(page, buttonName),
-    ]);
+    const download = await startDownload(page, buttonName);
     return (await readXlsxFile(await download.path()))[0].data;
 }
 

@@ -19,18 +19,9 @@ import {
     pressButton,
     selectOption,
 } from './support/actions';
+import { pickFile, startDownload } from './support/files';
 import { expect, test } from './support/fixtures';
 import { createSignedInState } from './support/storageState';
-
-async function attachFile(
-    page,
-    source: string,
-    file: { name: string; mimeType: string; buffer: Buffer },
-) {
-    const fileChooser = page.waitForEvent('filechooser');
-    await pressButton(page, source);
-    await (await fileChooser).setFiles(file);
-}
 
 /** Attaches a PNG of 2400 × 1200. */
 async function attachPhoto(page) {
@@ -38,7 +29,7 @@ async function attachPhoto(page) {
         Object.assign(document.createElement('canvas'), { width: 2400, height: 1200 }).toDataURL(),
     );
     const buffer = Buffer.from(dataUrl.split(',')[1], 'base64');
-    await attachFile(page, 'Gallery', { name: 'note.png', mimeType: 'image/png', buffer });
+    await pickFile(page, 'Gallery', { name: 'note.png', mimeType: 'image/png', buffer });
     await expect(findButton(page, 'Remove note.jpg')).toBeVisible();
 }
 
@@ -78,7 +69,7 @@ test('acceptance check 8: an 11 MB PDF is rejected with a size message', async (
     const page = await openApp(parent, `/messages/thread/${conversationId}`);
 
     await pressButton(page, 'Attach');
-    await attachFile(page, 'File', {
+    await pickFile(page, 'File', {
         name: 'scan.pdf',
         mimeType: 'application/pdf',
         buffer: buildPdf(11 * 1024 * 1024),
@@ -161,9 +152,7 @@ test('a document downloads under its own name', async ({ backend, openApp }) => 
     await postMessage(classTeacher, conversationId, '', { attachments: [attachment] });
     const page = await openApp(parent, `/messages/thread/${conversationId}`);
 
-    const downloadEvent = page.waitForEvent('download');
-    await pressButton(page, 'Open document Trip consent.pdf');
-    const download = await downloadEvent;
+    const download = await startDownload(page, 'Open document Trip consent.pdf');
 
     expect(download.suggestedFilename()).toBe('Trip consent.pdf');
     expect(await readFile(await download.path())).toEqual(content);

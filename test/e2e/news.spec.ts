@@ -1,6 +1,7 @@
 import { createSchool } from '../support/school';
 import { fillField, findText, pressButton, selectOption } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { blockApi } from './support/network';
 
 const NEWS = { title: 'Open day', body: 'Come at ten.' };
 
@@ -46,11 +47,7 @@ test('an item opens from the stored feed after a restart without the API', async
     const page = await openApp(parent);
     await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain(NEWS.body);
 
-    await page.route(
-        (url) => !url.pathname.startsWith('/app'),
-        (route) => route.abort(),
-    );
-    await page.routeWebSocket('**/socket', (socket) => socket.close());
+    await blockApi(page);
     await page.goto(`/app/more/news/${id}`);
 
     await expect(findText(page, NEWS.body)).toBeVisible();

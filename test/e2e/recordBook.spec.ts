@@ -4,12 +4,12 @@ import { createActivity } from '../support/activities';
 import { createGradedSubject } from '../support/recordBook';
 import { createSchool } from '../support/school';
 import { findText, pressButton } from './support/actions';
+import { startDownload } from './support/files';
 import { expect, test } from './support/fixtures';
+import { blockApi } from './support/network';
 
 async function downloadFile(page: Page, buttonName: string) {
-    const downloadStarted = page.waitForEvent('download');
-    await pressButton(page, buttonName);
-    const download = await downloadStarted;
+    const download = await startDownload(page, buttonName);
     const content = await readFile(await download.path(), 'latin1');
     return { fileName: download.suggestedFilename(), signature: content.slice(0, 4) };
 }
@@ -77,11 +77,7 @@ test('the record book, activities and links read offline after only Home was ope
             .toContain(storedText);
     }
 
-    await page.route(
-        (url) => !url.pathname.startsWith('/app'),
-        (route) => route.abort(),
-    );
-    await page.routeWebSocket('**/socket', (socket) => socket.close());
+    await blockApi(page);
 
     for (const [path, expectedText] of Object.entries(expectedTextByPath)) {
         await page.goto(`/app/more/${path}`);

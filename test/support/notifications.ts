@@ -1,4 +1,5 @@
 import type { Backend } from './database';
+import { buildGradeBody } from './grades';
 import type { TestSchool, TestUser } from './school';
 
 export async function listNotifications(user: TestUser, query = '') {
@@ -6,8 +7,8 @@ export async function listNotifications(user: TestUser, query = '') {
 }
 
 /** The maths teacher grades Ana. */
-export function postGrade({ teacher, studentId, subjectId, today }: TestSchool, value = 5) {
-    return teacher.post('/grades', { studentId, subjectId, value, kind: 'oral', date: today });
+export function postGrade(school: TestSchool, value = 5) {
+    return school.teacher.post('/grades', buildGradeBody(school, { value }));
 }
 
 /** Alerts Ana's family of `alertCount` absences, all with one timestamp. */

@@ -1,21 +1,18 @@
 import type { Backend } from './database';
+import { addSubject } from './grades';
 import type { TestSchool } from './school';
 
 /** Grades for Ana in a new subject of II-3. Returns the subject's id. */
 export async function createGradedSubject(
-    { database }: Backend,
+    backend: Backend,
     school: TestSchool,
     name: string,
     values: number[],
 ) {
-    const { classId, studentId, teacher, today } = school;
-    const subjectId = await database.insertRow('subjects', {
-        classId,
-        name,
-        teacherId: teacher.staffId,
-    });
+    const { studentId, today } = school;
+    const subjectId = await addSubject(backend, school, name);
     for (const value of values) {
-        await database.insertRow('grades', {
+        await backend.database.insertRow('grades', {
             subjectId,
             studentId,
             value,

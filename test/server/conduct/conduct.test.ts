@@ -1,5 +1,6 @@
 import { addDays } from '@zvono/contract';
 import { describe, expect, test } from 'vitest';
+import { listNotifications } from '../../support/notifications';
 import { createSchool } from '../../support/school';
 import { startTestServer } from '../../support/server';
 import { describeTableAccess } from '../../support/tableAccess';
@@ -188,7 +189,7 @@ describe('alerts', () => {
         const school = await createSchool(backend);
         await setBehaviour(school);
 
-        expect((await school.parent.get('/notifications')).body.items).toMatchObject([
+        expect(await listNotifications(school.parent)).toMatchObject([
             { category: 'grades', title: 'New behaviour grade', body: 'Ana Kovač · Exemplary' },
         ]);
     });
@@ -199,7 +200,7 @@ describe('alerts', () => {
 
         await school.classTeacher.patch(`/conduct-entries/${id}`, { value: 'dobro' });
 
-        expect((await school.parent.get('/notifications')).body.items).toMatchObject([
+        expect(await listNotifications(school.parent)).toMatchObject([
             { title: 'Corrected behaviour grade', body: 'Ana Kovač · Good' },
         ]);
     });
@@ -207,6 +208,6 @@ describe('alerts', () => {
     test('deleting an entry removes its alert', async () => {
         const school = await createSchool(backend);
         await school.teacher.delete(`/conduct-entries/${(await addCommendation(school)).body.id}`);
-        expect((await school.parent.get('/notifications')).body.items).toEqual([]);
+        expect(await listNotifications(school.parent)).toEqual([]);
     });
 });

@@ -1,5 +1,6 @@
 import { addDays, getWeekStart } from '@zvono/contract';
 import { describe, expect, test } from 'vitest';
+import { listNotifications } from '../../support/notifications';
 import { createSchool, getToday } from '../../support/school';
 import { startTestServer } from '../../support/server';
 import { describeTableAccess } from '../../support/tableAccess';
@@ -26,7 +27,7 @@ async function announceTests(school, dayOffsets) {
 }
 
 async function listAlertTitles(user) {
-    return (await user.get('/notifications')).body.items.map(({ title }) => title);
+    return (await listNotifications(user)).map(({ title }) => title);
 }
 
 async function createGermanGroup({ classId, teacher, studentId }) {

@@ -1,5 +1,6 @@
 import { addDays } from '@zvono/contract';
 import { describe, expect, test } from 'vitest';
+import { listNotifications } from '../../support/notifications';
 import { createSchool } from '../../support/school';
 import { startTestServer } from '../../support/server';
 import { createAsAdmin, createSlot, fetchLessons, getNextWeekDate } from '../../support/timetable';
@@ -19,10 +20,6 @@ async function createSchoolWithLesson() {
         fetchStudentLessons: (date = MONDAY) =>
             fetchLessons(school.student, `studentId=${school.studentId}`, date),
     };
-}
-
-async function fetchAlerts(user) {
-    return (await user.get('/notifications')).body.items;
 }
 
 describe('lesson changes', () => {
@@ -137,7 +134,7 @@ describe('alerts', () => {
     test('a cancellation alerts the family under news', async () => {
         const { parent, postChange } = await createSchoolWithLesson();
         await postChange({ cancelled: true });
-        expect(await fetchAlerts(parent)).toMatchObject([
+        expect(await listNotifications(parent)).toMatchObject([
             {
                 category: 'news',
                 targetType: 'timetable_change',
@@ -151,13 +148,13 @@ describe('alerts', () => {
         const { admin, slot, studentId, otherParent, postChange } = await createSchoolWithLesson();
         await admin.patch(`/timetable-slots/${slot.id}`, { studentId });
         await postChange({ cancelled: true });
-        expect(await fetchAlerts(otherParent)).toEqual([]);
+        expect(await listNotifications(otherParent)).toEqual([]);
     });
 
     test('a substitution alerts the substitute', async () => {
         const { otherTeacher, postChange } = await createSchoolWithLesson();
         await postChange({ substituteId: otherTeacher.staffId });
-        expect(await fetchAlerts(otherTeacher)).toMatchObject([
+        expect(await listNotifications(otherTeacher)).toMatchObject([
             { body: expect.stringContaining('II-3 · Mathematics') },
         ]);
     });
@@ -166,14 +163,14 @@ describe('alerts', () => {
         const { parent, postChange } = await createSchoolWithLesson();
         const response = await postChange({ cancelled: true, date: addDays(MONDAY, -14) });
         expect(response.status).toBe(201);
-        expect(await fetchAlerts(parent)).toEqual([]);
+        expect(await listNotifications(parent)).toEqual([]);
     });
 
     test('deleting a change removes its alert', async () => {
         const { admin, parent, postChange } = await createSchoolWithLesson();
         const { body: change } = await postChange({ cancelled: true });
         await admin.delete(`/lesson-changes/${change.id}`);
-        expect(await fetchAlerts(parent)).toEqual([]);
+        expect(await listNotifications(parent)).toEqual([]);
     });
 
     test('a family that read a cancellation is told when it is withdrawn', async () => {
@@ -184,7 +181,7 @@ describe('alerts', () => {
             [change.id],
         );
         await admin.delete(`/lesson-changes/${change.id}`);
-        expect(await fetchAlerts(parent)).toMatchObject([
+        expect(await listNotifications(parent)).toMatchObject([
             { title: 'Timetable change withdrawn', read: false },
         ]);
     });
@@ -192,7 +189,7 @@ describe('alerts', () => {
     test('a holiday alerts the family with its name', async () => {
         const { admin, parent } = await createSchool(backend);
         await admin.post('/day-exceptions', { name: 'School day', startDate: MONDAY });
-        expect(await fetchAlerts(parent)).toMatchObject([
+        expect(await listNotifications(parent)).toMatchObject([
             { title: 'No school', body: expect.stringContaining('School day') },
         ]);
     });
@@ -204,7 +201,7 @@ describe('alerts', () => {
             startDate: SATURDAY,
             followsWeekday: 1,
         });
-        expect(await fetchAlerts(teacher)).toMatchObject([
+        expect(await listNotifications(teacher)).toMatchObject([
             { body: expect.stringContaining('Monday’s timetable') },
         ]);
     });
