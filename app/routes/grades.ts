@@ -13,8 +13,6 @@ declare global {
         SubjectBook: {
             subjectId: string;
             tab?: 'roll-call' | 'grades' | 'tests' | 'more';
-            date?: string;
-            lessonNo?: string;
         };
         FinalGrades: { subjectId: string };
         ClassOverview: { classId?: string } | undefined;

@@ -13,7 +13,6 @@ type Props<Item> = {
     header?: ReactNode;
     /** The card's first line, such as a TableHeader. */
     firstRow?: ReactNode;
-    footer?: ReactNode;
     empty?: ReactElement;
     onEndReached?: () => void;
 };
@@ -24,7 +23,6 @@ export default function VirtualList<Item extends { id: string }>({
     renderRow,
     header,
     firstRow,
-    footer,
     empty,
     onEndReached,
 }: Props<Item>): ReactNode {
@@ -49,7 +47,7 @@ export default function VirtualList<Item extends { id: string }>({
                 </View>
             )}
             ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-            ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+            ListFooterComponent={<View style={styles.footer} />}
             ListEmptyComponent={empty}
             onEndReached={onEndReached}
             // By default a row inserted at the top would stay hidden above the viewport.
@@ -69,5 +67,5 @@ const styles = StyleSheet.create({
         borderBottomRightRadius: radii.card,
     },
     header: { gap: spacing.sm, paddingBottom: spacing.sm },
-    footer: { gap: spacing.sm, paddingVertical: spacing.sm },
+    footer: { paddingVertical: spacing.sm },
 });

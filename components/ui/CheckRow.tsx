@@ -16,14 +16,12 @@ type Props = {
     checked: boolean;
     onPress: () => void;
     role?: keyof typeof ICONS;
-    disabled?: boolean;
 };
 
 export default function CheckRow({
     checked,
     onPress,
     role = 'checkbox',
-    disabled,
     ...row
 }: Props): ReactNode {
     const icon = (
@@ -34,7 +32,7 @@ export default function CheckRow({
         />
     );
     return (
-        <Touchable role={role} aria-checked={checked} onPress={onPress} disabled={disabled}>
+        <Touchable role={role} aria-checked={checked} onPress={onPress}>
             <ListRow {...row} action={icon} />
         </Touchable>
     );

@@ -9,10 +9,9 @@ type Props = {
     leading?: ReactNode;
     value: boolean;
     onChange: (value: boolean) => void;
-    disabled?: boolean;
 };
 
-export default function SwitchRow({ value, onChange, disabled, ...row }: Props): ReactNode {
+export default function SwitchRow({ value, onChange, ...row }: Props): ReactNode {
     const colors = useColors();
     return (
         <ListRow
@@ -22,7 +21,6 @@ export default function SwitchRow({ value, onChange, disabled, ...row }: Props):
                     aria-label={row.title}
                     value={value}
                     onValueChange={onChange}
-                    disabled={disabled}
                     color={colors.chartLine}
                 />
             }

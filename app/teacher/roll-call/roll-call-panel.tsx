@@ -20,7 +20,6 @@ import Card from '@/components/ui/Card';
 import { useSchoolClock } from '@/hooks/use-clock';
 import { useActiveStaff } from '@/hooks/use-session';
 import { useClassTimetable, useTeacherTimetable } from '@/hooks/use-timetable';
-import { useScreenParams } from '@/src/navigation/navigate';
 import { mapQuery, type QueryState } from '@/src/utils/queryState';
 import Page from '../../shell/page';
 import type { ClassBookPanelProps } from '../class-book/panel-props';
@@ -50,16 +49,10 @@ export default function RollCallPanel({
     onDirtyChange,
 }: ClassBookPanelProps): ReactNode {
     const { t } = useTranslation();
-    const params = useScreenParams<'SubjectBook'>();
     const clock = useSchoolClock();
     // Fixed at mount, so that the bell does not switch the lesson under a half-taken roll.
     const [openedAt] = useState(clock);
-    const [selection, setSelection] = useState<Selection>({
-        date: params.date ?? clock.date,
-        choice: params.lessonNo
-            ? { lessonNo: Number(params.lessonNo), studentId: null }
-            : undefined,
-    });
+    const [selection, setSelection] = useState<Selection>({ date: clock.date });
     const [blockedSelection, setBlockedSelection] = useState<Selection>();
     const [isDirty, setIsDirty] = useState(false);
     useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
