@@ -22,8 +22,6 @@ export default defineTexts(
         mistakeSubject: 'A mistake in the record book',
         noClassTeacher:
             'There is no class teacher to write to. Report mistakes to the school office.',
-        noStudents: 'No students in this class',
-        noStudentsHint: 'Record books appear when the administrator enrols students.',
         term1Success: 'Success in term 1',
         average: 'Average {{average}}',
         noSubjects: 'No subjects yet.',
@@ -51,8 +49,6 @@ export default defineTexts(
         mistakeSubject: 'Грешка у ђачкој књижици',
         noClassTeacher:
             'Нема одјељењског старјешине коме бисте писали. Грешке пријавите секретаријату школе.',
-        noStudents: 'У овом одјељењу нема ученика',
-        noStudentsHint: 'Књижице ће се појавити када администратор упише ученике.',
         term1Success: 'Успјех на полугодишту',
         average: 'Просјек {{average}}',
         noSubjects: 'Још нема предмета.',

@@ -118,7 +118,6 @@ export default defineTexts(
             leaveDate: 'Last day at the school',
             leaveHint: 'The student is taken off the class lists. Every record is kept.',
             history: 'Classes attended',
-            since: 'Since {{date}}',
             endReasons: {
                 current: 'Enrolled',
                 moved: 'Moved',
@@ -270,7 +269,6 @@ export default defineTexts(
             leaveDate: 'Посљедњи дан у школи',
             leaveHint: 'Ученик се уклања са спискова одјељења. Сви записи остају сачувани.',
             history: 'Досадашња одјељења',
-            since: 'Од {{date}}',
             endReasons: {
                 current: 'Похађа',
                 moved: 'Премјештај',
