@@ -1,4 +1,5 @@
 import {
+    defineAlert,
     formatDateSpan,
     localizeText,
     type AlertTable,

@@ -1,4 +1,4 @@
-import type { AlertTable } from '../core';
+import { defineAlert, type AlertTable } from '../core';
 
 export const activitiesAlerts: AlertTable = {
     activity_requested: defineAlert(

@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { addDays, ISO_DATE_FORMAT, type IsoDate } from '../core';
 import type { SchoolYearInput } from './schemas';
 
