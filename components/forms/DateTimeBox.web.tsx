@@ -51,5 +51,5 @@ const inputStyle: CSSProperties = {
     borderStyle: 'solid',
     borderRadius: radii.control,
     fontFamily: fonts.medium,
-    fontSize: 16,
+    fontSize: '1rem',
 };

@@ -1,7 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput } from 'react-native';
-import { fonts, radii, spacing, TOUCH_TARGET, useColors } from '@/src/theme';
+import {
+    fonts,
+    MAX_FONT_SCALE,
+    radii,
+    scaleTextStyle,
+    spacing,
+    TOUCH_TARGET,
+    useColors,
+} from '@/src/theme';
 
 const BORDER_WIDTH = 1;
 // A phone's input grows with its text; a browser's has to be given a height.
@@ -22,11 +30,14 @@ export default function MessageBox({ value, onChange }: Props): ReactNode {
             placeholder={t('messages.message')}
             placeholderTextColor={colors.muted}
             cursorColor={colors.selected}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             value={value}
             onChangeText={onChange}
             onContentSizeChange={(event) => setContentHeight(event.nativeEvent.contentSize.height)}
-            style={[styles.input, { height, color: colors.text, borderColor: colors.inputBorder }]}
+            style={scaleTextStyle(
+                [styles.input, { height, color: colors.text, borderColor: colors.inputBorder }],
+                MAX_FONT_SCALE,
+            )}
         />
     );
 }

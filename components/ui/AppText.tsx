@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
     MAX_FONT_SCALE,
     scaleTextStyle,
@@ -35,9 +35,13 @@ export default function AppText({
             maxFontSizeMultiplier={maxFontSizeMultiplier}
             {...props}
             style={scaleTextStyle(
-                [typography[variant], { color: textColor, textAlign: align, flexShrink: 1 }, style],
+                [typography[variant], styles.text, { color: textColor, textAlign: align }, style],
                 maxFontSizeMultiplier,
             )}
         />
     );
 }
+
+const styles = StyleSheet.create({
+    text: { flexShrink: 1, minWidth: 0 },
+});

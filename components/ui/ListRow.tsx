@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '@/src/theme';
+import { spacing, useFontScale } from '@/src/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
+
+const MIN_TEXT_WIDTH = 120;
 
 type Props = {
     title: string;
@@ -27,11 +29,12 @@ export default function ListRow({
     children,
     onPress,
 }: Props): ReactNode {
+    const fontScale = useFontScale();
     const content = (
         <>
             {leading}
             <View style={styles.body}>
-                <View style={styles.texts}>
+                <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
                     <AppText variant="strong">{title}</AppText>
                     {subtitle ? (
                         <AppText variant="caption" color="muted">
@@ -78,5 +81,5 @@ const styles = StyleSheet.create({
         columnGap: spacing.xs,
         rowGap: spacing.xxs,
     },
-    texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 1 },
+    texts: { flexGrow: 1, flexShrink: 1, gap: 1 },
 });

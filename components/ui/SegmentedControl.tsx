@@ -8,6 +8,8 @@ import Touchable from './Touchable';
 // An upper estimate for the label's font, whose Cyrillic letters are the widest.
 const CHARACTER_WIDTH = 8.8;
 const TRACK_INSET = 3;
+// The control stays on screen above the content, so it should not grow to several rows.
+const MAX_LABEL_SCALE = 1.4;
 
 type Props<Value> = {
     options: readonly Option<Value>[];
@@ -21,7 +23,7 @@ export default function SegmentedControl<Value extends string | number>({
     onChange,
 }: Props<Value>): ReactNode {
     const colors = useColors();
-    const fontScale = useFontScale();
+    const fontScale = Math.min(useFontScale(), MAX_LABEL_SCALE);
     const windowWidth = useWindowDimensions().width;
     const [trackWidth, setTrackWidth] = useState(windowWidth - 2 * spacing.md);
     const maxLabelLength = Math.max(...options.map(({ label }) => label.length));
@@ -55,6 +57,7 @@ export default function SegmentedControl<Value extends string | number>({
                             variant="strong"
                             color={isSelected ? 'onSelected' : 'muted'}
                             align="center"
+                            maxFontSizeMultiplier={MAX_LABEL_SCALE}
                             style={styles.label}
                         >
                             {option.label}

@@ -5,6 +5,7 @@ import AppText from './AppText';
 import Card from './Card';
 
 const MIN_WIDTH = 100;
+const SINGLE_LINE_FONT_SCALE = 1.6;
 
 type Props = {
     label: string;
@@ -26,7 +27,11 @@ export default function StatTile({ label, value, tone, onPress, selected }: Prop
             aria-label={onPress && `${label}: ${value}`}
             onPress={onPress}
             highlighted={selected}
-            style={[styles.tile, { flexBasis: MIN_WIDTH * fontScale }]}
+            style={[
+                styles.tile,
+                fontScale > SINGLE_LINE_FONT_SCALE && styles.singleLine,
+                { flexBasis: MIN_WIDTH * fontScale },
+            ]}
         >
             <AppText variant="display" tone={tone}>
                 {value}
@@ -41,11 +46,16 @@ export default function StatTile({ label, value, tone, onPress, selected }: Prop
 const styles = StyleSheet.create({
     tile: {
         flexGrow: 1,
-
         gap: 0,
         paddingVertical: spacing.sm,
         paddingLeft: spacing.sm,
         paddingRight: 2,
+    },
+    singleLine: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: spacing.sm,
     },
     // Small enough for „Нерегулисани“ in a third of a 360-point screen.
     label: { fontSize: 12, letterSpacing: -0.2 },

@@ -3,7 +3,7 @@ import { GRADE_TOPICS } from './gradeTopics';
 import { getLatestSchoolDay } from './schoolDays';
 import type { SampleClass, SeedContext } from './types';
 
-const UNANNOUNCED_KINDS: GradeKind[] = ['oral', 'oral', 'other'];
+const UNANNOUNCED_KINDS: GradeKind[] = ['oral', 'other', 'oral'];
 const ALL_KINDS: GradeKind[] = ['oral', 'test', 'written', 'oral', 'test', 'other'];
 const TEACHING_DAY_COUNT = 280;
 

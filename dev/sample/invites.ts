@@ -1,11 +1,12 @@
 import { addDays, normalizeForSearch, type InviteeStatus } from '@zvono/contract';
-import { insertRow } from '../../server/src/db/rows';
+import { insertRow, updateRow } from '../../server/src/db/rows';
 import { hashSecret } from '../../server/src/http/tokens';
 import { generateCode } from '../../server/src/routes/accounts/codes';
 import type { SampleContext } from './types';
 
 const GUARDIAN_GIVEN_NAMES =
     'Dragan Snežana Goran Mirjana Saša Nataša Željko Slađana Predrag Danijela Siniša'.split(' ');
+const UNINVITED_TEACHER_COUNT = 2;
 const STATUS_CYCLE: InviteeStatus[] = [
     'joined',
     'joined',
@@ -25,17 +26,26 @@ function buildEmail(fullName: string, index: number): string {
     return `${normalizeForSearch(fullName).replace(' ', '.')}${index}@zvono.test`;
 }
 
-/** The guardian signs in with the same password as the sample logins. */
-async function insertJoinedGuardian(
+/** Returns the id of a profile that has the same password as the sample logins. */
+async function insertLogin(
     { transaction, profileIds }: SampleContext,
-    { schoolId, studentId, fullName, email }: SampleGuardian,
-): Promise<void> {
-    const { id: parentProfileId } = await transaction.queryRow<{ id: string }>(
+    fullName: string,
+    email: string,
+): Promise<string> {
+    const { id } = await transaction.queryRow<{ id: string }>(
         `insert into profiles (full_name, email, password_hash)
          select $1, $2, password_hash from profiles where id = $3 returning id`,
         [fullName, email, profileIds.parent],
     );
-    await insertRow(transaction, 'guardianships', { schoolId, studentId, parentProfileId });
+    return id;
+}
+
+async function insertJoinedGuardian(
+    context: SampleContext,
+    { schoolId, studentId, fullName, email }: SampleGuardian,
+): Promise<void> {
+    const parentProfileId = await insertLogin(context, fullName, email);
+    await insertRow(context.transaction, 'guardianships', { schoolId, studentId, parentProfileId });
 }
 
 async function insertGuardian(
@@ -60,8 +70,23 @@ async function insertGuardian(
     });
 }
 
+/** Gives a login to all teachers but the last few, whom the admin has yet to invite. */
+async function insertTeacherLogins(context: SampleContext, schoolId: string): Promise<void> {
+    const { transaction } = context;
+    const teachers = await transaction.queryRows<{ id: string; fullName: string }>(
+        `select id, full_name as "fullName" from staff
+         where school_id = $1 and profile_id is null order by full_name`,
+        [schoolId],
+    );
+    for (const [index, { id, fullName }] of teachers.slice(0, -UNINVITED_TEACHER_COUNT).entries()) {
+        const profileId = await insertLogin(context, fullName, buildEmail(fullName, index));
+        await updateRow(transaction, 'staff', id, { profileId });
+    }
+}
+
 export async function seedInvites(context: SampleContext): Promise<void> {
     const { transaction, grammarSchool, musicSchool } = context;
+    for (const { id } of [grammarSchool, musicSchool]) await insertTeacherLogins(context, id);
     await insertJoinedGuardian(context, {
         schoolId: grammarSchool.id,
         studentId: grammarSchool.childId,
