@@ -84,6 +84,20 @@ begin
     return sent_message_id;
 end $$;
 
+-- Takes conversation_ids away from the teachers who no longer teach their student.
+create function remove_former_teachers(conversation_ids uuid[]) returns void language plpgsql as $$
+begin
+    with removed as (
+        update conversation_participants p set is_unlinked = true, profile_id = t.profile_id
+        from staff t
+        where t.id = p.staff_id and p.conversation_id = any(conversation_ids) and not p.is_unlinked
+            and p.staff_id not in (select staff_id from list_student_teachers(array[p.student_id]))
+        returning p.conversation_id, p.staff_id
+    )
+    delete from notifications n using removed
+    where n.target_id = removed.conversation_id and n.membership_id = removed.staff_id;
+end $$;
+
 -- Adds each student's class teacher to the conversations of excuses that still await a decision.
 create function join_pending_excuses(student_ids uuid[]) returns void language plpgsql as $$
 declare
@@ -109,10 +123,15 @@ begin
         returning conversation_id
     )
     select array_agg(conversation_id) into conversation_ids from joined;
+    if conversation_ids is null then
+        return;
+    end if;
+    -- These conversations stay open, so a former teacher would read their later messages.
+    perform remove_former_teachers(conversation_ids);
     perform publish_to_participants(id, '{"type": "changed", "resource": "conversations"}')
     from unnest(conversation_ids) id;
 end $$;
-revoke execute on function join_pending_excuses from public;
+revoke execute on function remove_former_teachers, join_pending_excuses from public;
 
 create function reassign_excuses() returns trigger
 language plpgsql security definer set search_path = zvono, pg_temp as $$

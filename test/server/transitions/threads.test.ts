@@ -166,6 +166,18 @@ test('a new class teacher joins the thread of an excuse whose absence becomes pe
     expect(await listMessages(otherTeacher, conversationId)).toMatchObject([{ body: 'Dentist' }]);
 });
 
+test("a former class teacher loses an excuse's thread when the new one joins it", async () => {
+    const { admin, classTeacher, otherTeacher, classId, today } = school;
+    const conversationId = await sendExcuse(today);
+
+    await admin.patch(`/classes/${classId}`, { classTeacherId: otherTeacher.staffId });
+
+    expect((await getConversation(classTeacher, conversationId)).status).toBe(404);
+    expect(await listNotifications(classTeacher)).toMatchObject([
+        { targetId: school.conversationId },
+    ]);
+});
+
 test('an excuse sent while the class teacher is being replaced reaches the new one', async () => {
     const { database } = backend;
     const { otherTeacher, classId, today } = school;
