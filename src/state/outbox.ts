@@ -12,6 +12,7 @@ import { accountStorage } from '@/src/services/accountStorage';
 import type { PickedAttachment } from '@/src/services/attachmentPicker';
 import { attachmentStorage } from '@/src/services/attachmentStorage';
 import { addSessionCleanup } from './session';
+import { useSignOutNotice } from './signOutNotice';
 
 const STORAGE_KEY = 'outbox';
 
@@ -113,5 +114,12 @@ export async function removeQueuedMessage({ clientId, attachments }: QueuedMessa
     for (const { storageKey } of attachments) await attachmentStorage.deleteFile(storageKey);
 }
 
-addSessionCleanup(() => updateOutbox(() => []));
+function clearOutbox(): Promise<void> {
+    return updateOutbox((messages) => {
+        useSignOutNotice.setState({ deletedMessageCount: messages.length });
+        return [];
+    });
+}
+
+addSessionCleanup(clearOutbox);
 addSessionCleanup(attachmentStorage.clear);

@@ -8,6 +8,7 @@ import { deleteDownloads } from '@/src/services/deviceFiles';
 import { closeSocket, connectSocket } from '@/src/services/socket';
 import { queryClient } from './queryClient';
 import { startQueryPersistence } from './queryPersistence';
+import { useSignOutNotice } from './signOutNotice';
 
 const STORAGE_KEY = 'session';
 
@@ -29,7 +30,7 @@ async function activateSession(
     account: Account,
     membershipId: string | null,
 ): Promise<void> {
-    setCredentials({ token, onRejected: endSession });
+    setCredentials({ token, onRejected: () => endSession({ isRevoked: true }) });
     setCrashReportUser(account.id);
     stopQueryPersistence = await startQueryPersistence(account.id);
     connectSocket();
@@ -81,7 +82,8 @@ export function addSessionCleanup(handler: CleanupHandler): void {
 }
 
 /** Deletes the session and all account data from this device. */
-export async function endSession(): Promise<void> {
+export async function endSession({ isRevoked = false } = {}): Promise<void> {
+    useSignOutNotice.setState({ isRevoked, deletedMessageCount: 0 });
     setCredentials(null);
     setCrashReportUser(null);
     closeSocket();

@@ -1,7 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { Refusal } from '@zvono/contract';
 import * as SecureStore from 'expo-secure-store';
+import { accountStorage } from '@/src/services/accountStorage';
 import { createFakeBackend, navigateTo, renderApp } from './support/renderApp';
+
+async function revokeSession(backend) {
+    backend.api.setHandler('GET /account', () => {
+        throw new Refusal('not_signed_in');
+    });
+    backend.socketServer.sendToClient({ type: 'resync' });
+    await screen.findByLabelText('E-mail');
+}
 
 test('a stored session opens without signing in', async () => {
     await renderApp(createFakeBackend(), 'parent');
@@ -14,11 +23,18 @@ test('a token that the server rejects is deleted from the secure store', async (
     const backend = createFakeBackend();
     await renderApp(backend, 'parent');
 
-    backend.api.setHandler('GET /account', () => {
-        throw new Refusal('not_signed_in');
-    });
-    backend.socketServer.sendToClient({ type: 'resync' });
-    await screen.findByLabelText('E-mail');
+    await revokeSession(backend);
 
     expect(await SecureStore.getItemAsync('zvono.token')).toBeNull();
+});
+
+test('the sign-in screen says that a revoked session deleted an unsent message', async () => {
+    const backend = createFakeBackend();
+    await renderApp(backend, 'parent');
+    const refusedMessage = { body: 'Hello', attachments: [], failure: 'Not sent' };
+    await accountStorage.setItem('outbox', JSON.stringify([refusedMessage]));
+
+    await revokeSession(backend);
+
+    expect(await screen.findByText(/1 unsent message was deleted/)).toBeOnTheScreen();
 });

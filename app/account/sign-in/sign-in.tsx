@@ -2,11 +2,13 @@ import { formatCode, redeemCodeSchema, signInSchema } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import CheckRow from '@/components/ui/CheckRow';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useScreenParams } from '@/src/navigation/navigate';
+import { useSignOutNotice } from '@/src/state/signOutNotice';
 import BrandPage from '../brand-page';
 import { getUnredeemedCode } from '../invite-link';
 import ForgotPassword from './forgot-password';
@@ -82,11 +84,23 @@ function SignInForms({ linkedCode }: { linkedCode: string }): ReactNode {
     );
 }
 
+function SignOutBanner(): ReactNode {
+    const { t } = useTranslation();
+    const { isRevoked, deletedMessageCount } = useSignOutNotice();
+    if (!isRevoked) return null;
+    return deletedMessageCount > 0 ? (
+        <Banner message={t('account.signedOutWithUnsent', { count: deletedMessageCount })} />
+    ) : (
+        <Banner tone="info" message={t('account.signedOut')} />
+    );
+}
+
 export default function SignInScreen(): ReactNode {
     const { t } = useTranslation();
     const { code } = useScreenParams<'SignIn'>();
     return (
         <BrandPage title={t('account.signIn')}>
+            <SignOutBanner />
             <SignInForms key={code} linkedCode={getUnredeemedCode(code)} />
         </BrandPage>
     );

@@ -39,6 +39,11 @@ export default defineTexts(
         unlinkedMessage:
             'The account {{account}} is not linked to a student or a school. Enter an invite code from the school.',
         signOut: 'Sign out',
+        signedOut: 'You were signed out on this device. Please sign in again.',
+        signedOutWithUnsent_one:
+            'You were signed out, and {{count}} unsent message was deleted. Sign in and write it again.',
+        signedOutWithUnsent_other:
+            'You were signed out, and {{count}} unsent messages were deleted. Sign in and write them again.',
         unsentTitle_one: '{{count}} message is not sent',
         unsentTitle_other: '{{count}} messages are not sent',
         unsentMessage: 'Signing out deletes unsent messages from this device.',
@@ -79,6 +84,13 @@ export default defineTexts(
         unlinkedMessage:
             'Налог {{account}} није повезан ни са учеником ни са школом. Унесите позивни код који сте добили од школе.',
         signOut: 'Одјави се',
+        signedOut: 'Одјављени сте са овог уређаја. Пријавите се поново.',
+        signedOutWithUnsent_one:
+            'Одјављени сте, па је обрисана {{count}} непослата порука. Пријавите се и напишите је поново.',
+        signedOutWithUnsent_few:
+            'Одјављени сте, па су обрисане {{count}} непослате поруке. Пријавите се и напишите их поново.',
+        signedOutWithUnsent_other:
+            'Одјављени сте, па је обрисано {{count}} непослатих порука. Пријавите се и напишите их поново.',
         unsentTitle_one: '{{count}} порука није послата',
         unsentTitle_few: '{{count}} поруке нису послате',
         unsentTitle_other: '{{count}} порука није послато',
