@@ -42,6 +42,7 @@ export async function startServerProcess(entry: string[], environment: Record<st
     return {
         url,
         port,
+        pid: child.pid as number,
         logLines,
         isRunning: () => child.exitCode === null && child.signalCode === null,
         async stop(signal: NodeJS.Signals = 'SIGTERM') {
