@@ -1,6 +1,6 @@
 import { Refusal } from '@zvono/contract';
 import type { Request } from 'express';
-import type pg from 'pg';
+import pg from 'pg';
 import { getBearerToken, hashSecret } from '../http/tokens';
 import { runIdempotently } from './idempotency';
 import { prepareStatement, type SqlParam } from './statement';
@@ -23,41 +23,53 @@ export type Database = {
     ) => Promise<Result>;
 };
 
+function hashCallerToken(caller: Caller): Buffer {
+    return hashSecret(typeof caller === 'string' ? caller : getBearerToken(caller));
+}
+
 export function prepareAuthentication(caller: Caller): pg.QueryConfig {
-    const token = typeof caller === 'string' ? caller : getBearerToken(caller);
     return prepareStatement(
         'select profile_id as "profileId", session_id as "sessionId" from authenticate_session($1)',
-        [hashSecret(token)],
+        [hashCallerToken(caller)],
     );
 }
 
-/** Sends BEGIN, authentication, `statement` and COMMIT in one round trip. */
-async function readJson(pool: pg.Pool, caller: Caller, statement: pg.QueryConfig): Promise<string> {
-    const authentication = prepareAuthentication(caller);
+/**
+ * Authenticates and evaluates `jsonSql` in one statement, which is its own transaction. The FROM
+ * clause runs first, so it has set the caller's identity before the select list reads any row.
+ */
+async function readJson(
+    pool: pg.Pool,
+    caller: Caller,
+    jsonSql: string,
+    params: SqlParam[] = [],
+): Promise<string> {
+    const statement = prepareStatement(
+        `select (${jsonSql})::text as json
+         from authenticate_session($${params.length + 1}), set_config('transaction_read_only', 'on', true)`,
+        [...params, hashCallerToken(caller)],
+    );
+    // pool.query() would close the connection after each refusal.
     const client = await pool.connect();
-    const [, authenticated, read, committed] = await Promise.allSettled([
-        client.query('begin read only'),
-        client.query(authentication),
-        client.query<{ json: string }>(statement),
-        client.query('commit'),
-    ]);
-    client.release(committed.status === 'rejected');
-    if (authenticated.status === 'rejected') throw authenticated.reason;
-    if (read.status === 'rejected') throw read.reason;
-    if (read.value.rows.length === 0) throw new Refusal('not_found');
-    return read.value.rows[0].json;
+    const { rows } = await client.query<{ json: string | null }>(statement).catch((error) => {
+        const isConnectionUsable = error instanceof pg.DatabaseError && error.severity === 'ERROR';
+ client.release(!isConnectionUsable);
+        throw error;
+    });
+    client.release();
+    if (rows[0].json === null) throw new Refusal('not_found');
+    return rows[0].json;
 }
 
 export function createDatabase(requestPool: pg.Pool): Database {
     return {
         readRow(caller, sql, params) {
-            const text = `select to_json(item)::text as json from (${sql}) item`;
-            return readJson(requestPool, caller, prepareStatement(text, params));
+            const jsonSql = `select to_json(item) from (${sql}) item limit 1`;
+            return readJson(requestPool, caller, jsonSql, params);
         },
-        readList(caller, sql, params) {
-            const text = `select json_build_object('items', coalesce(json_agg(item), '[]'))::text as json
-                from (${sql}) item`;
-            return readJson(requestPool, caller, prepareStatement(text, params));
+        async readList(caller, sql, params) {
+            const jsonSql = `select coalesce(json_agg(item), '[]') from (${sql}) item`;
+            return `{"items":${await readJson(requestPool, caller, jsonSql, params)}}`;
         },
         transact(caller, callback) {
             return runTransaction(requestPool, callback, prepareAuthentication(caller));
