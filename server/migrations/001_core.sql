@@ -13,6 +13,14 @@ return translate(
     'abvgdđežzijklmnoprstćufhcčš'
 );
 
+-- A version 7 UUID. It starts with the time, so new rows share the last pages of an index on it.
+create function generate_ordered_id() returns uuid
+language sql parallel safe
+return encode(set_bit(set_bit(overlay(
+    uuid_send(gen_random_uuid())
+    placing substring(int8send((date_part('epoch', clock_timestamp()) * 1000)::bigint) from 3) from 1
+), 52, 1), 53, 1), 'hex')::uuid;
+
 -- Aborts the request with a refusal code from the contract; see http/errorMapping.ts.
 create function raise_refusal(code text, field text default '', params jsonb default 'null')
 returns void language plpgsql as $$

@@ -135,6 +135,8 @@ create table subjects (
     school_id uuid not null,
     class_id uuid not null,
     name text collate serbian not null,
+    -- Within a year, a student's subjects with the same key count as one subject.
+    key text collate "C" not null generated always as (build_sort_key(name)) stored,
     teacher_id uuid,
     -- When false, the roster is the rows of subject_students.
     whole_class boolean not null default true,
@@ -162,7 +164,7 @@ create table students (
     unique (school_id, id),
     constraint students_student_no_key unique (school_id, student_no)
 );
-create index on students (profile_id);
+create index on students (profile_id) include (id, school_id);
 
 create table enrolments (
     id uuid primary key default gen_random_uuid(),
@@ -218,8 +220,8 @@ create table guardianships (
     student_id uuid not null,
     parent_profile_id uuid not null references profiles on delete cascade,
     created_at timestamptz not null default now(),
-    unique (parent_profile_id, student_id),
+    unique (parent_profile_id, student_id) include (school_id),
     foreign key (school_id, student_id) references students (school_id, id)
 );
-create index on guardianships (student_id) include (parent_profile_id);
-create index on guardianships (school_id);
+create index on guardianships (student_id) include (parent_profile_id, id);
+create index on guardianships (school_id) include (parent_profile_id);

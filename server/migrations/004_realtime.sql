@@ -64,6 +64,9 @@ declare
     ids uuid[];
     profile_ids uuid[];
 begin
+    if not exists (select from changed_rows) then
+        return null;
+    end if;
     case audience
     when 'profile' then
         profile_ids := array(select profile_id from changed_rows);
@@ -77,6 +80,8 @@ begin
         profile_ids := list_class_staff_profile_ids(ids) || list_family_profile_ids(
             array(select student_id from class_members where class_id = any(ids))
         );
+    when 'class_staff' then
+        profile_ids := list_class_staff_profile_ids(array(select distinct class_id from changed_rows));
     when 'staff', 'school' then
         ids := array(select distinct school_id from changed_rows);
         profile_ids := array(
@@ -90,11 +95,12 @@ begin
 end $$;
 
 -- Publishes every write to table_name as a change of resource. The audience is one of:
---   profile  the row's profile_id
---   student  the family of the row's student_id, that student's teachers and the admins
---   class    the families and teachers of the row's class_id, and the admins
---   staff    the staff of the row's school_id
---   school   everyone at the row's school_id
+--   profile      the row's profile_id
+--   student      the family of the row's student_id, that student's teachers and the admins
+--   class        the families and teachers of the row's class_id, and the admins
+--   class_staff  the same without the families
+--   staff        the staff of the row's school_id
+--   school       everyone at the row's school_id
 create procedure track_changes(table_name regclass, resource text, audience text)
 language plpgsql as $$
 declare

@@ -1,6 +1,6 @@
 -- A grade has no term column: get_term() derives it from the year's term_split.
 create table grades (
-    id uuid primary key default gen_random_uuid(),
+    id uuid primary key default generate_ordered_id(),
     school_id uuid not null,
     year_id uuid not null,
     class_id uuid not null,
@@ -24,7 +24,7 @@ create index on grades (class_id);
 create index on grades (school_id, created_by);
 
 create table final_grades (
-    id uuid primary key default gen_random_uuid(),
+    id uuid primary key default generate_ordered_id(),
     school_id uuid not null,
     year_id uuid not null,
     class_id uuid not null,
@@ -34,7 +34,8 @@ create table final_grades (
     created_at timestamptz not null default now(),
     value smallint not null check (value between 1 and 5),
     period text not null check (period in ('term1', 'year')),
-    unique (student_id, subject_id, period),
+    constraint final_grades_period_key unique (student_id, subject_id, period)
+        include (id, school_id, year_id, class_id, created_at, value),
     foreign key (school_id, subject_id) references subjects (school_id, id),
     foreign key (school_id, student_id) references students (school_id, id),
     foreign key (school_id, created_by) references staff (school_id, id)
@@ -140,11 +141,6 @@ create trigger check_inserted_dates after insert on grades referencing new table
 create trigger check_updated_dates after update on grades referencing new table as new_rows
     for each statement when (get_profile_id() is not null) execute function check_grade_dates();
 
--- Within a year, a student's subjects with the same key count as one subject.
-create function build_subject_key(subject_name text) returns text
-language sql immutable parallel safe
-return build_sort_key(subject_name);
-
 -- The subjects of a class and of the classes that its students came from in the same year. Security
 -- definer because a teacher reads those students' grades but not the other classes' subjects.
 create function list_class_subject_keys(target_class_id uuid)
@@ -152,7 +148,7 @@ returns table (id uuid, name text, key text) rows 20
 language plpgsql stable security definer set search_path = zvono, pg_temp as $$
 begin
     return query
-    select s.id, s.name::text, build_subject_key(s.name)
+    select s.id, s.name::text, s.key
     from classes c
     join subjects s on s.class_id = any(c.id || array(
         select distinct e.class_id from enrolments e
@@ -174,7 +170,7 @@ begin
     where f.student_id = n.student_id and f.year_id = n.year_id and f.period = n.period
         and f.subject_id <> n.subject_id
         and new_subject.id = n.subject_id and old_subject.id = f.subject_id
-        and build_subject_key(old_subject.name) = build_subject_key(new_subject.name);
+        and old_subject.key = new_subject.key;
     return null;
 end $$;
 create trigger delete_replaced after insert on final_grades referencing new table as new_rows

@@ -68,7 +68,7 @@ create table grade_views (
     student_id uuid not null,
     subject_id uuid not null,
     seen_until timestamptz not null,
-    primary key (profile_id, student_id, subject_id),
+    primary key (profile_id, student_id, subject_id) include (seen_until),
     foreign key (school_id, student_id) references students (school_id, id) on delete cascade,
     foreign key (school_id, subject_id) references subjects (school_id, id) on delete cascade
 );

@@ -1,5 +1,5 @@
 create table absences (
-    id uuid primary key default gen_random_uuid(),
+    id uuid primary key default generate_ordered_id(),
     school_id uuid not null,
     student_id uuid not null,
     class_id uuid not null,
@@ -20,10 +20,12 @@ create table absences (
     foreign key (school_id, created_by) references staff (school_id, id),
     foreign key (school_id, decided_by) references staff (school_id, id)
 );
-create index on absences (student_id, year_id) include (status, date);
+-- Covering, because each of a student's absences is on another heap page.
+create index absences_student_idx on absences (student_id, year_id, date desc, lesson_no)
+    include (id, school_id, class_id, subject_id, decided_by, status, subject_name);
 create index on absences (class_id, status);
 create index on absences (school_id, date);
-create index on absences (subject_id, date);
+create index on absences (subject_id, date, lesson_no);
 create index on absences (created_by);
 create index on absences (decided_by) where decided_by is not null;
 
@@ -115,8 +117,9 @@ begin
     new.subject_name := subject.name;
     return new;
 end $$;
+-- Requests cannot write subject_name. save_roll_call does, after the same checks for the whole roll.
 create trigger prepare_absence before insert on absences
-    for each row execute function prepare_absence();
+    for each row when (new.subject_name is null) execute function prepare_absence();
 
 -- pending → excused | unexcused by the class teacher; back to pending by an admin.
 create function check_absence_transition() returns trigger

@@ -1,6 +1,6 @@
 -- That a lesson's roll was taken, which the absences alone do not show when everyone was present.
 create table roll_calls (
-    id uuid primary key default gen_random_uuid(),
+    id uuid primary key default generate_ordered_id(),
     school_id uuid not null,
     class_id uuid not null,
     subject_id uuid not null,
@@ -39,7 +39,7 @@ create policy select_as_staff on roll_calls for select using (
     or school_id = any((select get_admin_school_ids())::uuid[])
     or id = any((select get_substituted_roll_call_ids())::uuid[])
 );
-call track_changes('roll_calls', 'roll-calls', 'class');
+call track_changes('roll_calls', 'roll-calls', 'class_staff');
 
 -- Whether taker_id can withdraw the absence from a roll of roll_subject_id.
 create function is_withdrawable(absence absences, roll_subject_id uuid, taker_id uuid, is_admin boolean)
@@ -92,9 +92,9 @@ declare
     taker_id constant uuid := require_roll_taker(subject, lesson_date, target_lesson_no, lesson_student_id);
     is_admin constant boolean := subject.school_id = any(get_admin_school_ids());
     roster_ids constant uuid[] := list_lesson_student_ids(subject, lesson_date, lesson_student_id);
+    open_year_id constant uuid := require_roll_date(subject, lesson_date);
     roll_call_id uuid;
 begin
-    perform require_roll_date(subject, lesson_date);
     if not roster_ids @> array_remove(absent_ids || lesson_student_id, null) then
         perform raise_refusal('student_not_on_roster');
     end if;
@@ -109,8 +109,11 @@ begin
     where (subject_id, date, lesson_no) = (subject.id, lesson_date, target_lesson_no)
         and student_id = any(roster_ids) and student_id <> all(absent_ids)
         and is_withdrawable(a, subject.id, taker_id, is_admin);
-    insert into absences (student_id, subject_id, date, lesson_no)
-    select unnest(absent_ids), subject.id, lesson_date, target_lesson_no
+    insert into absences (
+        student_id, school_id, year_id, class_id, subject_id, subject_name, date, lesson_no, created_by
+    )
+    select unnest(absent_ids), subject.school_id, open_year_id, subject.class_id, subject.id, subject.name,
+        lesson_date, target_lesson_no, taker_id
     on conflict on constraint absences_lesson_key do nothing;
     return roll_call_id;
 end $$;

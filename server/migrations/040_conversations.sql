@@ -180,6 +180,8 @@ begin
     select s.school_id, s.id, s.full_name, c.id, c.name collate "default", person.*
     from list_student_teachers(student_ids) link
     join staff t on t.id = link.staff_id
+        -- Implied by the conditions below, but skips the families of other teachers' links.
+        and (t.profile_id = caller_id or link.student_id = any((select get_family_student_ids())::uuid[]))
     join students s on s.id = link.student_id
     left join enrolments e on e.student_id = s.id and e.end_date is null
     left join classes c on c.id = e.class_id

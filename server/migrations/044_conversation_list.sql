@@ -65,7 +65,7 @@ begin
             json_agg(json_build_object(
                 'profileId', p.profile_id, 'fullName', p.full_name, 'role', p.role, 'lastReadNo', p.last_read_no,
                 'isClassTeacher', coalesce(p.staff_id = student.class_teacher_id, false),
-                'isActive', (select count(*) > 0 from active_participants a where a.id = p.id)
+                'isActive', p.id = any(array(select a.id from active_participants a where a.conversation_id = c.id))
             ) order by p.sort_key, p.id) as items
         from named_participants p
         where p.conversation_id = c.id

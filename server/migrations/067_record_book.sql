@@ -19,7 +19,7 @@ begin
                 from final_grades where student_id = target_student_id and year_id = year.id
             ),
             keyed_subjects as materialized (
-                select id, name, build_subject_key(name) as key from subjects
+                select id, name, key from subjects
                 where id = any(array(select distinct subject_id from entries))
             )
             select coalesce(json_agg(subject), '[]') from (
@@ -118,7 +118,7 @@ begin
                 where student_id = s.id and year_id = coalesce(only_year_id, year_id)
                 order by year_id, end_date desc nulls first, end_reason = 'moved'
             ) last_enrolment
-            join school_years y on y.id = last_enrolment.year_id
+            join school_years y on y.id = last_enrolment.year_id and y.school_id = s.school_id
             join classes c on c.id = last_enrolment.class_id
         )
     from students s

@@ -53,7 +53,7 @@ async function readJson(
     const client = await pool.connect();
     const { rows } = await client.query<{ json: string | null }>(statement).catch((error) => {
         const isConnectionUsable = error instanceof pg.DatabaseError && error.severity === 'ERROR';
- client.release(!isConnectionUsable);
+        client.release(!isConnectionUsable);
         throw error;
     });
     client.release();

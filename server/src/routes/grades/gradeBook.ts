@@ -6,7 +6,7 @@ import { buildRecordCtes, RECORD_COLUMNS, SELECT_AUTHOR_IDS } from './recordsSql
 
 const IS_IN_BOOK = `
     student_id = any(array(select id from roster)) and year_id = (select "yearId" from subject)
-    and subject_id in (select id from same_name_subjects)`;
+    and subject_id = any(array(select id from same_name_subjects))`;
 
 // same_name_subjects is empty unless the caller teaches the class or administers its school.
 const SELECT_GRADE_BOOK = `
@@ -25,7 +25,7 @@ const SELECT_GRADE_BOOK = `
     ),
     same_name_subjects as (
         select k.id from subject, list_class_subject_keys(subject."classId") k
-        where k.key = build_subject_key(subject.name)
+        where k.key = build_sort_key(subject.name)
     ),
     ${buildRecordCtes(IS_IN_BOOK, ['student_id as "studentId"'])}
     select to_json(subject) as subject, ${RECORD_COLUMNS},

@@ -8,7 +8,7 @@ const SELECT_STUDENT_GRADES = `
     with ${buildRecordCtes('student_id = $1 and year_id = $2')},
     enrolment_rows as (select class_id, year_id, end_reason from enrolments where student_id = $1),
     subject_rows as (
-        select id, name, build_subject_key(name) as key, teacher_id as "teacherId",
+        select id, name, key, teacher_id as "teacherId",
             class_id = any(array(
                 select class_id from enrolment_rows where end_reason is distinct from 'moved'
             )) and (whole_class or id = any(array(
