@@ -8,11 +8,9 @@ import {
 } from '@zvono/contract';
 import type { Request, Response } from 'express';
 import { fileTypeFromStream } from 'file-type/node';
-import multer from 'multer';
+import type multer from 'multer';
 import type { FileStore } from '../../adapters/fileStore';
-
-const LIMITS = { fileSize: MAX_ATTACHMENT_BYTES, files: 1, fields: 4, fieldSize: 2048 };
-const MAX_REQUEST_BYTES = MAX_ATTACHMENT_BYTES + 64 * 1024;
+import { parseMultipart } from '../../http/multipart';
 
 /** Streams the `file` part to the store and returns its size. No write outlives the call. */
 async function storeFilePart(
@@ -43,16 +41,16 @@ async function storeFilePart(
         // The route deletes a failed upload together with its row.
         _removeFile: (_request, _file, callback) => callback(null),
     };
-    const parseBody = multer({ storage, limits: LIMITS, defParamCharset: 'utf8' }).single('file');
-    const parseError = await new Promise<unknown>((resolve) =>
-        parseBody(request, response, resolve),
-    );
-    await write;
-
-    if (parseError instanceof multer.MulterError && parseError.code === 'LIMIT_FILE_SIZE') {
-        throw new Refusal('attachment_too_large');
+    try {
+        await parseMultipart(request, response, {
+            maxFileBytes: MAX_ATTACHMENT_BYTES,
+            sizeRefusal: new Refusal('attachment_too_large'),
+            storage,
+        });
+    } finally {
+        // A failure of the store replaces the parse error that it caused.
+        await write;
     }
-    if (parseError) throw new Refusal('malformed_request');
     return size;
 }
 
@@ -63,9 +61,6 @@ export async function receiveUpload(
     fileStore: FileStore,
     fileId: string,
 ): Promise<Omit<Attachment, 'fileId'>> {
-    if (Number(request.get('Content-Length')) > MAX_REQUEST_BYTES) {
-        throw new Refusal('attachment_too_large');
-    }
     const size = await storeFilePart(request, response, fileStore, fileId);
     if (!request.file) throw new Refusal('required', { field: 'file' });
 
