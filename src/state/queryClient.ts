@@ -4,6 +4,7 @@ import { getSocketStatus } from '@/src/services/socket';
 
 // The socket invalidates queries when their data changes, so age alone rarely needs a refetch.
 const STALE_TIME_MS = 5 * 60_000;
+const ERROR_REFETCH_INTERVAL_MS = 15_000;
 
 declare module '@tanstack/react-query' {
     interface Register {
@@ -30,6 +31,11 @@ export const queryClient = new QueryClient({
             // Everything is refetched as soon as a connection attempt succeeds or fails.
             refetchOnMount: () => getSocketStatus() !== 'connecting',
             retry: (failureCount, error) => failureCount < 1 && isTransientError(error),
+            // When the socket stays open, no reconnect follows a failed read to repeat it.
+            refetchInterval: ({ state: { error } }) =>
+                error && isTransientError(error) && getSocketStatus() === 'ready'
+                    ? ERROR_REFETCH_INTERVAL_MS
+                    : false,
         },
         mutations: { networkMode: 'always' },
     },
