@@ -1,21 +1,8 @@
-import { expect, onTestFinished, test } from 'vitest';
-import { createTestDatabase } from '../../support/database';
+import { expect, test } from 'vitest';
 import { buildPdf, createSchoolWithThread, uploadFile } from '../../support/messages';
 import { createApiClient } from '../../support/apiClient';
-import { SOURCE_ENTRY, startServerProcess } from '../../support/serverProcess';
 import { openSocket } from '../../support/socketClient';
-
-async function createDatabase() {
-    const database = await createTestDatabase();
-    onTestFinished(() => database.drop());
-    return database;
-}
-
-async function startServer(database) {
-    const server = await startServerProcess(SOURCE_ENTRY, { DATABASE_URL: database.url });
-    onTestFinished(() => server.stop());
-    return server;
-}
+import { createDatabase, startServer } from '../faults/support/processes';
 
 function listFrames({ frames }, type) {
     return frames.filter((frame) => frame.type === type);
