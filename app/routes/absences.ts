@@ -6,7 +6,8 @@ import ClassAbsencesTile from '../teacher/absences/class-absences-tile';
 declare global {
     interface ScreenParams {
         Absences: { status?: AbsenceStatus } | undefined;
-        ClassAbsences: { classId?: string } | undefined;
+        /** The pending absences of `studentId` are listed first. */
+        ClassAbsences: { classId?: string; studentId?: string } | undefined;
         StudentAbsences: { classId: string; studentId: string };
         Today: undefined;
         /** `studentId` is set for an individual lesson. */

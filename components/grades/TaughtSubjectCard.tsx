@@ -10,9 +10,9 @@ import Icon from '@/components/ui/Icon';
 import { radii, spacing } from '@/src/theme';
 import { joinDetails } from '@/src/utils/text';
 
-type Props = { subject: Subject; onPress: () => void };
+type Props = { subject: Subject; nextLessonTime?: string; onPress: () => void };
 
-export default function TaughtSubjectCard({ subject, onPress }: Props): ReactNode {
+export default function TaughtSubjectCard({ subject, nextLessonTime, onPress }: Props): ReactNode {
     const { t } = useTranslation();
     const { name, className, wholeClass, studentIds } = subject;
     return (
@@ -32,6 +32,11 @@ export default function TaughtSubjectCard({ subject, onPress }: Props): ReactNod
                               t('common.studentCount', { count: studentIds.length }),
                           )}
                 </AppText>
+                {nextLessonTime ? (
+                    <AppText variant="captionStrong" color="accent">
+                        {nextLessonTime}
+                    </AppText>
+                ) : null}
             </Column>
             <Icon name="chevron-right" />
         </Card>

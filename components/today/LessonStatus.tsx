@@ -17,6 +17,12 @@ export default function LessonStatus({
     const { t } = useTranslation();
     const absentCount = rollCall?.absentCount ?? null;
 
+    function formatAttendance(total: number): string {
+        if (lesson.studentId)
+            return t(total > 0 ? 'absences.roll.absent' : 'absences.roll.present');
+        return total > 0 ? t('absences.roll.absentCount', { total }) : t('today.allPresent');
+    }
+
     function renderStatusPill(): ReactNode {
         if (lesson.cancelled) return <Pill tone="danger" label={t('timetable.marks.cancelled')} />;
         if (lesson.teacherId !== staffId)
@@ -40,9 +46,7 @@ export default function LessonStatus({
             )}
             {absentCount === null ? null : (
                 <AppText variant="caption" color="muted">
-                    {absentCount > 0
-                        ? t('absences.roll.absentCount', { total: absentCount })
-                        : t('today.allPresent')}
+                    {formatAttendance(absentCount)}
                 </AppText>
             )}
         </Row>

@@ -67,7 +67,9 @@ function ThreadNotices({ conversation }: { conversation: Conversation }): ReactN
                     variant="secondary"
                     icon="account-clock-outline"
                     label={t('messages.excuse.review')}
-                    onPress={() => openScreen('ClassAbsences', { classId })}
+                    onPress={() =>
+                        openScreen('ClassAbsences', { classId, studentId: conversation.studentId })
+                    }
                 />
             ) : null}
         </>

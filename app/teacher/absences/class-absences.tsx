@@ -4,6 +4,7 @@ import Column from '@/components/layout/Column';
 import Row from '@/components/layout/Row';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useActiveStaff } from '@/hooks/use-session';
+import { useScreenParams } from '@/src/navigation/navigate';
 import Page from '../../shell/page';
 import ManagedClassPage, { type ManagedClassProps } from '../managed-class-page';
 import ClassTotals from './class-totals';
@@ -12,6 +13,7 @@ import PendingAbsences from './pending-absences';
 function ClassAbsencesPage({ schoolClass, classPicker }: ManagedClassProps): ReactNode {
     const { t } = useTranslation();
     const isAdmin = useActiveStaff().role === 'admin';
+    const { studentId } = useScreenParams<'ClassAbsences'>();
     const [tab, setTab] = useState<'pending' | 'students'>(isAdmin ? 'students' : 'pending');
     const toolbar = (
         <Row>
@@ -31,7 +33,11 @@ function ClassAbsencesPage({ schoolClass, classPicker }: ManagedClassProps): Rea
     return (
         <Page wide title={t('absences.title')} eyebrow={schoolClass.name} toolbar={toolbar}>
             {tab === 'pending' ? (
-                <PendingAbsences classId={schoolClass.id} canDecide={!isAdmin} />
+                <PendingAbsences
+                    classId={schoolClass.id}
+                    firstStudentId={studentId}
+                    canDecide={!isAdmin}
+                />
             ) : (
                 <ClassTotals classId={schoolClass.id} />
             )}

@@ -9,9 +9,9 @@ import { useExcuses } from '@/hooks/use-excuses';
 import { combineQueries, mapQuery } from '@/src/utils/queryState';
 import PendingStudentCard from './pending-student-card';
 
-type Props = { classId: string; canDecide: boolean };
+type Props = { classId: string; firstStudentId?: string; canDecide: boolean };
 
-export default function PendingAbsences({ classId, canDecide }: Props): ReactNode {
+export default function PendingAbsences({ classId, firstStudentId, canDecide }: Props): ReactNode {
     const { t } = useTranslation();
     const query = combineQueries({
         students: useAbsenceTotals({ classId }),
@@ -19,7 +19,11 @@ export default function PendingAbsences({ classId, canDecide }: Props): ReactNod
         excuses: useExcuses({ classId }),
     });
     const cardsQuery = mapQuery(query, ({ students, absences, excuses }) =>
-        students
+        [...students]
+            .sort(
+                (first, second) =>
+                    Number(second.id === firstStudentId) - Number(first.id === firstStudentId),
+            )
             .map((student) => ({
                 student,
                 excuses,

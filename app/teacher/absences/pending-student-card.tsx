@@ -76,7 +76,9 @@ export default function PendingStudentCard({
                     day={day}
                     selectedIds={selectedIds}
                     hasLessonToggles={hasLessonToggles}
-                    onSelectionChange={canDecide ? setSelectedIds : undefined}
+                    onSelectionChange={
+                        canDecide && absences.length > 1 ? setSelectedIds : undefined
+                    }
                 />
             ))}
             {canDecide && !hasLessonToggles ? (

@@ -1,4 +1,4 @@
-import { findCurrentYear, type SchoolClass, type Subject } from '@zvono/contract';
+import { findCurrentYear, findNextLesson, type SchoolClass, type Subject } from '@zvono/contract';
 import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import ChipGroup from '@/components/forms/ChipGroup';
@@ -9,10 +9,14 @@ import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
 import YearChip from '@/components/school/YearChip';
 import Section from '@/components/ui/Section';
+import { useSchoolClock } from '@/hooks/use-clock';
 import { useClasses, useSubjects, useYears } from '@/hooks/use-school';
 import { useActiveStaff } from '@/hooks/use-session';
+import { useTeacherTimetable } from '@/hooks/use-timetable';
+import { useFormat } from '@/src/i18n/useFormat';
 import { openScreen } from '@/src/navigation/navigate';
 import { combineQueries } from '@/src/utils/queryState';
+import { joinDetails } from '@/src/utils/text';
 import Page from '../../shell/page';
 import NoClassesState from '../no-classes-state';
 import ClassTiles from './class-tiles';
@@ -53,8 +57,17 @@ type TeacherClassesProps = { classes: SchoolClass[]; subjects: Subject[] };
 function TeacherClasses({ classes, subjects }: TeacherClassesProps): ReactNode {
     const { t } = useTranslation();
     const { staffId } = useActiveStaff();
+    const { formatDay } = useFormat();
+    const clock = useSchoolClock();
+    const timetable = useTeacherTimetable().data;
     const ownClasses = classes.filter(({ classTeacherId }) => classTeacherId === staffId);
     if (subjects.length === 0 && ownClasses.length === 0) return <NoSubjectsState />;
+
+    function formatNextLesson(subjectId: string): string | undefined {
+        const lesson = timetable && findNextLesson(timetable, subjectId, clock);
+        return lesson && joinDetails(formatDay(lesson.date, clock.date), lesson.start);
+    }
+
     return (
         <>
             <CardGrid>
@@ -62,6 +75,7 @@ function TeacherClasses({ classes, subjects }: TeacherClassesProps): ReactNode {
                     <TaughtSubjectCard
                         key={subject.id}
                         subject={subject}
+                        nextLessonTime={formatNextLesson(subject.id)}
                         onPress={() => openScreen('SubjectBook', { subjectId: subject.id })}
                     />
                 ))}

@@ -75,3 +75,19 @@ export function findNextSchoolDay(timetable: Timetable, date: IsoDate): IsoDate 
     }
     return undefined;
 }
+
+/** The subject's lesson that is running at `clock`, or else its next one. */
+export function findNextLesson(
+    timetable: Timetable,
+    subjectId: string,
+    clock: SchoolClock,
+): Lesson | undefined {
+    const slots = timetable.slots.filter((slot) => slot.subjectId === subjectId);
+    const subjectTimetable = { ...timetable, slots };
+    const listHeldLessons = (date: IsoDate): Lesson[] =>
+        getLessonsOnDate(subjectTimetable, date).filter((lesson) => !lesson.cancelled);
+    const remainingLesson = listHeldLessons(clock.date).find((lesson) => lesson.end > clock.time);
+    if (remainingLesson) return remainingLesson;
+    const nextDate = findNextSchoolDay(subjectTimetable, clock.date);
+    return nextDate ? listHeldLessons(nextDate)[0] : undefined;
+}

@@ -16,7 +16,7 @@ export default defineTexts(
         noStudents: 'No students yet',
         noStudentsHint: 'The administrator adds students to classes and groups.',
         links: {
-            finalGradesHint: 'For term 1 and the end of the year',
+            finalGradesHint: 'Term 1 and the year',
             readingHint: 'Titles, and who has read them',
             conduct: 'Conduct',
             conductHint: 'Behaviour, commendations, measures',
@@ -37,7 +37,7 @@ export default defineTexts(
             newGradeFor: 'New grade for {{name}}',
             noneThisTerm: 'None this term',
             ungradedCount: 'Without a grade this term: {{total}}',
-            classAverage: 'Class average {{average}}',
+            classAverage: 'Average {{average}}',
             tapHint: 'Tap a name to add, correct or delete a single grade.',
             keyboardHint:
                 'Type a grade and press Enter; ↑ and ↓ move between students. Click a name to correct a grade.',
@@ -102,7 +102,7 @@ export default defineTexts(
         noStudents: 'Још нема ученика',
         noStudentsHint: 'Ученике у одјељења и групе уписује администратор школе.',
         links: {
-            finalGradesHint: 'За прво полугодиште и крај године',
+            finalGradesHint: 'Полугодиште и крај године',
             readingHint: 'Наслови и ко их је прочитао',
             conduct: 'Владање',
             conductHint: 'Оцјене, похвале и мјере',
@@ -123,7 +123,7 @@ export default defineTexts(
             newGradeFor: 'Нова оцјена: {{name}}',
             noneThisTerm: 'Без оцјене у полуг.',
             ungradedCount: 'Без оцјене у овом полугодишту: {{total}}',
-            classAverage: 'Просјек одјељења {{average}}',
+            classAverage: 'Просјек {{average}}',
             tapHint: 'Додирните име да додате, исправите или обришете једну оцјену.',
             keyboardHint:
                 'Упишите оцјену и притисните Enter; тастерима ↑ и ↓ крећете се кроз списак. За исправку оцјене кликните на име.',
