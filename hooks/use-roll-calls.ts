@@ -1,4 +1,11 @@
-import type { IsoDate, RollCall, RollCallInput, RollLesson, RollSheet } from '@zvono/contract';
+import type {
+    IsoDate,
+    Lesson,
+    RollCall,
+    RollCallInput,
+    RollLesson,
+    RollSheet,
+} from '@zvono/contract';
 import { fetchRollSheet, rollCallsApi } from '@/src/services/absencesApi';
 import type { QueryState } from '@/src/utils/queryState';
 import { defineQuery, useApiQuery } from './use-api-query';
@@ -19,8 +26,22 @@ export function useRollCalls(date: IsoDate): QueryState<RollCall[]> {
     return useApiQuery(rollCallsQuery, { schoolId: useMembership().schoolId, date });
 }
 
-export function useRollSheet(lesson: RollLesson): QueryState<RollSheet> {
+export function useRollSheet(lesson: RollLesson | null): QueryState<RollSheet> {
     return useApiQuery(rollSheetQuery, lesson);
+}
+
+/** Loads the lesson's roll in advance, so that it opens at once and without a connection. */
+export function usePrefetchRollSheet(lesson?: Lesson): void {
+    useRollSheet(
+        lesson
+            ? {
+                  subjectId: lesson.subjectId,
+                  date: lesson.date,
+                  lessonNo: lesson.lessonNo,
+                  studentId: lesson.studentId ?? undefined,
+              }
+            : null,
+    );
 }
 
 export function useSaveRollCall(): SaveFunction<RollCallInput, RollCall> {

@@ -164,5 +164,5 @@ const styles = StyleSheet.create({
     corner: { justifyContent: 'flex-end', padding: spacing.sm },
     row: { flexDirection: 'row', borderTopWidth: 1 },
     studentLabel: { alignItems: 'center', paddingLeft: spacing.sm, paddingRight: spacing.xs },
-    name: { flex: 1 },
+    name: { flex: 1, marginRight: spacing.xxs },
 });

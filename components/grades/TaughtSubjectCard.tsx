@@ -7,13 +7,16 @@ import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import HeroCard from '@/components/ui/HeroCard';
 import Icon from '@/components/ui/Icon';
-import { radii, spacing } from '@/src/theme';
+import { radii, spacing, useFontScale } from '@/src/theme';
 import { joinDetails } from '@/src/utils/text';
+
+const MIN_TEXT_WIDTH = 120;
 
 type Props = { subject: Subject; nextLessonTime?: string; onPress: () => void };
 
 export default function TaughtSubjectCard({ subject, nextLessonTime, onPress }: Props): ReactNode {
     const { t } = useTranslation();
+    const fontScale = useFontScale();
     const { name, className, wholeClass, studentIds } = subject;
     return (
         <Card onPress={onPress} style={styles.card}>
@@ -22,7 +25,7 @@ export default function TaughtSubjectCard({ subject, nextLessonTime, onPress }: 
                     {className}
                 </AppText>
             </HeroCard>
-            <Column grow>
+            <Column style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
                 <AppText variant="heading">{name}</AppText>
                 <AppText variant="caption" color="muted">
                     {wholeClass
@@ -44,7 +47,9 @@ export default function TaughtSubjectCard({ subject, nextLessonTime, onPress }: 
 }
 
 const styles = StyleSheet.create({
-    card: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm },
+    // With large text the name wraps below the badge.
+    card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: spacing.sm },
+    texts: { flexGrow: 1, flexShrink: 1 },
     badge: {
         minWidth: 64,
         maxWidth: '40%',

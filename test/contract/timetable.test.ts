@@ -2,6 +2,7 @@ import {
     addSchoolWeeks,
     findDayException,
     findLessonClashes,
+    findNextLesson,
     findNextSchoolDay,
     findSlotClashes,
     getLessonsOnDate,
@@ -162,6 +163,16 @@ describe('the next school day', () => {
     test('does not exist after the year’s last lesson', () => {
         expect(findNextSchoolDay(buildMondayTimetable(), '2027-06-14')).toBeUndefined();
     });
+});
+
+test.each([
+    ['08:30', MONDAY],
+    ['09:00', '2026-11-16'],
+])('at %s on Monday the next 08:00 Monday lesson is on %s', (time, expectedDate) => {
+    const timetable = buildMondayTimetable({
+        slots: [buildSlot(), buildSlot({ weekday: 2, subjectId: 'other-subject' })],
+    });
+    expect(findNextLesson(timetable, 'subject', { date: MONDAY, time })?.date).toBe(expectedDate);
 });
 
 describe('clashes', () => {

@@ -127,6 +127,21 @@ test('the class teacher excuses the lessons that a parent’s note covers', asyn
         .toMatchObject([{ status: 'pending' }, { status: 'excused' }, { status: 'excused' }]);
 });
 
+test('the class teacher excuses one lesson of several days', async ({ backend, openApp }) => {
+    const school = await createSchool(backend);
+    await createAbsence(school, { lessonNo: 1 });
+    await createAbsence(school, { date: addDays(school.today, -1), lessonNo: 2 });
+    const page = await openApp(school.classTeacher, '/more/class-absences');
+
+    await pressButton(page, 'Select single lessons');
+    await page.getByRole('checkbox', { name: /^Lesson 2/ }).click();
+    await pressButton(page, 'Excuse');
+
+    await expect
+        .poll(() => listAbsences(school))
+        .toMatchObject([{ status: 'pending' }, { status: 'excused' }]);
+});
+
 test('an admin reverts a decision to pending', async ({ backend, openApp }) => {
     const school = await createSchool(backend);
     await school.classTeacher.patch(`/absences/${await createAbsence(school)}`, {

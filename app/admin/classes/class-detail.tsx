@@ -1,17 +1,19 @@
-import type { ClassSummary } from '@zvono/contract';
+import { findCurrentYear, type ClassSummary } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Column from '@/components/layout/Column';
 import QueryView from '@/components/layout/QueryView';
+import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
+import Chip from '@/components/ui/Chip';
 import EmptyState from '@/components/ui/EmptyState';
 import HeroCard from '@/components/ui/HeroCard';
 import HeroFacts from '@/components/ui/HeroFacts';
 import RoundButton from '@/components/ui/RoundButton';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useClassSummaries, useStudents, useSubjects, useYears } from '@/hooks/use-school';
-import { useScreenParams } from '@/src/navigation/navigate';
+import { openScreen, useScreenParams } from '@/src/navigation/navigate';
 import { combineQueries } from '@/src/utils/queryState';
 import { joinDetails } from '@/src/utils/text';
 import Page from '../../shell/page';
@@ -47,6 +49,24 @@ function ClassCard({ summary }: { summary: ClassSummary }): ReactNode {
     );
 }
 
+function ClassLinks({ classId }: { classId: string }): ReactNode {
+    const { t } = useTranslation();
+    return (
+        <Row wrap>
+            <Chip
+                icon="calendar-clock-outline"
+                label={t('tabs.timetable')}
+                onPress={() => openScreen('TimetableEditor', { classId })}
+            />
+            <Chip
+                icon="ticket-confirmation-outline"
+                label={t('invites.title')}
+                onPress={() => openScreen('ClassInvites', { classId })}
+            />
+        </Row>
+    );
+}
+
 export default function ClassDetailScreen(): ReactNode {
     const { t } = useTranslation();
     const { classId } = useScreenParams<'ClassDetail'>();
@@ -60,6 +80,7 @@ export default function ClassDetailScreen(): ReactNode {
     });
     const summary = query.data?.classes.find(({ id }) => id === classId);
     const year = query.data?.years.find(({ id }) => id === summary?.yearId);
+    const isCurrentYear = year === findCurrentYear(query.data?.years ?? []);
     const isEditable = year?.isOpen ?? false;
     const Panel = tab === 'subjects' ? ClassSubjectsPanel : ClassStudentsPanel;
     const Actions = tab === 'subjects' ? ClassSubjectActions : ClassStudentActions;
@@ -67,6 +88,7 @@ export default function ClassDetailScreen(): ReactNode {
     const header = (
         <>
             {summary ? <ClassCard summary={summary} /> : null}
+            {isCurrentYear ? <ClassLinks classId={classId} /> : null}
             {isEditable ? null : (
                 <Banner tone="neutral" icon="lock-outline" message={t('setup.years.closedHint')} />
             )}

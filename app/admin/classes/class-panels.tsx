@@ -105,7 +105,11 @@ export function ClassSubjectActions({ schoolClass, students }: ActionsProps): Re
                     />
                 }
                 primary={
-                    <Button label={t('setup.subjects.add')} onPress={() => setFormName('add')} />
+                    <Button
+                        icon="plus"
+                        label={t('setup.subjects.add')}
+                        onPress={() => setFormName('add')}
+                    />
                 }
             />
             {formName === 'add' ? (

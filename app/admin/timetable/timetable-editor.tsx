@@ -7,6 +7,7 @@ import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
 import Chip from '@/components/ui/Chip';
 import EmptyState from '@/components/ui/EmptyState';
+import RoundButton from '@/components/ui/RoundButton';
 import { useSubjects } from '@/hooks/use-school';
 import { useSchoolTimetable } from '@/hooks/use-timetable';
 import { openScreen } from '@/src/navigation/navigate';
@@ -33,6 +34,15 @@ function ClassEditor({ schoolClass, classPicker }: ManagedClassProps): ReactNode
             wide
             title={t('timetable.title')}
             eyebrow={`${t('common.class')} ${schoolClass.name}`}
+            action={
+                <RoundButton
+                    icon="tray-arrow-up"
+                    label={t('setup.import')}
+                    onPress={() =>
+                        openScreen('Import', { kind: 'timetable', yearId: schoolClass.yearId })
+                    }
+                />
+            }
         >
             <Row wrap>
                 {classPicker}
@@ -41,13 +51,7 @@ function ClassEditor({ schoolClass, classPicker }: ManagedClassProps): ReactNode
                     label={t('timetableSetup.editor.bells')}
                     onPress={() => openScreen('BellSchedules')}
                 />
-                <Chip
-                    icon="tray-arrow-up"
-                    label={t('setup.import')}
-                    onPress={() =>
-                        openScreen('Import', { kind: 'timetable', yearId: schoolClass.yearId })
-                    }
-                />
+
                 {hasSaturday ? null : (
                     <Chip
                         icon="plus"

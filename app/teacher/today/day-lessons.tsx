@@ -16,6 +16,7 @@ import EmptyState from '@/components/ui/EmptyState';
 import ListCard from '@/components/ui/ListCard';
 import Section from '@/components/ui/Section';
 import { useSchoolClock } from '@/hooks/use-clock';
+import { usePrefetchRollSheet } from '@/hooks/use-roll-calls';
 import { useActiveStaff } from '@/hooks/use-session';
 import { openScreen } from '@/src/navigation/navigate';
 import { openRollCall } from '../roll-call/open-roll-call';
@@ -31,6 +32,7 @@ export default function DayLessons({ timetable, rollCalls }: Props): ReactNode {
         (lesson) => isHeldBy(lesson, staffId) && lesson.end > clock.time,
     );
     const otherLessons = lessons.filter((lesson) => lesson !== currentLesson);
+    usePrefetchRollSheet(currentLesson);
 
     function buildLessonProps(lesson: Lesson): DayLessonProps {
         return {
