@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import EmptyState from '@/components/ui/EmptyState';
 import Skeleton from '@/components/ui/Skeleton';
-import { convertToApiError } from '@/src/services/apiError';
 import type { QueryState } from '@/src/utils/queryState';
+import QueryError from './QueryError';
 import StaleBanner from './StaleBanner';
 
 type Props<Data> = {
@@ -11,7 +9,7 @@ type Props<Data> = {
     children: (data: Data) => ReactNode;
     /** Shown instead of `children` when the data is an empty array. */
     empty?: ReactNode;
-    /** For a second view on a screen that already shows the banner. */
+    /** For a second view on a screen that already shows the banner. Its error is compact. */
     hideStaleBanner?: boolean;
 };
 
@@ -22,16 +20,10 @@ export default function QueryView<Data>({
     empty,
     hideStaleBanner,
 }: Props<Data>): ReactNode {
-    const { t } = useTranslation();
     const { data, error, refetch } = query;
     if (data === undefined) {
         return error ? (
-            <EmptyState
-                icon="cloud-alert-outline"
-                title={t('common.loadFailed')}
-                message={convertToApiError(error).message}
-                action={{ label: t('common.retry'), onPress: refetch }}
-            />
+            <QueryError error={error} onRetry={refetch} compact={hideStaleBanner} />
         ) : (
             <Skeleton />
         );

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/src/i18n/useFormat';
-import { spacing } from '@/src/theme';
+import { spacing, useFontScale } from '@/src/theme';
 import GradeWell from '../grades/GradeWell';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
@@ -11,6 +11,7 @@ import AppText from '../ui/AppText';
 import ListCard from '../ui/ListCard';
 import ListRow from '../ui/ListRow';
 
+const MIN_NAME_WIDTH = 130;
 const COLUMNS = [
     { field: 'term1FinalValue', title: 'common.periods.1' },
     { field: 'finalValue', title: 'common.periods.year' },
@@ -35,6 +36,7 @@ function GradeCell({ title, value }: { title: string; value: number | null }): R
 export default function FinalGradeTable({ subjects }: Props): ReactNode {
     const { t } = useTranslation();
     const { language } = useFormat();
+    const nameStyle = { flexGrow: 1, flexBasis: MIN_NAME_WIDTH * useFontScale() };
     return (
         <ListCard>
             <Row gap="xxs" style={styles.header}>
@@ -57,8 +59,8 @@ export default function FinalGradeTable({ subjects }: Props): ReactNode {
                 ))}
             </Row>
             {subjects.map((subject) => (
-                <Row key={subject.name} gap="xxs" style={styles.row}>
-                    <Column grow>
+                <Row key={subject.name} wrap gap="xxs" style={styles.row}>
+                    <Column style={nameStyle}>
                         <AppText variant="strong">{subject.name}</AppText>
                         <AppText variant="caption" color="muted">
                             {t('recordBook.average', {
@@ -78,6 +80,6 @@ export default function FinalGradeTable({ subjects }: Props): ReactNode {
 
 const styles = StyleSheet.create({
     header: { paddingVertical: spacing.sm },
-    row: { paddingVertical: spacing.xs },
+    row: { justifyContent: 'flex-end', paddingVertical: spacing.xs },
     cell: { width: 58, alignItems: 'center' },
 });

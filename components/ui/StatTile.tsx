@@ -33,7 +33,7 @@ export default function StatTile({ label, value, tone, onPress, selected }: Prop
                 { flexBasis: MIN_WIDTH * fontScale },
             ]}
         >
-            <AppText variant="display" tone={tone}>
+            <AppText variant="display" tone={value === 0 ? undefined : tone}>
                 {value}
             </AppText>
             <AppText variant="caption" color="muted" style={styles.label}>

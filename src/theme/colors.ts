@@ -35,6 +35,7 @@ export const lightColors = {
     selected: '#071C36',
     onSelected: '#FAF5E8',
     chartLine: '#B8871A',
+    switchTrack: '#E2B94B',
     shadow: 'rgba(90, 66, 10, 0.08)',
     tones: {
         success: { text: '#11652F', background: '#DBF5E3' },
@@ -65,6 +66,7 @@ export const darkColors: Colors = {
     selected: '#E2B94B',
     onSelected: '#0A1F3A',
     chartLine: '#E2B94B',
+    switchTrack: '#8A7434',
     shadow: 'rgba(0, 0, 0, 0.2)',
     tones: {
         success: { text: '#6FDC9A', background: '#153D3A' },

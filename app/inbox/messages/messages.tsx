@@ -2,6 +2,7 @@ import type { Conversation } from '@zvono/contract';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import SearchBox from '@/components/forms/SearchBox';
+import ActionBar from '@/components/layout/ActionBar';
 import QueryView from '@/components/layout/QueryView';
 import VirtualList from '@/components/layout/VirtualList';
 import Button from '@/components/ui/Button';
@@ -96,11 +97,13 @@ export default function MessagesScreen(): ReactNode {
             title={t('messages.title')}
             scroll={false}
             footer={
-                <Button
-                    icon="pencil-outline"
-                    label={t('messages.newMessage')}
-                    onPress={() => openScreen('NewMessage')}
-                />
+                <ActionBar>
+                    <Button
+                        icon="pencil-outline"
+                        label={t('messages.newMessage')}
+                        onPress={() => openScreen('NewMessage')}
+                    />
+                </ActionBar>
             }
         >
             <QueryView query={query}>
