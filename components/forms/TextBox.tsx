@@ -1,39 +1,59 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { TextInput, type TextInputProps } from 'react-native-paper';
+import { useState, type ComponentPropsWithRef, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
 import Icon from '@/components/ui/Icon';
 import {
     CONTROL_HEIGHT,
+    fonts,
     MAX_FONT_SCALE,
     radii,
     scaleTextStyle,
     spacing,
     TOUCH_TARGET,
+    useColors,
     type IconName,
 } from '@/src/theme';
 
-export type TextBoxProps = Omit<TextInputProps, 'label'> & {
+export type TextBoxProps = ComponentPropsWithRef<typeof TextInput> & {
     /** The accessible name. */
     label: string;
     icon?: IconName;
     /** A round button inside the right edge. */
     action?: ReactNode;
+    error?: boolean;
 };
 
-export default function TextBox({ label, icon, action, style, ...props }: TextBoxProps): ReactNode {
+/** Paper's TextInput is not used, because importing it bundles the complete icon font. */
+export default function TextBox({ label, icon, action, error, style, onFocus, onBlur, ...props }: TextBoxProps): ReactNode {
+    const colors = useColors();
+    const [isFocused, setIsFocused] = useState(false);
+    const validBorderColor = isFocused ? colors.selected : colors.inputBorder;
+    const borderColor = error ? colors.tones.danger.text : validBorderColor;
+    const inputStyle = [
+        styles.input,
+        props.multiline ? styles.multiline : styles.singleLine,
+        { color: colors.text, backgroundColor: colors.card, borderColor, outlineColor: borderColor },
+        isFocused && styles.focused,
+        icon && styles.afterIcon,
+        action ? styles.beforeAction : null,
+        style,
+    ];
     return (
         <View style={styles.box}>
             <TextInput
-                mode="outlined"
                 aria-label={label}
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
+                placeholderTextColor={colors.muted}
+                cursorColor={colors.selected}
                 {...props}
-                style={scaleTextStyle(
-                    [styles.input, props.multiline ? styles.multiline : styles.singleLine, style],
-                    MAX_FONT_SCALE,
-                )}
-                outlineStyle={styles.outline}
-                contentStyle={[icon && styles.afterIcon, action ? styles.beforeAction : null]}
+                onFocus={(event) => {
+                    setIsFocused(true);
+                    onFocus?.(event);
+                }}
+                onBlur={(event) => {
+                    setIsFocused(false);
+                    onBlur?.(event);
+                }}
+                style={scaleTextStyle(inputStyle, MAX_FONT_SCALE)}
             />
             {icon ? (
                 <View style={styles.icon}>
@@ -47,12 +67,26 @@ export default function TextBox({ label, icon, action, style, ...props }: TextBo
 
 const styles = StyleSheet.create({
     box: { justifyContent: 'center' },
-    input: { fontSize: 16 },
-    singleLine: { height: CONTROL_HEIGHT },
-    multiline: { minHeight: 104 },
-    outline: { borderRadius: radii.control },
-    afterIcon: { marginLeft: TOUCH_TARGET - spacing.md },
-    beforeAction: { marginRight: CONTROL_HEIGHT - spacing.md },
+    input: {
+        paddingLeft: spacing.md,
+        paddingRight: spacing.md,
+        borderRadius: radii.control,
+        borderWidth: 1,
+        fontFamily: fonts.medium,
+        fontSize: 16,
+    },
+    singleLine: { height: CONTROL_HEIGHT, paddingVertical: 0 },
+    // Past maxHeight the text scrolls inside the box, so the whole box fits above the keyboard.
+    multiline: {
+        minHeight: 104,
+        maxHeight: 168,
+        paddingTop: spacing.sm,
+        paddingBottom: spacing.sm,
+        textAlignVertical: 'top',
+    },
+    focused: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2 },
+    afterIcon: { paddingLeft: TOUCH_TARGET },
+    beforeAction: { paddingRight: CONTROL_HEIGHT },
     icon: { position: 'absolute', left: spacing.md, pointerEvents: 'none' },
     action: { position: 'absolute', right: spacing.xxs },
 });
