@@ -1,11 +1,9 @@
-import { Manrope_500Medium } from '@expo-google-fonts/manrope/500Medium';
-import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
-import { Manrope_800ExtraBold } from '@expo-google-fonts/manrope/800ExtraBold';
 import { IconFont } from './icons';
 
+/** Subsets that scripts/generate-fonts.ts writes. */
 export const FONT_ASSETS = {
-    Manrope_500Medium,
-    Manrope_700Bold,
-    Manrope_800ExtraBold,
+    Manrope_500Medium: require('@/assets/generated/Manrope_500Medium.ttf'),
+    Manrope_700Bold: require('@/assets/generated/Manrope_700Bold.ttf'),
+    Manrope_800ExtraBold: require('@/assets/generated/Manrope_800ExtraBold.ttf'),
     ...IconFont.font,
 };

@@ -2,7 +2,7 @@ import createIconSet from '@expo/vector-icons/createIconSet';
 import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import glyphMap from '@/assets/generated/icon-glyphs.json';
 
-/** Write a name as one string literal: scripts/generate-icon-font.ts includes only those it finds. */
+/** Write a name as one string literal: scripts/generate-fonts.ts includes only those it finds. */
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
 export const IconFont = createIconSet(
