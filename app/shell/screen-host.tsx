@@ -1,5 +1,5 @@
-import { useRoute } from '@react-navigation/native';
-import { use, type ReactNode } from 'react';
+import { useIsFocused, useRoute } from '@react-navigation/native';
+import { use, useState, type ReactNode } from 'react';
 import CrashBoundary from '@/components/layout/CrashBoundary';
 import { AboveTabBarContext } from '@/components/layout/ScreenLayout';
 import { SessionContext } from '@/hooks/use-session';
@@ -19,6 +19,14 @@ export default function ScreenHost(): ReactNode {
     const screen = useRoute().name as ScreenName;
     const { membership } = use(SessionContext);
     const isWide = useIsWide();
+    const isFocused = useIsFocused();
+    const [mountedMembershipId, setMountedMembershipId] = useState(membership?.id);
+
+    // After a switch, a hidden screen stays empty until it is opened, so the visible one is drawn sooner.
+    if (mountedMembershipId !== membership?.id) {
+        if (!isFocused) return null;
+        setMountedMembershipId(membership?.id);
+    }
     return (
         <AboveTabBarContext
             value={membership !== undefined && !isWide && !SCREENS[screen].hidesTabBar}

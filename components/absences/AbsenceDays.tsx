@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useFormat } from '@/src/i18n/useFormat';
 import { spacing } from '@/src/theme';
+import { useProgressiveList } from '@/src/utils/useProgressiveList';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Section from '../ui/Section';
@@ -39,9 +40,10 @@ export default function AbsenceDays({
     const { formatDate } = useFormat();
     const [dayLimit, setDayLimit] = useState(DAYS_PER_PAGE);
     const days = groupAbsencesByDate(absences);
+    const shownDays = useProgressiveList(days.slice(0, dayLimit), 1);
     return (
         <>
-            {days.slice(0, dayLimit).map((day) => {
+            {shownDays.map((day) => {
                 const action = renderAction(day.absences);
                 return (
                     <Section
@@ -65,7 +67,7 @@ export default function AbsenceDays({
                     </Section>
                 );
             })}
-            {days.length > dayLimit ? (
+            {shownDays.length === dayLimit && days.length > dayLimit ? (
                 <Button
                     variant="secondary"
                     label={t('absences.showEarlier')}

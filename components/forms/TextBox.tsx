@@ -23,7 +23,16 @@ export type TextBoxProps = ComponentPropsWithRef<typeof TextInput> & {
 };
 
 /** Paper's TextInput is not used, because importing it bundles the complete icon font. */
-export default function TextBox({ label, icon, action, error, style, onFocus, onBlur, ...props }: TextBoxProps): ReactNode {
+export default function TextBox({
+    label,
+    icon,
+    action,
+    error,
+    style,
+    onFocus,
+    onBlur,
+    ...props
+}: TextBoxProps): ReactNode {
     const colors = useColors();
     const [isFocused, setIsFocused] = useState(false);
     const validBorderColor = isFocused ? colors.selected : colors.inputBorder;
@@ -31,7 +40,12 @@ export default function TextBox({ label, icon, action, error, style, onFocus, on
     const inputStyle = [
         styles.input,
         props.multiline ? styles.multiline : styles.singleLine,
-        { color: colors.text, backgroundColor: colors.card, borderColor, outlineColor: borderColor },
+        {
+            color: colors.text,
+            backgroundColor: colors.card,
+            borderColor,
+            outlineColor: borderColor,
+        },
         isFocused && styles.focused,
         icon && styles.afterIcon,
         action ? styles.beforeAction : null,

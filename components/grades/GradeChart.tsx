@@ -1,19 +1,14 @@
-import { listGradeValues, listRunningAverages, MAX_GRADE, type GradeEntry } from '@zvono/contract';
-import { useState, type ReactNode } from 'react';
+import { listGradeValues, type GradeEntry } from '@zvono/contract';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { LineChart } from 'react-native-gifted-charts';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import { useFormat } from '@/src/i18n/useFormat';
-import { radii, spacing, typography, useColors } from '@/src/theme';
+import { radii, spacing, useColors } from '@/src/theme';
 
 const PLOT_HEIGHT = 130;
 const Y_AXIS_WIDTH = 20;
-const EDGE_SPACING = 22;
-const MAX_DOT_RADIUS = 6;
-const MIN_DOT_RADIUS = 2;
-const AREA_OPACITY = 0.2;
 
 /** `grades` is oldest first and not empty. */
 type Props = { grades: GradeEntry[] };
@@ -24,49 +19,19 @@ function listLabelledGrades(grades: GradeEntry[]): GradeEntry[] {
     return grades.filter((_grade, index) => [0, lastIndex / 2, lastIndex].includes(index));
 }
 
-function Plot({ values, width }: { values: number[]; width: number }): ReactNode {
-    const colors = useColors();
-    const pointSpacing = (width - 2 * EDGE_SPACING) / Math.max(values.length - 1, 1);
-    return (
-        <LineChart
-            data={listRunningAverages(values).map((average) => ({ value: average / 100 }))}
-            color1={colors.chartLine}
-            thickness1={3}
-            hideDataPoints1
-            areaChart1={values.length > 1}
-            startFillColor1={colors.gold}
-            endFillColor1={colors.gold}
-            startOpacity1={AREA_OPACITY}
-            endOpacity1={AREA_OPACITY}
-            data2={values.map((value) => ({ value }))}
-            color2={colors.transparent}
-            dataPointsColor2={colors.text}
-            dataPointsRadius2={Math.max(
-                MIN_DOT_RADIUS,
-                Math.min(MAX_DOT_RADIUS, pointSpacing / 2.4),
-            )}
-            width={width}
-            height={PLOT_HEIGHT}
-            spacing={pointSpacing}
-            initialSpacing={values.length === 1 ? width / 2 : EDGE_SPACING}
-            endSpacing={0}
-            // The axis starts at an unlabelled 0, because a point on the baseline would be clipped.
-            hideOrigin
-            maxValue={MAX_GRADE}
-            noOfSections={MAX_GRADE}
-            yAxisLabelWidth={Y_AXIS_WIDTH}
-            yAxisThickness={0}
-            yAxisExtraHeight={spacing.sm}
-            yAxisTextStyle={{ ...typography.caption, color: colors.muted }}
-            xAxisColor={colors.border}
-            xAxisLabelsHeight={0}
-            rulesType="solid"
-            rulesColor={colors.border}
-            showFractionalValues={false}
-            allowFontScaling={false}
-            disableScroll
-        />
-    );
+type PlotModule = typeof import('./GradePlot');
+
+function loadPlotModule(): Promise<PlotModule | null> {
+    return import('./GradePlot').catch(() => null);
+}
+
+/** The chart library is large, so it loads on first use. Null when a browser cannot fetch it. */
+function usePlotModule(): PlotModule | null | undefined {
+    const [plotModule, setPlotModule] = useState<PlotModule | null>();
+    useEffect(() => {
+        void loadPlotModule().then(setPlotModule);
+    }, []);
+    return plotModule;
 }
 
 export default function GradeChart({ grades }: Props): ReactNode {
@@ -74,7 +39,9 @@ export default function GradeChart({ grades }: Props): ReactNode {
     const { formatDate } = useFormat();
     const colors = useColors();
     const [width, setWidth] = useState(0);
+    const plotModule = usePlotModule();
     const values = listGradeValues(grades);
+    if (plotModule === null) return null;
     return (
         <View>
             <View
@@ -85,8 +52,14 @@ export default function GradeChart({ grades }: Props): ReactNode {
                 style={styles.plot}
             >
                 {/* LineChart keeps its paths in state, so other values need a new instance. */}
-                {width > 0 ? (
-                    <Plot key={values.join()} values={values} width={width - Y_AXIS_WIDTH} />
+                {plotModule && width > 0 ? (
+                    <plotModule.default
+                        key={values.join()}
+                        values={values}
+                        width={width - Y_AXIS_WIDTH}
+                        height={PLOT_HEIGHT}
+                        yAxisWidth={Y_AXIS_WIDTH}
+                    />
                 ) : null}
             </View>
             <Row spread style={[styles.dates, grades.length === 1 && styles.singleDate]}>

@@ -23,6 +23,7 @@ import Section from '@/components/ui/Section';
 import { useStudentGrades, type YearGrades } from '@/hooks/use-grades';
 import { useFormat } from '@/src/i18n/useFormat';
 import { openScreen, useScreenParams } from '@/src/navigation/navigate';
+import { useProgressiveList } from '@/src/utils/useProgressiveList';
 import Page from '../../shell/page';
 import { useGradePeriod } from './use-grade-period';
 import { useYearEyebrow } from './use-year-eyebrow';
@@ -36,6 +37,7 @@ function SubjectList({
 }): ReactNode {
     const { t } = useTranslation();
     const { language } = useFormat();
+    const shownSubjects = useProgressiveList(subjects, 4);
     if (subjects.length === 0) {
         return (
             <EmptyState
@@ -66,7 +68,7 @@ function SubjectList({
                 </ListCard>
             ) : null}
             <ListCard>
-                {subjects.map(({ id, name, newGradeIds }, index) => (
+                {shownSubjects.map(({ id, name, newGradeIds }, index) => (
                     <SubjectRow
                         key={id}
                         name={name}

@@ -4,7 +4,7 @@ import {
     formatAverage,
     summarizePeriod,
 } from '@zvono/contract';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import StaleBanner from '@/components/layout/StaleBanner';
 import StatTile from '@/components/ui/StatTile';
@@ -67,6 +67,8 @@ function UnreadTile(): ReactNode {
 
 export default function HomeScreen(): ReactNode {
     const gradesQuery = useStudentGrades();
+    // The widgets below the fold wait for the second frame.
+    const isFirstFrame = useDeferredValue(false, true);
     const stats = (
         <>
             <AverageTile />
@@ -79,9 +81,13 @@ export default function HomeScreen(): ReactNode {
             <StaleBanner query={gradesQuery} />
             <MissingExcusesWidget />
             <TodayWidget />
-            <NextTestsWidget />
-            <RecentGradesWidget />
-            <LatestNewsWidget />
+            {isFirstFrame ? null : (
+                <>
+                    <NextTestsWidget />
+                    <RecentGradesWidget />
+                    <LatestNewsWidget />
+                </>
+            )}
             <FamilyPrefetch />
         </HeroPage>
     );

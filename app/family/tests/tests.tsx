@@ -16,6 +16,7 @@ import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useToday } from '@/hooks/use-clock';
 import { useStudentTests } from '@/hooks/use-tests';
 import { useFormat } from '@/src/i18n/useFormat';
+import { useProgressiveList } from '@/src/utils/useProgressiveList';
 import Page from '../../shell/page';
 
 type ListProps = { tests: TestAnnouncement[] };
@@ -25,6 +26,7 @@ function UpcomingTests({ tests }: ListProps): ReactNode {
     const today = useToday();
     const formatWeek = useWeekFormatter(today);
     const { upcoming } = splitTestsByDate(tests, today);
+    const shownTests = useProgressiveList(upcoming, 4);
     if (upcoming.length === 0) {
         return (
             <EmptyState
@@ -41,7 +43,7 @@ function UpcomingTests({ tests }: ListProps): ReactNode {
                 testDates={tests.map(({ date }) => date)}
                 today={today}
             />
-            {[...groupBy(upcoming, ({ date }) => formatWeek(date))].map(([week, weekTests]) => (
+            {[...groupBy(shownTests, ({ date }) => formatWeek(date))].map(([week, weekTests]) => (
                 <TestSection key={week} title={week} tests={weekTests} today={today} />
             ))}
         </>
