@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 
 const NAVY = '#071C36';
 const GOLD = '#E2B94B';
@@ -122,6 +123,14 @@ export function createExpoConfig(rootDirectory: string): ExpoConfig {
     };
 }
 
+/** expo-task-manager declares the "fetch" background mode, but the inbox check uses only "processing". */
+function removeFetchMode(config: ExpoConfig): ExpoConfig {
+    return withInfoPlist(config, (plistConfig) => {
+        plistConfig.modResults.UIBackgroundModes = ['processing'];
+        return plistConfig;
+    });
+}
+
 function readApiUrl(): string {
     const url = process.env.EXPO_PUBLIC_API_URL ?? '';
     if (!url.startsWith('https://') || !URL.canParse(url)) {
@@ -133,5 +142,6 @@ function readApiUrl(): string {
 /** The web app calls the server that serves it, so only a phone build needs the server's address. */
 export default function createReleaseConfig(): ExpoConfig {
     const isWebBuild = process.env.WEB_BASE_PATH !== undefined;
-    return { ...createExpoConfig('.'), extra: isWebBuild ? {} : { apiUrl: readApiUrl() } };
+    const config = createExpoConfig('.');
+    return isWebBuild ? config : removeFetchMode({ ...config, extra: { apiUrl: readApiUrl() } });
 }

@@ -20,6 +20,17 @@ const IMPORT_ZONES = [
     { target: './components', from: './src/services', except: ['./apiError.ts'] },
 ];
 
+// Browsers and Jest have these, so only a phone would show the failure.
+const MISSING_FROM_HERMES = [
+    ...['toSorted', 'toSpliced', 'toReversed'].map((property) => ({ property })),
+    ...['Map', 'Object'].map((object) => ({ object, property: 'groupBy' })),
+    ...['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map(
+        (property) => ({ object: 'Intl', property }),
+    ),
+    { object: 'crypto', property: 'randomUUID' },
+    { property: 'tz' },
+].map((restriction) => ({ ...restriction, message: 'It is missing or unreliable on Hermes.' }));
+
 module.exports = defineConfig([
     { ignores: ['**/dist', '**/.expo', 'dev/.data', 'test-results', 'playwright-report'] },
     expoConfig,
@@ -52,6 +63,10 @@ module.exports = defineConfig([
                 { allowExpressions: true },
             ],
         },
+    },
+    {
+        files: ['{app,components,hooks,src,contract}/**'],
+        rules: { 'no-restricted-properties': ['error', ...MISSING_FROM_HERMES] },
     },
     { files: ['**/*.config.{js,cjs}'], languageOptions: { globals: globals.node } },
 ]);

@@ -1,3 +1,4 @@
+import { networkInterfaces } from 'node:os';
 import { concurrently } from 'concurrently';
 import { createDatabaseIfMissing, getDatabaseUrl } from '../scripts/databases';
 import { EXPO_ENVIRONMENT } from '../scripts/expo-environment';
@@ -7,10 +8,20 @@ import { API_PORT, APP_ORIGIN, APP_PORT } from './ports';
 import { getSamplePassword, SAMPLE_LOGINS } from './sample/logins';
 import { seedSampleData } from './sample/seed';
 
+function listNetworkAddresses(): string[] {
+    return Object.values(networkInterfaces())
+        .flatMap((addresses) => addresses ?? [])
+        .filter(({ family, internal }) => family === 'IPv4' && !internal)
+        .map(({ address }) => address);
+}
+
 function printInstructions(password: string): void {
     console.log(
         `\nApp: ${APP_ORIGIN}/app (the first page load builds the bundle and takes about a minute)`,
     );
+    // Without a terminal of its own, the Expo CLI prints no address for a phone.
+    for (const address of listNetworkAddresses())
+        console.log(`Expo Go: exp://${address}:${APP_PORT}`);
     console.log(`API: http://localhost:${API_PORT}\n\nTest logins:`);
     for (const { email, description } of Object.values(SAMPLE_LOGINS)) {
         console.log(`  ${email.padEnd(24)} ${description}`);
@@ -30,9 +41,9 @@ runCommand(async () => {
         [
             { name: 'api', command: 'tsx watch --clear-screen=false dev/server-entry.ts' },
             {
-                name: 'icons',
+                name: 'fonts',
                 command:
-                    'tsx watch --clear-screen=false --include "{app,components,hooks,src}/**" scripts/generate-icon-font.ts',
+                    'tsx watch --clear-screen=false --include "{app,components,hooks,src}/**" scripts/generate-fonts.ts',
             },
             {
                 name: 'app',

@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { SCREENS } from '@/app/routes';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { listScreens } from '@/app/shell/screen-registry';
 import { i18n } from '@/src/i18n';
 import { navigationRef } from '@/src/navigation/navigate';
+import { NAVIGATION_BY_AUDIENCE } from '@/src/navigation/audienceNavigation';
 import { queryClient } from '@/src/state/queryClient';
 import { IDS, TODAY } from './support/accounts';
 import { CONVERSATION_ID, createMessagingBackend } from './support/messages';
@@ -22,24 +23,34 @@ const PARAMS = {
     yearId: IDS.year,
 };
 
-const CASES = Object.entries(SCREENS).flatMap(([screenName, { audiences }]) =>
-    audiences.map((audience) => [screenName, audience]),
-);
+const FAILURE_TITLES = [i18n.t('common.crashTitle'), i18n.t('common.loadFailed')];
 
-test.each(CASES)('%s renders for %s', async (screenName, audience) => {
-    const backend = createMessagingBackend();
-    backend.api.setRows('/news', [NEWS_ITEM]);
-    setActivityRows(backend.api);
-    await renderApp(backend, audience === 'guest' ? null : audience);
-
+async function renderScreen(screenName) {
     await navigateTo(screenName, PARAMS);
-
     await waitFor(() => {
         expect(queryClient.isFetching()).toBe(0);
         expect(screen.queryByLabelText(i18n.t('common.loading'))).not.toBeOnTheScreen();
     });
-    expect(navigationRef.getCurrentRoute().name).toBe(screenName);
-    expect(screen.getAllByRole('heading')).not.toHaveLength(0);
-    expect(screen.queryByText(i18n.t('common.crashTitle'))).not.toBeOnTheScreen();
-    expect(screen.queryByText(i18n.t('common.loadFailed'))).not.toBeOnTheScreen();
+    return {
+        screenName: navigationRef.getCurrentRoute().name,
+        hasHeading: screen.queryAllByRole('heading').length > 0,
+        failures: FAILURE_TITLES.filter((title) => screen.queryByText(title)),
+    };
+}
+
+test.each(Object.keys(NAVIGATION_BY_AUDIENCE))('every screen renders for %s', async (audience) => {
+    const backend = createMessagingBackend();
+    backend.api.setRows('/news', [NEWS_ITEM]);
+    setActivityRows(backend.api);
+    await renderApp(backend, audience === 'guest' ? null : audience);
+    const initialState = navigationRef.getRootState();
+
+    for (const screenName of listScreens(audience)) {
+        expect(await renderScreen(screenName)).toEqual({
+            screenName,
+            hasHeading: true,
+            failures: [],
+        });
+        await act(async () => navigationRef.resetRoot(initialState));
+    }
 });

@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
     addDays,
     calendarEventSchema,
@@ -35,7 +35,7 @@ async function pickTime(label, hour, minute) {
         act(() => options.onValueChange(undefined, selected));
     } else {
         fireEvent(
-            screen.UNSAFE_getByProps({ display: 'spinner' }),
+            await waitFor(() => screen.UNSAFE_getByProps({ display: 'spinner' })),
             'valueChange',
             undefined,
             selected,
