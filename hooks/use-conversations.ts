@@ -1,13 +1,7 @@
 import {
-    useInfiniteQuery,
-    type InfiniteData,
-    type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
-import {
     isFamilyMembership,
     type Contact,
     type Conversation,
-    type ConversationPage,
     type MailboxFilter,
 } from '@zvono/contract';
 import { useEffect } from 'react';
@@ -16,8 +10,9 @@ import { queryClient } from '@/src/state/queryClient';
 import { flattenPages, type PagedQueryState } from '@/src/utils/pagedQuery';
 import { mapQuery, type QueryState } from '@/src/utils/queryState';
 import { defineQuery, useApiQuery } from './use-api-query';
+import { buildPagedQueryOptions, usePagedQuery } from './use-paged-query';
 import { useAccount, useMembership } from './use-session';
-import { buildThreadOptions } from './use-thread';
+import { messagesQuery } from './use-thread';
 
 const OFFLINE_THREAD_COUNT = 8;
 
@@ -31,6 +26,7 @@ const CONTACT_RESOURCES = [
 // A conversation closes when its participants stop being each other's contacts.
 const CONVERSATION_RESOURCES = ['conversations', ...CONTACT_RESOURCES];
 
+const conversationsQuery = defineQuery('conversations', fetchConversations, CONVERSATION_RESOURCES);
 const conversationQuery = defineQuery('conversation', fetchConversation, CONVERSATION_RESOURCES);
 const contactsQuery = defineQuery('contacts', fetchContacts, CONTACT_RESOURCES);
 
@@ -41,25 +37,13 @@ function useMailboxFilter(): MailboxFilter {
         : { schoolId: membership.schoolId, role: 'teacher' };
 }
 
-function useConversationPages(): UseInfiniteQueryResult<InfiniteData<ConversationPage>> {
-    const filter = useMailboxFilter();
-    return useInfiniteQuery({
-        queryKey: [useAccount().id, 'conversations', filter],
-        queryFn: ({ pageParam, signal }) =>
-            fetchConversations({ ...filter, before: pageParam ?? undefined }, { signal }),
-        initialPageParam: null as string | null,
-        getNextPageParam: (page) => page.next,
-        meta: { resources: CONVERSATION_RESOURCES },
-    });
-}
-
 /** The active membership's conversations, most recent first. */
 export function useConversations(): PagedQueryState<Conversation> {
-    return flattenPages(useConversationPages());
+    return flattenPages(usePagedQuery(conversationsQuery, useMailboxFilter()));
 }
 
 export function useUnreadMessageCount(): number {
-    return useConversationPages().data?.pages[0].unreadCount ?? 0;
+    return usePagedQuery(conversationsQuery, useMailboxFilter()).data?.pages[0].unreadCount ?? 0;
 }
 
 /** Comes from the cached list when it is there. Otherwise it is fetched, if `enabled`. */
@@ -77,11 +61,14 @@ export function useContacts(): QueryState<Contact[]> {
 /** Caches what reading and writing need offline: the list, the contacts and the recent threads. */
 export function useOfflineMessages(): void {
     const profileId = useAccount().id;
-    const conversations = useConversationPages().data?.pages[0].items;
+    const conversations = usePagedQuery(conversationsQuery, useMailboxFilter()).data?.pages[0]
+        .items;
     useContacts();
     useEffect(() => {
         for (const { id } of conversations?.slice(0, OFFLINE_THREAD_COUNT) ?? []) {
-            void queryClient.prefetchInfiniteQuery(buildThreadOptions(profileId, id));
+            void queryClient.prefetchInfiniteQuery(
+                buildPagedQueryOptions(profileId, messagesQuery, { conversationId: id }),
+            );
         }
     }, [profileId, conversations]);
 }

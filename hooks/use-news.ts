@@ -1,14 +1,15 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { isFamilyMembership, type NewsItem } from '@zvono/contract';
 import { fetchNewsItem, fetchNewsPage, markNewsRead } from '@/src/services/newsApi';
 import { invalidateResources } from '@/src/state/queryClient';
 import { flattenPages, type PagedQueryState } from '@/src/utils/pagedQuery';
 import { mapQuery, type QueryState } from '@/src/utils/queryState';
 import { defineQuery, useApiQuery } from './use-api-query';
-import { useAccount, useMembership } from './use-session';
+import { usePagedQuery } from './use-paged-query';
+import { useMembership } from './use-session';
 
 const RESOURCE = 'news';
 
+const newsQuery = defineQuery(RESOURCE, fetchNewsPage);
 const newsItemQuery = defineQuery('news-item', fetchNewsItem, [RESOURCE]);
 
 /** The news of the active membership's school and classes, newest first. */
@@ -18,15 +19,7 @@ export function useNews(): PagedQueryState<NewsItem> {
         schoolId: membership.schoolId,
         classId: isFamilyMembership(membership) ? membership.classId : undefined,
     };
-    const query = useInfiniteQuery({
-        queryKey: [useAccount().id, RESOURCE, filter],
-        queryFn: ({ pageParam, signal }) =>
-            fetchNewsPage({ ...filter, cursor: pageParam ?? undefined }, { signal }),
-        initialPageParam: null as string | null,
-        getNextPageParam: (page) => page.next,
-        meta: { resources: [RESOURCE] },
-    });
-    return flattenPages(query);
+    return flattenPages(usePagedQuery(newsQuery, filter));
 }
 
 /** Reads the item from the stored feed, and fetches it only when the feed does not hold it. */

@@ -1,12 +1,13 @@
-import { useInfiniteQuery, useMutation, type InfiniteData } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import {
     sumBy,
     type AlertCategory,
-    type List,
+    type Language,
     type NotificationFilter,
     type NotificationItem,
     type PushStatus,
 } from '@zvono/contract';
+import { useEffect } from 'react';
 import { useFormat } from '@/src/i18n/useFormat';
 import { updateAccount } from '@/src/services/accountApi';
 import {
@@ -15,12 +16,13 @@ import {
     fetchUnreadAlertCounts,
     markAllNotificationsRead,
 } from '@/src/services/notificationsApi';
-import { queryClient } from '@/src/state/queryClient';
+import { evictOlderPages } from '@/src/state/queryClient';
 import { setAccount } from '@/src/state/session';
 import { flattenPages, type PagedQueryState } from '@/src/utils/pagedQuery';
 import type { QueryState } from '@/src/utils/queryState';
 import { showError } from '@/src/utils/toast';
 import { defineQuery, useApiQuery } from './use-api-query';
+import { usePagedQuery } from './use-paged-query';
 import { useSave, type SaveFunction } from './use-save';
 import { useAccount } from './use-session';
 
@@ -29,6 +31,12 @@ const RESOURCE = 'notifications';
 export type UnreadAlertCounts = { total: number; byMembershipId: Record<string, number> };
 type AlertToggle = { isEnabled: boolean; setEnabled: (isEnabled: boolean) => void };
 
+// The server words each item by Accept-Language, so `language` is only part of the cache key.
+const inboxQuery = defineQuery(
+    RESOURCE,
+    ({ language, ...filter }: NotificationFilter & { language: Language }, options) =>
+        fetchNotifications(filter, options),
+);
 const unreadCountsQuery = defineQuery(
     'unread-notification-counts',
     (_params: undefined, options) => fetchUnreadAlertCounts(options),
@@ -53,28 +61,13 @@ export function useNotifications(
     filter: NotificationFilter = {},
 ): PagedQueryState<NotificationItem> {
     const { language } = useFormat();
-    const query = useInfiniteQuery({
-        // The server words each item, so the language is part of the key.
-        queryKey: [useAccount().id, RESOURCE, filter, language],
-        queryFn: ({ pageParam, signal }) =>
-            fetchNotifications({ ...filter, cursor: pageParam ?? undefined }, { signal }),
-        initialPageParam: null as string | null,
-        getNextPageParam: (page) => page.next,
-        meta: { resources: [RESOURCE] },
-    });
-    return flattenPages(query);
+    return flattenPages(usePagedQuery(inboxQuery, { ...filter, language }));
 }
 
-/** Every cached page is refetched on each new alert, so a closed inbox keeps only its first. */
-export function evictOlderInboxPages(): void {
-    const queries = queryClient
-        .getQueryCache()
-        .findAll({ predicate: ({ queryKey }) => queryKey[1] === RESOURCE });
-    for (const query of queries) {
-        const data = query.state.data as InfiniteData<List<NotificationItem>> | undefined;
-        // Unlike setQueryData, setState keeps the query's age and its invalidated flag.
-        if (data) query.setState({ data: { pages: data.pages.slice(0, 1), pageParams: [null] } });
-    }
+/** Evicts all but the first page of each inbox filter on unmount. */
+export function useInboxEviction(): void {
+    const profileId = useAccount().id;
+    useEffect(() => () => evictOlderPages([profileId, RESOURCE]), [profileId]);
 }
 
 export function useMarkAllNotificationsRead(): SaveFunction<void, void> {

@@ -1,37 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-    focusManager,
-    useInfiniteQuery,
-    type QueryKey,
-    type UseInfiniteQueryOptions,
-} from '@tanstack/react-query';
-import type { List, Message } from '@zvono/contract';
-import { useEffect, useState, useSyncExternalStore } from 'react';
-import { accountStorage } from '@/src/services/accountStorage';
-import { reportError } from '@/src/services/crashReports';
+import { focusManager } from '@tanstack/react-query';
+import type { Message } from '@zvono/contract';
+import { useEffect, useSyncExternalStore } from 'react';
 import { fetchMessages, sendReadReceipt } from '@/src/services/messagesApi';
 import { subscribeToFrames } from '@/src/services/socket';
-import { getThreadKey, trimThread, type ThreadData } from '@/src/state/messageCache';
+import { getThreadKey } from '@/src/state/messageCache';
+import { evictOlderPages } from '@/src/state/queryClient';
 import { flattenPages, type PagedQueryState } from '@/src/utils/pagedQuery';
+import { defineQuery } from './use-api-query';
+import { usePagedQuery } from './use-paged-query';
 import { useAccount } from './use-session';
 
-type ThreadOptions = UseInfiniteQueryOptions<
-    List<Message>,
-    Error,
-    ThreadData,
-    QueryKey,
-    string | null
->;
-
-export function buildThreadOptions(profileId: string, conversationId: string): ThreadOptions {
-    return {
-        queryKey: getThreadKey(profileId, conversationId),
-        queryFn: ({ pageParam, signal }) =>
-            fetchMessages({ conversationId, before: pageParam ?? undefined }, { signal }),
-        initialPageParam: null,
-        getNextPageParam: (page) => page.next,
-    };
-}
+// Socket events update a thread in place, so no resource invalidates it.
+export const messagesQuery = defineQuery('messages', fetchMessages, []);
 
 /** Newest first. Does not fetch unless `enabled`. */
 export function useThreadMessages(
@@ -39,8 +20,11 @@ export function useThreadMessages(
     enabled: boolean,
 ): PagedQueryState<Message> {
     const profileId = useAccount().id;
-    const query = useInfiniteQuery({ ...buildThreadOptions(profileId, conversationId), enabled });
-    useEffect(() => () => trimThread(profileId, conversationId), [profileId, conversationId]);
+    const query = usePagedQuery(messagesQuery, { conversationId }, enabled);
+    useEffect(
+        () => () => evictOlderPages(getThreadKey(profileId, conversationId)),
+        [profileId, conversationId],
+    );
     return flattenPages(query);
 }
 
@@ -57,26 +41,4 @@ export function useReadReceipt(conversationId: string, sequenceNo: number | unde
             if (type === 'ready') sendReadReceipt(conversationId, sequenceNo);
         });
     }, [conversationId, sequenceNo, isScreenFocused, isAppFocused]);
-}
-
-/** The unsent text of a conversation, kept on the device. */
-export function useDraft(conversationId: string): [string, (text: string) => void] {
-    const storageKey = `draft.${conversationId}`;
-    const [draft, setDraft] = useState('');
-
-    useEffect(() => {
-        accountStorage
-            .getItem(storageKey)
-            .then((stored) => setDraft((typed) => typed || (stored ?? '')), reportError);
-    }, [storageKey]);
-
-    function saveDraft(text: string): void {
-        setDraft(text);
-        const write = text
-            ? accountStorage.setItem(storageKey, text)
-            : accountStorage.removeItem(storageKey);
-        write.catch(reportError);
-    }
-
-    return [draft, saveDraft];
 }

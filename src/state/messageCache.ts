@@ -7,10 +7,10 @@ import { invalidateQueries, invalidateResources, queryClient } from './queryClie
 const LIST_REFETCH_DELAY_MS = 150;
 
 /** Pages and their messages are both newest first. */
-export type ThreadData = InfiniteData<List<Message>, string | null>;
+type ThreadData = InfiniteData<List<Message>, string | null>;
 
 export function getThreadKey(profileId: string, conversationId: string): QueryKey {
-    return [profileId, 'messages', conversationId];
+    return [profileId, 'messages', { conversationId }];
 }
 
 function writeThread(queryKey: QueryKey, thread: ThreadData | undefined): void {
@@ -56,15 +56,6 @@ function cacheReceipt(profileId: string, receipt: ReadReceipt): void {
         items: page.items.map((message) => applyReceipt(message, receipt)),
     });
     writeThread(queryKey, thread && { ...thread, pages: thread.pages.map(applyToPage) });
-}
-
-/** Drops the older pages of a closed thread, since reopening it would refetch every one of them. */
-export function trimThread(profileId: string, conversationId: string): void {
-    const queryKey = getThreadKey(profileId, conversationId);
-    const thread = queryClient.getQueryData<ThreadData>(queryKey);
-    if (thread && thread.pages.length > 1) {
-        writeThread(queryKey, { pages: [thread.pages[0]], pageParams: [null] });
-    }
 }
 
 /** Applies message events to the cache until the returned function is called. */

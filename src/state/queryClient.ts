@@ -1,4 +1,10 @@
-import { QueryCache, QueryClient, type QueryFilters } from '@tanstack/react-query';
+import {
+    QueryCache,
+    QueryClient,
+    type InfiniteData,
+    type QueryFilters,
+    type QueryKey,
+} from '@tanstack/react-query';
 import { ApiError, isTransientError } from '@/src/services/apiError';
 import { getSocketStatus } from '@/src/services/socket';
 
@@ -52,4 +58,13 @@ export function invalidateResources(resources: string[]): Promise<void> {
         predicate: (query) =>
             query.meta?.resources.some((resource) => resources.includes(resource)) ?? false,
     });
+}
+
+/** A refetch loads every cached page, so a list that is closed keeps only its first. */
+export function evictOlderPages(queryKey: QueryKey): void {
+    for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+        const data = query.state.data as InfiniteData<unknown> | undefined;
+        // Unlike setQueryData, setState keeps the query's age and its invalidated flag.
+        if (data) query.setState({ data: { pages: data.pages.slice(0, 1), pageParams: [null] } });
+    }
 }

@@ -5,8 +5,8 @@ import Row from '@/components/layout/Row';
 import MessageBox from '@/components/messages/MessageBox';
 import RoundButton from '@/components/ui/RoundButton';
 import { useAttachmentPicker } from '@/hooks/use-attachment-picker';
+import { useMessageDraft } from '@/hooks/use-message-draft';
 import { useEnqueueMessage } from '@/hooks/use-outbox';
-import { useDraft } from '@/hooks/use-thread';
 import type { MessageAddress } from '@/src/state/outbox';
 import UnsavedChangesGuard from '../../shell/unsaved-changes-guard';
 import AttachmentEditor from './attachment-editor';
@@ -16,7 +16,7 @@ type Props = { address: MessageAddress };
 export default function Composer({ address }: Props): ReactNode {
     const { t } = useTranslation();
     const enqueueMessage = useEnqueueMessage();
-    const [body, setBody] = useDraft(address.conversationId);
+    const [body, setBody] = useMessageDraft(address.conversationId);
     const [areSourcesOpen, setAreSourcesOpen] = useState(false);
     const picker = useAttachmentPicker();
     const { attachments } = picker;

@@ -4,7 +4,7 @@ import {
     type NotificationFilter,
     type NotificationItem,
 } from '@zvono/contract';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import ChipGroup from '@/components/forms/ChipGroup';
 import SelectChip from '@/components/forms/SelectChip';
@@ -18,7 +18,7 @@ import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import { useToday } from '@/hooks/use-clock';
 import {
-    evictOlderInboxPages,
+    useInboxEviction,
     useMarkAllNotificationsRead,
     useNotifications,
     useUnreadAlertCounts,
@@ -43,7 +43,7 @@ export default function InboxList(): ReactNode {
     const query = useNotifications(filter);
     const unreadCount = useUnreadAlertCounts().total;
     const markAllRead = useMarkAllNotificationsRead();
-    useEffect(() => evictOlderInboxPages, []);
+    useInboxEviction();
 
     function renderRow(item: NotificationItem): ReactNode {
         const { date, time } = getSchoolClock(timeZone, item.createdAt);

@@ -82,7 +82,7 @@ export const mailboxFilterSchema = z
 export type MailboxFilter = z.infer<typeof mailboxFilterSchema>;
 
 export const conversationFilterSchema = mailboxFilterSchema.extend({
-    before: timestampSchema.optional(),
+    cursor: timestampSchema.optional(),
 });
 export type ConversationFilter = z.infer<typeof conversationFilterSchema>;
 

@@ -69,7 +69,7 @@ export type ClassMessageInput = z.infer<typeof classMessageInputSchema>;
 
 export const messageFilterSchema = z.object({
     conversationId: idSchema,
-    before: z.string().transform(Number).pipe(sequenceNoSchema).optional(),
+    cursor: z.string().transform(Number).pipe(sequenceNoSchema).optional(),
 });
 export type MessageFilter = z.input<typeof messageFilterSchema>;
 

@@ -204,7 +204,7 @@ describe('the conversation list', () => {
         }
         const first = (await teacher.get('/conversations')).body;
         const second = (
-            await teacher.get(`/conversations?before=${encodeURIComponent(first.next)}`)
+            await teacher.get(`/conversations?cursor=${encodeURIComponent(first.next)}`)
         ).body;
         expect([...first.items, ...second.items].map(({ id }) => id)).toEqual(expectedIds);
         expect([first.items.length, first.unreadCount, second.next]).toEqual([50, 55, null]);

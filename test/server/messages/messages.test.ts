@@ -108,7 +108,7 @@ test('pages cover a thread once, newest first, while messages arrive', async () 
 
     const first = (await parent.get(path)).body;
     await postMessage(parent, conversationId, 'Meanwhile');
-    const second = (await parent.get(`${path}&before=${first.next}`)).body;
+    const second = (await parent.get(`${path}&cursor=${first.next}`)).body;
 
     const expectedBodies = Array.from({ length: 60 }, (_value, index) => `Message ${60 - index}`);
     expect([...first.items, ...second.items].map(({ body }) => body)).toEqual(expectedBodies);

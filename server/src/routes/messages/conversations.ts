@@ -39,11 +39,11 @@ export function registerConversationRoutes(router: Router, { db }: ServerContext
     });
 
     router.get('/conversations', async (request, response) => {
-        const { schoolId, studentId, role, before } = parseInput(
+        const { schoolId, studentId, role, cursor } = parseInput(
             conversationFilterSchema,
             request.query,
         );
-        const params = [schoolId, studentId, role, before];
+        const params = [schoolId, studentId, role, cursor];
         sendJson(response, await db.readRow(request, SELECT_CONVERSATION_PAGE, params));
     });
 

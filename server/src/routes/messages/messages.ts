@@ -49,10 +49,10 @@ export async function readMessage(transaction: Transaction, id: string): Promise
 
 export function registerMessageRoutes(router: Router, { db }: ServerContext): void {
     router.get('/messages', async (request, response) => {
-        const { conversationId, before } = parseInput(messageFilterSchema, request.query);
+        const { conversationId, cursor } = parseInput(messageFilterSchema, request.query);
         const filter = buildFilter({
             'm.conversation_id = ?': conversationId,
-            'm.sequence_no < ?': before,
+            'm.sequence_no < ?': cursor,
         });
         // The join makes a hidden conversation a 404 instead of an empty page.
         const sql = `
