@@ -1,4 +1,4 @@
-import type { ClassSummary } from '@zvono/contract';
+import { sumBy } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
@@ -23,10 +23,6 @@ import SetupChecklist from './setup-checklist';
 
 const UNKNOWN_VALUE = '–';
 
-function sumClasses(classes: ClassSummary[], getCount: (summary: ClassSummary) => number): number {
-    return classes.reduce((sum, summary) => sum + getCount(summary), 0);
-}
-
 export default function OverviewScreen(): ReactNode {
     const { t } = useTranslation();
     const attendance = useSchoolAttendance(useToday());
@@ -39,9 +35,9 @@ export default function OverviewScreen(): ReactNode {
     );
     const classes = query.data?.classes ?? [];
     const staff = query.data?.staff ?? [];
-    const studentCount = sumClasses(classes, (summary) => summary.studentCount);
-    const joinedCount = sumClasses(classes, (summary) => summary.joinedFamilyCount);
-    const unassignedCount = sumClasses(classes, (summary) => summary.unassignedSubjectNames.length);
+    const studentCount = sumBy(classes, (summary) => summary.studentCount);
+    const joinedCount = sumBy(classes, (summary) => summary.joinedFamilyCount);
+    const unassignedCount = sumBy(classes, (summary) => summary.unassignedSubjectNames.length);
     const missingRollCount = attendance.data?.lessonsWithoutRoll.length;
 
     const stats = (

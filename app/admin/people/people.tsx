@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import SearchBox from '@/components/forms/SearchBox';
 import ButtonRow from '@/components/layout/ButtonRow';
 import SplitColumns from '@/components/layout/SplitColumns';
-import EmptyState from '@/components/ui/EmptyState';
+import NoResultsState from '@/components/ui/NoResultsState';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useScreenParams, useSetScreenParams } from '@/src/navigation/navigate';
 import Page from '../../shell/page';
@@ -54,13 +54,7 @@ export default function PeopleScreen(): ReactNode {
     );
     const searchProps = {
         search: search.trim(),
-        noResults: (
-            <EmptyState
-                icon="magnify"
-                title={t('common.noResults')}
-                message={t('common.noResultsHint')}
-            />
-        ),
+        noResults: <NoResultsState />,
     };
     return (
         <Page wide scroll={false} title={t('tabs.people')} toolbar={toolbar} footer={footer}>

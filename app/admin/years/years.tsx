@@ -1,4 +1,4 @@
-import { countDaysBetween, type SchoolYear } from '@zvono/contract';
+import { countDaysBetween, formatDateSpan, type SchoolYear } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Column from '@/components/layout/Column';
@@ -65,7 +65,7 @@ function CurrentYearCard({ year }: YearProps): ReactNode {
 
 export default function YearsScreen(): ReactNode {
     const { t } = useTranslation();
-    const { formatDate } = useFormat();
+    const { language, formatDate } = useFormat();
     const query = useYears();
     const currentYear = useCurrentYear().data;
     const [editor, setEditor] = useState<{ year?: SchoolYear }>();
@@ -84,7 +84,7 @@ export default function YearsScreen(): ReactNode {
         ],
         describeItem: (year) => ({
             title: year.label,
-            subtitle: `${formatDate(year.startDate, 'numeric')} – ${formatDate(year.endDate, 'numeric')}`,
+            subtitle: formatDateSpan(year, language, 'numeric'),
             leading: <IconWell icon={year.isOpen ? 'calendar-range' : 'lock-outline'} />,
             trailing: <YearStatusPill year={year} />,
         }),

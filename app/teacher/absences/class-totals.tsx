@@ -1,20 +1,18 @@
 import {
-    ABSENCE_STATUSES,
     formatSurnameFirst,
     sumAbsenceTotals,
+    sumBy,
     type Period,
     type StudentAbsenceTotals,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ABSENCE_TONES } from '@/components/absences/absenceTones';
 import TotalsRow from '@/components/absences/TotalsRow';
+import TotalsTiles from '@/components/absences/TotalsTiles';
 import QueryView from '@/components/layout/QueryView';
-import Row from '@/components/layout/Row';
+import NoStudentsState from '@/components/school/NoStudentsState';
 import PeriodControl from '@/components/school/PeriodControl';
-import EmptyState from '@/components/ui/EmptyState';
 import SplitListCard from '@/components/ui/SplitListCard';
-import StatTile from '@/components/ui/StatTile';
 import { useAbsenceTotals } from '@/hooks/use-absences';
 import { openScreen } from '@/src/navigation/navigate';
 
@@ -29,16 +27,13 @@ export default function ClassTotals({ classId }: Props): ReactNode {
         const maxCount = Math.max(...students.map(sumAbsenceTotals));
         return (
             <>
-                <Row wrap fill>
-                    {ABSENCE_STATUSES.map((status) => (
-                        <StatTile
-                            key={status}
-                            label={t(`absences.totals.${status}`)}
-                            value={students.reduce((total, student) => total + student[status], 0)}
-                            tone={ABSENCE_TONES[status]}
-                        />
-                    ))}
-                </Row>
+                <TotalsTiles
+                    totals={{
+                        excused: sumBy(students, ({ excused }) => excused),
+                        unexcused: sumBy(students, ({ unexcused }) => unexcused),
+                        pending: sumBy(students, ({ pending }) => pending),
+                    }}
+                />
                 <SplitListCard>
                     {students.map((student) => (
                         <TotalsRow
@@ -59,16 +54,7 @@ export default function ClassTotals({ classId }: Props): ReactNode {
     return (
         <>
             <PeriodControl value={period} onChange={setPeriod} />
-            <QueryView
-                query={query}
-                empty={
-                    <EmptyState
-                        icon="account-group-outline"
-                        title={t('absences.roll.noStudentsTitle')}
-                        message={t('absences.roll.noStudentsMessage')}
-                    />
-                }
-            >
+            <QueryView query={query} empty={<NoStudentsState />}>
                 {renderTotals}
             </QueryView>
         </>

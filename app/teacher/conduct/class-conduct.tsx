@@ -6,8 +6,8 @@ import ConductTotals from '@/components/conduct/ConductTotals';
 import NoConductNotes from '@/components/conduct/NoConductNotes';
 import QueryView from '@/components/layout/QueryView';
 import SplitColumns from '@/components/layout/SplitColumns';
+import NoStudentsState from '@/components/school/NoStudentsState';
 import Button from '@/components/ui/Button';
-import EmptyState from '@/components/ui/EmptyState';
 import Section from '@/components/ui/Section';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useClassConduct } from '@/hooks/use-conduct';
@@ -72,7 +72,7 @@ export default function ClassConductScreen(): ReactNode {
 
     function renderContent(): ReactNode {
         if (!schoolClass || !year || students.length === 0) {
-            return <EmptyState icon="account-group-outline" title={t('conduct.noStudents')} />;
+            return <NoStudentsState />;
         }
         const behaviourList = (
             <BehaviourList

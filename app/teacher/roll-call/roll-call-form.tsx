@@ -7,9 +7,9 @@ import SaveButton from '@/components/forms/SaveButton';
 import Column from '@/components/layout/Column';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
+import NoStudentsState from '@/components/school/NoStudentsState';
 import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
-import EmptyState from '@/components/ui/EmptyState';
 import SplitListCard from '@/components/ui/SplitListCard';
 import { useRollSheet, useSaveRollCall } from '@/hooks/use-roll-calls';
 import { showSuccess } from '@/src/utils/toast';
@@ -79,11 +79,7 @@ export default function RollCallForm({ lesson, frame, onDirtyChange, onSaved }: 
             <QueryView query={query}>
                 {({ isTaken }) =>
                     students.length === 0 ? (
-                        <EmptyState
-                            icon="account-group-outline"
-                            title={t('absences.roll.noStudentsTitle')}
-                            message={t('absences.roll.noStudentsMessage')}
-                        />
+                        <NoStudentsState />
                     ) : (
                         <>
                             {isTaken ? (
