@@ -21,7 +21,7 @@ export default function StaffDirectory({ search, noResults }: Props): ReactNode 
         ({ classTeacherId }) => classTeacherId,
     );
 
-    function formatHomerooms({ id }: Staff): string {
+    function formatLedClasses({ id }: Staff): string {
         return (classesByTeacher.get(id) ?? []).map(({ name }) => name).join(', ');
     }
 
@@ -39,12 +39,12 @@ export default function StaffDirectory({ search, noResults }: Props): ReactNode 
                 title: t('setup.staff.role'),
                 renderCell: (staff) => t(`common.roles.${staff.role}`),
             },
-            { title: t('common.classTeacher'), renderCell: formatHomerooms },
+            { title: t('common.classTeacher'), renderCell: formatLedClasses },
             { title: t('setup.staff.login'), renderCell: renderStatusPill },
         ],
         describeItem: (staff) => ({
             title: staff.fullName,
-            subtitle: joinDetails(t(`common.roles.${staff.role}`), formatHomerooms(staff)),
+            subtitle: joinDetails(t(`common.roles.${staff.role}`), formatLedClasses(staff)),
             leading: <Avatar name={staff.fullName} />,
             trailing: renderStatusPill(staff),
         }),

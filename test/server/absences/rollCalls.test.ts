@@ -119,7 +119,7 @@ test.each([
     expect((await saveRoll([], {}, school[actor])).status).toBe(status);
 });
 
-test('an individual lesson’s roll leaves other pupils’ absences alone', async () => {
+test('an individual lesson’s roll leaves other students’ absences alone', async () => {
     await saveRoll([school.studentId], { studentId: school.studentId });
     await saveRoll([], { studentId: school.classmateId });
     expect(await listAbsences(school)).toMatchObject([{ studentId: school.studentId }]);
@@ -163,7 +163,7 @@ describe('a language group', () => {
         ]);
     });
 
-    test('has only its own pupils on the roll', async () => {
+    test('has only its own students on the roll', async () => {
         expect((await getSheet({ subjectId })).body.students).toMatchObject([
             { id: school.classmateId },
         ]);
