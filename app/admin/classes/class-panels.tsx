@@ -34,11 +34,11 @@ export function ClassSubjectsPanel({
 }: ClassPanelProps): ReactNode {
     const { t } = useTranslation();
     const [editedSubject, setEditedSubject] = useState<Subject>();
-    const noTeacherPill = <Pill tone="danger" label={t('setup.noTeacher')} />;
+    const noTeacherPill = <Pill tone="danger" label={t('common.noTeacher')} />;
 
     function formatRoster({ wholeClass, studentIds }: Subject): string {
         return wholeClass
-            ? t('setup.subjects.wholeClass')
+            ? t('common.wholeClass')
             : t('setup.subjects.groupSize', { total: studentIds.length });
     }
 

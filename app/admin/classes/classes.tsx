@@ -27,7 +27,7 @@ function useClassView(): RecordView<ClassSummary> {
 
     function renderUnassignedPill({ unassignedSubjectNames: { length } }: ClassSummary): ReactNode {
         return length > 0 ? (
-            <Pill tone="danger" label={`${t('setup.noTeacher')}: ${length}`} />
+            <Pill tone="danger" label={`${t('common.noTeacher')}: ${length}`} />
         ) : null;
     }
 

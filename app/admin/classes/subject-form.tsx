@@ -21,7 +21,7 @@ type Props = {
 
 export default function SubjectForm({ schoolClass, subject, students, onClose }: Props): ReactNode {
     const { t } = useTranslation();
-    const teacherOptions = useTeacherOptions(t('setup.noTeacher'), subject?.teacherId);
+    const teacherOptions = useTeacherOptions(t('common.noTeacher'), subject?.teacherId);
     const { saveRow, deleteRow } = useRowActions(subjectsApi, subject?.id);
     const form = useSchemaForm(
         subjectSchema,
@@ -56,7 +56,7 @@ export default function SubjectForm({ schoolClass, subject, students, onClose }:
                 name="wholeClass"
                 label={t('setup.subjects.roster')}
                 options={[
-                    { value: true, label: t('setup.subjects.wholeClass') },
+                    { value: true, label: t('common.wholeClass') },
                     { value: false, label: t('setup.subjects.group') },
                 ]}
             />

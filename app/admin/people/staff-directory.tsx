@@ -34,7 +34,7 @@ export default function StaffDirectory({ search, noResults }: Props): ReactNode 
 
     const view: RecordView<Staff> = {
         columns: [
-            { title: t('setup.fullName'), flex: 1.5, renderCell: (staff) => staff.fullName },
+            { title: t('common.fullName'), flex: 1.5, renderCell: (staff) => staff.fullName },
             {
                 title: t('setup.staff.role'),
                 renderCell: (staff) => t(`common.roles.${staff.role}`),

@@ -28,7 +28,7 @@ export default function StaffForm({ staff, onClose }: Props): ReactNode {
             <TextField
                 control={form.control}
                 name="fullName"
-                label={t('setup.fullName')}
+                label={t('common.fullName')}
                 autoCapitalize="words"
                 autoCorrect={false}
             />

@@ -55,7 +55,7 @@ export default function StudentDirectory({
             <SelectChip
                 label={t('common.class')}
                 options={[
-                    { value: undefined, label: t('setup.students.allClasses') },
+                    { value: undefined, label: t('common.allClasses') },
                     ...classOptions,
                     { value: null, label: t('setup.students.former') },
                 ]}

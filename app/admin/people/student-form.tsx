@@ -44,7 +44,7 @@ export default function StudentForm({ studentId, initialValues, onClose }: Props
             <TextField
                 control={control}
                 name="fullName"
-                label={t('setup.fullName')}
+                label={t('common.fullName')}
                 autoCapitalize="words"
                 autoCorrect={false}
             />

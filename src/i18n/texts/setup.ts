@@ -3,8 +3,6 @@ import { defineTexts } from '../defineTexts';
 export default defineTexts(
     {
         import: 'Import',
-        fullName: 'Full name',
-        noTeacher: 'No teacher',
         noClassTeacher: 'No class teacher',
         overview: {
             familiesJoined: 'Families joined',
@@ -83,7 +81,6 @@ export default defineTexts(
             count_one: '{{count}} subject',
             count_other: '{{count}} subjects',
             roster: 'Who takes it',
-            wholeClass: 'Whole class',
             group: 'A group',
             groupSize: 'Group of {{total}}',
             members: 'Students in the group: {{total}}',
@@ -105,7 +102,6 @@ export default defineTexts(
             studentNo: 'Student number',
             programme: 'Programme',
             needsClass: 'Add a class first, in School setup.',
-            allClasses: 'All classes',
             former: 'Former students',
             notEnrolled: 'Not enrolled',
             empty: 'No students yet',
@@ -151,8 +147,6 @@ export default defineTexts(
     },
     {
         import: 'Увези',
-        fullName: 'Име и презиме',
-        noTeacher: 'Без наставника',
         noClassTeacher: 'Без старјешине',
         overview: {
             familiesJoined: 'Повезане породице',
@@ -235,7 +229,6 @@ export default defineTexts(
             count_few: '{{count}} предмета',
             count_other: '{{count}} предмета',
             roster: 'Ко га похађа',
-            wholeClass: 'Цијело одјељење',
             group: 'Група',
             groupSize: 'Група ({{total}})',
             members: 'Ученика у групи: {{total}}',
@@ -256,7 +249,6 @@ export default defineTexts(
             studentNo: 'Број ученика',
             programme: 'Смјер',
             needsClass: 'Прво додајте одјељење, на картици Школа.',
-            allClasses: 'Сва одјељења',
             former: 'Бивши ученици',
             notEnrolled: 'Није уписан/а',
             empty: 'Још нема ученика',
