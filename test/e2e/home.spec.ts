@@ -4,6 +4,7 @@ import { addGrades, addSubject } from '../support/grades';
 import { createSchool } from '../support/school';
 import { findButton, findText, openTab, pressButton, switchMembership } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { blockApi } from './support/network';
 import {
     ANA_MARKER,
     createParentOfTwo,
@@ -118,11 +119,7 @@ test("after only Home was opened, both children's screens open offline", async (
     const context = firstVisit.context();
     await firstVisit.close();
 
-    await context.route(
-        (url) => !url.pathname.startsWith('/app'),
-        (route) => route.abort(),
-    );
-    await context.routeWebSocket(/socket/, (socket) => socket.close());
+    await blockApi(context);
     const page = await context.newPage();
     await page.goto('/app/');
 

@@ -10,16 +10,17 @@ import {
     pressButton,
     selectOption,
 } from './support/actions';
+import { pickFile, startDownload } from './support/files';
 import { expect, test } from './support/fixtures';
 
 const DESKTOP = { viewport: { width: 1280, height: 900 } };
 
 async function chooseFile(page: Page, content: string | Buffer) {
-    const chooser = page.waitForEvent('filechooser');
-    await pressButton(page, 'Choose a file');
-    await (
-        await chooser
-    ).setFiles({ name: 'list.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+    await pickFile(page, 'Choose a file', {
+        name: 'list.csv',
+        mimeType: 'text/csv',
+        buffer: Buffer.from(content),
+    });
 }
 
 async function importFromChecklist(page: Page, step: string, csv: string) {
@@ -51,9 +52,8 @@ test('an empty school gets 900 students, a timetable and printed slips', async (
 
     await pressButton(page, 'Next: Invites');
     await pressButton(page, 'Invite everyone');
-    const download = page.waitForEvent('download');
-    await pressButton(page, 'Print 30 slips');
-    expect((await readFile(await (await download).path())).toString('latin1', 0, 5)).toBe('%PDF-');
+    const download = await startDownload(page, 'Print 30 slips');
+    expect((await readFile(await download.path())).toString('latin1', 0, 5)).toBe('%PDF-');
 
     await openTab(page, 'People');
     await expect(findText(page, '900 students')).toBeVisible();

@@ -1,6 +1,7 @@
 import { issueCode, readMailbox } from '../support/accounts';
 import { createEmptySchool, createSchool, createStudent } from '../support/school';
 import { fillField, findButton, findText, pressButton } from './support/actions';
+import { startDownload } from './support/files';
 import { expect, test } from './support/fixtures';
 
 test("an admin mails a class's invites and prints slips for the rest", async ({
@@ -20,10 +21,9 @@ test("an admin mails a class's invites and prints slips for the rest", async ({
     await pressButton(page, 'Invite everyone');
     await pressButton(page, 'Send 1 e-mail');
     await expect(findButton(page, 'Send 0 e-mails')).toBeDisabled();
-    const download = page.waitForEvent('download');
-    await pressButton(page, 'Print 1 slip');
+    const download = await startDownload(page, 'Print 1 slip');
 
-    expect((await download).suggestedFilename()).toMatch(/\.pdf$/);
+    expect(download.suggestedFilename()).toMatch(/\.pdf$/);
     expect(await readMailbox(backend, email)).toHaveLength(1);
     await expect(findText(page, 'Invited: 2')).toBeVisible();
 });
