@@ -19,7 +19,6 @@ export default defineTexts(
         gradeRestTitle: 'Exemplary for everyone not yet graded?',
         gradeRestMessage_one: '{{count}} student gets this grade, and their family is told.',
         gradeRestMessage_other: '{{count}} students get this grade, and their families are told.',
-        noStudents: 'This class has no students',
         add: 'Add an entry',
         edit: 'Correct the entry',
         name: 'Title',
@@ -56,7 +55,6 @@ export default defineTexts(
             'Ову оцјену добијају {{count}} ученика. Родитељи ће бити обавијештени.',
         gradeRestMessage_other:
             'Ову оцјену добија {{count}} ученика. Родитељи ће бити обавијештени.',
-        noStudents: 'Ово одјељење нема ученика',
         add: 'Упиши похвалу или мјеру',
         edit: 'Исправи запис',
         name: 'Назив',
