@@ -1,3 +1,5 @@
+import type { LocalizedText } from '@zvono/contract';
+
 export type TextTree = { [key: string]: string | TextTree };
 
 /** Every key of the English tree, plus the `_few` plural forms that only Serbian has. */
@@ -11,4 +13,13 @@ export function defineTexts<English extends TextTree>(
     sr: SerbianTexts<NoInfer<English>>,
 ): { en: English; sr: TextTree } {
     return { en, sr: sr as TextTree };
+}
+
+/** One language of labels that the contract defines, because the server prints them too. */
+export function selectTexts<Key extends string>(
+    labels: Record<Key, LocalizedText>,
+    source: keyof LocalizedText,
+): Record<Key, string> {
+    const entries = Object.entries<LocalizedText>(labels).map(([key, text]) => [key, text[source]]);
+    return Object.fromEntries(entries);
 }

@@ -1,4 +1,5 @@
 export * from './refusals';
+export * from './labels';
 export * from './rollCalls';
 export * from './schemas';
 export * from './totals';

@@ -1,4 +1,9 @@
-import { FINAL_PERIOD_LABELS, localizeText, type Language } from '@zvono/contract';
+import {
+    ABSENCE_TOTAL_LABELS,
+    FINAL_PERIOD_LABELS,
+    localizeText,
+    type Language,
+} from '@zvono/contract';
 
 const TEXTS = {
     title: { en: 'Record book extract', sr: 'Извод из ђачке књижице' },
@@ -22,9 +27,7 @@ const TEXTS = {
     overall: { en: 'Overall average and success', sr: 'Укупан просјек и општи успјех' },
     behaviour: { en: 'Behaviour', sr: 'Владање' },
     absences: { en: 'Absences', sr: 'Изостанци' },
-    excused: { en: 'Excused', sr: 'Оправдани' },
-    unexcused: { en: 'Unexcused', sr: 'Неоправдани' },
-    pending: { en: 'Pending', sr: 'Нерегулисани' },
+    ...ABSENCE_TOTAL_LABELS,
     activities: { en: 'Activities', sr: 'Секције' },
     commendations: { en: 'Commendations', sr: 'Похвале' },
     omittedYears: {

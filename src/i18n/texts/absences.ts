@@ -1,10 +1,11 @@
-import { defineTexts } from '../defineTexts';
+import { ABSENCE_STATUS_LABELS, ABSENCE_TOTAL_LABELS } from '@zvono/contract';
+import { defineTexts, selectTexts } from '../defineTexts';
 
 export default defineTexts(
     {
         title: 'Absences',
-        status: { excused: 'Excused', unexcused: 'Unexcused', pending: 'Pending' },
-        totals: { excused: 'Excused', unexcused: 'Unexcused', pending: 'Pending' },
+        status: selectTexts(ABSENCE_STATUS_LABELS, 'en'),
+        totals: selectTexts(ABSENCE_TOTAL_LABELS, 'en'),
         counts: {
             excused_one: '{{count}} excused',
             excused_other: '{{count}} excused',
@@ -69,8 +70,8 @@ export default defineTexts(
     },
     {
         title: 'Изостанци',
-        status: { excused: 'Оправдан', unexcused: 'Неоправдан', pending: 'Нерегулисан' },
-        totals: { excused: 'Оправдани', unexcused: 'Неоправдани', pending: 'Нерегулисани' },
+        status: selectTexts(ABSENCE_STATUS_LABELS, 'sr'),
+        totals: selectTexts(ABSENCE_TOTAL_LABELS, 'sr'),
         counts: {
             excused_one: '{{count}} оправдан',
             excused_few: '{{count}} оправдана',

@@ -1,4 +1,5 @@
 import {
+    ABSENCE_STATUS_LABELS,
     FINAL_PERIOD_LABELS,
     GRADE_KIND_LABELS,
     type ExportKind,
@@ -20,12 +21,6 @@ export type SheetDefinition = {
     /** Orders the rows of one student. */
     orderBy: string;
     columns: ColumnDefinition[];
-};
-
-const ABSENCE_STATUS_LABELS: Record<string, LocalizedText> = {
-    pending: { en: 'Pending', sr: 'Нерегулисан' },
-    excused: { en: 'Excused', sr: 'Оправдан' },
-    unexcused: { en: 'Unexcused', sr: 'Неоправдан' },
 };
 
 const STUDENT_COLUMNS: ColumnDefinition[] = [
