@@ -4,6 +4,7 @@ import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { applyLanguage } from '@/src/i18n';
+import { connectSocket } from '@/src/services/socket';
 
 export type Appearance = 'system' | 'light' | 'dark';
 type Preferences = { language: Language; appearance: Appearance };
@@ -26,6 +27,8 @@ export const usePreferences = create<Preferences>()(
 export function setLanguage(language: Language): void {
     applyLanguage(language);
     usePreferences.setState({ language });
+    // The server words refusals in the language of the auth frame.
+    connectSocket();
 }
 
 export function setAppearance(appearance: Appearance): void {

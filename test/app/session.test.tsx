@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { setLanguage } from '@/src/state/preferences';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '@zvono/contract';
 import * as SecureStore from 'expo-secure-store';
 import { accountStorage } from '@/src/services/accountStorage';
@@ -11,6 +12,8 @@ async function revokeSession(backend) {
     backend.socketServer.sendToClient({ type: 'resync' });
     await screen.findByLabelText('E-mail');
 }
+
+afterEach(() => setLanguage('en'));
 
 test('a stored session opens without signing in', async () => {
     await renderApp(createFakeBackend(), 'parent');
@@ -37,4 +40,15 @@ test('the sign-in screen says that a revoked session deleted an unsent message',
     await revokeSession(backend);
 
     expect(await screen.findByText(/1 unsent message was deleted/)).toBeOnTheScreen();
+});
+
+test('the socket authenticates again in a newly chosen language', async () => {
+    const backend = createFakeBackend();
+    const languages = [];
+    backend.socketServer.emitter.on('auth', ({ language }) => languages.push(language));
+    await renderApp(backend, 'parent');
+
+    setLanguage('sr-Cyrl');
+
+    await waitFor(() => expect(languages).toEqual(['en', 'sr-Cyrl']));
 });
