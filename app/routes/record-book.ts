@@ -20,7 +20,7 @@ export const recordBookScreens = {
         tile: RecordBookTile,
     },
     RecordYear: {
-        path: 'record-year/:yearId',
+        path: 'record-year/:yearId/:studentId?',
         audiences: ALL_ROLES,
         load: () => import('../shared/record-book/record-year'),
     },

@@ -30,6 +30,8 @@ export default function VirtualList<Item extends { id: string }>({
     const cardColors = { backgroundColor: colors.card, borderColor: colors.border };
     return (
         <FlashList
+            // Lets a keyboard scroll a list whose rows have no controls.
+            tabIndex={0}
             data={items}
             keyExtractor={(item) => item.id}
             renderItem={({ item, index }) => (

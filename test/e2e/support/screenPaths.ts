@@ -26,7 +26,7 @@ async function loadScreenTable(): Promise<Record<string, ScreenDefinition>> {
 }
 
 function fillPathParams(path: string, params) {
-    return path.replace(/:(\w+)/g, (_match, name) => {
+    return path.replace(/:(\w+)\??/g, (_match, name) => {
         if (!params[name]) throw new Error(`params has no value for "${name}" of ${path}.`);
         return params[name];
     });

@@ -1,0 +1,25 @@
+import { randomUUID } from 'node:crypto';
+import { createSchool } from '../support/school';
+import { findButton, findText, openTab, pressButton } from './support/actions';
+import { expect, test } from './support/fixtures';
+
+test('a part of Home that failed to load is retried in place', async ({ backend, openApp }) => {
+    const page = await openApp((await createSchool(backend)).parent, '/grades');
+    await page.route(/\/news\?/, (route) =>
+        route.fulfill({ status: 500, json: { code: 'server_error', message: 'Server error.' } }),
+    );
+    await openTab(page, 'Home');
+    await expect(findText(page, 'This could not be loaded')).toBeVisible();
+    await page.unrouteAll();
+
+    await pressButton(page, 'Retry');
+
+    await expect(findText(page, 'No news yet')).toBeVisible();
+});
+
+test('a removed item offers no retry', async ({ backend, openApp }) => {
+    const page = await openApp((await createSchool(backend)).parent, `/more/news/${randomUUID()}`);
+
+    await expect(findText(page, /removed/)).toBeVisible();
+    await expect(findButton(page, 'Retry')).toHaveCount(0);
+});
