@@ -13,6 +13,9 @@ import {
     type IconName,
 } from '@/src/theme';
 
+// Applied inline, so that in a browser it replaces the page's focus ring.
+const FOCUS_OUTLINE = { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2 } as const;
+
 export type TextBoxProps = ComponentPropsWithRef<typeof TextInput> & {
     /** The accessible name. */
     label: string;
@@ -44,9 +47,8 @@ export default function TextBox({
             color: colors.text,
             backgroundColor: colors.card,
             borderColor,
-            outlineColor: borderColor,
         },
-        isFocused && styles.focused,
+        isFocused && { ...FOCUS_OUTLINE, outlineColor: borderColor },
         icon && styles.afterIcon,
         action ? styles.beforeAction : null,
         style,
@@ -98,7 +100,6 @@ const styles = StyleSheet.create({
         paddingBottom: spacing.sm,
         textAlignVertical: 'top',
     },
-    focused: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2 },
     afterIcon: { paddingLeft: TOUCH_TARGET },
     beforeAction: { paddingRight: CONTROL_HEIGHT },
     icon: { position: 'absolute', left: spacing.md, pointerEvents: 'none' },

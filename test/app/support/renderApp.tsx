@@ -9,9 +9,6 @@ import { setDefaultHandlers } from './defaults';
 import { createFakeApi } from './fakeApi';
 import { createFakeSocketServer } from './fakeSocketServer';
 
-// jest-expo imitates Expo Go, where importing expo-notifications prints a warning.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-
 export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const SILENT_PUSH_CHANNEL = {
@@ -22,11 +19,6 @@ const SILENT_PUSH_CHANNEL = {
 
 // The first render compiles most of React Native when Jest's cache is empty.
 configure({ asyncUtilTimeout: 90_000 });
-
-// The whole app updates from timers and promises, as on a device, so updates are not wrapped in act().
-beforeEach(() => {
-    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
 
 afterEach(async () => {
     cleanup();

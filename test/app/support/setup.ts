@@ -32,3 +32,16 @@ jest.mock('@shopify/flash-list', () => ({
     FlashList: jest.requireActual('react-native').FlatList,
 }));
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
+
+// jest-expo lacks its Android modules. Tests of alerts and reminders bring a fuller mock.
+jest.mock('expo-notifications', () => ({ getPermissionsAsync: async () => ({ granted: true }) }));
+
+// The real module loads all of Reanimated, which is slow to compile.
+jest.mock('react-native-gesture-handler', () => ({
+    GestureHandlerRootView: jest.requireActual('react-native').View,
+}));
+
+// The app updates from timers and promises, as on a device, so updates are not wrapped in act().
+beforeEach(() => {
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
