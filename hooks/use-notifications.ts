@@ -28,7 +28,7 @@ import { useAccount } from './use-session';
 
 const RESOURCE = 'notifications';
 
-export type UnreadAlertCounts = { total: number; byMembershipId: Record<string, number> };
+type UnreadAlertCounts = { total: number; byMembershipId: Record<string, number> };
 type AlertToggle = { isEnabled: boolean; setEnabled: (isEnabled: boolean) => void };
 
 // The server words each item by Accept-Language, so `language` is only part of the cache key.

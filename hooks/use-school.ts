@@ -23,7 +23,7 @@ import { combineQueries, mapQuery, type QueryState } from '@/src/utils/queryStat
 import { defineQuery, useApiQuery } from './use-api-query';
 import { useActiveStaff, useMembership } from './use-session';
 
-export const yearsQuery = defineQuery('school-years', yearsApi.list);
+const yearsQuery = defineQuery('school-years', yearsApi.list);
 const staffQuery = defineQuery('staff', staffApi.list);
 const classesQuery = defineQuery('classes', classesApi.list, ['classes', 'staff']);
 const subjectsQuery = defineQuery('subjects', subjectsApi.list, ['subjects', 'classes', 'staff']);

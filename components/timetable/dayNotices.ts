@@ -8,7 +8,7 @@ import {
 import type { TFunction } from 'i18next';
 import type { IconName } from '@/src/theme';
 
-export type DayNotice = { icon: IconName; title: string; message: string };
+type DayNotice = { icon: IconName; title: string; message: string };
 
 /** Why `date` has no lessons. */
 export function describeFreeDay(

@@ -15,7 +15,7 @@ const MAX_BACKOFF_MS = 15_000;
 const PING_INTERVAL_MS = 25_000;
 const RESPONSE_TIMEOUT_MS = 10_000;
 
-export type SocketStatus = 'closed' | 'connecting' | 'ready';
+type SocketStatus = 'closed' | 'connecting' | 'ready';
 type FrameListener = (frame: SocketFrame) => void;
 
 const frameListeners = new Set<FrameListener>();

@@ -9,7 +9,7 @@ const MAX_CACHE_BYTES = 1_500_000;
 const MAX_CACHE_AGE_MS = 120 * 24 * 3_600_000;
 
 /** Keeps the queries in use and then the most recent ones, up to MAX_CACHE_BYTES. */
-export function serializeCache(client: PersistedClient): string {
+function serializeCache(client: PersistedClient): string {
     const activeHashes = new Set(
         queryClient
             .getQueryCache()

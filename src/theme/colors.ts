@@ -1,5 +1,5 @@
 export type Tone = 'success' | 'info' | 'warning' | 'caution' | 'danger' | 'gold' | 'neutral';
-export type ToneColors = { text: string; background: string };
+type ToneColors = { text: string; background: string };
 
 const sharedColors = {
     heroStart: '#1B4272',

@@ -7,7 +7,7 @@ export type Hundredths = number;
 export type OverallSuccess = { average: Hundredths; grade: number };
 
 /** `gradeCount` more top grades give `average`, which suggests `finalGrade`. */
-export type GradeTarget = { gradeCount: number; average: Hundredths; finalGrade: number };
+type GradeTarget = { gradeCount: number; average: Hundredths; finalGrade: number };
 
 /** The mean of integers, rounded half up to an integer. Null for an empty list. */
 function calculateRoundedMean(integers: readonly number[]): number | null {

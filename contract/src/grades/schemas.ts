@@ -12,7 +12,7 @@ import type { SchoolYear } from '../school';
 import { FINAL_PERIODS, GRADE_KINDS, GRADE_VALUES } from './types';
 
 export const MAX_GRADE_NOTE_LENGTH = 300;
-export const MAX_GRADES_PER_SAVE = 200;
+const MAX_GRADES_PER_SAVE = 200;
 
 const valueSchema = z.literal(GRADE_VALUES, 'grade_out_of_range');
 const noteSchema = createTextSchema(MAX_GRADE_NOTE_LENGTH);

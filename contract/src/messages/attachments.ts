@@ -5,7 +5,7 @@ const BYTES_PER_MB = 1024 * BYTES_PER_KB;
 
 export const MAX_ATTACHMENT_COUNT = 5;
 export const MAX_ATTACHMENT_BYTES = 10 * BYTES_PER_MB;
-export const MAX_IMAGE_EDGE = 1600;
+const MAX_IMAGE_EDGE = 1600;
 const MAX_FILE_STEM_LENGTH = 100;
 
 /** The accepted types. The first extension of each is the usual one. */

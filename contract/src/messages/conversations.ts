@@ -7,7 +7,7 @@ import {
     type Timestamp,
 } from '../core';
 
-export const MAX_CONVERSATION_SUBJECT_LENGTH = 160;
+const MAX_CONVERSATION_SUBJECT_LENGTH = 160;
 const MAX_PARTICIPANT_COUNT = 10;
 
 const PARTICIPANT_ROLES = ['parent', 'student', 'teacher'] as const;

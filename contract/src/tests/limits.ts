@@ -8,7 +8,7 @@ export const MAX_TESTS_PER_WEEK = 5;
 
 const FRIDAY = 5;
 
-export type TestLoad = {
+type TestLoad = {
     dayCount: number;
     /** Monday to Sunday. */
     weekCount: number;

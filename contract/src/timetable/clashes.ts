@@ -11,7 +11,7 @@ import type {
 } from './types';
 
 /** A slot about to be saved. It has an `id` when it replaces a saved one. */
-export type SlotDraft = Omit<TimetableSlot, 'id'> &
+type SlotDraft = Omit<TimetableSlot, 'id'> &
     Pick<SlotDetails, 'teacherId' | 'wholeClass'> & { id?: string };
 
 export type TimetableClash = {

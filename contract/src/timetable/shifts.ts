@@ -2,7 +2,7 @@ import { countDaysBetween, getWeekStart, type IsoDate } from '../core';
 import type { BellSchedule, LessonTimes, Timetable, TimetableSlot } from './types';
 
 export const WEEK_ROTATIONS = ['A', 'B'] as const;
-export type WeekRotation = (typeof WEEK_ROTATIONS)[number];
+type WeekRotation = (typeof WEEK_ROTATIONS)[number];
 
 // ISO week numbers cannot be used: weeks 53 and 1 are consecutive and both odd.
 const WEEK_A_MONDAY = '2024-01-01';

@@ -19,7 +19,7 @@ import {
     type PdfTextStyle,
 } from './pdf';
 
-export type InviteSlip = InviteDetails & { code: string };
+type InviteSlip = InviteDetails & { code: string };
 
 const SLIPS_PER_PAGE = 4;
 const SLIP_PADDING = 26;

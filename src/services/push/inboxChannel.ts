@@ -5,7 +5,7 @@ import { subscribeToFrames } from '../socket';
 import type { PushChannel, PushEvent, PushHandler } from './types';
 import { claimUnshownAlerts } from './unshownAlerts';
 
-export type AlertPresenter = (item: NotificationItem, onPress: () => void) => unknown;
+type AlertPresenter = (item: NotificationItem, onPress: () => void) => unknown;
 
 type InboxChannel = PushChannel & {
     showNewAlerts: () => Promise<void>;

@@ -7,7 +7,7 @@ import type { EmailCodePayload, EmailCodePurpose } from '../../jobs/accounts';
 import { getNetworkKey } from './attemptLimiter';
 import type { AccountsContext } from './context';
 
-export type EmailCode = { codeHash: Buffer; email: string };
+type EmailCode = { codeHash: Buffer; email: string };
 
 /** A code that a signed-in user requested is found by `profileId`, and any other by `email`. */
 type EmailCodeAttempt = {

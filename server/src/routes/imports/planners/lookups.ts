@@ -6,7 +6,7 @@ import { buildNameKey } from '../values/names';
 import { buildTextKey } from '../values/text';
 import type { ImportContext } from './plan';
 
-export type StaffByName = Map<string, Staff[]>;
+type StaffByName = Map<string, Staff[]>;
 
 export type ClassMember = { id: string; classId: string; studentNo: string; fullName: string };
 /** Refuses when the class has no student with that number. */

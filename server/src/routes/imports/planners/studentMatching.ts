@@ -7,7 +7,7 @@ import type { ImportContext } from './plan';
 type Identity = Pick<Student, 'studentNo' | 'fullName' | 'birthDate'>;
 
 /** The stored student with the number of `identity`, and the reason why the row cannot be saved. */
-export type StudentMatcher = (identity: Identity) => { stored?: Student; conflict?: Issue };
+type StudentMatcher = (identity: Identity) => { stored?: Student; conflict?: Issue };
 
 export function buildPersonKey({ fullName, birthDate }: Identity): string {
     return `${birthDate} ${buildNameKey(fullName)}`;

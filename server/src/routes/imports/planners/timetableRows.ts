@@ -15,7 +15,7 @@ import { buildNameKey } from '../values/names';
 import type { ClassLookup } from './classes';
 import { buildSubjectKey, type ClassMemberLookup } from './lookups';
 
-export type SlotLookups = {
+type SlotLookups = {
     timetable: Timetable;
     classes: ClassLookup;
     subjectsByKey: Map<string, Subject[]>;

@@ -1,7 +1,7 @@
 import { dateSchema, formatDate, normalizeForSearch, Refusal, type IsoDate } from '@zvono/contract';
 
 /** How a column orders dates written with slashes; null when its values do not prove either order. */
-export type SlashDateOrder = 'dayFirst' | 'monthFirst' | null;
+type SlashDateOrder = 'dayFirst' | 'monthFirst' | null;
 type DateParts = [year: string, month: string, day: string];
 
 const MONTH_COUNT = 12;
