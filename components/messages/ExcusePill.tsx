@@ -13,7 +13,7 @@ export default function ExcusePill({ period }: Props): ReactNode {
     const { language } = useFormat();
     return (
         <Row>
-            <Pill label={formatExcuseLabel(period, t, language)} />
+            <Pill label={formatExcuseLabel(t, language, period)} />
         </Row>
     );
 }

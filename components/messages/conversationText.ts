@@ -8,8 +8,8 @@ import type { TFunction } from 'i18next';
 import { joinDetails } from '@/src/utils/text';
 
 export function formatRole(
-    { role, isClassTeacher }: Pick<Participant, 'role' | 'isClassTeacher'>,
     t: TFunction,
+    { role, isClassTeacher }: Pick<Participant, 'role' | 'isClassTeacher'>,
 ): string {
     return t(isClassTeacher ? 'messages.classTeacher' : `common.roles.${role}`);
 }
@@ -21,24 +21,24 @@ export function listCounterparts({ participants, role }: Conversation): Particip
         .sort((first, second) => Number(second.isClassTeacher) - Number(first.isClassTeacher));
 }
 
-export function formatConversationTitle(conversation: Conversation, t: TFunction): string {
+export function formatConversationTitle(t: TFunction, conversation: Conversation): string {
     return listCounterparts(conversation)
         .map(({ fullName }) => fullName ?? t('messages.deletedUser'))
         .join(', ');
 }
 
 /** "Class teacher · About Ana" for a family, and "Parent · Ana Kovač · II-3" for a teacher. */
-export function formatCounterpart(conversation: Conversation, t: TFunction): string {
+export function formatCounterpart(t: TFunction, conversation: Conversation): string {
     const { role, studentName, className } = conversation;
     const [counterpart] = listCounterparts(conversation);
     const studentLabel =
         role === 'teacher'
             ? joinDetails(counterpart.role === 'parent' && studentName, className)
             : t('messages.aboutStudent', { name: getFirstName(studentName) });
-    return joinDetails(formatRole(counterpart, t), studentLabel);
+    return joinDetails(formatRole(t, counterpart), studentLabel);
 }
 
-export function formatPreview({ preview, attachmentCount }: LastMessage, t: TFunction): string {
+export function formatPreview(t: TFunction, { preview, attachmentCount }: LastMessage): string {
     return (
         preview.replace(/\s+/g, ' ') || t('messages.attachmentCount', { count: attachmentCount })
     );
@@ -49,7 +49,7 @@ export function isOpenedByRecipient(conversation: Conversation): boolean {
 }
 
 /** `copies` are the conversations of one class message. */
-export function formatReadCount(copies: Conversation[], t: TFunction): string {
+export function formatReadCount(t: TFunction, copies: Conversation[]): string {
     return t('messages.readCount', {
         readTotal: copies.filter(isOpenedByRecipient).length,
         total: copies.length,

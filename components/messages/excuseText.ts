@@ -9,9 +9,9 @@ import { joinDetails } from '@/src/utils/text';
 
 /** "16 Nov, lessons 5–6". */
 export function formatExcusePeriod(
-    { fromDate, toDate, lessonNos }: ExcusePeriod,
     t: TFunction,
     language: Language,
+    { fromDate, toDate, lessonNos }: ExcusePeriod,
 ): string {
     const days = formatDateSpan({ startDate: fromDate, endDate: toDate }, language, 'short');
     const lessons =
@@ -23,6 +23,6 @@ export function formatExcusePeriod(
     return lessons ? `${days}, ${lessons}` : days;
 }
 
-export function formatExcuseLabel(period: ExcusePeriod, t: TFunction, language: Language): string {
-    return joinDetails(t('messages.excuse.label'), formatExcusePeriod(period, t, language));
+export function formatExcuseLabel(t: TFunction, language: Language, period: ExcusePeriod): string {
+    return joinDetails(t('messages.excuse.label'), formatExcusePeriod(t, language, period));
 }

@@ -24,12 +24,12 @@ export default function ClassMessageSheet({ copies, onClose }: Props): ReactNode
     }
 
     return (
-        <Sheet title={copies[0].subject} eyebrow={formatReadCount(copies, t)} onClose={onClose}>
+        <Sheet title={copies[0].subject} eyebrow={formatReadCount(t, copies)} onClose={onClose}>
             <Column>
                 {copies.map((copy) => (
                     <ListRow
                         key={copy.id}
-                        title={formatConversationTitle(copy, t)}
+                        title={formatConversationTitle(t, copy)}
                         subtitle={copy.studentName}
                         trailing={
                             isOpenedByRecipient(copy) ? (

@@ -26,7 +26,7 @@ export default function ConversationItem({ entry, onOpenClassMessage }: Props): 
     const { conversation, copies } = entry;
     const { lastMessage } = conversation;
     const { date, time } = getSchoolClock(useMembership().timeZone, conversation.lastMessageAt);
-    const text = lastMessage ? formatPreview(lastMessage, t) : '';
+    const text = lastMessage ? formatPreview(t, lastMessage) : '';
     const summary = {
         subject: conversation.subject,
         preview: lastMessage?.senderId === profileId ? t('messages.ownPreview', { text }) : text,
@@ -38,18 +38,18 @@ export default function ConversationItem({ entry, onOpenClassMessage }: Props): 
             <ConversationRow
                 {...summary}
                 title={t('messages.classParents', { className: conversation.className })}
-                caption={formatReadCount(copies, t)}
+                caption={formatReadCount(t, copies)}
                 leading={<IconWell icon="account-group" tone="info" />}
                 onPress={() => onOpenClassMessage(conversation)}
             />
         );
     }
-    const title = formatConversationTitle(conversation, t);
+    const title = formatConversationTitle(t, conversation);
     return (
         <ConversationRow
             {...summary}
             title={title}
-            caption={formatCounterpart(conversation, t)}
+            caption={formatCounterpart(t, conversation)}
             leading={
                 <Avatar name={title} variant={conversation.unreadCount > 0 ? 'gold' : 'well'} />
             }

@@ -41,7 +41,7 @@ export default function ExcusePeriodFields({ form, year, isPrefilled }: Props): 
     if (!isExpanded) {
         return (
             <ListRow
-                title={formatExcusePeriod({ fromDate, toDate, lessonNos }, t, language)}
+                title={formatExcusePeriod(t, language, { fromDate, toDate, lessonNos })}
                 subtitle={t('messages.excuse.period')}
                 leading={<IconWell icon="calendar-check-outline" />}
                 action={

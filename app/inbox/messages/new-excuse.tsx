@@ -60,7 +60,7 @@ function NewExcuseForm({ classTeacher }: { classTeacher: Contact }): ReactNode {
         };
         return {
             title: classTeacher.fullName,
-            subject: formatExcuseLabel(period, t, language),
+            subject: formatExcuseLabel(t, language, period),
             target: { kind: 'excuse', recipient: classTeacher, period },
         };
     }

@@ -53,8 +53,8 @@ function NewMessageForm({ contacts }: { contacts: Contact[] }): ReactNode {
     });
     const { control } = form;
     const options = [
-        ...(params.studentId ? [] : listClassOptions(contacts, t)),
-        ...listContactOptions(contacts, t),
+        ...(params.studentId ? [] : listClassOptions(t, contacts)),
+        ...listContactOptions(t, contacts),
     ];
     const recipientKey = useWatch({ control, name: 'recipient' });
     const selected = options.find(({ value }) => value === recipientKey);

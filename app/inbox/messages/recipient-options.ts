@@ -11,7 +11,7 @@ export function getContactKey({ studentId, participantId }: Contact): string {
     return `${studentId}/${participantId}`;
 }
 
-function describeContact(contact: Contact, t: TFunction): string {
+function describeContact(t: TFunction, contact: Contact): string {
     const { role, isClassTeacher, topics, profileId, studentName, className } = contact;
     return role === 'teacher'
         ? joinDetails(
@@ -19,19 +19,19 @@ function describeContact(contact: Contact, t: TFunction): string {
               ...topics,
               !profileId && t('messages.notJoinedShort'),
           )
-        : joinDetails(formatRole(contact, t), role === 'parent' && studentName, className);
+        : joinDetails(formatRole(t, contact), role === 'parent' && studentName, className);
 }
 
-export function listContactOptions(contacts: Contact[], t: TFunction): RecipientOption[] {
+export function listContactOptions(t: TFunction, contacts: Contact[]): RecipientOption[] {
     return contacts.map((contact) => ({
         value: getContactKey(contact),
         label: contact.fullName,
-        description: describeContact(contact, t),
+        description: describeContact(t, contact),
         target: { kind: 'conversation', recipient: contact },
     }));
 }
 
-export function listClassOptions(contacts: Contact[], t: TFunction): RecipientOption[] {
+export function listClassOptions(t: TFunction, contacts: Contact[]): RecipientOption[] {
     const parents = contacts.filter(({ role }) => role === 'parent');
     const options: RecipientOption[] = [];
     for (const [classId, classParents] of groupBy(parents, (parent) => parent.classId)) {

@@ -24,11 +24,11 @@ import MessageList from './message-list';
 
 const REPLY: MessageTarget = { kind: 'reply' };
 
-function buildReplyAddress(conversation: Conversation, t: TFunction): MessageAddress {
+function buildReplyAddress(t: TFunction, conversation: Conversation): MessageAddress {
     const { id, subject } = conversation;
     return {
         conversationId: id,
-        title: formatConversationTitle(conversation, t),
+        title: formatConversationTitle(t, conversation),
         subject,
         target: REPLY,
     };
@@ -92,7 +92,7 @@ function ThreadPage({ conversationId }: { conversationId: string }): ReactNode {
     useReadReceipt(conversationId, messagesQuery.data?.at(0)?.sequenceNo);
 
     const address = conversation
-        ? buildReplyAddress(conversation, t)
+        ? buildReplyAddress(t, conversation)
         : openingMessage && buildFollowUpAddress(openingMessage);
     const heading = address ?? unsentMessages.at(0);
 
@@ -113,7 +113,7 @@ function ThreadPage({ conversationId }: { conversationId: string }): ReactNode {
     return (
         <Page
             title={heading?.title ?? t('messages.title')}
-            eyebrow={conversation && formatCounterpart(conversation, t)}
+            eyebrow={conversation && formatCounterpart(t, conversation)}
             scroll={false}
             footer={footer}
         >
