@@ -2,7 +2,8 @@ import { Refusal, type ImportKind, type ImportPreview, type ImportQuery } from '
 import { useState } from 'react';
 import { ApiError, convertToApiError } from '@/src/services/apiError';
 import type { LocalFile } from '@/src/services/fileTransfer';
-import { pickImportFile, uploadImport } from '@/src/services/importsApi';
+import { pickImportFile } from '@/src/services/importPicker';
+import { uploadImport } from '@/src/services/importsApi';
 import { invalidateResources } from '@/src/state/queryClient';
 
 const IMPORTED_RESOURCES = [
