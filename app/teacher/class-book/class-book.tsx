@@ -7,6 +7,7 @@ import TaughtSubjectCard from '@/components/grades/TaughtSubjectCard';
 import CardGrid from '@/components/layout/CardGrid';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
+import NoSubjectsState from '@/components/school/NoSubjectsState';
 import YearChip from '@/components/school/YearChip';
 import Section from '@/components/ui/Section';
 import { useSchoolClock } from '@/hooks/use-clock';
@@ -20,7 +21,7 @@ import { joinDetails } from '@/src/utils/text';
 import Page from '../../shell/page';
 import NoClassesState from '../no-classes-state';
 import ClassTiles from './class-tiles';
-import SubjectList, { NoSubjectsState } from './subject-list';
+import SubjectList from './subject-list';
 
 function ClassSubjects({ schoolClass }: { schoolClass: SchoolClass }): ReactNode {
     const { t } = useTranslation();

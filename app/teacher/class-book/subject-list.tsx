@@ -1,7 +1,7 @@
 import type { Subject } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import EmptyState from '@/components/ui/EmptyState';
+import NoSubjectsState from '@/components/school/NoSubjectsState';
 import IconWell from '@/components/ui/IconWell';
 import ListRow from '@/components/ui/ListRow';
 import SplitListCard from '@/components/ui/SplitListCard';
@@ -32,16 +32,5 @@ export default function SubjectList({ subjects }: Props): ReactNode {
                 />
             ))}
         </SplitListCard>
-    );
-}
-
-export function NoSubjectsState(): ReactNode {
-    const { t } = useTranslation();
-    return (
-        <EmptyState
-            icon="notebook-outline"
-            title={t('classBook.noSubjects')}
-            message={t('classBook.noSubjectsHint')}
-        />
     );
 }
