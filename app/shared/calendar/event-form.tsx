@@ -17,13 +17,11 @@ import SwitchField from '@/components/forms/SwitchField';
 import TextField from '@/components/forms/TextField';
 import Button from '@/components/ui/Button';
 import type { Option } from '@/components/ui/option';
-import { useSave } from '@/hooks/use-save';
+import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useAccount, useMembership } from '@/hooks/use-session';
 import { calendarEventsApi } from '@/src/services/calendarApi';
 import ReminderHint from './reminder-hint';
-
-const RESOURCES = ['calendar-events'];
 
 export type EditableKind = 'event' | 'reminder';
 
@@ -48,9 +46,7 @@ export default function EventForm({
     const { t } = useTranslation();
     const account = useAccount();
     const { schoolId, timeZone } = useMembership();
-    const createEvent = useSave(calendarEventsApi.create, RESOURCES);
-    const updateEvent = useSave(calendarEventsApi.update, RESOURCES);
-    const deleteEvent = useSave(calendarEventsApi.remove, RESOURCES);
+    const { saveRow, deleteRow } = useRowActions(calendarEventsApi, event?.id);
 
     const initialSpan = event
         ? getEventSpan(event, timeZone)
@@ -72,8 +68,7 @@ export default function EventForm({
     async function saveEvent({ span, ...details }: CalendarEventFormOutput): Promise<void> {
         const input = { ...details, ...convertSpanToEventTimes(span, timeZone) };
         const ownerProfileId = kind === 'reminder' ? account.id : null;
-        if (event) await updateEvent({ ...input, id: event.id });
-        else await createEvent({ ...input, schoolId, ownerProfileId });
+        await saveRow({ ...input, schoolId, ownerProfileId });
         onSaved(span.startDate);
     }
 
@@ -83,7 +78,7 @@ export default function EventForm({
             eyebrow={kind === 'reminder' ? t('calendar.private') : undefined}
             title={t(event ? `calendar.edit.${kind}` : `calendar.new.${kind}`)}
             onSubmit={saveEvent}
-            onDelete={event && (() => deleteEvent(event.id))}
+            onDelete={deleteRow}
             onClose={onClose}
         >
             <TextField control={control} name="title" label={t('calendar.eventTitle')} />

@@ -56,7 +56,7 @@ export default function MeetingFields({ control }: Props): ReactNode {
                                     control={control}
                                     name={`meetings.${index}.${name}`}
                                     mode="time"
-                                    label={t(`activities.fields.${name}`)}
+                                    label={t(`timetable.${name}`)}
                                 />
                             </Column>
                         ))}

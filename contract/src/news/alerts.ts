@@ -1,6 +1,6 @@
 import { defineAlert, localizeText, type AlertTable, type LocalizedText } from '../core';
 
-const SCHOOL_TITLE: LocalizedText = { en: 'School news', sr: 'Вијест из школе' };
+const SCHOOL_TITLE: LocalizedText = { en: 'School news', sr: 'Школска вијест' };
 const CLASS_TITLE: LocalizedText = {
     en: 'News for class {{className}}',
     sr: 'Вијест за одјељење {{className}}',
