@@ -185,8 +185,10 @@ create table enrolments (
     foreign key (class_id, year_id) references classes (id, year_id)
 );
 create unique index enrolments_current_key on enrolments (student_id) where end_date is null;
-create index on enrolments (student_id) include (class_id, year_id);
-create index on enrolments (class_id) include (student_id);
+create index enrolments_student_idx on enrolments (student_id)
+    include (class_id, year_id, school_id, start_date, end_date, end_reason);
+create index enrolments_class_idx on enrolments (class_id)
+    include (student_id, year_id, school_id, start_date, end_date, end_reason);
 create index on enrolments (school_id);
 
 create table subject_students (

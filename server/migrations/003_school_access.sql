@@ -1,6 +1,22 @@
 -- The id sets that policies are written over. Call them as `column = any((select f())::uuid[])`:
 -- the inner select evaluates the function once per statement instead of once per row.
 
+-- Each table in a statement evaluates its policy's id sets again, so the most used sets are cached.
+-- Only a read-only transaction caches: it is one statement, during which no set can change.
+create function cache_ids(set_name text, ids uuid[]) returns uuid[] language plpgsql stable as $$
+begin
+    if not current_setting('transaction_read_only')::boolean then
+        return ids;
+    end if;
+    return set_config('zvono.' || set_name, ids::text, true);
+end $$;
+
+create function get_cached_ids(set_name text) returns uuid[]
+language sql stable
+return nullif(current_setting('zvono.' || set_name, true), '')::uuid[];
+
+revoke execute on function cache_ids, get_cached_ids from public;
+
 create function get_guarded_student_ids() returns uuid[]
 language plpgsql stable security definer set search_path = zvono, pg_temp as $$
 begin
@@ -20,22 +36,32 @@ end $$;
 -- The caller's children and the caller's own student records.
 create function get_family_student_ids() returns uuid[]
 language plpgsql stable security definer set search_path = zvono, pg_temp as $$
+declare
+    cached_ids constant uuid[] := get_cached_ids('family_student_ids');
 begin
-    return array(
+    if cached_ids is not null then
+        return cached_ids;
+    end if;
+    return cache_ids('family_student_ids', array(
         select student_id from guardianships where parent_profile_id = get_profile_id()
         union all
         select id from students where profile_id = get_profile_id()
-    );
+    ));
 end $$;
 
 -- Every class those students are or were enrolled in.
 create function get_family_class_ids() returns uuid[]
 language plpgsql stable security definer set search_path = zvono, pg_temp as $$
+declare
+    cached_ids constant uuid[] := get_cached_ids('family_class_ids');
 begin
-    return array(
+    if cached_ids is not null then
+        return cached_ids;
+    end if;
+    return cache_ids('family_class_ids', array(
         select class_id from enrolments
         where student_id = any((select get_family_student_ids())::uuid[])
-    );
+    ));
 end $$;
 
 -- Unlike get_family_class_ids, this omits the classes that a student has moved out of or left.
@@ -140,13 +166,18 @@ end $$;
 -- Classes where the caller teaches a subject or is the class teacher.
 create function get_taught_class_ids() returns uuid[]
 language plpgsql stable security definer set search_path = zvono, pg_temp as $$
+declare
+    cached_ids constant uuid[] := get_cached_ids('taught_class_ids');
 begin
-    return array(
+    if cached_ids is not null then
+        return cached_ids;
+    end if;
+    return cache_ids('taught_class_ids', array(
         select s.class_id from staff t join subjects s on s.teacher_id = t.id
         where t.profile_id = get_profile_id() and t.retired_at is null
         union
         select unnest(get_homeroom_class_ids())
-    );
+    ));
 end $$;
 
 -- Open years of the schools where the caller is staff.

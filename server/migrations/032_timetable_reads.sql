@@ -26,19 +26,24 @@ begin
     end;
     result."teacherId" := target_teacher_id;
     result.slots := (select coalesce(json_agg(item), '[]') from (
-        select s.id, s.class_id as "classId", s.weekday,
-            -- As a join, this is planned as a scan of every school's classes.
-            (select name from classes where id = s.class_id) as "className",
+        with class_subjects as materialized (
+            -- As joins, the subqueries are planned as scans of every school's rows.
+            select id, name, whole_class, teacher_id,
+                (select name from classes where id = class_id) as class_name,
+                (select full_name from staff where id = teacher_id) as teacher_name
+            from subjects where class_id = any(class_ids)
+        )
+        select s.id, s.class_id as "classId", s.weekday, subjects.class_name as "className",
             s.lesson_no as "lessonNo", to_char(s.start_time, 'HH24:MI') as start,
             to_char(s.end_time, 'HH24:MI') as "end", s.room,
             s.subject_id as "subjectId", subjects.name as "subjectName",
             subjects.whole_class as "wholeClass", subjects.teacher_id as "teacherId",
-            (select full_name from staff where id = subjects.teacher_id) as "teacherName",
-            s.student_id as "studentId",
+            subjects.teacher_name as "teacherName", s.student_id as "studentId",
             (select full_name from students where id = s.student_id) as "studentName"
         from timetable_slots s
-        join subjects on subjects.id = s.subject_id
-        where s.id = any(slot_ids)
+        join class_subjects subjects on subjects.id = s.subject_id
+        -- IS TRUE makes this a hashed filter instead of one index look-up per slot.
+        where s.class_id = any(class_ids) and s.id in (select unnest(slot_ids)) is true
         order by s.weekday, s.lesson_no, "className", subjects.name, s.start_time
     ) item);
     result."bellSchedules" := (select coalesce(json_agg(item), '[]') from (

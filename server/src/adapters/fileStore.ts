@@ -13,7 +13,8 @@ export type FileStore = {
     close: () => Promise<void>;
 };
 
-const CHUNK_BYTES = 256 * 1024;
+// pg reads a chunk as hex text. Below 128 KB that string stays out of V8's large-object space.
+const CHUNK_BYTES = 48 * 1024;
 // Transfers have their own pool so that they never keep other requests waiting for a connection.
 const POOL_SIZE = 3;
 

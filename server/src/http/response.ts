@@ -3,7 +3,7 @@ import type { Response } from 'express';
 /** Sends JSON text built by PostgreSQL without parsing it. */
 export function sendJson(response: Response, json: string): void {
     response.setHeader('Content-Type', 'application/json; charset=utf-8');
-    response.end(json);
+    response.end(Buffer.from(json));
 }
 
 /** The content type follows the extension of `fileName`. */

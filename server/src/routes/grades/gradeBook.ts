@@ -6,7 +6,7 @@ import { buildRecordCtes, RECORD_COLUMNS, SELECT_AUTHOR_IDS } from './recordsSql
 
 const IS_IN_BOOK = `
     student_id = any(array(select id from roster)) and year_id = (select "yearId" from subject)
-    and subject_id = any(array(select id from same_name_subjects))`;
+    and subject_id in (select id from same_name_subjects)`;
 
 // same_name_subjects is empty unless the caller teaches the class or administers its school.
 const SELECT_GRADE_BOOK = `

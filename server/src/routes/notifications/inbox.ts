@@ -31,7 +31,7 @@ const SELECT_UNREAD_COUNTS = `
     from notifications where not read group by membership_id`;
 
 function addAlertText(row: NotificationRow, language: Language): NotificationItem {
-    return { ...row, ...formatAlert(row.kind, row.params, language) };
+    return Object.assign(row, formatAlert(row.kind, row.params, language));
 }
 
 export function registerInboxRoutes(router: Router, { db }: ServerContext): void {
