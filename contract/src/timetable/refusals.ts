@@ -20,6 +20,10 @@ export const timetableRefusals = {
         en: 'This lesson is already in the timetable.',
         sr: 'Овај час је већ у распореду.',
     },
+    roster_lesson_taken: {
+        en: 'Some of these students already have {{subjectName}} at the same time (lesson {{lessonNo}}). Take them out of that group first.',
+        sr: 'Неки од ових ученика у исто вријеме ({{lessonNo}}. час) већ имају предмет {{subjectName}}. Прво их уклоните из те групе.',
+    },
     slot_lesson_taken: {
         en: 'These students already have {{subjectName}} as lesson {{lessonNo}} that day. Only separate groups can share a lesson number.',
         sr: 'Ови ученици тог дана већ имају {{lessonNo}}. час ({{subjectName}}). Исти час могу имати само одвојене групе.',

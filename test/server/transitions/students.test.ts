@@ -46,6 +46,47 @@ test('a student who leaves and returns is not on the rolls of the days between',
     expect(await listRollStudentIds(subjectId, addDays(today, -5))).toEqual([classmateId]);
 });
 
+describe('a French group that meets at the same time as the German group', () => {
+    let germanPath;
+    let frenchPath;
+
+    async function addGroup(name, studentId) {
+        const { admin, classId } = school;
+        const { body } = await admin.post('/subjects', { classId, name, studentIds: [studentId] });
+        const lesson = { weekday: 1, lessonNo: 3, start: '10:00', end: '10:45' };
+        await admin.post('/timetable-slots', { classId, subjectId: body.id, ...lesson });
+        return `/subjects/${body.id}`;
+    }
+
+    function patchFrench(patch) {
+        return school.admin.patch(frenchPath, patch);
+    }
+
+    beforeEach(async () => {
+        germanPath = await addGroup('German', school.studentId);
+        frenchPath = await addGroup('French', school.classmateId);
+    });
+
+    test('refuses a student of the German group', async () => {
+        const { body } = await patchFrench({ studentIds: [school.studentId] });
+
+        expect(body).toMatchObject({
+            code: 'roster_lesson_taken',
+            params: { subjectName: 'German' },
+        });
+    });
+
+    test('cannot become a subject of the whole class', async () => {
+        expect((await patchFrench({ wholeClass: true })).body.code).toBe('roster_lesson_taken');
+    });
+
+    test('takes a student who was removed from the German group', async () => {
+        await school.admin.patch(germanPath, { studentIds: [] });
+
+        expect((await patchFrench({ studentIds: [school.studentId] })).status).toBe(200);
+    });
+});
+
 describe('the family of a student who leaves', () => {
     test('is told to reload', async () => {
         const { frames } = await openSocket(backend.url, school.parent.token);
