@@ -26,8 +26,8 @@ create table conversation_participants (
     role text not null check (role in ('parent', 'student', 'teacher')),
     staff_id uuid,
     profile_id uuid references profiles on delete set null,
-    -- Set when the Staff record loses its login. profile_id then holds that login, which alone can
-    -- get the conversation back.
+    -- Set when the Staff record loses its login, and by remove_former_teachers. profile_id then holds
+    -- the login that took part, which alone can get the conversation back.
     is_unlinked boolean not null default false,
     last_read_no integer not null default 0,
     check ((role = 'teacher') = (staff_id is not null)),
