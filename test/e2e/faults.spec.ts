@@ -2,6 +2,7 @@ import { runTransaction } from '../../server/src/db/transaction';
 import { TERMINATE_SERVER_CONNECTIONS } from '../support/database';
 import { addGrades } from '../support/grades';
 import { createSchool } from '../support/school';
+import { startServerProcess } from '../support/serverProcess';
 import { findButton, findText } from './support/actions';
 import { expect, test } from './support/fixtures';
 
@@ -49,4 +50,14 @@ test('an open screen catches up after its refetch was refused with 503', async (
     await page.clock.fastForward(15_000);
 
     await expect(findButton(page, /Mathematics/)).toContainText('5.00');
+});
+
+test('npm start passes SIGTERM on to the built server', async ({ backend }) => {
+    const npmPath = process.env.npm_execpath;
+    test.skip(!npmPath || process.platform === 'win32', 'Needs npm and POSIX signals.');
+    const server = await startServerProcess([npmPath, 'start'], {
+        DATABASE_URL: backend.database.url,
+    });
+
+    expect(await server.stop('SIGTERM')).toBe(0);
 });
