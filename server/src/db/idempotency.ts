@@ -3,6 +3,17 @@ import { idSchema, parseInput, Refusal } from '@zvono/contract';
 import type { Request } from 'express';
 import type { Transaction, TransactionCallback } from './transaction';
 
+function hashRequest({ originalUrl, body }: Request): Buffer {
+    try {
+        return createHash('sha256')
+            .update(JSON.stringify([originalUrl, body]))
+            .digest();
+    } catch {
+        // JSON.parse accepts nesting that is too deep for JSON.stringify.
+        throw new Refusal('malformed_request');
+    }
+}
+
 /** Runs `callback` once per Idempotency-Key header; a repeated request gets the stored result. */
 export async function runIdempotently<Result>(
     transaction: Transaction,
@@ -13,9 +24,7 @@ export async function runIdempotently<Result>(
     if (!header) return callback(transaction);
 
     const key = parseInput(idSchema, header);
-    const requestHash = createHash('sha256')
-        .update(JSON.stringify([request.originalUrl, request.body]))
-        .digest();
+    const requestHash = hashRequest(request);
     // Blocks while a concurrent request with the same key is uncommitted.
     const inserted = await transaction.queryRows(
         `insert into idempotency_keys (key, request_hash) values ($1, $2)

@@ -58,8 +58,8 @@ export const ACCOUNT_REQUESTS: RequestTable = {
         input: { invites: [{ role: 'parent', studentId, email: 'guardian@example.org' }] },
     }),
     'POST /guardian-contacts': ({ studentId }) => ({ input: { studentId, fullName: 'Iva Perić' } }),
-    'DELETE /guardianships/:id': async ({ admin }) => ({
-        param: (await admin.get('/guardianships')).body.items[0].id,
+    'POST /guardianships': ({ classmateId, parent }) => ({
+        input: { studentId: classmateId, parentProfileId: parent.profileId },
     }),
     'DELETE /students/:id/login': ({ studentId }) => ({ param: studentId }),
     'DELETE /staff/:id/login': ({ otherTeacher }) => ({ param: otherTeacher.staffId }),

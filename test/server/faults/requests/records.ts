@@ -6,6 +6,12 @@ const buildActivityQuery: RequestTable[string] = async (_school, createRecord) =
     input: { activityId: await createRecord('/activities') },
 });
 
+const buildNotificationRequest: RequestTable[string] = async ({ parent }, createRecord) => {
+    await createRecord('/grades');
+    const [{ id }] = (await parent.get('/notifications')).body.items;
+    return { user: parent, param: id, input: { read: true } };
+};
+
 export const RECORD_REQUESTS: RequestTable = {
     'POST /grades': (school) => ({ user: school.teacher, input: buildGradeBody(school) }),
     'POST /grades/batch': ({ teacher, subjectId, studentId, today }) => ({
@@ -57,11 +63,8 @@ export const RECORD_REQUESTS: RequestTable = {
         user: parent,
         input: { newsIds: [await createRecord('/news')] },
     }),
-    'PATCH /notifications/:id': async ({ parent }, createRecord) => {
-        await createRecord('/grades');
-        const [{ id }] = (await parent.get('/notifications')).body.items;
-        return { user: parent, param: id, input: { read: true } };
-    },
+    'PATCH /notifications/:id': buildNotificationRequest,
+    'DELETE /notifications/:id': buildNotificationRequest,
     'POST /calendar-events': ({ today }) => ({
         input: { title: 'Concert', start: `${today}T18:00:00+01:00` },
     }),
