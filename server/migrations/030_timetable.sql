@@ -111,7 +111,7 @@ from school_years y
 join classes c on c.year_id = y.id and c.school_id = y.school_id
 join timetable_slots s on s.class_id = c.id and s.school_id = c.school_id and s.start_time is null
 left join effective_class_shifts e on e.class_id = c.id
-left join bell_schedules b on b.id in (e.week_a_schedule_id, e.week_b_schedule_id)
+left join bell_schedules b on b.school_id = c.school_id and b.id in (e.week_a_schedule_id, e.week_b_schedule_id)
 where is_year_open(y);
 
 -- Refuses when a slot of class_ids has neither its own times nor a bell period.
@@ -121,8 +121,10 @@ declare
     missing_period jsonb;
 begin
     select jsonb_build_object('className', class_name, 'lessonNo', lesson_no) into missing_period
-    from slot_bell_schedules
-    where class_id = any(class_ids) and lesson_no > coalesce(jsonb_array_length(periods), 0);
+    from unnest(class_ids) target_class_id, lateral (
+        select class_name, lesson_no from slot_bell_schedules
+        where class_id = target_class_id and lesson_no > coalesce(jsonb_array_length(periods), 0) limit 1
+    ) slot;
     if found then
         perform raise_refusal('bell_period_missing', '', missing_period);
     end if;

@@ -16,9 +16,10 @@ export function capitalizeText(text: string): string {
 
 export function convertToLatin(text: string): string {
     return text.replace(/[Ѐ-џ]/g, (letter: string, index: number) => {
+        const lowerCaseLatin = LATIN_BY_CYRILLIC.get(letter);
+        if (lowerCaseLatin) return lowerCaseLatin;
         const latin = LATIN_BY_CYRILLIC.get(letter.toLowerCase());
         if (!latin) return letter;
-        if (!isUpperCase(letter)) return latin;
         // Љ is "LJ" inside an upper-case word and "Lj" otherwise.
         const isInUpperCaseWord =
             isUpperCase(text.charAt(index + 1)) || isUpperCase(text.charAt(index - 1));

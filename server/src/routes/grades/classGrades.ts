@@ -17,12 +17,17 @@ const SELECT_CLASS_GRADES = `
         where id = any(array(select student_id from class_members where class_id = $1))
     ),
     subject_keys as (select * from list_class_subject_keys($1)),
-    grade_cells as (
-        select g.student_id, k.key, array_agg(g.value) as grade_values
-        from grades g join subject_keys k on k.id = g.subject_id
+    subject_cells as (
+        select g.student_id, g.subject_id, array_agg(g.value) as grade_values
+        from grades g
         where g.student_id = any(array(select id from members))
             and g.year_id = (select year_id from class)
             and ($2 = 'year' or get_term(g.date, (select term_split from class)) = 1)
+        group by 1, 2
+    ),
+    grade_cells as (
+        select c.student_id, k.key, array_agg(value) as grade_values
+        from subject_cells c join subject_keys k on k.id = c.subject_id, unnest(c.grade_values) value
         group by 1, 2
     ),
     final_cells as (
