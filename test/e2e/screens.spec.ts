@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures';
+import { expect } from './support/fixtures';
 import {
     hasHorizontalScroll,
     listBrokenWords,
@@ -6,7 +6,7 @@ import {
     listSeriousAxeViolations,
     listUntranslatedKeys,
 } from './support/pageAudit';
-import { createSampleVisit } from './support/sampleSchools';
+import { createSampleVisit, test } from './support/sampleSchools';
 import { openPath } from './support/screenPaths';
 
 const PHONE = { locale: 'sr-Cyrl', viewport: { width: 360, height: 740 } };

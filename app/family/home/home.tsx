@@ -6,6 +6,7 @@ import {
 } from '@zvono/contract';
 import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import SplitColumns from '@/components/layout/SplitColumns';
 import StaleBanner from '@/components/layout/StaleBanner';
 import StatTile from '@/components/ui/StatTile';
 import { useStudentAbsences } from '@/hooks/use-absences';
@@ -59,7 +60,7 @@ function UnreadTile(): ReactNode {
         <StatTile
             label={t('home.unread')}
             value={count}
-            tone={count > 0 ? 'info' : undefined}
+            tone="info"
             onPress={() => openScreen('Messages')}
         />
     );
@@ -77,17 +78,23 @@ export default function HomeScreen(): ReactNode {
         </>
     );
     return (
-        <HeroPage stats={stats}>
+        <HeroPage wide stats={stats}>
             <StaleBanner query={gradesQuery} />
-            <MissingExcusesWidget />
-            <TodayWidget />
-            {isFirstFrame ? null : (
-                <>
-                    <NextTestsWidget />
-                    <RecentGradesWidget />
-                    <LatestNewsWidget />
-                </>
-            )}
+            <SplitColumns
+                first={
+                    <>
+                        <MissingExcusesWidget />
+                        <TodayWidget />
+                        {isFirstFrame ? null : <NextTestsWidget />}
+                    </>
+                }
+                second={
+                    <>
+                        {isFirstFrame ? null : <RecentGradesWidget />}
+                        {isFirstFrame ? null : <LatestNewsWidget />}
+                    </>
+                }
+            />
             <FamilyPrefetch />
         </HeroPage>
     );

@@ -4,15 +4,28 @@ import type { Audience } from '../../../src/navigation/types';
 import { createApiClient } from '../../support/apiClient';
 import type { Backend } from '../../support/database';
 import { createUser } from '../../support/school';
+import { test as base } from './fixtures';
 import { listScreenPaths } from './screenPaths';
 
 const password = randomUUID();
 
-/** Seeds the sample schools, once per database, and signs in as one of their logins. */
-async function signInToSampleSchools({ url, database }: Backend, email: string) {
-    // The dev workspace is CommonJS, which Playwright's loader cannot mix with the server's modules.
-    const { seedSampleData } = requireTypeScript('../../../dev/sample/seed.ts', import.meta.url);
-    await seedSampleData(database.url, password);
+/** Its worker fixture gives these tests their own workers, whose databases hold the sample schools. */
+export const test = base.extend<object, { sampleSchools: void }>({
+    sampleSchools: [
+        async ({ backend }, provide) => {
+            // The dev workspace is CommonJS, so it is loaded by tsx, as `npm run dev` does.
+            const { seedSampleData } = requireTypeScript(
+                '../../../dev/sample/seed.ts',
+                import.meta.url,
+            );
+            await seedSampleData(backend.database.url, password);
+            await provide();
+        },
+        { scope: 'worker', auto: true },
+    ],
+});
+
+async function signInToSampleSchools({ url }: Backend, email: string) {
     const { token } = (await createApiClient(url).post('/auth/sign-in', { email, password })).body;
     return { token, ...createApiClient(url, token) };
 }
