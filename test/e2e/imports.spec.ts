@@ -70,7 +70,7 @@ test('a file with faults names each cell and cannot be saved', async ({ backend,
     await chooseFile(page, await readFile('test/server/imports/rosters/two-faults.csv'));
 
     await expect(
-        findText(page, /^Column D \(Date of birth\): "31.02.2010." is not a possible date/),
+        findText(page, /^Column D \(Date of birth\): “31.02.2010.” is not a possible date/),
     ).toBeVisible();
     await expect(findText(page, /^Column A \(Student number\): .* row 2/)).toBeVisible();
     await expect(findButton(page, /^Save/)).toBeHidden();
