@@ -51,6 +51,8 @@ export default function GradePlot({ values, width, height, yAxisWidth }: Props):
             showFractionalValues={false}
             allowFontScaling={false}
             disableScroll
+            // The library schedules its animations even without isAnimated, and never cancels them.
+            animationDuration={0}
         />
     );
 }
