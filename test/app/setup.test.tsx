@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { IDS } from './support/accounts';
+import { pressButton } from './support/actions';
 import { createFakeBackend, navigateTo, renderApp } from './support/renderApp';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -60,7 +61,7 @@ test.each([
 
 test('the student form starts with the next free number', async () => {
     await openAdminScreen('People');
-    fireEvent.press(await screen.findByText('Add student'));
+    await pressButton('Add student');
     expect(await screen.findByLabelText('Student number')).toHaveDisplayValue('0143');
 });
 
