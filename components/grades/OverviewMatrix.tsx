@@ -20,11 +20,12 @@ import OverviewCell from './OverviewCell';
 const ROW_HEIGHT = 48;
 const CELL_WIDTH = 52;
 const HEADER_HEIGHT = 104;
+const NAME_LINE_COUNT = 2;
 
 /** `rows` is not empty. */
 type Props = { rows: ClassOverviewRow[]; onOpenStudent: (studentId: string) => void };
 
-function StudentLabel({ row }: { row: ClassOverviewRow }): ReactNode {
+function StudentLabel({ row, lineCount }: { row: ClassOverviewRow; lineCount: number }): ReactNode {
     const { language } = useFormat();
     const tone = row.failingSubjectNames.length > 0 ? 'danger' : undefined;
     return (
@@ -33,6 +34,7 @@ function StudentLabel({ row }: { row: ClassOverviewRow }): ReactNode {
                 variant="captionStrong"
                 tone={tone}
                 maxFontSizeMultiplier={1.2}
+                numberOfLines={lineCount}
                 style={styles.name}
             >
                 {formatSurnameFirst(row)}
@@ -116,7 +118,10 @@ export default function OverviewMatrix({ rows, onOpenStudent }: Props): ReactNod
                             onPress={() => onOpenStudent(row.id)}
                             style={[rowStyle, styles.studentLabel]}
                         >
-                            <StudentLabel row={row} />
+                            <StudentLabel
+                                row={row}
+                                lineCount={Math.floor(NAME_LINE_COUNT * scale)}
+                            />
                         </Touchable>
                     ))}
                 </View>
@@ -159,7 +164,7 @@ const styles = StyleSheet.create({
     centered: { alignItems: 'center', justifyContent: 'center' },
     rotated: { transform: [{ rotate: '-90deg' }] },
     columns: { flexDirection: 'row' },
-    names: { width: '44%', borderRightWidth: 1 },
+    names: { width: '47%', borderRightWidth: 1 },
     wideNames: { width: 240, borderRightWidth: 1 },
     corner: { justifyContent: 'flex-end', padding: spacing.sm },
     row: { flexDirection: 'row', borderTopWidth: 1 },
