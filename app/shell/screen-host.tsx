@@ -24,7 +24,8 @@ export default function ScreenHost(): ReactNode {
 
     // After a switch, a hidden screen stays empty until it is opened, so the visible one is drawn sooner.
     if (mountedMembershipId !== membership?.id) {
-        if (!isFocused) return null;
+        // Home is remounted at once, because it keeps every student's data stored for offline use.
+        if (!isFocused && screen !== 'Home') return null;
         setMountedMembershipId(membership?.id);
     }
     return (
