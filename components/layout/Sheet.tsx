@@ -60,7 +60,7 @@ function SheetContent({ title, eyebrow, onClose, children, footer }: SheetProps)
                 <View style={styles.header}>
                     <View style={styles.titles}>
                         {eyebrow ? (
-                            <AppText variant="label" color="accent">
+                            <AppText variant="label" color="accent" maxFontSizeMultiplier={1.3}>
                                 {eyebrow}
                             </AppText>
                         ) : null}

@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules, and i18next reads it during init.
-import 'intl-pluralrules';
+import './pluralRules';
 import { convertToLatin, type Language } from '@zvono/contract';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '@zvono/contract';
 import * as SecureStore from 'expo-secure-store';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { buildAccount, IDS } from './support/accounts';
 import { createFakeBackend, navigateTo, renderApp, TAB_ROLE } from './support/renderApp';
 import { pressButton } from './support/actions';
@@ -121,3 +122,15 @@ test("the new year's preview names a student who failed a subject as undecided",
 
     expect(await screen.findByText('Ana Kovač (II-3)')).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+    test('the back button returns from the password reset to the sign-in form', async () => {
+        await renderApp(createFakeBackend(), null);
+        await pressButton('Forgot your password?');
+        await screen.findByText('Set a new password');
+
+        act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+        expect(await screen.findByText('Forgot your password?')).toBeOnTheScreen();
+    });
+}

@@ -1,8 +1,11 @@
 import { act, cleanup, configure, render, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createApp } from '@/app/create-app';
+import { preloadScreens } from '@/app/shell/screen-loader';
+import { listScreens } from '@/app/shell/screen-registry';
 import { navigationRef, openScreen } from '@/src/navigation/navigate';
 import { accountStorage } from '@/src/services/accountStorage';
+import { queryClient } from '@/src/state/queryClient';
 import { endSession } from '@/src/state/session';
 import { buildAccount, setSchoolRows } from './accounts';
 import { setDefaultHandlers } from './defaults';
@@ -18,7 +21,15 @@ const SILENT_PUSH_CHANNEL = {
 };
 
 // The first render compiles most of React Native when Jest's cache is empty.
-configure({ asyncUtilTimeout: 90_000 });
+const FIRST_RENDER_TIMEOUT_MS = 120_000;
+configure({ asyncUtilTimeout: 30_000 });
+
+// A mutation's five-minute garbage collection timer would keep the worker alive.
+const defaultOptions = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+    ...defaultOptions,
+    mutations: { ...defaultOptions.mutations, gcTime: Infinity },
+});
 
 afterEach(async () => {
     cleanup();
@@ -53,8 +64,12 @@ export async function renderApp({ api, socketServer }, role, services = {}) {
         pushChannel: SILENT_PUSH_CHANNEL,
         ...services,
     });
+    // Compiled here, so that no query's timeout has to cover it.
+    await preloadScreens(listScreens(role ?? 'parent'));
     render(<App />);
-    await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+    await waitFor(() => expect(navigationRef.isReady()).toBe(true), {
+        timeout: FIRST_RENDER_TIMEOUT_MS,
+    });
 }
 
 export async function navigateTo(screen, params?) {
