@@ -14,6 +14,11 @@ function ScreenContent({ screen }: { screen: ScreenName }): ReactNode {
     return module ? <module.default /> : null;
 }
 
+function ScreenEffects({ screen }: { screen: ScreenName }): ReactNode {
+    const Effects = useScreenModule(screen)?.Effects;
+    return Effects ? <Effects /> : null;
+}
+
 /** Renders the current route's screen. Switching membership remounts it, which resets its state. */
 export default function ScreenHost(): ReactNode {
     const screen = useRoute().name as ScreenName;
@@ -23,17 +28,19 @@ export default function ScreenHost(): ReactNode {
     const [mountedMembershipId, setMountedMembershipId] = useState(membership?.id);
 
     // After a switch, a hidden screen stays empty until it is opened, so the visible one is drawn sooner.
-    if (mountedMembershipId !== membership?.id) {
-        // Home is remounted at once, because it keeps every student's data stored for offline use.
-        if (!isFocused && screen !== 'Home') return null;
-        setMountedMembershipId(membership?.id);
-    }
+    const isCurrent = mountedMembershipId === membership?.id;
+    if (isFocused && !isCurrent) setMountedMembershipId(membership?.id);
     return (
         <AboveTabBarContext
             value={membership !== undefined && !isWide && !SCREENS[screen].hidesTabBar}
         >
-            <CrashBoundary key={membership?.id} onError={reportError}>
-                <ScreenContent screen={screen} />
+            <CrashBoundary onError={reportError}>
+                {isCurrent ? (
+                    <CrashBoundary key={membership?.id} onError={reportError}>
+                        <ScreenContent screen={screen} />
+                    </CrashBoundary>
+                ) : null}
+                <ScreenEffects screen={screen} />
             </CrashBoundary>
         </AboveTabBarContext>
     );

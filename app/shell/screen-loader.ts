@@ -2,7 +2,11 @@ import { useEffect, useState, type ComponentType } from 'react';
 import type { ScreenName } from '@/src/navigation/types';
 import { SCREENS } from '../routes';
 
-type ScreenModule = { default: ComponentType };
+type ScreenModule = {
+    default: ComponentType;
+    /** Work without a view that starts with the screen and continues across a switch of membership. */
+    Effects?: ComponentType;
+};
 
 // React.lazy is not used: it shows its fallback for 300 ms even when the module is already loaded.
 const loadedModules = new Map<ScreenName, ScreenModule>();

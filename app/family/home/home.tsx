@@ -21,7 +21,8 @@ import MissingExcusesWidget from '../absences/missing-excuses-widget';
 import RecentGradesWidget from '../grades/recent-grades-widget';
 import NextTestsWidget from '../tests/next-tests-widget';
 import TodayWidget from '../timetable/today-widget';
-import FamilyPrefetch from './family-prefetch';
+
+export { default as Effects } from './family-prefetch';
 
 function AverageTile(): ReactNode {
     const { t } = useTranslation();
@@ -95,7 +96,6 @@ export default function HomeScreen(): ReactNode {
                     </>
                 }
             />
-            <FamilyPrefetch />
         </HeroPage>
     );
 }

@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { act, cleanup, configure, render, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createApp } from '@/app/create-app';
@@ -5,7 +6,6 @@ import { preloadScreens } from '@/app/shell/screen-loader';
 import { listScreens } from '@/app/shell/screen-registry';
 import { navigationRef, openScreen } from '@/src/navigation/navigate';
 import { accountStorage } from '@/src/services/accountStorage';
-import { queryClient } from '@/src/state/queryClient';
 import { endSession } from '@/src/state/session';
 import { buildAccount, setSchoolRows } from './accounts';
 import { setDefaultHandlers } from './defaults';
@@ -24,11 +24,12 @@ const SILENT_PUSH_CHANNEL = {
 const FIRST_RENDER_TIMEOUT_MS = 120_000;
 configure({ asyncUtilTimeout: 30_000 });
 
-// A mutation's five-minute garbage collection timer would keep the worker alive.
-const defaultOptions = queryClient.getDefaultOptions();
-queryClient.setDefaultOptions({
-    ...defaultOptions,
-    mutations: { ...defaultOptions.mutations, gcTime: Infinity },
+// The cache's garbage collection and throttled writes would otherwise keep the worker alive.
+timeoutManager.setTimeoutProvider({
+    setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+    setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+    clearTimeout,
+    clearInterval,
 });
 
 afterEach(async () => {
