@@ -6,7 +6,6 @@ import {
     type StudentAbsenceTotals,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import TotalsRow from '@/components/absences/TotalsRow';
 import TotalsTiles from '@/components/absences/TotalsTiles';
 import QueryView from '@/components/layout/QueryView';
@@ -19,7 +18,6 @@ import { openScreen } from '@/src/navigation/navigate';
 type Props = { classId: string };
 
 export default function ClassTotals({ classId }: Props): ReactNode {
-    const { t } = useTranslation();
     const [period, setPeriod] = useState<Period>('year');
     const query = useAbsenceTotals({ classId, term: period === 'year' ? undefined : period });
 
