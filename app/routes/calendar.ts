@@ -1,5 +1,5 @@
 import { ALL_ROLES, type ScreenTable } from '@/src/navigation/types';
-import CalendarTile from '../shared/calendar/calendar-tile';
+import CalendarTile from '../common/calendar/calendar-tile';
 
 declare global {
     interface ScreenParams {
@@ -11,7 +11,7 @@ export const calendarScreens = {
     Calendar: {
         path: 'calendar',
         audiences: ALL_ROLES,
-        load: () => import('../shared/calendar/calendar'),
+        load: () => import('../common/calendar/calendar'),
         tile: CalendarTile,
     },
 } satisfies ScreenTable;

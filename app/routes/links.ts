@@ -1,6 +1,6 @@
 import { ALL_ROLES, type ScreenTable } from '@/src/navigation/types';
 import ManageLinksTile from '../admin/links/manage-links-tile';
-import LinksTile from '../shared/links/links-tile';
+import LinksTile from '../common/links/links-tile';
 
 declare global {
     interface ScreenParams {
@@ -13,7 +13,7 @@ export const linksScreens = {
     Links: {
         path: 'links',
         audiences: ALL_ROLES,
-        load: () => import('../shared/links/links'),
+        load: () => import('../common/links/links'),
         tile: LinksTile,
     },
     ManageLinks: {

@@ -1,5 +1,5 @@
 import { ALL_ROLES, type ScreenTable } from '@/src/navigation/types';
-import NewsTile from '../shared/news/news-tile';
+import NewsTile from '../common/news/news-tile';
 
 declare global {
     interface ScreenParams {
@@ -12,12 +12,12 @@ export const newsScreens = {
     News: {
         path: 'news',
         audiences: ALL_ROLES,
-        load: () => import('../shared/news/news'),
+        load: () => import('../common/news/news'),
         tile: NewsTile,
     },
     NewsItem: {
         path: 'news/:newsId',
         audiences: ALL_ROLES,
-        load: () => import('../shared/news/news-item'),
+        load: () => import('../common/news/news-item'),
     },
 } satisfies ScreenTable;

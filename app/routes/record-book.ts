@@ -22,7 +22,7 @@ export const recordBookScreens = {
     RecordYear: {
         path: 'record-year/:yearId/:studentId?',
         audiences: ALL_ROLES,
-        load: () => import('../shared/record-book/record-year'),
+        load: () => import('../common/record-book/record-year'),
     },
     StudentRecordBook: {
         path: 'record-books/:studentId',

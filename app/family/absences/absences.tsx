@@ -11,7 +11,7 @@ import { useActiveStudent } from '@/hooks/use-session';
 import { useStudentTimetable } from '@/hooks/use-timetable';
 import { openScreen, useScreenParams, useSetScreenParams } from '@/src/navigation/navigate';
 import { combineQueries } from '@/src/utils/queryState';
-import AbsenceHistory from '../../shared/absences/absence-history';
+import AbsenceHistory from '../../common/absences/absence-history';
 import Page from '../../shell/page';
 import { listAbsencesWithoutExcuse, openNewExcuse } from './missing-excuses';
 

@@ -15,7 +15,7 @@ import { useStudentGrades } from '@/hooks/use-grades';
 import { useFormat } from '@/src/i18n/useFormat';
 import { openScreen } from '@/src/navigation/navigate';
 import { mapQuery } from '@/src/utils/queryState';
-import LatestNewsWidget from '../../shared/news/latest-news-widget';
+import LatestNewsWidget from '../../common/news/latest-news-widget';
 import HeroPage from '../../shell/hero-page';
 import MissingExcusesWidget from '../absences/missing-excuses-widget';
 import RecentGradesWidget from '../grades/recent-grades-widget';

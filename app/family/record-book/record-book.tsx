@@ -7,7 +7,7 @@ import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import { useRecordBook } from '@/hooks/use-record-book';
 import { openScreen } from '@/src/navigation/navigate';
-import RecordBookView from '../../shared/record-book/record-book-view';
+import RecordBookView from '../../common/record-book/record-book-view';
 
 function ReportMistakeButton({
     book: { studentId, classTeacherId },

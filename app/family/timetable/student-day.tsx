@@ -28,7 +28,7 @@ import { useFormat } from '@/src/i18n/useFormat';
 import { openScreen } from '@/src/navigation/navigate';
 import { formatRoom } from '@/src/utils/lessonText';
 import { joinDetails } from '@/src/utils/text';
-import type { DayProps } from '../../shared/timetable/week-page';
+import type { DayProps } from '../../common/timetable/week-page';
 
 type Props = DayProps & { tests: TestAnnouncement[]; activities: StudentActivity[] };
 

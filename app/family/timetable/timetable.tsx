@@ -3,7 +3,7 @@ import { useStudentActivities } from '@/hooks/use-activities';
 import { useActiveStudent } from '@/hooks/use-session';
 import { useStudentTests } from '@/hooks/use-tests';
 import { useStudentTimetable } from '@/hooks/use-timetable';
-import WeekPage from '../../shared/timetable/week-page';
+import WeekPage from '../../common/timetable/week-page';
 import StudentDay from './student-day';
 
 export default function TimetableScreen(): ReactNode {

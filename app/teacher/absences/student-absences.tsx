@@ -11,7 +11,7 @@ import { useScreenParams } from '@/src/navigation/navigate';
 import { combineQueries } from '@/src/utils/queryState';
 import { showSuccess } from '@/src/utils/toast';
 import { useIsOffline } from '@/src/utils/useIsOffline';
-import AbsenceHistory from '../../shared/absences/absence-history';
+import AbsenceHistory from '../../common/absences/absence-history';
 import Page from '../../shell/page';
 import DecisionButtons from './decision-buttons';
 

@@ -4,7 +4,7 @@ import Page from '@/app/shell/page';
 import QueryView from '@/components/layout/QueryView';
 import { useStudentRecordBook } from '@/hooks/use-record-book';
 import { openScreen, useScreenParams } from '@/src/navigation/navigate';
-import RecordBookView from '../../shared/record-book/record-book-view';
+import RecordBookView from '../../common/record-book/record-book-view';
 
 export default function StudentRecordBookScreen(): ReactNode {
     const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { useTeacherTimetable } from '@/hooks/use-timetable';
 import { useFontScale } from '@/src/theme';
 import { formatRoom } from '@/src/utils/lessonText';
 import { joinDetails } from '@/src/utils/text';
-import WeekPage, { type DayProps } from '../../shared/timetable/week-page';
+import WeekPage, { type DayProps } from '../../common/timetable/week-page';
 import { openRollCall } from '../roll-call/open-roll-call';
 
 const MIN_WIDTH_FOR_ALL_DAYS = 1200;

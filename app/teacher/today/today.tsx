@@ -13,7 +13,7 @@ import { useActiveStaff } from '@/hooks/use-session';
 import { useTeacherTimetable } from '@/hooks/use-timetable';
 import { openScreen } from '@/src/navigation/navigate';
 import { combineQueries, mapQuery } from '@/src/utils/queryState';
-import LatestNewsWidget from '../../shared/news/latest-news-widget';
+import LatestNewsWidget from '../../common/news/latest-news-widget';
 import HeroPage from '../../shell/hero-page';
 import DayLessons from './day-lessons';
 import OwnClasses from './own-classes';
