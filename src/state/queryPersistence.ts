@@ -1,5 +1,11 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
+import type { QueryCacheNotifyEvent } from '@tanstack/react-query';
+import {
+    persistQueryClientRestore,
+    persistQueryClientSave,
+    type PersistedClient,
+    type PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { accountStorage } from '@/src/services/accountStorage';
 import { queryClient } from './queryClient';
@@ -40,9 +46,15 @@ function serializeCache(client: PersistedClient): string {
     return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
+/** Serialising the cache is slow, so the start or failure of a fetch does not store it again. */
+function isDataChange(event: QueryCacheNotifyEvent): boolean {
+    if (event.type !== 'updated') return event.type === 'removed';
+    return event.action.type === 'success' || event.action.type === 'setState';
+}
+
 /** Loads the stored cache and keeps storing it. Resolves with the function that stops storing. */
 export async function startQueryPersistence(profileId: string): Promise<() => void> {
-    const [unsubscribe, restored] = persistQueryClient({
+    const options: PersistQueryClientOptions = {
         queryClient,
         persister: createAsyncStoragePersister({
             storage: accountStorage,
@@ -52,8 +64,10 @@ export async function startQueryPersistence(profileId: string): Promise<() => vo
         maxAge: MAX_CACHE_AGE_MS,
         buster: Constants.expoConfig?.version,
         dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
-    });
+    };
     // The library discards an unreadable cache before it rejects, and the app then starts empty.
-    await restored.catch(() => {});
-    return unsubscribe;
+    await persistQueryClientRestore(options).catch(() => {});
+    return queryClient.getQueryCache().subscribe((event) => {
+        if (isDataChange(event)) void persistQueryClientSave(options);
+    });
 }
