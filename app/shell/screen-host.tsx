@@ -25,11 +25,15 @@ export default function ScreenHost(): ReactNode {
     const { membership } = use(SessionContext);
     const isWide = useIsWide();
     const isFocused = useIsFocused();
-    const [mountedMembershipId, setMountedMembershipId] = useState(membership?.id);
+    const [mountedMembershipId, setMountedMembershipId] = useState<string | null | undefined>(
+        membership?.id,
+    );
 
     // After a switch, a hidden screen stays empty until it is opened, so the visible one is drawn sooner.
     const isCurrent = mountedMembershipId === membership?.id;
-    if (isFocused && !isCurrent) setMountedMembershipId(membership?.id);
+    if (!isCurrent && isFocused) setMountedMembershipId(membership?.id);
+    // Null keeps it empty after a switch back to the membership that it last showed.
+    if (!isCurrent && !isFocused && mountedMembershipId !== null) setMountedMembershipId(null);
     return (
         <AboveTabBarContext
             value={membership !== undefined && !isWide && !SCREENS[screen].hidesTabBar}

@@ -35,12 +35,20 @@ export default function AppText({
             maxFontSizeMultiplier={maxFontSizeMultiplier}
             {...props}
             style={scaleTextStyle(
-                [typography[variant], styles.text, { color: textColor, textAlign: align }, style],
+                [
+                    variantStyles[variant],
+                    styles.text,
+                    { color: textColor, textAlign: align },
+                    style,
+                ],
                 maxFontSizeMultiplier,
             )}
         />
     );
 }
+
+// Registered styles compile to CSS classes on the web; plain objects are converted on every render.
+const variantStyles = StyleSheet.create(typography);
 
 const styles = StyleSheet.create({
     text: { flexShrink: 1, minWidth: 0 },

@@ -49,7 +49,8 @@ function serializeCache(client: PersistedClient): string {
 /** Serialising the cache is slow, so the start or failure of a fetch does not store it again. */
 function isDataChange(event: QueryCacheNotifyEvent): boolean {
     if (event.type !== 'updated') return event.type === 'removed';
-    return event.action.type === 'success' || event.action.type === 'setState';
+    const isEviction = event.action.type === 'setState' && event.query.state.data === undefined;
+    return event.action.type === 'success' || isEviction;
 }
 
 /** Loads the stored cache and keeps storing it. Resolves with the function that stops storing. */
