@@ -15,9 +15,9 @@ begin
         perform create_alerts(array(
             select (
                 n.school_id, n.student_id, null, 'grades', tg_argv[0], tg_argv[1], n.id,
-                build_grade_alert_params(to_jsonb(n), (select name from subjects where id = n.subject_id))
+                build_grade_alert_params(grade, (select name from subjects where id = n.subject_id))
             )::alert
-            from new_rows n
+            from new_rows n, to_jsonb(n) grade
         ));
     end if;
     return null;
