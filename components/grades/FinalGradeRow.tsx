@@ -4,6 +4,7 @@ import {
     suggestFinalGrade,
     type PeriodSummary,
     type RosterStudent,
+    type SubjectGrade,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,7 @@ import GradeWellRow from './GradeWellRow';
 
 type Props = {
     student: RosterStudent;
-    summary: PeriodSummary;
+    summary: PeriodSummary<SubjectGrade>;
     value: number | null;
     /** Undefined for a reader who cannot set final grades. */
     onSelect?: (value: number) => void;

@@ -1,4 +1,4 @@
-import { GRADE_KIND_LABELS, localizeText, type GradeEntry } from '@zvono/contract';
+import { GRADE_KIND_LABELS, localizeText, type SubjectGrade } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import AppText from '@/components/ui/AppText';
 import ListRow from '@/components/ui/ListRow';
@@ -7,7 +7,7 @@ import { joinDetails } from '@/src/utils/text';
 import GradeWell from './GradeWell';
 
 type Props = {
-    grade: GradeEntry;
+    grade: SubjectGrade;
     teacherName?: string;
     trailing?: ReactNode;
     onPress?: () => void;

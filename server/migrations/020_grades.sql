@@ -16,10 +16,11 @@ create table grades (
     foreign key (school_id, student_id) references students (school_id, id),
     foreign key (school_id, created_by) references staff (school_id, id)
 );
--- Covering, because one student's grades are spread over as many heap pages as there are grades.
+-- Covering, because a student's or a subject's grades can lie on as many heap pages as there are grades.
 create index grades_student_idx on grades (student_id, year_id, subject_id)
     include (id, school_id, class_id, created_by, created_at, date, value, kind, note);
-create index on grades (subject_id);
+create index grades_subject_idx on grades (subject_id, date, created_at)
+    include (id, school_id, year_id, class_id, student_id, created_by, value, kind, note);
 create index on grades (class_id);
 create index on grades (school_id, created_by);
 

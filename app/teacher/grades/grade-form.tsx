@@ -2,8 +2,8 @@ import {
     createGradeDateSchema,
     GRADE_KIND_LABELS,
     gradeFormSchema,
-    type GradeEntry,
     type RosterStudent,
+    type SubjectGrade,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -24,7 +24,12 @@ import { useFormat } from '@/src/i18n/useFormat';
 import { gradesApi } from '@/src/services/gradesApi';
 
 /** Without `grade`, the sheet adds one. */
-type Props = { book: SubjectBook; student: RosterStudent; grade?: GradeEntry; onClose: () => void };
+type Props = {
+    book: SubjectBook;
+    student: RosterStudent;
+    grade?: SubjectGrade;
+    onClose: () => void;
+};
 
 export default function GradeForm({
     book: { subject, year },

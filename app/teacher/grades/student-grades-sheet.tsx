@@ -1,8 +1,8 @@
 import {
     formatAverage,
     summarizePeriod,
-    type GradeEntry,
     type RosterStudent,
+    type SubjectGrade,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +29,7 @@ export default function StudentGradesSheet({ book, student, onClose }: Props): R
     const { t } = useTranslation();
     const { language } = useFormat();
     const { role, staffId, timeZone } = useActiveStaff();
-    const [editor, setEditor] = useState<{ grade?: GradeEntry } | null>(null);
+    const [editor, setEditor] = useState<{ grade?: SubjectGrade } | null>(null);
     const { subject, year, staffNames, canGrade } = book;
 
     const gradeRows = [...student.grades].reverse().map((grade) => {

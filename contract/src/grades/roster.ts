@@ -1,8 +1,12 @@
 import { formatSurnameFirst } from '../core';
-import type { GradeBook, GradeRecords } from './types';
+import type { GradeBook, GradeRecords, SubjectGrade } from './types';
 
 /** One student of a grade book. `listName` is numbered, as in "5. Kovač Ana". */
-export type RosterStudent = GradeRecords & { id: string; fullName: string; listName: string };
+export type RosterStudent = GradeRecords<SubjectGrade> & {
+    id: string;
+    fullName: string;
+    listName: string;
+};
 
 export function listRosterStudents(book: GradeBook): RosterStudent[] {
     return book.students.map((student, index) => {

@@ -4,6 +4,7 @@ import { calculateAverage, calculateOverallAverage, type Hundredths } from './av
 import type {
     FinalPeriod,
     GradedSubject,
+    GradeDetails,
     GradeEntry,
     GradeRecords,
     GradeSnapshot,
@@ -22,8 +23,8 @@ export type MergedSubject = GradedSubject &
         lastEntryAt: Timestamp | null;
     };
 
-export type PeriodSummary = {
-    grades: GradeEntry[];
+export type PeriodSummary<Entry = GradeEntry> = {
+    grades: Entry[];
     average: Hundredths | null;
     finalValue: number | null;
 };
@@ -96,11 +97,11 @@ export function mergeSubjects(records: StudentGrades): MergedSubject[] {
 }
 
 /** `records` are those of one student in one subject. The year's average pools both terms. */
-export function summarizePeriod(
-    records: GradeRecords,
+export function summarizePeriod<Entry extends GradeDetails>(
+    records: GradeRecords<Entry>,
     year: TermSplit,
     period: Period,
-): PeriodSummary {
+): PeriodSummary<Entry> {
     const grades = records.grades.filter((grade) => isGradeInPeriod(grade, year, period));
     const finalGrades = records.finalGrades.filter(
         (finalGrade) => finalGrade.period === getFinalPeriod(period),

@@ -14,13 +14,11 @@ export type FinalPeriod = (typeof FINAL_PERIODS)[number];
 /** The fields of a grade that can be corrected. */
 export type GradeDetails = { value: number; kind: GradeKind; date: IsoDate; note: string };
 
+/** A grade of a known student in a known subject. */
+export type SubjectGrade = GradeDetails & { id: string; createdBy: string };
+
 /** A grade within the records of a known student. */
-export type GradeEntry = GradeDetails & {
-    id: string;
-    subjectId: string;
-    createdBy: string;
-    createdAt: Timestamp;
-};
+export type GradeEntry = SubjectGrade & { subjectId: string; createdAt: Timestamp };
 
 export type Grade = GradeEntry & { studentId: string; term: Term };
 
@@ -73,7 +71,7 @@ export type StudentGrades = GradeRecords & {
 };
 
 /** A subject's roster with its records, those from earlier subjects of the same name included. */
-export type GradeBook = GradeRecords<GradeEntry & { studentId: string }> & {
+export type GradeBook = GradeRecords<SubjectGrade & { studentId: string }> & {
     subject: Subject;
     students: (PersonName & { id: string })[];
     staffNames: StaffNames;

@@ -43,6 +43,12 @@ test("the new teacher's grade book includes the earlier grade", async () => {
     expect(listGradeValues(body.grades)).toEqual([5, 4]);
 });
 
+test("the former class's grade book omits the moved student's records", async () => {
+    const { body } = await school.teacher.get(`/grade-book?subjectId=${school.subjectId}`);
+
+    expect(body).toMatchObject({ grades: [], finalGrades: [] });
+});
+
 test("the new class's overview pools both subjects and marks the failing one", async () => {
     const { body } = await school.otherTeacher.get(
         `/class-grades?classId=${school.otherClassId}&period=year`,

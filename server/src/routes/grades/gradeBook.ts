@@ -4,9 +4,9 @@ import type { ServerContext } from '../../context';
 import { sendJson } from '../../http/response';
 import { buildRecordCtes, RECORD_COLUMNS, SELECT_AUTHOR_IDS } from './recordsSql';
 
+// IS TRUE makes the roster a hashed filter instead of one index look-up per student.
 const IS_IN_BOOK = `
-    student_id = any(array(select id from roster)) and year_id = (select "yearId" from subject)
-    and subject_id in (select id from same_name_subjects)`;
+    subject_id in (select id from same_name_subjects) and student_id in (select id from roster) is true`;
 
 // same_name_subjects is empty unless the caller teaches the class or administers its school.
 const SELECT_GRADE_BOOK = `
@@ -27,7 +27,7 @@ const SELECT_GRADE_BOOK = `
         select k.id from subject, list_class_subject_keys(subject."classId") k
         where k.key = build_sort_key(subject.name)
     ),
-    ${buildRecordCtes(IS_IN_BOOK, ['student_id as "studentId"'])}
+    ${buildRecordCtes(IS_IN_BOOK, 'student_id as "studentId"')}
     select to_json(subject) as subject, ${RECORD_COLUMNS},
         (select coalesce(json_agg(roster), '[]') from roster) as students,
         (select coalesce(json_object_agg(id, full_name), '{}') from staff

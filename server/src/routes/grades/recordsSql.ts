@@ -2,11 +2,10 @@
  * The common table expressions grade_rows, final_rows and change_rows. `condition` may use the
  * columns that the three tables share. `extraGradeColumns` are added to grade_rows.
  */
-export function buildRecordCtes(condition: string, extraGradeColumns: string[] = []): string {
+export function buildRecordCtes(condition: string, extraGradeColumns: string): string {
     return `
     grade_rows as (
-        select ${['id', ...extraGradeColumns].join(', ')}, subject_id as "subjectId", value, kind, date,
-            note, created_by as "createdBy", created_at as "createdAt"
+        select id, value, kind, date, note, created_by as "createdBy", ${extraGradeColumns}
         from grades where ${condition} order by date, created_at
     ),
     final_rows as (

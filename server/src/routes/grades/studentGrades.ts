@@ -4,8 +4,10 @@ import type { ServerContext } from '../../context';
 import { sendJson } from '../../http/response';
 import { buildRecordCtes, RECORD_COLUMNS, SELECT_AUTHOR_IDS } from './recordsSql';
 
+const EXTRA_GRADE_COLUMNS = 'subject_id as "subjectId", created_at as "createdAt"';
+
 const SELECT_STUDENT_GRADES = `
-    with ${buildRecordCtes('student_id = $1 and year_id = $2')},
+    with ${buildRecordCtes('student_id = $1 and year_id = $2', EXTRA_GRADE_COLUMNS)},
     enrolment_rows as (select class_id, year_id, end_reason from enrolments where student_id = $1),
     subject_rows as (
         select id, name, key, teacher_id as "teacherId",
