@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { radii, spacing, useColors } from '@/src/theme';
+import MeasuredContent from './MeasuredContent';
 import RefreshArea from './RefreshArea';
 
 type Props<Item> = {
@@ -29,34 +30,36 @@ export default function VirtualList<Item extends { id: string }>({
     const colors = useColors();
     const cardColors = { backgroundColor: colors.card, borderColor: colors.border };
     return (
-        <FlashList
-            // Lets a keyboard scroll a list whose rows have no controls.
-            tabIndex={0}
-            data={items}
-            keyExtractor={(item) => item.id}
-            renderItem={({ item, index }) => (
-                <View
-                    style={[
-                        styles.row,
-                        cardColors,
-                        index === 0 && styles.first,
-                        index === items.length - 1 && styles.last,
-                    ]}
-                >
-                    {index === 0 ? firstRow : null}
-                    {index > 0 || firstRow ? <Divider bold /> : null}
-                    {renderRow(item, index)}
-                </View>
-            )}
-            ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-            ListFooterComponent={<View style={styles.footer} />}
-            ListEmptyComponent={empty}
-            onEndReached={onEndReached}
-            // By default a row inserted at the top would stay hidden above the viewport.
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={<RefreshArea />}
-        />
+        <MeasuredContent>
+            <FlashList
+                // Lets a keyboard scroll a list whose rows have no controls.
+                tabIndex={0}
+                data={items}
+                keyExtractor={(item) => item.id}
+                renderItem={({ item, index }) => (
+                    <View
+                        style={[
+                            styles.row,
+                            cardColors,
+                            index === 0 && styles.first,
+                            index === items.length - 1 && styles.last,
+                        ]}
+                    >
+                        {index === 0 ? firstRow : null}
+                        {index > 0 || firstRow ? <Divider bold /> : null}
+                        {renderRow(item, index)}
+                    </View>
+                )}
+                ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+                ListFooterComponent={<View style={styles.footer} />}
+                ListEmptyComponent={empty}
+                onEndReached={onEndReached}
+                // By default a row inserted at the top would stay hidden above the viewport.
+                maintainVisibleContentPosition={{ disabled: true }}
+                keyboardShouldPersistTaps="handled"
+                refreshControl={<RefreshArea />}
+            />
+        </MeasuredContent>
     );
 }
 

@@ -1,5 +1,5 @@
 import { addGuardianship, createSchool, createStudent } from '../support/school';
-import { findText, switchMembership } from './support/actions';
+import { findButton, findText, pressButton, switchMembership } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('the chosen child stays active after a reload', async ({ backend, openApp }) => {
@@ -23,4 +23,20 @@ test('a revoked session leaves no account data in the browser', async ({ backend
     const listAccountKeys = () =>
         page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('account')));
     await expect.poll(listAccountKeys).toEqual([]);
+});
+
+test('a long list stays virtualised after another screen has covered it', async ({
+    backend,
+    openApp,
+}) => {
+    const { admin, otherClassId } = await createSchool(backend);
+    for (let index = 0; index < 150; index += 1)
+        await createStudent(backend, otherClassId, `Student${index} Aleksić`);
+    const page = await openApp(admin, '/people');
+
+    await pressButton(page, /Student0\b/);
+    await pressButton(page, 'Back');
+    await expect(findButton(page, /Student0\b/)).toBeVisible();
+
+    expect(await page.getByText('Aleksić').count()).toBeLessThan(60);
 });
