@@ -41,7 +41,7 @@ const GRAMMAR_NOTES: NotePlan[] = [
     {
         studentIndex: 0,
         subjectIndex: 5,
-        daysAgo: 44,
+        daysAgo: 41,
         kind: 'measure',
         value: 'Opomena',
         reason: 'Korišćenje mobilnog telefona na času fizike.',
