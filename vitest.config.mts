@@ -6,8 +6,7 @@ export default defineConfig({
         globalSetup: 'test/support/templateDatabase.ts',
         // Each test file opens its own pools, and PostgreSQL allows 100 connections by default.
         maxWorkers: 3,
-        // Inherited by the child processes that the server forks from its TypeScript source.
-        execArgv: ['--import', 'tsx'],
+        setupFiles: 'test/support/forkedProcesses.ts',
         testTimeout: 60_000,
         hookTimeout: 60_000,
         expect: { poll: { timeout: 15_000 } },
