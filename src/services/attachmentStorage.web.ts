@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { Refusal } from '@zvono/contract';
 import { accountStorage } from './accountStorage';
 import type { AttachmentStorage } from './attachmentStorageTypes';
@@ -69,7 +70,7 @@ async function decryptFile(storageKey: string): Promise<Blob> {
 
 export const attachmentStorage: AttachmentStorage = {
     async storeFile(uri) {
-        const storageKey = crypto.randomUUID();
+        const storageKey = randomUUID();
         const { cache, key } = await openStorage();
         const content = await (await fetch(uri)).arrayBuffer();
         const encrypted = await crypto.subtle.encrypt(getCipherParams(storageKey), key, content);
