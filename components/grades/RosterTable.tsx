@@ -61,7 +61,8 @@ function EntryCell({ inputRef, onMoveFocus, ...entry }: EntryCellProps): ReactNo
                     autoComplete="off"
                     enterKeyHint="next"
                     submitBehavior="submit"
-                    selectTextOnFocus
+                    // A browser selects on a timer, which would replace the first typed characters.
+                    selectTextOnFocus={entry.text !== ''}
                     style={styles.input}
                 />
                 <DraftGradePicker {...entry} skipsKeyboardFocus />
