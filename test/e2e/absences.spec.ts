@@ -111,6 +111,8 @@ test('the class teacher excuses the lessons that a parent’s note covers', asyn
     await createAbsence(school, { date: yesterday, lessonNo: 2 });
 
     const parentPage = await openApp(school.parent, '/more/absences');
+    // The second day is drawn a frame after the first.
+    await expect(findText(parentPage, 'Send excuse')).toHaveCount(2);
     await pressButton(parentPage, 'Send excuse');
     await fillField(parentPage, 'Message', 'She was at the dentist.');
     await pressButton(parentPage, 'Send excuse');
