@@ -4,14 +4,9 @@ import type { Request } from 'express';
 import type { Transaction, TransactionCallback } from './transaction';
 
 function hashRequest({ originalUrl, body }: Request): Buffer {
-    try {
-        return createHash('sha256')
-            .update(JSON.stringify([originalUrl, body]))
-            .digest();
-    } catch {
-        // JSON.parse accepts nesting that is too deep for JSON.stringify.
-        throw new Refusal('malformed_request');
-    }
+    return createHash('sha256')
+        .update(JSON.stringify([originalUrl, body]))
+        .digest();
 }
 
 /** Runs `callback` once per Idempotency-Key header; a repeated request gets the stored result. */

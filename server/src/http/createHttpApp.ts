@@ -6,10 +6,9 @@ import type { ServerContext } from '../context';
 import { registerRoutes } from '../routes';
 import type { Settings } from '../settings';
 import { createErrorHandler } from './errorMapping';
+import { createJsonBodyParser } from './jsonBody';
 import { createRequestLimit } from './requestLimit';
 import { createWebAppRouter } from './webApp';
-
-const MAX_JSON_BODY_SIZE = '512kb';
 
 function createSecurityHeaders(settings: Settings): RequestHandler {
     const { origin, protocol } = new URL(settings.PUBLIC_URL);
@@ -59,7 +58,7 @@ export function createHttpApp(context: ServerContext): Express {
         next();
     });
     app.use(createRequestLimit(settings.SESSION_REQUESTS_PER_SECOND));
-    app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
+    app.use(createJsonBodyParser());
     registerRoutes(app, context);
     app.use(() => {
         throw new Refusal('not_found');

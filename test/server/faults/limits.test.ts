@@ -52,6 +52,21 @@ test('a small compressed body that expands past the size limit is refused', asyn
     expect(response.status).toBe(413);
 });
 
+test.each([
+    [32, 200],
+    [33, 422],
+])('a body nested %i deep gets %i', async (depth, expectedStatus) => {
+    const extra = JSON.parse('['.repeat(depth - 1) + ']'.repeat(depth - 1));
+    const user = await createUser(backend, 'Milica Kovač');
+    expect((await user.patch('/account', { language: 'en', extra })).status).toBe(expectedStatus);
+});
+
+test('brackets in a text do not count as nesting', async () => {
+    const { admin } = await createSchool(backend);
+    const response = await admin.post('/news', { title: 'Sets\\', body: `"${'['.repeat(40)}` });
+    expect(response.status).toBe(201);
+});
+
 describe.each(['/files', '/imports/students'])('an oversized upload to %s', (path) => {
     test('is refused before its content is sent', async () => {
         const headers = { 'Content-Length': 11 * MEGABYTE };
