@@ -5,9 +5,7 @@ import {
     type ClassGrades,
     type ClassGradesQuery,
     type FinalGradeBatch,
-    type Grade,
     type GradeBatch,
-    type List,
     type MergedSubject,
     type RosterStudent,
     type SchoolYear,
@@ -106,7 +104,7 @@ export function useClassGrades(params: ClassGradesQuery): QueryState<ClassGrades
     return useApiQuery(classGradesQuery, params);
 }
 
-export function useCreateGradeBatch(): SaveFunction<GradeBatch, List<Grade>> {
+export function useCreateGradeBatch(): SaveFunction<GradeBatch, { ids: string[] }> {
     return useSave(createGradeBatch, ['grades']);
 }
 

@@ -21,6 +21,10 @@ return encode(set_bit(set_bit(overlay(
     placing substring(int8send((date_part('epoch', clock_timestamp()) * 1000)::bigint) from 3) from 1
 ), 52, 1), 53, 1), 'hex')::uuid;
 
+create aggregate concat_arrays(anycompatiblearray) (
+    sfunc = array_cat, stype = anycompatiblearray, initcond = '{}'
+);
+
 -- Aborts the request with a refusal code from the contract; see http/errorMapping.ts.
 create function raise_refusal(code text, field text default '', params jsonb default 'null')
 returns void language plpgsql as $$

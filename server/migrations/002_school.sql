@@ -1,5 +1,5 @@
 -- The tables every area depends on. Their policies depend on each other and follow in
--- 003_school_access.sql. Foreign keys include school_id, because a plain foreign key would accept
+-- 004_school_policies.sql. Foreign keys include school_id, because a plain foreign key would accept
 -- a hidden row of another school.
 
 create table schools (

@@ -66,7 +66,7 @@ begin
             x.substitute_id as "substituteId",
             (select full_name from staff where id = x.substitute_id) as "substituteName"
         from lesson_changes x
-        where x.class_id = any(class_ids) and x.slot_id = any(slot_ids) and (
+        where x.class_id = any(class_ids) and x.slot_id in (select unnest(slot_ids)) is true and (
             target_teacher_id is null or target_teacher_id in (x.substitute_id, (
                 select subjects.teacher_id
                 from timetable_slots s join subjects on subjects.id = s.subject_id

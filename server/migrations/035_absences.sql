@@ -13,7 +13,8 @@ create table absences (
     decided_by uuid,
     created_by uuid not null,
     created_at timestamptz not null default now(),
-    constraint absences_lesson_key unique (student_id, date, lesson_no),
+    -- In this order, one lesson's absences share an index page.
+    constraint absences_lesson_key unique (school_id, date, lesson_no, student_id),
     foreign key (school_id, student_id) references students (school_id, id),
     foreign key (school_id, subject_id) references subjects (school_id, id),
     foreign key (class_id, year_id) references classes (id, year_id),
@@ -24,8 +25,8 @@ create table absences (
 create index absences_student_idx on absences (student_id, year_id, date desc, lesson_no)
     include (id, school_id, class_id, subject_id, decided_by, status, subject_name);
 create index on absences (class_id, status);
-create index on absences (school_id, date);
-create index on absences (subject_id, date, lesson_no);
+create index on absences (school_id, date, subject_id);
+create index on absences (subject_id);
 create index on absences (created_by);
 create index on absences (decided_by) where decided_by is not null;
 
@@ -65,8 +66,8 @@ create function require_roll_taker(
 declare
     taker_id uuid;
 begin
-    select t.id into taker_id from staff t
-    where t.profile_id = get_profile_id() and t.school_id = subject.school_id and t.retired_at is null
+    select t.id into taker_id from caller_staff t
+    where t.school_id = subject.school_id
         and (
             t.role = 'admin' or t.id = subject.teacher_id
             or t.id = (select class_teacher_id from classes where id = subject.class_id)
@@ -141,8 +142,8 @@ begin
         return new;
     end if;
 
-    select t.id into new.decided_by from staff t join classes c on c.class_teacher_id = t.id
-    where t.profile_id = get_profile_id() and t.retired_at is null and c.id in (
+    select t.id into new.decided_by from caller_staff t join classes c on c.class_teacher_id = t.id
+    where c.id in (
         old.class_id,
         (select class_id from enrolments where student_id = old.student_id and end_date is null)
     );

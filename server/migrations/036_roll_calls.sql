@@ -41,6 +41,15 @@ create policy select_as_staff on roll_calls for select using (
 );
 call track_changes('roll_calls', 'roll-calls', 'class_staff');
 
+create view counted_roll_calls with (security_invoker) as
+select r.*, (
+    select count(*)::integer from absences a
+    where (a.school_id, a.date, a.subject_id, a.lesson_no) = (r.school_id, r.date, r.subject_id, r.lesson_no)
+        and coalesce(a.student_id = r.student_id, true)
+) as absent_count
+from roll_calls r;
+grant select on counted_roll_calls to public;
+
 -- Whether taker_id can withdraw the absence from a roll of roll_subject_id.
 create function is_withdrawable(absence absences, roll_subject_id uuid, taker_id uuid, is_admin boolean)
 returns boolean language sql immutable
@@ -71,26 +80,27 @@ begin
     students := (select coalesce(json_agg(item), '[]') from (
         select s.id, s.full_name as "fullName", s.surname, a.id is not null as "isAbsent",
             a.id is not null and not is_withdrawable(a, subject.id, taker_id, is_admin) as "isLocked",
-            can_read_class and previous.id is not null as "missedPreviousLesson"
+            can_read_class and s.id in (
+                select student_id from absences
+                where (school_id, date, lesson_no) = (subject.school_id, lesson_date, target_lesson_no - 1)
+            ) as "missedPreviousLesson"
         from students s
-        left join absences a on (a.student_id, a.date, a.lesson_no) = (s.id, lesson_date, target_lesson_no)
-        left join absences previous
-            on (previous.student_id, previous.date, previous.lesson_no) = (s.id, lesson_date, target_lesson_no - 1)
-        where s.id = any(roster_ids)
+        left join absences a
+            on (a.school_id, a.date, a.lesson_no, a.student_id) = (s.school_id, lesson_date, target_lesson_no, s.id)
+        where s.school_id = subject.school_id and s.id = any(roster_ids)
         order by s.sort_key
     ) item);
 end $$;
 
--- Records the roll and returns its id. An absence that absent_ids omits is withdrawn if the caller
+-- Records the roll and returns it. An absence that absent_ids omits is withdrawn if the caller
 -- may withdraw it, and stays otherwise.
 create function save_roll_call(
     target_subject_id uuid, lesson_date date, target_lesson_no integer, lesson_student_id uuid,
     absent_ids uuid[]
-) returns uuid language plpgsql security definer set search_path = zvono, pg_temp as $$
+) returns counted_roll_calls language plpgsql security definer set search_path = zvono, pg_temp as $$
 declare
     subject constant subjects := (select s from subjects s where id = target_subject_id);
     taker_id constant uuid := require_roll_taker(subject, lesson_date, target_lesson_no, lesson_student_id);
-    is_admin constant boolean := subject.school_id = any(get_admin_school_ids());
     roster_ids constant uuid[] := list_lesson_student_ids(subject, lesson_date, lesson_student_id);
     open_year_id constant uuid := require_roll_date(subject, lesson_date);
     roll_call_id uuid;
@@ -106,14 +116,14 @@ begin
     returning id into roll_call_id;
 
     delete from absences a
-    where (subject_id, date, lesson_no) = (subject.id, lesson_date, target_lesson_no)
+    where (school_id, date, subject_id, lesson_no) = (subject.school_id, lesson_date, subject.id, target_lesson_no)
         and student_id = any(roster_ids) and student_id <> all(absent_ids)
-        and is_withdrawable(a, subject.id, taker_id, is_admin);
+        and is_withdrawable(a, subject.id, taker_id, (select subject.school_id = any(get_admin_school_ids())));
     insert into absences (
         student_id, school_id, year_id, class_id, subject_id, subject_name, date, lesson_no, created_by
     )
     select unnest(absent_ids), subject.school_id, open_year_id, subject.class_id, subject.id, subject.name,
         lesson_date, target_lesson_no, taker_id
     on conflict on constraint absences_lesson_key do nothing;
-    return roll_call_id;
+    return (select r from counted_roll_calls r where id = roll_call_id);
 end $$;

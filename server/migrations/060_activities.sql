@@ -49,8 +49,7 @@ create function get_managed_activity_ids() returns uuid[]
 language plpgsql stable security definer set search_path = zvono, pg_temp as $$
 begin
     return array(
-        select a.id from staff t join activities a on a.school_id = t.school_id
-        where t.profile_id = get_profile_id() and t.retired_at is null
-            and (t.role = 'admin' or a.leader_id = t.id)
+        select a.id from caller_staff t join activities a on a.school_id = t.school_id
+        where t.role = 'admin' or a.leader_id = t.id
     );
 end $$;

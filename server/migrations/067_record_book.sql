@@ -6,32 +6,33 @@ begin
         'className', last_class.name,
         'classTeacherName', (select full_name from staff where id = last_class.class_teacher_id),
         'subjects', (
-            with entries (subject_id, kind, value, created_at) as (
-                select s.id, 'taken', null::smallint, null::timestamptz from subjects s
-                where s.class_id = last_class.id and (s.whole_class or s.id = any(array(
-                    select subject_id from subject_students where student_id = target_student_id
-                )))
+            with entries (subject_id, term1_values, term2_values, period, value, created_at) as materialized (
+                select subject_id,
+                    array_agg(value) filter (where get_term(date, year.term_split) = 1),
+                    array_agg(value) filter (where get_term(date, year.term_split) = 2),
+                    null, null, null
+                from grades where student_id = target_student_id and year_id = year.id group by subject_id
                 union all
-                select subject_id, 'grade_term' || get_term(date, year.term_split), value, created_at
-                from grades where student_id = target_student_id and year_id = year.id
-                union all
-                select subject_id, 'final_' || period, value, created_at
+                select subject_id, null, null, period, value, created_at
                 from final_grades where student_id = target_student_id and year_id = year.id
             ),
-            keyed_subjects as materialized (
-                select id, name, key from subjects
-                where id = any(array(select distinct subject_id from entries))
+            year_subjects as materialized (
+                select id, name, key, class_id = last_class.id and (whole_class or id = any(array(
+                    select subject_id from subject_students where student_id = target_student_id
+                ))) as is_taken
+                from subjects where class_id = any(array(
+                    select class_id from enrolments where student_id = target_student_id and year_id = year.id
+                ))
             )
             select coalesce(json_agg(subject), '[]') from (
-                select coalesce(min(s.name) filter (where kind = 'taken'), min(s.name)) as name,
-                    coalesce(array_agg(value) filter (where kind = 'grade_term1'), '{}') as "term1Values",
-                    coalesce(array_agg(value) filter (where kind = 'grade_term2'), '{}') as "term2Values",
-                    (array_agg(value order by created_at desc) filter (where kind = 'final_term1'))[1]
+                select coalesce(min(s.name) filter (where is_taken), min(s.name)) as name,
+                    concat_arrays(term1_values) as "term1Values", concat_arrays(term2_values) as "term2Values",
+                    (array_agg(value order by created_at desc) filter (where period = 'term1'))[1]
                         as "term1FinalValue",
-                    (array_agg(value order by created_at desc) filter (where kind = 'final_year'))[1]
+                    (array_agg(value order by created_at desc) filter (where period = 'year'))[1]
                         as "finalValue"
-                from entries e join keyed_subjects s on s.id = e.subject_id
-                group by s.key
+                from year_subjects s left join entries e on e.subject_id = s.id
+                group by s.key having bool_or(is_taken or e.subject_id is not null)
             ) subject
         ),
         'absences', (

@@ -1,18 +1,18 @@
-import type {
-    ClassGrades,
-    ClassGradesQuery,
-    FinalGradeBatch,
-    Grade,
-    GradeBatch,
-    GradeBook,
-    GradeBookQuery,
-    GradeFilter,
-    GradeInput,
-    GradePatch,
-    GradeView,
-    List,
-    StudentGrades,
-    StudentGradesQuery,
+import {
+    decodeGradeReply,
+    type ClassGrades,
+    type ClassGradesQuery,
+    type FinalGradeBatch,
+    type Grade,
+    type GradeBatch,
+    type GradeBook,
+    type GradeBookQuery,
+    type GradeFilter,
+    type GradeInput,
+    type GradePatch,
+    type GradeView,
+    type StudentGrades,
+    type StudentGradesQuery,
 } from '@zvono/contract';
 import { sendRequest, type RequestOptions } from './http';
 import { createResourceClient } from './resourceClient';
@@ -21,18 +21,22 @@ export const gradesApi = createResourceClient<Grade, GradeInput, GradeFilter, Gr
     '/grades',
 );
 
-export function fetchStudentGrades(
+export async function fetchStudentGrades(
     params: StudentGradesQuery,
     options: RequestOptions,
 ): Promise<StudentGrades> {
-    return sendRequest({ ...options, url: '/student-grades', params });
+    return decodeGradeReply<StudentGrades>(
+        await sendRequest({ ...options, url: '/student-grades', params }),
+    );
 }
 
-export function fetchGradeBook(
+export async function fetchGradeBook(
     params: GradeBookQuery,
     options: RequestOptions,
 ): Promise<GradeBook> {
-    return sendRequest({ ...options, url: '/grade-book', params });
+    return decodeGradeReply<GradeBook>(
+        await sendRequest({ ...options, url: '/grade-book', params }),
+    );
 }
 
 export function fetchClassGrades(
@@ -42,7 +46,10 @@ export function fetchClassGrades(
     return sendRequest({ ...options, url: '/class-grades', params });
 }
 
-export function createGradeBatch(data: GradeBatch, options: RequestOptions): Promise<List<Grade>> {
+export function createGradeBatch(
+    data: GradeBatch,
+    options: RequestOptions,
+): Promise<{ ids: string[] }> {
     return sendRequest({ ...options, method: 'POST', url: '/grades/batch', data });
 }
 

@@ -1,5 +1,6 @@
+import { decodeGradeReply } from '@zvono/contract';
 import type { Backend } from './database';
-import type { TestSchool } from './school';
+import type { TestSchool, TestUser } from './school';
 
 /** The body of a valid POST /grades for Ana in Mathematics. */
 export function buildGradeBody({ studentId, subjectId, today }: TestSchool, overrides = {}) {
@@ -23,7 +24,12 @@ export function buildFinalGradesBody(school: TestSchool, value: number | null, o
 }
 
 export async function getStudentGrades({ parent, studentId, yearId }: TestSchool, user = parent) {
-    return (await user.get(`/student-grades?studentId=${studentId}&yearId=${yearId}`)).body;
+    const { body } = await user.get(`/student-grades?studentId=${studentId}&yearId=${yearId}`);
+    return decodeGradeReply(body);
+}
+
+export async function getGradeBook(user: TestUser, subjectId: string) {
+    return decodeGradeReply((await user.get(`/grade-book?subjectId=${subjectId}`)).body);
 }
 
 /** Adds a subject of II-3 that the Mathematics teacher teaches. */

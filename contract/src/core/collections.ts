@@ -25,3 +25,14 @@ export function areDistinct(values: readonly unknown[]): boolean {
 export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
     return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }
+
+/** Rows as one array per field, which is shorter as JSON and quicker to write. */
+export type Columns<Row> = { [Field in keyof Row]: Row[Field][] };
+
+export function convertColumnsToRows<Row extends { id: string }>(columns: Columns<Row>): Row[] {
+    return columns.id.map((_id, index) => {
+        const row = {} as Row;
+        for (const field in columns) row[field] = columns[field][index];
+        return row;
+    });
+}

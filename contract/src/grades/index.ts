@@ -2,6 +2,7 @@ export * from './averages';
 export * from './classOverview';
 export * from './labels';
 export * from './refusals';
+export * from './replies';
 export * from './roster';
 export * from './schemas';
 export * from './subjectSummaries';

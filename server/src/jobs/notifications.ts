@@ -12,8 +12,8 @@ type Delivery = Omit<PushMessage, 'title'> & { language: Language };
 const SELECT_DELIVERIES = `
     select n.id as "notificationId", n.category, t.platform, t.token, p.language
     from unnest($1::uuid[], $2::uuid[]) batch (notification_id, session_id)
-    join notifications n on n.id = batch.notification_id and not n.read
     join sessions s on s.id = batch.session_id and s.expires_at > now()
+    join notifications n on n.profile_id = s.profile_id and not n.read and n.id = batch.notification_id
     join push_tokens t on t.session_id = s.id
     join profiles p on p.id = n.profile_id`;
 

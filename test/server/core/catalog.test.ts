@@ -3,7 +3,7 @@ import { assertRowSecurityActive } from '../../../server/src/db/pool';
 import { startTestServer } from '../../support/server';
 
 const CALLER_CHECK =
-    /get_profile_id\(\)(?! is)|get_\w+_ids\(|authenticate_session|require_roll_taker/;
+    /get_profile_id\(\)(?! is)|get_\w+_ids\(|from caller_(staff|students)|authenticate_session|require_roll_taker/;
 
 const { database } = await startTestServer();
 

@@ -8,7 +8,7 @@ const backend = await startTestServer();
 
 const READERS = ['admin', 'classTeacher', 'teacher', 'parent', 'student'];
 const WRITERS = ['admin', 'teacher'];
-const GRADE_ACCESS = { select: READERS, insert: WRITERS, update: WRITERS, delete: WRITERS };
+const GRADE_ACCESS = { select: READERS, update: WRITERS, delete: WRITERS };
 
 describeTableAccess(backend, 'grades', {
     ...GRADE_ACCESS,
@@ -17,6 +17,7 @@ describeTableAccess(backend, 'grades', {
 
 describeTableAccess(backend, 'final_grades', {
     ...GRADE_ACCESS,
+    insert: WRITERS,
     async createRow(school) {
         await school.teacher.put('/final-grades', buildFinalGradesBody(school, 4));
         return { student_id: school.studentId };

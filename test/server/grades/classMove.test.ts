@@ -1,6 +1,12 @@
 import { buildClassOverview, listGradeValues, mergeSubjects } from '@zvono/contract';
 import { beforeEach, expect, test } from 'vitest';
-import { addGrade, addSubject, buildFinalGradesBody, getStudentGrades } from '../../support/grades';
+import {
+    addGrade,
+    addSubject,
+    buildFinalGradesBody,
+    getGradeBook,
+    getStudentGrades,
+} from '../../support/grades';
 import { createSchool, type TestSchool } from '../../support/school';
 import { startTestServer } from '../../support/server';
 
@@ -38,15 +44,15 @@ test('the family sees one subject of each name, and a former subject only if it 
 });
 
 test("the new teacher's grade book includes the earlier grade", async () => {
-    const { body } = await school.otherTeacher.get(`/grade-book?subjectId=${newSubjectId}`);
+    const book = await getGradeBook(school.otherTeacher, newSubjectId);
 
-    expect(listGradeValues(body.grades)).toEqual([5, 4]);
+    expect(listGradeValues(book.grades)).toEqual([5, 4]);
 });
 
 test("the former class's grade book omits the moved student's records", async () => {
-    const { body } = await school.teacher.get(`/grade-book?subjectId=${school.subjectId}`);
+    const book = await getGradeBook(school.teacher, school.subjectId);
 
-    expect(body).toMatchObject({ grades: [], finalGrades: [] });
+    expect(book).toMatchObject({ grades: [], finalGrades: [] });
 });
 
 test("the new class's overview pools both subjects and marks the failing one", async () => {

@@ -93,12 +93,21 @@ describe('one grade', () => {
         expect((await postGrade({ subjectId })).body.code).toBe('student_not_on_roster');
     });
 
-    test("the class teacher cannot grade someone else's subject", async () => {
-        expect((await postGrade({}, school.classTeacher)).status).toBe(403);
+    test.each([
+        ['admin', 201],
+        ['classTeacher', 403],
+        ['parent', 403],
+        ['student', 403],
+        ['otherParent', 403],
+        ['otherTeacher', 404],
+        ['formerTeacher', 404],
+        ['foreignAdmin', 404],
+    ])("a grade from the %s in a teacher's subject gets %i", async (actor, expectedStatus) => {
+        expect((await postGrade({}, school[actor])).status).toBe(expectedStatus);
     });
 
-    test('the subject is hidden from a teacher of another class', async () => {
-        expect((await postGrade({}, school.otherTeacher)).status).toBe(404);
+    test('an unknown subject gets 404', async () => {
+        expect((await postGrade({ subjectId: randomUUID() })).status).toBe(404);
     });
 
     test('a teacher who is also an admin grades their subject as the teacher', async () => {

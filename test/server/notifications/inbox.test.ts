@@ -104,6 +104,14 @@ describe('reading', () => {
         ]);
     });
 
+    test('a read item keeps its position in the list', async () => {
+        const { parent } = school;
+        for (const value of [3, 4, 5]) await postGrade(school, value);
+        const [first, second, third] = await listNotifications(parent);
+        await parent.patch(`/notifications/${second.id}`, { read: true });
+        expect(await listNotifications(parent)).toEqual([first, { ...second, read: true }, third]);
+    });
+
     test('marking all as read changes only the caller’s inbox', async () => {
         await fillInbox(backend, school, 3);
         await school.parent.post('/notifications/read-all');
@@ -207,6 +215,25 @@ describe('memberships', () => {
         await queryRows(revokeAccess, [user.profileId]);
         expect(await listNotifications(user)).toEqual([]);
     });
+
+    test.each(['parent', 'student', 'teacher'])(
+        "a deleted %s's alerts are deleted",
+        async (actor) => {
+            const { profileId } = school[actor];
+            const listRows = () =>
+                queryRows('select from notifications where profile_id = $1', [profileId]);
+            await queryRows(CREATE_ALERT, [
+                school.schoolId,
+                school.studentId,
+                profileId,
+                randomUUID(),
+                '{}',
+            ]);
+            expect(await listRows()).toHaveLength(1);
+            await queryRows('delete from profiles where id = $1', [profileId]);
+            expect(await listRows()).toEqual([]);
+        },
+    );
 });
 
 test('the cleanup job deletes only items older than 180 days', async () => {

@@ -28,7 +28,7 @@ const SELECT_ABSENCES = `
 /** What was recorded in a class, and what its present students brought from another class this year. */
 function buildClassCondition(classIdSql: string): string {
     return `(class_id = ${classIdSql} or (
-        student_id = any(array(select student_id from class_members where class_id = ${classIdSql}))
+        student_id = any(array(select student_id from list_class_transfers(${classIdSql})))
         and year_id = (select year_id from classes where id = ${classIdSql})
     ))`;
 }

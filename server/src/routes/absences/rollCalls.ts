@@ -8,15 +8,19 @@ import type { Router } from 'express';
 import type { ServerContext } from '../../context';
 import { sendJson } from '../../http/response';
 
+const ROLL_CALL_COLUMNS =
+    'id, subject_id as "subjectId", student_id as "studentId", date, lesson_no as "lessonNo"';
+
 const SELECT_ROLL_CALLS = `
-    select id, subject_id as "subjectId", student_id as "studentId", date, lesson_no as "lessonNo", (
-        select count(*)::integer from absences a
-        where (a.subject_id, a.date, a.lesson_no) = (r.subject_id, r.date, r.lesson_no)
-            and coalesce(a.student_id = r.student_id, true)
-        having r.class_id = any((select get_taught_class_ids())::uuid[])
-            or r.school_id = any((select get_admin_school_ids())::uuid[])
-    ) as "absentCount"
-    from roll_calls r`;
+    select ${ROLL_CALL_COLUMNS}, case
+        when class_id = any((select get_taught_class_ids())::uuid[])
+            or school_id = any((select get_admin_school_ids())::uuid[])
+        then absent_count
+    end as "absentCount"
+    from counted_roll_calls where school_id = $1 and date = $2 order by lesson_no`;
+
+const SAVE_ROLL_CALL = `
+    select ${ROLL_CALL_COLUMNS}, absent_count as "absentCount" from save_roll_call($1, $2, $3, $4, $5)`;
 
 const SELECT_ROLL_SHEET = `
     select class_name as "className", subject_name as "subjectName", is_taken as "isTaken", students
@@ -33,8 +37,7 @@ const SELECT_ABSENT_STUDENTS = `
 export function registerRollCallRoutes(router: Router, { db }: ServerContext): void {
     router.get('/roll-calls', async (request, response) => {
         const { schoolId, date } = parseInput(attendanceFilterSchema, request.query);
-        const sql = `${SELECT_ROLL_CALLS} where school_id = $1 and date = $2 order by lesson_no`;
-        sendJson(response, await db.readList(request, sql, [schoolId, date]));
+        sendJson(response, await db.readList(request, SELECT_ROLL_CALLS, [schoolId, date]));
     });
 
     router.get('/roll-sheet', async (request, response) => {
@@ -50,20 +53,14 @@ export function registerRollCallRoutes(router: Router, { db }: ServerContext): v
 
     // Saving a roll replaces it, so a repeated request needs no idempotency key.
     router.post('/roll-calls', async (request, response) => {
-        const input = parseInput(rollCallSchema, request.body);
-        const rollCall = await db.transact(request, async (transaction) => {
-            const { id } = await transaction.queryRow<{ id: string }>(
-                'select save_roll_call($1, $2, $3, $4, $5) as id',
-                [
-                    input.subjectId,
-                    input.date,
-                    input.lessonNo,
-                    input.studentId,
-                    input.absentStudentIds,
-                ],
-            );
-            return transaction.queryRow(`${SELECT_ROLL_CALLS} where id = $1`, [id]);
-        });
+        const { subjectId, date, lessonNo, studentId, absentStudentIds } = parseInput(
+            rollCallSchema,
+            request.body,
+        );
+        const params = [subjectId, date, lessonNo, studentId, absentStudentIds];
+        const rollCall = await db.transact(request, (transaction) =>
+            transaction.queryRow(SAVE_ROLL_CALL, params),
+        );
         response.status(201).json(rollCall);
     });
 

@@ -6,7 +6,7 @@ import { sendJson } from '../../http/response';
 
 const SELECT_CLASS_GRADES = `
     with class as (
-        select c.name, c.year_id, y.term_split from classes c join school_years y on y.id = c.year_id
+        select c.name, y.term_split from classes c join school_years y on y.id = c.year_id
         where c.id = $1 and (
             c.id = any((select get_taught_class_ids())::uuid[])
             or c.school_id = any((select get_admin_school_ids())::uuid[])
@@ -20,14 +20,14 @@ const SELECT_CLASS_GRADES = `
     subject_cells as (
         select g.student_id, g.subject_id, array_agg(g.value) as grade_values
         from grades g
-        where g.student_id = any(array(select id from members))
-            and g.year_id = (select year_id from class)
+        where g.subject_id = any(array(select id from subject_keys))
             and ($2 = 'year' or get_term(g.date, (select term_split from class)) = 1)
         group by 1, 2
     ),
     grade_cells as (
-        select c.student_id, k.key, array_agg(value) as grade_values
-        from subject_cells c join subject_keys k on k.id = c.subject_id, unnest(c.grade_values) value
+        select c.student_id, k.key, concat_arrays(c.grade_values) as grade_values
+        from subject_cells c join subject_keys k on k.id = c.subject_id
+        where c.student_id = any(array(select id from members)) is true
         group by 1, 2
     ),
     final_cells as (

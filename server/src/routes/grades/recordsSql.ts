@@ -1,29 +1,52 @@
+const GRADE_COLUMNS_BY_FIELD = {
+    id: 'id',
+    value: 'value',
+    kind: 'kind',
+    date: 'date',
+    note: 'note',
+    createdBy: 'created_by',
+};
+
 /**
- * The common table expressions grade_rows, final_rows and change_rows. `condition` may use the
- * columns that the three tables share. `extraGradeColumns` are added to grade_rows.
+ * The FROM items grade_columns, final_list and change_list, of one row each. `condition` may use the
+ * columns that the three tables share. `extraColumnsByField` are added to grade_columns.
  */
-export function buildRecordCtes(condition: string, extraGradeColumns: string): string {
+export function buildRecordSources(
+    condition: string,
+    extraColumnsByField: Record<string, string>,
+): string {
+    const gradeArrays = Object.entries({ ...GRADE_COLUMNS_BY_FIELD, ...extraColumnsByField }).map(
+        ([field, column]) => `coalesce(array_agg(${column}), '{}') as "${field}"`,
+    );
     return `
-    grade_rows as (
-        select id, value, kind, date, note, created_by as "createdBy", ${extraGradeColumns}
-        from grades where ${condition} order by date, created_at
-    ),
-    final_rows as (
-        select id, student_id as "studentId", subject_id as "subjectId", period, value
-        from final_grades where ${condition} order by created_at
-    ),
-    change_rows as (
-        select id, grade_id as "gradeId", student_id as "studentId", subject_id as "subjectId",
-            changed_by as "changedBy", changed_at as "changedAt", before, after
-        from grade_changes where ${condition} order by changed_at
-    )`;
+    lateral (
+        select ${gradeArrays.join(', ')}
+        from (select * from grades where ${condition} order by date, created_at) grade
+    ) grade_columns,
+    lateral (
+        select coalesce(json_agg(item), '[]') as items from (
+            select id, student_id as "studentId", subject_id as "subjectId", period, value
+            from final_grades where ${condition} order by created_at
+        ) item
+    ) final_list,
+    lateral (
+        select coalesce(json_agg(item), '[]') as items, array_agg("changedBy") as author_ids from (
+            select id, grade_id as "gradeId", student_id as "studentId", subject_id as "subjectId",
+                changed_by as "changedBy", changed_at as "changedAt", before, after
+            from grade_changes where ${condition} order by changed_at
+        ) item
+    ) change_list`;
 }
 
-/** The fields of GradeRecords, from the expressions of `buildRecordCtes`. */
+/** The fields of GradeRecords, from the items of `buildRecordSources`. */
 export const RECORD_COLUMNS = `
-    (select coalesce(json_agg(grade_rows), '[]') from grade_rows) as grades,
-    (select coalesce(json_agg(final_rows), '[]') from final_rows) as "finalGrades",
-    (select coalesce(json_agg(change_rows), '[]') from change_rows) as changes`;
+    to_json(grade_columns) as grades, final_list.items as "finalGrades", change_list.items as changes`;
 
-export const SELECT_AUTHOR_IDS = `
-    select "createdBy" from grade_rows union select "changedBy" from change_rows`;
+/** The StaffNames of the records' authors and of the staff ids in the array `extraIdsSql`. */
+export function buildStaffNamesSql(extraIdsSql = 'null'): string {
+    return `(
+        select coalesce(json_object_agg(id, full_name), '{}') from staff where id = any(array(
+            select distinct unnest(grade_columns."createdBy" || change_list.author_ids || ${extraIdsSql})
+        ))
+    )`;
+}

@@ -2,32 +2,34 @@ import { gradeViewSchema, parseInput, studentGradesQuerySchema } from '@zvono/co
 import type { Router } from 'express';
 import type { ServerContext } from '../../context';
 import { sendJson } from '../../http/response';
-import { buildRecordCtes, RECORD_COLUMNS, SELECT_AUTHOR_IDS } from './recordsSql';
+import { buildRecordSources, buildStaffNamesSql, RECORD_COLUMNS } from './recordsSql';
 
-const EXTRA_GRADE_COLUMNS = 'subject_id as "subjectId", created_at as "createdAt"';
+const RECORD_SOURCES = buildRecordSources('student_id = $1 and year_id = $2', {
+    subjectId: 'subject_id',
+    createdAt: 'created_at',
+});
 
 const SELECT_STUDENT_GRADES = `
-    with ${buildRecordCtes('student_id = $1 and year_id = $2', EXTRA_GRADE_COLUMNS)},
-    enrolment_rows as (select class_id, year_id, end_reason from enrolments where student_id = $1),
-    subject_rows as (
-        select id, name, key, teacher_id as "teacherId",
-            class_id = any(array(
-                select class_id from enrolment_rows where end_reason is distinct from 'moved'
-            )) and (whole_class or id = any(array(
-                select subject_id from subject_students where student_id = $1
-            ))) as "isTaken"
-        from subjects
-        where class_id = any(array(select class_id from enrolment_rows where year_id = $2))
-    )
-    select ${RECORD_COLUMNS},
-        array(select distinct year_id from enrolment_rows) as "yearIds",
-        (select coalesce(json_agg(subject_rows), '[]') from subject_rows) as subjects,
-        (select coalesce(json_object_agg(id, full_name), '{}') from staff where id = any(array(
-            ${SELECT_AUTHOR_IDS} union select "teacherId" from subject_rows
-        ))) as "staffNames",
+    select ${RECORD_COLUMNS}, enrolled.year_ids as "yearIds", subject_list.items as subjects,
+        ${buildStaffNamesSql('subject_list.teacher_ids')} as "staffNames",
         (select coalesce(json_object_agg(subject_id, seen_until), '{}')
             from grade_views where student_id = $1) as "seenUntil"
-    where exists (select from enrolment_rows where year_id = $2)`;
+    from (
+        select array_agg(distinct year_id) as year_ids,
+            array_agg(class_id) filter (where year_id = $2) as class_ids,
+            array_agg(class_id) filter (where end_reason is distinct from 'moved') as last_class_ids
+        from enrolments where student_id = $1 having bool_or(year_id = $2)
+    ) enrolled,
+    lateral (
+        select coalesce(json_agg(item), '[]') as items, array_agg("teacherId") as teacher_ids from (
+            select id, name, key, teacher_id as "teacherId",
+                class_id = any(enrolled.last_class_ids) and (whole_class or id = any(array(
+                    select subject_id from subject_students where student_id = $1
+                ))) as "isTaken"
+            from subjects where class_id = any(enrolled.class_ids)
+        ) item
+    ) subject_list,
+    ${RECORD_SOURCES}`;
 
 const UPSERT_GRADE_VIEW = `
     insert into grade_views (student_id, subject_id, seen_until) values ($1, $2, least($3, now()))

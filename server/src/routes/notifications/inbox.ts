@@ -42,9 +42,13 @@ export function registerInboxRoutes(router: Router, { db }: ServerContext): void
             'student_id = ?': query.studentId,
             '(created_at, id) < ((?::text[])[1]::timestamptz, (?::text[])[2]::uuid)': query.cursor,
         });
-        // A literal condition, unlike a parameter, matches the partial index.
-        const sql = `${SELECT_NOTIFICATIONS} where ${filter.condition} ${query.unread ? 'and not read' : ''}
-            order by created_at desc, id desc limit ${NOTIFICATION_PAGE_SIZE + 1}`;
+        // The index orders read and unread rows separately, so a page is merged from both.
+        const sql = `
+            select page.* from unnest(array[${query.unread ? 'false' : 'false, true'}]) is_read, lateral (
+                ${SELECT_NOTIFICATIONS} where read = is_read and ${filter.condition}
+                order by created_at desc, id desc limit ${NOTIFICATION_PAGE_SIZE + 1}
+            ) page
+            order by "createdAt" collate "C" desc, id desc limit ${NOTIFICATION_PAGE_SIZE + 1}`;
         const rows: NotificationRow[] = JSON.parse(
             await db.readList(request, sql, filter.params),
         ).items;

@@ -1,12 +1,18 @@
 import { IDS } from '../accounts';
 
-const NO_RECORDS = { grades: [], finalGrades: [], changes: [] };
+const NO_RECORDS = { finalGrades: [], changes: [] };
 const STAFF_NAMES = { [IDS.staff]: 'Jelena Ilić' };
 const SUBJECT = { id: IDS.subject, name: 'Mathematics', teacherId: IDS.staff };
 
-export function buildStudentGrades(records = {}) {
+function convertRowsToColumns(rows) {
+    const fields = new Set(['id', ...rows.flatMap(Object.keys)]);
+    return Object.fromEntries([...fields].map((field) => [field, rows.map((row) => row[field])]));
+}
+
+export function buildStudentGrades({ grades = [], ...records } = {}) {
     return {
         ...NO_RECORDS,
+        grades: convertRowsToColumns(grades),
         yearIds: [IDS.year],
         subjects: [{ ...SUBJECT, key: 'mathematics', isTaken: true }],
         staffNames: STAFF_NAMES,
@@ -15,9 +21,10 @@ export function buildStudentGrades(records = {}) {
     };
 }
 
-export function buildGradeBook(records = {}) {
+export function buildGradeBook({ grades = [], ...records } = {}) {
     return {
         ...NO_RECORDS,
+        grades: convertRowsToColumns(grades),
         subject: {
             ...SUBJECT,
             schoolId: IDS.school,

@@ -1,7 +1,8 @@
 -- A row stores kind and params, not text, so that it is worded in the reader's current language.
 create table notifications (
-    id uuid primary key default generate_ordered_id(),
-    profile_id uuid not null references profiles on delete cascade,
+    id uuid not null default gen_random_uuid(),
+    -- A foreign key would lock every recipient's profile. delete_membership_alerts deletes the rows.
+    profile_id uuid not null,
     -- The guardianship, student or staff row through which the login receives the alert.
     membership_id uuid not null,
     school_id uuid not null,
@@ -12,11 +13,12 @@ create table notifications (
     target_type text not null,
     target_id uuid not null,
     created_at timestamptz not null default now(),
-    read boolean not null default false
+    read boolean not null default false,
+    primary key (target_id, profile_id, id)
 );
-create index on notifications (profile_id, created_at, id, category);
-create index on notifications (profile_id, membership_id) where not read;
-create index on notifications (target_id, profile_id);
+-- One class's grades insert about 80 rows, so this one index serves lists, counts and look-ups by id.
+create index notifications_inbox_idx on notifications (profile_id, read, created_at, id, category)
+    include (membership_id);
 alter table notifications enable row level security;
 grant select, delete, update (read) on notifications to public;
 create policy manage_own on notifications using (profile_id = (select get_profile_id()));
@@ -45,6 +47,12 @@ union all
 select id, profile_id, school_id, null, role from staff
 where profile_id is not null and retired_at is null;
 
+-- The logins that turned a category off, with an index far smaller than the primary key. For security
+-- definer functions only.
+create view muting_profiles with (security_invoker) as
+select id, push_enabled from profiles where push_enabled @@ '$.* == false';
+create index on profiles (id) include (push_enabled) where push_enabled @@ '$.* == false';
+
 -- The only writer of notifications: resolves recipients, applies their category toggles, adds
 -- params.studentName and collapses alerts for one target within 60 seconds. Call it once per
 -- statement from a security definer trigger.
@@ -71,8 +79,8 @@ begin
         from unnest(alerts) a
     ),
     deliveries as (
-        select distinct on (p.id, a.target_id)
-            p.id as profile_id, recipient.membership_id, a.school_id, a.student_id,
+        select distinct on (a.target_id, recipient.profile_id)
+            recipient.profile_id, recipient.membership_id, a.school_id, a.student_id,
             a.category, a.kind, a.target_type, a.target_id, a.params
         from named_alerts a
         cross join lateral (
@@ -87,10 +95,11 @@ begin
                 limit 1
             )
         ) recipient
-        join profiles p on p.id = recipient.profile_id
-        where (p.push_enabled -> a.category)::boolean and p.id is distinct from get_profile_id()
+        where recipient.profile_id is distinct from (select get_profile_id()) and (
+            select (push_enabled -> a.category)::boolean from muting_profiles where id = recipient.profile_id
+        ) is not false
         -- A login gets one alert for a target: as staff if it can, or else for one of its children.
-        order by p.id, a.target_id, a.student_id nulls first
+        order by a.target_id, recipient.profile_id, a.student_id nulls first
     ),
     collapsed as (
         update notifications n

@@ -17,6 +17,16 @@ return nullif(current_setting('zvono.' || set_name, true), '')::uuid[];
 
 revoke execute on function cache_ids, get_cached_ids from public;
 
+-- The caller's active Staff rows. This view and the next are for security definer functions only.
+create view caller_staff with (security_invoker) as
+select id, school_id, role from staff where profile_id = get_profile_id() and retired_at is null;
+
+-- The caller's children and the caller's own student records.
+create view caller_students with (security_invoker) as
+select student_id as id, school_id from guardianships where parent_profile_id = get_profile_id()
+union all
+select id, school_id from students where profile_id = get_profile_id();
+
 create function get_guarded_student_ids() returns uuid[]
 language plpgsql stable security definer set search_path = zvono, pg_temp as $$
 begin
@@ -33,7 +43,6 @@ begin
     );
 end $$;
 
--- The caller's children and the caller's own student records.
 create function get_family_student_ids() returns uuid[]
 language plpgsql stable security definer set search_path = zvono, pg_temp as $$
 declare
@@ -42,11 +51,7 @@ begin
     if cached_ids is not null then
         return cached_ids;
     end if;
-    return cache_ids('family_student_ids', array(
-        select student_id from guardianships where parent_profile_id = get_profile_id()
-        union all
-        select id from students where profile_id = get_profile_id()
-    ));
+    return cache_ids('family_student_ids', array(select id from caller_students));
 end $$;
 
 -- Every class those students are or were enrolled in.
@@ -90,8 +95,7 @@ create function get_caller_staff_id(target_school_id uuid, teacher_ids uuid[] de
 language plpgsql stable security definer set search_path = zvono, pg_temp as $$
 begin
     return (
-        select id from staff
-        where profile_id = get_profile_id() and school_id = target_school_id and retired_at is null
+        select id from caller_staff where school_id = target_school_id
         order by id = any(teacher_ids) is not true, role limit 1
     );
 end $$;
@@ -99,49 +103,33 @@ end $$;
 create function get_staff_ids() returns uuid[]
 language plpgsql stable security definer set search_path = zvono, pg_temp as $$
 begin
-    return array(
-        select id from staff where profile_id = get_profile_id() and retired_at is null
-    );
+    return array(select id from caller_staff);
 end $$;
 
 create function get_staff_school_ids() returns uuid[]
 language plpgsql stable security definer set search_path = zvono, pg_temp as $$
 begin
-    return array(
-        select distinct school_id from staff where profile_id = get_profile_id() and retired_at is null
-    );
+    return array(select distinct school_id from caller_staff);
 end $$;
 
 create function get_admin_school_ids() returns uuid[]
 language plpgsql stable security definer set search_path = zvono, pg_temp as $$
 begin
-    return array(
-        select school_id from staff
-        where profile_id = get_profile_id() and retired_at is null and role = 'admin'
-    );
+    return array(select school_id from caller_staff where role = 'admin');
 end $$;
 
 -- Schools where the caller has any role.
 create function get_member_school_ids() returns uuid[]
 language plpgsql stable security definer set search_path = zvono, pg_temp as $$
 begin
-    return array(
-        select school_id from guardianships where parent_profile_id = get_profile_id()
-        union all
-        select school_id from students where profile_id = get_profile_id()
-        union all
-        select school_id from staff where profile_id = get_profile_id() and retired_at is null
-    );
+    return array(select school_id from caller_students union all select school_id from caller_staff);
 end $$;
 
 -- Classes whose class teacher is the caller.
 create function get_homeroom_class_ids() returns uuid[]
 language plpgsql stable security definer set search_path = zvono, pg_temp as $$
 begin
-    return array(
-        select c.id from staff t join classes c on c.class_teacher_id = t.id
-        where t.profile_id = get_profile_id() and t.retired_at is null
-    );
+    return array(select c.id from caller_staff t join classes c on c.class_teacher_id = t.id);
 end $$;
 
 -- Students who are now in a class whose class teacher is the caller.
@@ -157,10 +145,7 @@ end $$;
 create function get_taught_subject_ids() returns uuid[]
 language plpgsql stable security definer set search_path = zvono, pg_temp as $$
 begin
-    return array(
-        select s.id from staff t join subjects s on s.teacher_id = t.id
-        where t.profile_id = get_profile_id() and t.retired_at is null
-    );
+    return array(select s.id from caller_staff t join subjects s on s.teacher_id = t.id);
 end $$;
 
 -- Classes where the caller teaches a subject or is the class teacher.
@@ -173,11 +158,19 @@ begin
         return cached_ids;
     end if;
     return cache_ids('taught_class_ids', array(
-        select s.class_id from staff t join subjects s on s.teacher_id = t.id
-        where t.profile_id = get_profile_id() and t.retired_at is null
-        union
-        select unnest(get_homeroom_class_ids())
+        select distinct class_id from caller_staff t, lateral (
+            select class_id from subjects where teacher_id = t.id
+            union all
+            select id from classes where class_teacher_id = t.id
+        ) taught
     ));
+end $$;
+
+-- Every subject of those classes, whoever teaches it.
+create function get_taught_class_subject_ids() returns uuid[]
+language plpgsql stable security definer set search_path = zvono, pg_temp as $$
+begin
+    return array(select id from subjects where class_id = any((select get_taught_class_ids())::uuid[]));
 end $$;
 
 -- Open years of the schools where the caller is staff.
@@ -211,94 +204,3 @@ begin
         where class_id = any((select get_taught_class_ids())::uuid[])
     );
 end $$;
-
-alter table schools enable row level security;
-grant select on schools to public;
-create policy select_as_member on schools for select using (
-    id = any((select get_member_school_ids())::uuid[])
-);
-
-alter table staff enable row level security;
-grant select, delete, insert (id, school_id, full_name, role), update (full_name, role, retired_at)
-    on staff to public;
-create policy select_as_member on staff for select using (
-    school_id = any((select get_member_school_ids())::uuid[])
-);
-create policy manage_as_admin on staff
-    using (school_id = any((select get_admin_school_ids())::uuid[]));
-
-alter table school_years enable row level security;
-grant select, delete, insert (school_id, label, start_date, end_date, term_split),
-    update (label, start_date, end_date, term_split, closed_at) on school_years to public;
-create policy select_as_member on school_years for select using (
-    school_id = any((select get_member_school_ids())::uuid[])
-);
-create policy manage_as_admin on school_years
-    using (school_id = any((select get_admin_school_ids())::uuid[]));
-
-alter table classes enable row level security;
-grant select, delete, insert (id, school_id, year_id, name, class_teacher_id),
-    update (name, class_teacher_id) on classes to public;
-create policy select_as_member on classes for select using (
-    id = any((select get_family_class_ids())::uuid[])
-    or id = any((select get_taught_class_ids())::uuid[])
-);
-create policy manage_as_admin on classes
-    using (school_id = any((select get_admin_school_ids())::uuid[]));
-
-alter table subjects enable row level security;
-grant select, delete, insert (id, school_id, class_id, name, teacher_id, whole_class),
-    update (name, teacher_id, whole_class) on subjects to public;
-create policy select_as_member on subjects for select using (
-    class_id = any((select get_family_class_ids())::uuid[])
-    or class_id = any((select get_taught_class_ids())::uuid[])
-);
-create policy manage_as_admin on subjects
-    using (school_id = any((select get_admin_school_ids())::uuid[]));
-
-alter table students enable row level security;
-grant select, delete, insert (id, school_id, full_name, surname, birth_date, student_no, programme),
-    update (full_name, surname, birth_date, student_no, programme) on students to public;
-create policy select_as_member on students for select using (
-    id = any((select get_family_student_ids())::uuid[])
-    or id = any((select get_ever_taught_student_ids())::uuid[])
-);
-create policy manage_as_admin on students
-    using (school_id = any((select get_admin_school_ids())::uuid[]));
-
-alter table enrolments enable row level security;
-grant select, delete, insert (school_id, student_id, class_id, year_id, start_date),
-    update (start_date, end_date, end_reason) on enrolments to public;
-create policy select_as_member on enrolments for select using (
-    student_id = any((select get_family_student_ids())::uuid[])
-    or class_id = any((select get_taught_class_ids())::uuid[])
-);
-create policy manage_as_admin on enrolments
-    using (school_id = any((select get_admin_school_ids())::uuid[]));
-
-alter table subject_students enable row level security;
-grant select, delete, insert (school_id, subject_id, student_id) on subject_students to public;
-create policy select_as_member on subject_students for select using (
-    student_id = any((select get_family_student_ids())::uuid[])
-    or subject_id = any(array(
-        select id from subjects where class_id = any((select get_taught_class_ids())::uuid[])
-    ))
-);
-create policy manage_as_admin on subject_students
-    using (school_id = any((select get_admin_school_ids())::uuid[]));
-
-alter table guardianships enable row level security;
-grant select, delete on guardianships to public;
-create policy select_as_member on guardianships for select using (
-    student_id = any((select get_family_student_ids())::uuid[])
-    or student_id = any((select get_taught_student_ids())::uuid[])
-);
-create policy manage_as_admin on guardianships
-    using (school_id = any((select get_admin_school_ids())::uuid[]));
-
--- Whoever can read a guardianship can read that guardian's name.
-create policy select_guardian on profiles for select using (
-    (select true from guardianships g where g.parent_profile_id = profiles.id limit 1)
-);
-
-grant select on class_members, subject_rosters to public;
