@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { useMembership } from './use-session';
 
 const TICK_INTERVAL_MS = 10_000;
+const MINUTE_MS = 60_000;
 
 function subscribeToClock(onTick: () => void): () => void {
     const timer = setInterval(onTick, TICK_INTERVAL_MS);
@@ -14,12 +15,19 @@ function subscribeToClock(onTick: () => void): () => void {
     };
 }
 
+let lastReading: { key: string; clock: SchoolClock } | undefined;
+
+/** Cached for the minute, since every render of every row reads it and Intl formatting is slow. */
+function readClock(timeZone: string): SchoolClock {
+    const now = Date.now();
+    const key = `${timeZone} ${Math.floor(now / MINUTE_MS)}`;
+    if (lastReading?.key !== key) lastReading = { key, clock: getSchoolClock(timeZone, now) };
+    return lastReading.clock;
+}
+
 function useClockField(field: keyof SchoolClock): string {
     const { timeZone } = useMembership();
-    return useSyncExternalStore(
-        subscribeToClock,
-        () => getSchoolClock(timeZone, Date.now())[field],
-    );
+    return useSyncExternalStore(subscribeToClock, () => readClock(timeZone)[field]);
 }
 
 /** Today at the active school. */

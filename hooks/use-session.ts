@@ -7,9 +7,9 @@ import {
 } from '@zvono/contract';
 import { createContext, use } from 'react';
 
-type SessionValue = { account?: Account | null; membership?: Membership };
+export type SessionValue = { account?: Account | null; membership?: Membership };
 
-/** Provided by the navigator, so that a screen never renders with another role's membership. */
+/** Provided to each screen by its host, so that it never renders with another membership. */
 export const SessionContext = createContext<SessionValue>({});
 
 export function useAccount(): Account {

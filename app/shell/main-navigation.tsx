@@ -10,6 +10,7 @@ import AppText from '@/components/ui/AppText';
 import RoundButton from '@/components/ui/RoundButton';
 import { useUnreadMessageCount } from '@/hooks/use-conversations';
 import { useMembership } from '@/hooks/use-session';
+import { getTabRouteName, type TabDefinition } from '@/src/navigation/audienceNavigation';
 import { openScreen } from '@/src/navigation/navigate';
 import type { ScreenName } from '@/src/navigation/types';
 import { invalidateQueries } from '@/src/state/queryClient';
@@ -21,27 +22,36 @@ function MessagesTabButton(props: ComponentProps<typeof TabButton>): ReactNode {
     return <TabButton {...props} badgeCount={useUnreadMessageCount()} />;
 }
 
+type TabProps = {
+    tab: TabDefinition;
+    selected: boolean;
+    navigation: BottomTabBarProps['navigation'];
+};
+
+function Tab({ tab: { screen, label, icon }, selected, navigation }: TabProps): ReactNode {
+    const { t } = useTranslation();
+    const Button = screen === 'Messages' ? MessagesTabButton : TabButton;
+    return (
+        <Button
+            label={t(label)}
+            icon={icon}
+            selected={selected}
+            onPress={() =>
+                selected ? openScreen(screen) : navigation.navigate(getTabRouteName(screen))
+            }
+        />
+    );
+}
+
 /** The tab bar on a phone and the side rail on a wide screen. */
 export default function MainNavigation({ state, navigation }: BottomTabBarProps): ReactNode {
     const { t } = useTranslation();
     const { role, schoolName } = useMembership();
     const isWide = useIsWide();
 
-    const buttons = listTabs(role).map(({ screen, label, icon }, index) => {
-        const Button = screen === 'Messages' ? MessagesTabButton : TabButton;
-        const isSelected = index === state.index;
-        return (
-            <Button
-                key={screen}
-                label={t(label)}
-                icon={icon}
-                selected={isSelected}
-                onPress={() =>
-                    isSelected ? openScreen(screen) : navigation.navigate(state.routes[index].name)
-                }
-            />
-        );
-    });
+    const buttons = listTabs(role).map((tab, index) => (
+        <Tab key={tab.screen} tab={tab} selected={index === state.index} navigation={navigation} />
+    ));
 
     if (isWide) {
         const footer = (

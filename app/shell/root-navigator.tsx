@@ -5,11 +5,9 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
-import { SessionContext } from '@/hooks/use-session';
 import { getTabRouteName } from '@/src/navigation/audienceNavigation';
 import { flushPendingNavigation, navigationRef } from '@/src/navigation/navigate';
 import type { Audience, ScreenName } from '@/src/navigation/types';
-import { getActiveMembership, useSession } from '@/src/state/session';
 import { useColors, useIsDark, useIsWide } from '@/src/theme';
 import { createNavigationTheme } from '@/src/theme/libraryThemes';
 import { joinDetails } from '@/src/utils/text';
@@ -18,6 +16,8 @@ import ScreenHost from './screen-host';
 import { preloadScreens } from './screen-loader';
 import { createLinking, listScreens, listStackScreens, listTabs } from './screen-registry';
 import SessionEffects from './session-effects';
+import SessionProvider from './session-provider';
+import { useRouteSessionValue, useSessionValue } from './session-value';
 
 // Off by default in a browser, where the controls of inactive tabs would then stay focusable.
 if (Platform.OS === 'web') enableScreens();
@@ -25,9 +25,10 @@ if (Platform.OS === 'web') enableScreens();
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
-type TabStackProps = { audience: Audience; rootScreen: ScreenName; membershipId?: string };
+type TabStackProps = { audience: Audience; rootScreen: ScreenName };
 
-function TabStack({ audience, rootScreen, membershipId }: TabStackProps): ReactNode {
+function TabStack({ audience, rootScreen }: TabStackProps): ReactNode {
+    const membershipId = useRouteSessionValue().membership?.id;
     return (
         <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name={rootScreen} component={ScreenHost} />
@@ -45,8 +46,8 @@ export default function RootNavigator(): ReactNode {
     const { t } = useTranslation();
     const theme = createNavigationTheme(useColors(), useIsDark());
     const isWide = useIsWide();
-    const account = useSession((session) => session.account);
-    const membership = useSession(getActiveMembership);
+    const { account, membership } = useSessionValue();
+    const hasMembership = membership !== undefined;
     const audience: Audience = membership?.role ?? (account ? 'unlinked' : 'guest');
 
     useEffect(() => {
@@ -56,7 +57,7 @@ export default function RootNavigator(): ReactNode {
     useEffect(() => flushPendingNavigation(membership?.id), [membership?.id]);
 
     return (
-        <SessionContext value={{ account, membership }}>
+        <>
             <NavigationContainer
                 key={audience}
                 ref={navigationRef}
@@ -73,22 +74,26 @@ export default function RootNavigator(): ReactNode {
                         headerShown: false,
                         tabBarPosition: isWide ? 'left' : 'bottom',
                     }}
-                    tabBar={(props) => (membership ? <MainNavigation {...props} /> : null)}
+                    tabBar={(props) =>
+                        hasMembership ? (
+                            <SessionProvider>
+                                <MainNavigation {...props} />
+                            </SessionProvider>
+                        ) : null
+                    }
                 >
                     {listTabs(audience).map(({ screen }) => (
                         <Tabs.Screen key={screen} name={getTabRouteName(screen)}>
-                            {() => (
-                                <TabStack
-                                    audience={audience}
-                                    rootScreen={screen}
-                                    membershipId={membership?.id}
-                                />
-                            )}
+                            {() => <TabStack audience={audience} rootScreen={screen} />}
                         </Tabs.Screen>
                     ))}
                 </Tabs.Navigator>
             </NavigationContainer>
-            {account ? <SessionEffects key={account.id} /> : null}
-        </SessionContext>
+            {account ? (
+                <SessionProvider key={account.id}>
+                    <SessionEffects />
+                </SessionProvider>
+            ) : null}
+        </>
     );
 }

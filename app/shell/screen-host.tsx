@@ -1,5 +1,5 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
-import { use, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import CrashBoundary from '@/components/layout/CrashBoundary';
 import { AboveTabBarContext } from '@/components/layout/ScreenLayout';
 import { SessionContext } from '@/hooks/use-session';
@@ -8,6 +8,7 @@ import { reportError } from '@/src/services/crashReports';
 import { useIsWide } from '@/src/theme';
 import { SCREENS } from '../routes';
 import { useScreenModule } from './screen-loader';
+import { useRouteSessionValue } from './session-value';
 
 function ScreenContent({ screen }: { screen: ScreenName }): ReactNode {
     const module = useScreenModule(screen);
@@ -22,7 +23,8 @@ function ScreenEffects({ screen }: { screen: ScreenName }): ReactNode {
 /** Renders the current route's screen. Switching membership remounts it, which resets its state. */
 export default function ScreenHost(): ReactNode {
     const screen = useRoute().name as ScreenName;
-    const { membership } = use(SessionContext);
+    const session = useRouteSessionValue();
+    const { membership } = session;
     const isWide = useIsWide();
     const isFocused = useIsFocused();
     const [mountedMembershipId, setMountedMembershipId] = useState<string | null | undefined>(
@@ -41,7 +43,9 @@ export default function ScreenHost(): ReactNode {
             <CrashBoundary onError={reportError}>
                 {isCurrent ? (
                     <CrashBoundary key={membership?.id} onError={reportError}>
-                        <ScreenContent screen={screen} />
+                        <SessionContext value={session}>
+                            <ScreenContent screen={screen} />
+                        </SessionContext>
                     </CrashBoundary>
                 ) : null}
                 <ScreenEffects screen={screen} />

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { startTransition, useEffect } from 'react';
 
 export function useDocumentTitle(title: string): void {
     const navigation = useNavigation();
-    useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+    // An option re-renders the navigator; as a transition, that does not delay the screen's first frame.
+    useEffect(() => startTransition(() => navigation.setOptions({ title })), [navigation, title]);
 }

@@ -2,20 +2,21 @@ import {
     filterEntriesByDate,
     listEntryKinds,
     type CalendarEntry,
+    type CalendarEntryKind,
     type IsoDate,
 } from '@zvono/contract';
 import { createContext, use, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 import AppText from '@/components/ui/AppText';
 import Touchable from '@/components/ui/Touchable';
-import { useFormat } from '@/src/i18n/useFormat';
-import { radii, TOUCH_TARGET, useColors } from '@/src/theme';
+import { createThemedStyles, radii } from '@/src/theme';
 import EntryDot from './EntryDot';
 
 /** Seven columns share a phone's width, so the grid's text cannot grow further. */
 export const MAX_CALENDAR_FONT_SCALE = 1.3;
+const CIRCLE_SIZE = 36;
+const DOTS_HEIGHT = 10;
 
 export type MonthState = {
     selectedDate: IsoDate;
@@ -25,15 +26,17 @@ export type MonthState = {
     onSelect: (date: IsoDate) => void;
 };
 
+type MonthContextValue = MonthState & {
+    formatDayLabel: (date: IsoDate, kinds: CalendarEntryKind[]) => string;
+};
+
 /** react-native-calendars passes a day component only its own props, so the rest comes by context. */
-export const MonthContext = createContext<MonthState | null>(null);
+export const MonthContext = createContext<MonthContextValue | null>(null);
 
 type Props = { date?: DateData };
 
 export default function CalendarDay({ date }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { formatDate } = useFormat();
-    const colors = useColors();
+    const styles = useStyles();
     const month = use(MonthContext);
     if (!date || !month) return null;
 
@@ -41,52 +44,54 @@ export default function CalendarDay({ date }: Props): ReactNode {
     const isSelected = dateString === month.selectedDate;
     const isToday = dateString === month.today;
     const kinds = listEntryKinds(filterEntriesByDate(month.entries, dateString));
-    const labels = [
-        formatDate(dateString, 'longWithWeekday'),
-        ...(isToday ? [t('common.today')] : []),
-        ...kinds.map((kind) => t(`calendar.kinds.${kind}`)),
-    ];
     return (
         <Touchable
             role="radio"
             aria-checked={isSelected}
-            aria-label={labels.join(', ')}
+            aria-label={month.formatDayLabel(dateString, kinds)}
             onPress={() => month.onSelect(dateString)}
             style={styles.day}
         >
-            <View
-                style={[
-                    styles.number,
-                    { borderColor: isToday ? colors.chartLine : colors.transparent },
-                    isSelected && { backgroundColor: colors.selected },
-                ]}
+            {isToday || isSelected ? (
+                <View
+                    style={[styles.circle, isToday && styles.today, isSelected && styles.selected]}
+                />
+            ) : null}
+            <AppText
+                variant="strong"
+                color={isSelected ? 'onSelected' : 'text'}
+                maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
             >
-                <AppText
-                    variant="strong"
-                    color={isSelected ? 'onSelected' : 'text'}
-                    maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
-                >
-                    {day}
-                </AppText>
-            </View>
-            <View style={styles.dots}>
-                {kinds.map((kind) => (
-                    <EntryDot key={kind} kind={kind} />
-                ))}
-            </View>
+                {day}
+            </AppText>
+            {kinds.length > 0 ? (
+                <View style={styles.dots}>
+                    {kinds.map((kind) => (
+                        <EntryDot key={kind} kind={kind} />
+                    ))}
+                </View>
+            ) : null}
         </Touchable>
     );
 }
 
-const styles = StyleSheet.create({
-    day: { alignSelf: 'stretch', alignItems: 'center', gap: 2, minHeight: TOUCH_TARGET },
-    number: {
-        minWidth: 36,
-        minHeight: 36,
-        borderWidth: 2,
-        borderRadius: radii.pill,
+// The circle and the dots are outside the flow, so that a plain day needs no view for either.
+const useStyles = createThemedStyles((colors) => ({
+    day: {
+        alignSelf: 'stretch',
         alignItems: 'center',
         justifyContent: 'center',
+        height: CIRCLE_SIZE + DOTS_HEIGHT,
+        paddingBottom: DOTS_HEIGHT,
     },
-    dots: { flexDirection: 'row', gap: 3, height: 8 },
-});
+    circle: {
+        position: 'absolute',
+        top: 0,
+        width: CIRCLE_SIZE,
+        height: CIRCLE_SIZE,
+        borderRadius: radii.pill,
+    },
+    today: { borderWidth: 2, borderColor: colors.chartLine },
+    selected: { backgroundColor: colors.selected },
+    dots: { position: 'absolute', top: CIRCLE_SIZE + 2, flexDirection: 'row', gap: 3 },
+}));

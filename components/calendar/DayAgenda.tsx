@@ -13,6 +13,7 @@ import ListCard from '@/components/ui/ListCard';
 import ListRow from '@/components/ui/ListRow';
 import Section from '@/components/ui/Section';
 import { useFormat } from '@/src/i18n/useFormat';
+import { useProgressiveList } from '@/src/utils/useProgressiveList';
 import EntryRow from './EntryRow';
 
 const MAX_LATER_ENTRIES = 5;
@@ -39,6 +40,7 @@ export default function DayAgenda({
     const laterEntries = entries
         .filter(({ startDate }) => startDate > date)
         .slice(0, MAX_LATER_ENTRIES);
+    const shownLaterEntries = useProgressiveList(laterEntries, 1);
 
     function renderEntry(entry: CalendarEntry): ReactNode {
         return (
@@ -69,7 +71,7 @@ export default function DayAgenda({
             </Section>
             {laterEntries.length > 0 ? (
                 <Section title={t('calendar.later')}>
-                    <ListCard>{laterEntries.map(renderEntry)}</ListCard>
+                    <ListCard>{shownLaterEntries.map(renderEntry)}</ListCard>
                 </Section>
             ) : null}
         </>

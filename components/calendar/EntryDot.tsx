@@ -1,7 +1,7 @@
 import type { CalendarEntryKind } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '@/src/theme';
+import { createThemedStyles, mapStyles } from '@/src/theme';
 import { ENTRY_STYLES } from './entryStyles';
 
 const DOT_SIZE = 7;
@@ -11,16 +11,21 @@ type Props = { kind: CalendarEntryKind };
 
 /** Each kind has its own shape, so that colour does not carry the meaning alone. */
 export default function EntryDot({ kind }: Props): ReactNode {
-    const color = useColors().tones[ENTRY_STYLES[kind].tone].text;
-    const paint = OUTLINED_KINDS.includes(kind)
-        ? [styles.outline, { borderColor: color }]
-        : { backgroundColor: color };
+    const fillStyle = useFillStyles()[kind];
+    const outlineStyle = useOutlineStyles()[kind];
+    const paint = OUTLINED_KINDS.includes(kind) ? outlineStyle : fillStyle;
     return <View style={[styles.dot, styles[kind], paint]} />;
 }
 
+const useFillStyles = createThemedStyles(({ tones }) =>
+    mapStyles(ENTRY_STYLES, ({ tone }) => ({ backgroundColor: tones[tone].text })),
+);
+const useOutlineStyles = createThemedStyles(({ tones }) =>
+    mapStyles(ENTRY_STYLES, ({ tone }) => ({ borderWidth: 2, borderColor: tones[tone].text })),
+);
+
 const styles = StyleSheet.create({
     dot: { width: DOT_SIZE, height: DOT_SIZE },
-    outline: { borderWidth: 2 },
     holiday: { borderRadius: 1 },
     makeUpDay: { borderRadius: 1 },
     test: { borderRadius: 1, transform: [{ rotate: '45deg' }, { scale: 0.9 }] },

@@ -5,13 +5,14 @@ import {
     ISO_DATE_FORMAT,
     listEntryKinds,
     WEEKDAYS,
+    type CalendarEntryKind,
+    type IsoDate,
 } from '@zvono/contract';
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
-import Column from '@/components/layout/Column';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
@@ -28,16 +29,16 @@ function WeekdayHeader(): ReactNode {
     return (
         <View aria-hidden style={styles.weekdays}>
             {WEEKDAYS.map((weekday) => (
-                <Column key={weekday} grow>
-                    <AppText
-                        variant="label"
-                        color="accent"
-                        align="center"
-                        maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
-                    >
-                        {formatWeekday(weekday, language, 'weekdayShort')}
-                    </AppText>
-                </Column>
+                <AppText
+                    key={weekday}
+                    variant="label"
+                    color="accent"
+                    align="center"
+                    maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
+                    style={styles.weekday}
+                >
+                    {formatWeekday(weekday, language, 'weekdayShort')}
+                </AppText>
             ))}
         </View>
     );
@@ -68,6 +69,14 @@ export default function MonthCard({
         onSelect(target.isSame(today, 'month') ? today : target.format(ISO_DATE_FORMAT));
     }
 
+    function formatDayLabel(date: IsoDate, dayKinds: CalendarEntryKind[]): string {
+        return [
+            formatDate(date, 'longWithWeekday'),
+            ...(date === today ? [t('common.today')] : []),
+            ...dayKinds.map((kind) => t(`calendar.kinds.${kind}`)),
+        ].join(', ');
+    }
+
     return (
         <Card>
             <DateStepper
@@ -77,7 +86,9 @@ export default function MonthCard({
                 onReset={monthStart.isSame(today, 'month') ? undefined : () => onSelect(today)}
             />
             <View role="radiogroup" aria-label={title} style={styles.grid}>
-                <MonthContext value={{ selectedDate, today, entries: monthEntries, onSelect }}>
+                <MonthContext
+                    value={{ selectedDate, today, entries: monthEntries, onSelect, formatDayLabel }}
+                >
                     {/* Remounted by key, because the library announces a change of month in English. */}
                     <Calendar
                         key={firstDate}
@@ -110,6 +121,7 @@ const styles = StyleSheet.create({
     // The grid takes the card's padding, which keeps each day 44 wide on a 360 wide phone.
     grid: { marginHorizontal: -spacing.sm },
     weekdays: { flexDirection: 'row', paddingBottom: spacing.xxs },
+    weekday: { flex: 1 },
     legend: {
         flexDirection: 'row',
         flexWrap: 'wrap',

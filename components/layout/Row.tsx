@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { spacing, type SpacingName } from '@/src/theme';
+import type { SpacingName } from '@/src/theme';
+import { gapStyles } from './gapStyles';
 
 type Props = ViewProps & {
     gap?: SpacingName;
@@ -17,7 +18,7 @@ export default function Row({ gap = 'xs', wrap, spread, fill, style, ...props }:
             {...props}
             style={[
                 styles.row,
-                { gap: spacing[gap] },
+                gapStyles[gap],
                 wrap && styles.wrap,
                 spread && styles.spread,
                 fill && styles.fill,

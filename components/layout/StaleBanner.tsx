@@ -10,13 +10,9 @@ import { useIsOffline } from '@/src/utils/useIsOffline';
 
 type Props = { query: QueryState<unknown> };
 
-/** Says when the data on screen was fetched, if it could not be refreshed. */
-export default function StaleBanner({ query }: Props): ReactNode {
+function LastUpdatedBanner({ query, isOffline }: Props & { isOffline: boolean }): ReactNode {
     const { t } = useTranslation();
     const { formatDate } = useFormat();
-    const isOffline = useIsOffline();
-    if (query.data === undefined || (!isOffline && !query.error)) return null;
-
     const updatedAt = dayjs(query.dataUpdatedAt);
     const clockTime = updatedAt.format('HH:mm');
     const time = updatedAt.isSame(dayjs(), 'day')
@@ -31,4 +27,11 @@ export default function StaleBanner({ query }: Props): ReactNode {
             )}
         />
     );
+}
+
+/** Says when the data on screen was fetched, if it could not be refreshed. */
+export default function StaleBanner({ query }: Props): ReactNode {
+    const isOffline = useIsOffline();
+    if (query.data === undefined || (!isOffline && !query.error)) return null;
+    return <LastUpdatedBanner query={query} isOffline={isOffline} />;
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import CountBadge from '@/components/ui/CountBadge';
 import Icon from '@/components/ui/Icon';
 import Touchable from '@/components/ui/Touchable';
+import { useFormat } from '@/src/i18n/useFormat';
 import { radii, spacing, useColors, useIsWide, type IconName } from '@/src/theme';
 
 type Props = {
@@ -22,15 +22,14 @@ export default function TabButton({
     badgeCount = 0,
     onPress,
 }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { formatUnreadLabel } = useFormat();
     const colors = useColors();
     const isWide = useIsWide();
     const highlight = { backgroundColor: selected ? colors.gold : colors.transparent };
     const tabProps = {
         role: 'tab',
         'aria-selected': selected,
-        'aria-label':
-            badgeCount > 0 ? t('common.unreadCount', { label, total: badgeCount }) : label,
+        'aria-label': formatUnreadLabel(label, badgeCount),
         onPress,
     } as const;
 

@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { radii, spacing, useColors } from '@/src/theme';
+import { createThemedStyles, radii, spacing } from '@/src/theme';
 import MeasuredContent from './MeasuredContent';
 import RefreshArea from './RefreshArea';
 
@@ -27,8 +27,7 @@ export default function VirtualList<Item extends { id: string }>({
     empty,
     onEndReached,
 }: Props<Item>): ReactNode {
-    const colors = useColors();
-    const cardColors = { backgroundColor: colors.card, borderColor: colors.border };
+    const styles = useStyles();
     return (
         <MeasuredContent>
             <FlashList
@@ -40,7 +39,7 @@ export default function VirtualList<Item extends { id: string }>({
                     <View
                         style={[
                             styles.row,
-                            cardColors,
+
                             index === 0 && styles.first,
                             index === items.length - 1 && styles.last,
                         ]}
@@ -63,8 +62,14 @@ export default function VirtualList<Item extends { id: string }>({
     );
 }
 
-const styles = StyleSheet.create({
-    row: { paddingHorizontal: spacing.md, borderLeftWidth: 1, borderRightWidth: 1 },
+const useStyles = createThemedStyles((colors) => ({
+    row: {
+        paddingHorizontal: spacing.md,
+        borderLeftWidth: 1,
+        borderRightWidth: 1,
+        borderColor: colors.border,
+        backgroundColor: colors.card,
+    },
     first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
     last: {
         borderBottomWidth: 1,
@@ -73,4 +78,4 @@ const styles = StyleSheet.create({
     },
     header: { gap: spacing.sm, paddingBottom: spacing.sm },
     footer: { paddingVertical: spacing.sm },
-});
+}));

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Column from '@/components/layout/Column';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import CountBadge from '@/components/ui/CountBadge';
 import Touchable from '@/components/ui/Touchable';
+import { useFormat } from '@/src/i18n/useFormat';
 import { spacing } from '@/src/theme';
 
 type Props = {
@@ -29,12 +29,12 @@ export default function ConversationRow({
     unreadCount = 0,
     onPress,
 }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { formatUnreadLabel } = useFormat();
     const isUnread = unreadCount > 0;
     const label = [title, caption, subject, preview, time].join(', ');
     return (
         <Touchable
-            aria-label={isUnread ? t('common.unreadCount', { label, total: unreadCount }) : label}
+            aria-label={formatUnreadLabel(label, unreadCount)}
             onPress={onPress}
             style={styles.row}
         >

@@ -4,7 +4,7 @@ import {
     MAX_FONT_SCALE,
     scaleTextStyle,
     typography,
-    useColors,
+    useTextColorStyle,
     type ColorName,
     type TextVariant,
     type Tone,
@@ -28,19 +28,13 @@ export default function AppText({
     style,
     ...props
 }: Props): ReactNode {
-    const colors = useColors();
-    const textColor = tone ? colors.tones[tone].text : colors[color];
+    const colorStyle = useTextColorStyle(color, tone);
     return (
         <Text
             maxFontSizeMultiplier={maxFontSizeMultiplier}
             {...props}
             style={scaleTextStyle(
-                [
-                    variantStyles[variant],
-                    styles.text,
-                    { color: textColor, textAlign: align },
-                    style,
-                ],
+                [variantStyles[variant], styles.text, colorStyle, align && styles[align], style],
                 maxFontSizeMultiplier,
             )}
         />
@@ -52,4 +46,6 @@ const variantStyles = StyleSheet.create(typography);
 
 const styles = StyleSheet.create({
     text: { flexShrink: 1, minWidth: 0 },
+    center: { textAlign: 'center' },
+    right: { textAlign: 'right' },
 });

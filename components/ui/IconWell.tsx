@@ -1,8 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, useColors, type IconName, type Tone } from '@/src/theme';
+import {
+    radii,
+    typography,
+    useFontScale,
+    useToneBackgroundStyle,
+    type IconName,
+    type Tone,
+} from '@/src/theme';
 import AppText from './AppText';
 import Icon from './Icon';
+
+const SMALL_SIZE = 26;
+const SMALL_RADIUS = 8;
 
 type Props = {
     icon?: IconName;
@@ -12,14 +22,40 @@ type Props = {
     small?: boolean;
 };
 
-export default function IconWell({ icon, text, tone = 'gold', small }: Props): ReactNode {
-    const backgroundColor = useColors().tones[tone].background;
+/** The padding that makes one line of text SMALL_SIZE high. */
+function getSmallTextPadding(fontScale: number): number {
+    return Math.max(0, SMALL_SIZE - typography.captionStrong.lineHeight * fontScale) / 2;
+}
+
+/** A single node, because a list of grades has hundreds of them. */
+function SmallTextWell({ text, tone }: { text: Props['text']; tone: Tone }): ReactNode {
+    const backgroundStyle = useToneBackgroundStyle(tone);
+    const fontScale = useFontScale();
     return (
-        <View style={[styles.well, small && styles.small, { backgroundColor }]}>
+        <AppText
+            variant="captionStrong"
+            tone={tone}
+            align="center"
+            style={[
+                styles.smallText,
+                backgroundStyle,
+                fontScale !== 1 && { paddingVertical: getSmallTextPadding(fontScale) },
+            ]}
+        >
+            {text}
+        </AppText>
+    );
+}
+
+export default function IconWell({ icon, text, tone = 'gold', small }: Props): ReactNode {
+    const backgroundStyle = useToneBackgroundStyle(tone);
+    if (small && !icon) return <SmallTextWell text={text} tone={tone} />;
+    return (
+        <View style={[styles.well, small && styles.small, backgroundStyle]}>
             {icon ? (
-                <Icon name={icon} tone={tone} size={small ? 15 : 20} />
+                <Icon name={icon} tone={tone} size={small ? 15 : undefined} />
             ) : (
-                <AppText variant={small ? 'captionStrong' : 'heading'} tone={tone}>
+                <AppText variant="heading" tone={tone}>
                     {text}
                 </AppText>
             )}
@@ -36,5 +72,12 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
     },
-    small: { minWidth: 26, minHeight: 26, borderRadius: 8 },
+    small: { minWidth: SMALL_SIZE, minHeight: SMALL_SIZE, borderRadius: SMALL_RADIUS },
+    smallText: {
+        flexShrink: 0,
+        minWidth: SMALL_SIZE,
+        paddingHorizontal: 4,
+        paddingVertical: getSmallTextPadding(1),
+        borderRadius: SMALL_RADIUS,
+    },
 });

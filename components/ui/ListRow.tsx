@@ -30,33 +30,48 @@ export default function ListRow({
     onPress,
 }: Props): ReactNode {
     const fontScale = useFontScale();
+    const texts = (
+        <View
+            style={
+                trailing ? [styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }] : styles.texts
+            }
+        >
+            <AppText variant="strong">{title}</AppText>
+            {subtitle ? (
+                <AppText variant="caption" color="muted">
+                    {subtitle}
+                </AppText>
+            ) : null}
+            {children}
+        </View>
+    );
+    // A screen has many rows, so the views around `trailing` and `action` exist only with them.
     const content = (
         <>
             {leading}
-            <View style={styles.body}>
-                <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-                    <AppText variant="strong">{title}</AppText>
-                    {subtitle ? (
-                        <AppText variant="caption" color="muted">
-                            {subtitle}
-                        </AppText>
-                    ) : null}
-                    {children}
+            {trailing ? (
+                <View style={styles.body}>
+                    {texts}
+                    {trailing}
                 </View>
-                {trailing}
-            </View>
+            ) : (
+                texts
+            )}
             {onPress && !trailing && !action ? <Icon name="chevron-right" /> : null}
         </>
     );
+    const mainStyle = [styles.main, action ? styles.besideAction : null];
+    const main = onPress ? (
+        <Touchable onPress={onPress} style={mainStyle}>
+            {content}
+        </Touchable>
+    ) : (
+        <View style={mainStyle}>{content}</View>
+    );
+    if (!action) return main;
     return (
         <View style={styles.row}>
-            {onPress ? (
-                <Touchable onPress={onPress} style={styles.content}>
-                    {content}
-                </Touchable>
-            ) : (
-                <View style={styles.content}>{content}</View>
-            )}
+            {main}
             {action}
         </View>
     );
@@ -64,14 +79,14 @@ export default function ListRow({
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
-    content: {
-        flex: 1,
+    main: {
         flexDirection: 'row',
         alignItems: 'center',
         gap: spacing.sm,
         minHeight: 56,
         paddingVertical: 11,
     },
+    besideAction: { flex: 1 },
     // With large text the trailing element wraps below the texts instead of squeezing them.
     body: {
         flex: 1,
@@ -81,5 +96,5 @@ const styles = StyleSheet.create({
         columnGap: spacing.xs,
         rowGap: spacing.xxs,
     },
-    texts: { flexGrow: 1, flexShrink: 1, gap: 1 },
+    texts: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 1 },
 });

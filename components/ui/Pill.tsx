@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, useColors, type IconName, type Tone } from '@/src/theme';
+import { radii, spacing, useToneBackgroundStyle, type IconName, type Tone } from '@/src/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 
 type Props = { label: string; tone?: Tone; icon?: IconName };
 
 export default function Pill({ label, tone = 'gold', icon }: Props): ReactNode {
-    const backgroundColor = useColors().tones[tone].background;
+    const backgroundStyle = useToneBackgroundStyle(tone);
     return (
-        <View style={[styles.pill, { backgroundColor }]}>
+        <View style={[styles.pill, backgroundStyle]}>
             {icon ? <Icon name={icon} size={14} tone={tone} /> : null}
             <AppText variant="small" tone={tone} maxFontSizeMultiplier={1.5}>
                 {label}

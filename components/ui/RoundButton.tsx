@@ -1,8 +1,15 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { radii, TOUCH_TARGET, useColors, type IconName } from '@/src/theme';
+import { useFormat } from '@/src/i18n/useFormat';
+import {
+    createThemedStyles,
+    mapStyles,
+    radii,
+    TOUCH_TARGET,
+    useColors,
+    type IconName,
+} from '@/src/theme';
 import { showError } from '@/src/utils/toast';
 import { useAsyncAction } from '@/src/utils/useAsyncAction';
 import CountBadge from './CountBadge';
@@ -34,34 +41,34 @@ export default function RoundButton({
     badgeCount = 0,
     disabled,
 }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { formatUnreadLabel } = useFormat();
     const colors = useColors();
     const { run, isPending } = useAsyncAction(onPress, showError);
-    const colorNames = VARIANTS[variant];
+    const variantStyle = useVariantStyles()[variant];
+    const iconColor = VARIANTS[variant].icon;
     return (
         <Touchable
-            aria-label={
-                badgeCount > 0 ? t('common.unreadCount', { label, total: badgeCount }) : label
-            }
+            aria-label={formatUnreadLabel(label, badgeCount)}
             onPress={run}
             disabled={disabled}
-            style={[
-                styles.button,
-                {
-                    backgroundColor: colors[colorNames.background],
-                    borderColor: colors[colorNames.border],
-                },
-            ]}
+            style={[styles.button, variantStyle]}
         >
             {isPending ? (
-                <ActivityIndicator aria-hidden size={18} color={colors[colorNames.icon]} />
+                <ActivityIndicator aria-hidden size={18} color={colors[iconColor]} />
             ) : (
-                <Icon name={icon} size={22} color={colorNames.icon} />
+                <Icon name={icon} size={22} color={iconColor} />
             )}
             <CountBadge count={badgeCount} style={styles.badge} />
         </Touchable>
     );
 }
+
+const useVariantStyles = createThemedStyles((colors) =>
+    mapStyles(VARIANTS, ({ background, border }) => ({
+        backgroundColor: colors[background],
+        borderColor: colors[border],
+    })),
+);
 
 const styles = StyleSheet.create({
     button: {

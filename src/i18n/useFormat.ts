@@ -6,18 +6,20 @@ import {
     type IsoDate,
     type Language,
 } from '@zvono/contract';
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
+import { getLanguage, i18n } from '.';
 
 type Formatters = {
     language: Language;
     formatDate: (date: IsoDate, style?: DateStyle) => string;
     /** "Today", "Yesterday", "Tomorrow", or the date with a capital first letter. */
     formatDay: (date: IsoDate, today: IsoDate, style?: DateStyle) => string;
+    /** The accessible name of a control that shows an unread count. */
+    formatUnreadLabel: (label: string, unreadCount: number) => string;
 };
 
-export function useFormat(): Formatters {
-    const { t, i18n } = useTranslation();
-    const language = i18n.language as Language;
+function createFormatters(language: Language): Formatters {
+    const t = i18n.getFixedT(language);
     return {
         language,
         formatDate: (date, style) => formatDate(date, language, style),
@@ -28,5 +30,17 @@ export function useFormat(): Formatters {
             if (dayOffset === 1) return t('common.tomorrow');
             return capitalizeText(formatDate(date, language, style));
         },
+        formatUnreadLabel: (label, total) =>
+            total > 0 ? t('common.unreadCount', { label, total }) : label,
     };
+}
+
+function subscribeToLanguage(onChange: () => void): () => void {
+    i18n.on('languageChanged', onChange);
+    return () => i18n.off('languageChanged', onChange);
+}
+
+/** Avoids useTranslation, which copies the i18next instance for every component that calls it. */
+export function useFormat(): Formatters {
+    return createFormatters(useSyncExternalStore(subscribeToLanguage, getLanguage));
 }

@@ -12,9 +12,10 @@ import { useNews } from '@/hooks/use-news';
 import { useNotifications } from '@/hooks/use-notifications';
 import { useReadingList } from '@/hooks/use-reading';
 import { useRecordBook } from '@/hooks/use-record-book';
-import { SessionContext, useAccount, useActiveStudent } from '@/hooks/use-session';
+import { SessionContext, useActiveStudent } from '@/hooks/use-session';
 import { useStudentTests } from '@/hooks/use-tests';
 import { useStudentTimetable } from '@/hooks/use-timetable';
+import { useSession } from '@/src/state/session';
 
 function StudentQueries(): null {
     useStudentGrades();
@@ -36,10 +37,10 @@ function StudentQueries(): null {
 
 /** Keeps the data of every family screen stored and current, for each of the login's students. */
 export default function FamilyPrefetch(): ReactNode {
-    const account = useAccount();
+    const account = useSession((session) => session.account);
     // False in the first render, so that Home is drawn and sends its own requests first.
     const isHomeDrawn = useDeferredValue(true, false);
-    if (!isHomeDrawn) return null;
+    if (!account || !isHomeDrawn) return null;
     return account.memberships.filter(isFamilyMembership).map((membership) => (
         <SessionContext key={membership.id} value={{ account, membership }}>
             <StudentQueries />

@@ -10,6 +10,7 @@ import EmptyState from '@/components/ui/EmptyState';
 import ListCard from '@/components/ui/ListCard';
 import { useReadingList, useSetReadingMark } from '@/hooks/use-reading';
 import { useActiveStudent } from '@/hooks/use-session';
+import { useProgressiveList } from '@/src/utils/useProgressiveList';
 import Page from '../../shell/page';
 
 function ReadingItems({ items }: { items: StudentReadingItem[] }): ReactNode {
@@ -18,6 +19,7 @@ function ReadingItems({ items }: { items: StudentReadingItem[] }): ReactNode {
     const setReadingMark = useSetReadingMark();
     const progress = getReadingProgress(items);
     const unreadMandatoryCount = items.filter((item) => item.mandatory && !item.read).length;
+    const shownSubjects = useProgressiveList([...groupBy(items, (item) => item.subjectName)], 2);
     return (
         <>
             <ReadingProgressCard
@@ -30,7 +32,7 @@ function ReadingItems({ items }: { items: StudentReadingItem[] }): ReactNode {
                 }
                 progress={progress}
             />
-            {[...groupBy(items, (item) => item.subjectName)].map(([subjectName, subjectItems]) => (
+            {shownSubjects.map(([subjectName, subjectItems]) => (
                 <ListCard key={subjectName}>
                     <ReadingSubjectHeader
                         subjectName={subjectName}

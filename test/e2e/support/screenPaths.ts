@@ -25,7 +25,7 @@ async function loadScreenTable(): Promise<Record<string, ScreenDefinition>> {
     return runInNewContext(`${outputFiles[0].text}; routes.SCREENS`);
 }
 
-function fillPathParams(path: string, params) {
+function fillPathParams(path: string, params: Record<string, string>) {
     return path.replace(/:(\w+)\??/g, (_match, name) => {
         if (!params[name]) throw new Error(`params has no value for "${name}" of ${path}.`);
         return params[name];
