@@ -26,6 +26,7 @@ export default function BellSchedulesScreen(): ReactNode {
                 <Button
                     icon="plus"
                     label={t('timetableSetup.bells.add')}
+                    disabled={!query.data}
                     onPress={() => setForm({})}
                 />
             }
