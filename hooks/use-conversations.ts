@@ -42,8 +42,8 @@ export function useConversations(): PagedQueryState<Conversation> {
     return flattenPages(usePagedQuery(conversationsQuery, useMailboxFilter()));
 }
 
-export function useUnreadMessageCount(): number {
-    return usePagedQuery(conversationsQuery, useMailboxFilter()).data?.pages[0].unreadCount ?? 0;
+export function useUnreadMessageCount(): number | undefined {
+    return usePagedQuery(conversationsQuery, useMailboxFilter()).data?.pages[0].unreadCount;
 }
 
 /** Comes from the cached list when it is there. Otherwise it is fetched, if `enabled`. */

@@ -9,7 +9,8 @@ const SINGLE_LINE_FONT_SCALE = 1.6;
 
 type Props = {
     label: string;
-    value: string | number;
+    /** Undefined shows a dash. */
+    value: string | number | undefined;
     tone?: Tone;
     onPress?: () => void;
     /** Set it, to true or false, when the tile is a filter. */
@@ -17,7 +18,13 @@ type Props = {
 };
 
 /** Goes in a `<Row wrap fill>`. */
-export default function StatTile({ label, value, tone, onPress, selected }: Props): ReactNode {
+export default function StatTile({
+    label,
+    value = '–',
+    tone,
+    onPress,
+    selected,
+}: Props): ReactNode {
     const fontScale = useFontScale();
     const filterProps =
         selected === undefined ? {} : ({ role: 'checkbox', 'aria-checked': selected } as const);

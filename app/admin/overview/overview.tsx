@@ -21,8 +21,6 @@ import {
 } from './overview-sections';
 import SetupChecklist from './setup-checklist';
 
-const UNKNOWN_VALUE = '–';
-
 export default function OverviewScreen(): ReactNode {
     const { t } = useTranslation();
     const attendance = useSchoolAttendance(useToday());
@@ -45,24 +43,24 @@ export default function OverviewScreen(): ReactNode {
             <StatPair>
                 <StatTile
                     label={t('setup.overview.familiesJoined')}
-                    value={query.data ? `${joinedCount}/${studentCount}` : UNKNOWN_VALUE}
+                    value={studentCount > 0 ? `${joinedCount}/${studentCount}` : undefined}
                     onPress={() => openScreen('ClassInvites')}
                 />
                 <StatTile
                     label={t('setup.overview.absentToday')}
-                    value={attendance.data?.absentStudents.length ?? UNKNOWN_VALUE}
+                    value={attendance.data?.absentStudents.length}
                     onPress={() => openScreen('ClassAbsences')}
                 />
             </StatPair>
             <StatPair>
                 <StatTile
                     label={t('setup.overview.rollsNotTaken')}
-                    value={missingRollCount ?? UNKNOWN_VALUE}
+                    value={missingRollCount}
                     tone={missingRollCount ? 'caution' : undefined}
                 />
                 <StatTile
                     label={t('setup.overview.unassignedSubjects')}
-                    value={query.data ? unassignedCount : UNKNOWN_VALUE}
+                    value={query.data ? unassignedCount : undefined}
                     tone={unassignedCount > 0 ? 'danger' : undefined}
                     onPress={() => openScreen('Classes')}
                 />

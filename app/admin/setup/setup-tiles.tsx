@@ -20,11 +20,14 @@ export function YearsTile(): ReactNode {
 export function ClassesTile(): ReactNode {
     const { t } = useTranslation();
     const classes = useCurrentClasses().data;
+    const subtitle = classes?.length
+        ? t('setup.classes.count', { count: classes.length })
+        : t('common.noClasses');
     return (
         <MenuTile
             icon="human-male-board"
             title={t('setup.classes.title')}
-            subtitle={classes && t('setup.classes.count', { count: classes.length })}
+            subtitle={classes && subtitle}
             onPress={() => openScreen('Classes')}
         />
     );

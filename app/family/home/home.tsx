@@ -47,7 +47,7 @@ function UnexcusedTile(): ReactNode {
     return (
         <StatTile
             label={t('absences.totals.unexcused')}
-            value={count ?? '–'}
+            value={count}
             tone={count ? 'danger' : undefined}
             onPress={() => openScreen('Absences', count ? { status: 'unexcused' } : undefined)}
         />

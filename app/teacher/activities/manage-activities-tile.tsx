@@ -10,15 +10,18 @@ export default function ManageActivitiesTile(): ReactNode {
     const { data } = useSchoolActivities();
     const activities = (data ?? []).filter(({ archived }) => !archived);
     const requestCount = sumBy(activities, (activity) => activity.requestCount ?? 0);
-    const subtitle =
-        requestCount > 0
-            ? t('activities.requestCount', { count: requestCount })
-            : t('activities.activityCount', { count: activities.length });
+
+    function getSubtitle(): string {
+        if (activities.length === 0) return t('activities.empty');
+        if (requestCount > 0) return t('activities.requestCount', { count: requestCount });
+        return t('activities.activityCount', { count: activities.length });
+    }
+
     return (
         <MenuTile
             icon="drama-masks"
             title={t('activities.title')}
-            subtitle={data && subtitle}
+            subtitle={data && getSubtitle()}
             onPress={() => openScreen('ManageActivities')}
         />
     );

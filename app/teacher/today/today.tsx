@@ -18,8 +18,6 @@ import HeroPage from '../../shell/hero-page';
 import DayLessons from './day-lessons';
 import OwnClasses from './own-classes';
 
-const NO_VALUE = '–';
-
 export default function TodayScreen(): ReactNode {
     const { t } = useTranslation();
     const { staffId } = useActiveStaff();
@@ -45,7 +43,7 @@ export default function TodayScreen(): ReactNode {
         <>
             <StatTile
                 label={t('today.rollsTaken')}
-                value={counts?.lessons ? `${counts.rolls}/${counts.lessons}` : NO_VALUE}
+                value={counts?.lessons ? `${counts.rolls}/${counts.lessons}` : undefined}
                 onPress={() => openScreen('ClassBook')}
             />
             {pendingCounts.length > 0 ? (
@@ -58,7 +56,7 @@ export default function TodayScreen(): ReactNode {
             ) : (
                 <StatTile
                     label={t('today.lessons')}
-                    value={counts?.lessons ?? NO_VALUE}
+                    value={counts?.lessons}
                     onPress={() => openScreen('TeacherTimetable', { date: today })}
                 />
             )}
