@@ -26,7 +26,12 @@ export default function MembershipPill(): ReactNode {
     const content = (
         <>
             <Avatar name={membership.fullName} size={34} variant="gold" />
-            <AppText variant="strong" color="heroText" maxFontSizeMultiplier={1.3}>
+            <AppText
+                variant="strong"
+                color="heroText"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.3}
+            >
                 {label}
             </AppText>
         </>

@@ -26,6 +26,7 @@ export default function ScreenHeader({ title, eyebrow, left, right, wide }: Prop
                         <AppText
                             variant="label"
                             color="washAccent"
+                            numberOfLines={2}
                             align="center"
                             maxFontSizeMultiplier={1.3}
                         >

@@ -11,6 +11,8 @@ import SheetLayer from './SheetLayer';
 
 const ENTRY_OFFSET = 40;
 const ENTRY_DURATION_MS = 160;
+// The header does not scroll, so it grows only enough to stay larger than body text at 200%.
+const MAX_HEADER_FONT_SCALE = 1.5;
 
 export type SheetProps = {
     title: string;
@@ -60,7 +62,12 @@ function SheetContent({ title, eyebrow, onClose, children, footer }: SheetProps)
                 <View style={styles.header}>
                     <View style={styles.titles}>
                         {eyebrow ? (
-                            <AppText variant="label" color="accent" maxFontSizeMultiplier={1.3}>
+                            <AppText
+                                variant="label"
+                                color="accent"
+                                numberOfLines={2}
+                                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                            >
                                 {eyebrow}
                             </AppText>
                         ) : null}
@@ -68,7 +75,8 @@ function SheetContent({ title, eyebrow, onClose, children, footer }: SheetProps)
                             variant="title"
                             role="heading"
                             aria-level={2}
-                            maxFontSizeMultiplier={1.3}
+                            numberOfLines={4}
+                            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
                         >
                             {title}
                         </AppText>

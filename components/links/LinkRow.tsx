@@ -69,5 +69,5 @@ export default function LinkRow({ link, onOpen, onToggleFavourite, onShare }: Pr
 }
 
 const styles = StyleSheet.create({
-    texts: { flex: 1, gap: 2, paddingVertical: spacing.sm },
+    texts: { flex: 1, gap: 2, paddingVertical: spacing.sm, paddingRight: spacing.xxs },
 });

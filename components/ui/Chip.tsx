@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
         minHeight: TOUCH_TARGET,
         minWidth: TOUCH_TARGET,
         maxWidth: '100%',
-        paddingHorizontal: spacing.md,
+        paddingHorizontal: spacing.sm,
         borderRadius: radii.card,
     },
     label: { fontSize: 14 },

@@ -6,6 +6,7 @@ import {
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import ChipGroup from '@/components/forms/ChipGroup';
 import SelectChip from '@/components/forms/SelectChip';
 import QueryView from '@/components/layout/QueryView';
@@ -88,7 +89,12 @@ export default function InboxList(): ReactNode {
                     <AppText variant="strong">
                         {t('common.newCount', { total: unreadCount })}
                     </AppText>
-                    <Button variant="text" label={t('common.markAllRead')} onPress={markAllRead} />
+                    <Button
+                        variant="text"
+                        label={t('common.markAllRead')}
+                        onPress={markAllRead}
+                        style={styles.markAllButton}
+                    />
                 </Row>
             ) : null}
         </>
@@ -122,3 +128,7 @@ export default function InboxList(): ReactNode {
         />
     );
 }
+
+const styles = StyleSheet.create({
+    markAllButton: { paddingHorizontal: 0 },
+});
