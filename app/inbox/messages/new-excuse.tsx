@@ -1,4 +1,4 @@
-import { dateSchema, LESSON_NUMBERS, type Contact } from '@zvono/contract';
+import { dateSchema, LESSON_NUMBERS, skipFreeWeekend, type Contact } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +19,7 @@ import { useContacts } from '@/hooks/use-conversations';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useYears } from '@/hooks/use-school';
 import { useActiveStudent } from '@/hooks/use-session';
+import { useStudentTimetable } from '@/hooks/use-timetable';
 import { useFormat } from '@/src/i18n/useFormat';
 import { useScreenParams } from '@/src/navigation/navigate';
 import Page from '../../shell/page';
@@ -43,9 +44,11 @@ function NewExcuseForm({ classTeacher }: { classTeacher: Contact }): ReactNode {
     const { yearId } = useActiveStudent();
     const year = useYears().data?.find(({ id }) => id === yearId);
     const linkedDate = dateSchema.safeParse(params.date).data;
+    const timetable = useStudentTimetable().data;
+    const initialDate = linkedDate ?? (timetable ? skipFreeWeekend(timetable, today) : today);
     const form = useSchemaForm(createExcuseFormSchema(year), {
-        fromDate: linkedDate ?? today,
-        toDate: linkedDate ?? today,
+        fromDate: initialDate,
+        toDate: initialDate,
         lessonNos: parseLessonNos(params.lessonNos),
         body: '',
     });
