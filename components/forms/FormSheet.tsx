@@ -20,6 +20,7 @@ type Props<Values extends FieldValues, Output> = Omit<SheetProps, 'footer'> & {
     successMessage?: string;
     /** Adds a Delete button that asks first. */
     onDelete?: () => Promise<unknown>;
+    deleteLabel?: string;
     deleteMessage?: string;
 };
 
@@ -29,6 +30,7 @@ export default function FormSheet<Values extends FieldValues, Output>({
     submitLabel,
     successMessage,
     onDelete,
+    deleteLabel,
     deleteMessage,
     onClose,
     children,
@@ -77,7 +79,7 @@ export default function FormSheet<Values extends FieldValues, Output>({
                 <ConfirmButton
                     compact
                     icon="trash-can-outline"
-                    label={t('common.delete')}
+                    label={deleteLabel ?? t('common.delete')}
                     title={t('common.deleteTitle')}
                     message={deleteMessage ?? t('common.deleteMessage')}
                     onConfirm={deleteRecord}

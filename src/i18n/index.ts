@@ -44,6 +44,9 @@ void i18n.use(initReactI18next).init({
     interpolation: { escapeValue: false },
 });
 
+// Serbian does not capitalise a weekday or a grade's name after a colon.
+i18n.services.formatter?.add('lowercase', (value: string) => value.toLowerCase());
+
 export function applyLanguage(language: Language): void {
     if (!i18n.hasResourceBundle(language, 'translation')) {
         i18n.addResourceBundle(language, 'translation', buildTexts(language));

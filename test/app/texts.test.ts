@@ -1,3 +1,4 @@
+import { applyLanguage, i18n } from '@/src/i18n';
 import * as texts from '@/src/i18n/texts';
 
 function flattenTexts(tree, prefix) {
@@ -15,14 +16,14 @@ function listTexts(source) {
 }
 
 function listPlaceholders(text) {
-    return text.match(/\{\{\w+\}\}/g) ?? [];
+    return text.match(/(?<=\{\{)\w+/g) ?? [];
 }
 
 test('Serbian texts use only placeholders that the English text has', () => {
     const english = new Map(listTexts('en'));
     const mismatches = listTexts('sr').filter(([key, text]) => {
         const available = [
-            '{{count}}',
+            'count',
             ...listPlaceholders(english.get(key.replace(/_few$/, '_other'))),
         ];
         return listPlaceholders(text).some((placeholder) => !available.includes(placeholder));
@@ -32,4 +33,10 @@ test('Serbian texts use only placeholders that the English text has', () => {
 
 test('no Serbian word mixes Cyrillic and Latin letters', () => {
     expect(listTexts('sr').filter(([, text]) => /[Ѐ-џ][a-z]|[a-z][Ѐ-џ]/i.test(text))).toEqual([]);
+});
+
+test('Serbian does not capitalise a day after a colon', () => {
+    applyLanguage('sr-Latn');
+
+    expect(i18n.t('tests.nextOn', { day: 'Sutra' })).toBe('Slijedi: sutra');
 });

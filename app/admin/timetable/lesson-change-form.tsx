@@ -88,6 +88,7 @@ export default function LessonChangeForm({ timetable, lesson, onClose }: Props):
             submitLabel={clashes.length > 0 ? t('timetableSetup.saveAnyway') : undefined}
             onSubmit={saveChange}
             onDelete={deleteRow}
+            deleteLabel={t('timetableSetup.changes.delete')}
             deleteMessage={t('timetableSetup.changes.deleteMessage')}
             onClose={onClose}
         >

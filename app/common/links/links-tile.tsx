@@ -8,7 +8,7 @@ export default function LinksTile(): ReactNode {
     const { t } = useTranslation();
     const links = useLinks().data;
     const subtitle = links?.length
-        ? t('links.tileCount', { total: links.length })
+        ? t('links.linkCount', { count: links.length })
         : t('links.empty');
     return (
         <MenuTile

@@ -133,7 +133,7 @@ export default defineTexts(
         emptyCatalogueHint: 'Секције ће се појавити овдје када их школа дода.',
         unavailable: 'Ова секција више није доступна',
         nextMeeting: 'Сљедећи термин',
-        nextMeetingAt: 'Сљедећи: {{day}}, {{time}}',
+        nextMeetingAt: 'Сљедећи: {{day, lowercase}}, {{time}}',
         meetings: 'Термини',
         noMeetings: 'Термини још нису одређени',
         leader: 'Руководилац',

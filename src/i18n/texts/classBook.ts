@@ -156,9 +156,9 @@ export default defineTexts(
         overview: {
             download: 'Сачувај као табелу',
             failing: 'Недовољан',
-            failingCount_one: '{{count}} ученик са недовољном оцјеном',
-            failingCount_few: '{{count}} ученика са недовољном оцјеном',
-            failingCount_other: '{{count}} ученика са недовољном оцјеном',
+            failingCount_one: '{{count}} са недовољном',
+            failingCount_few: '{{count}} са недовољном',
+            failingCount_other: '{{count}} са недовољном',
             noneFailing: 'Нема недовољних',
         },
         exports: {

@@ -96,7 +96,7 @@ export default defineTexts(
         close: 'Затвори',
         date: 'Датум',
         chooseDate: 'Изаберите дан',
-        recentDays: 'Посљедњи дани',
+        recentDays: 'Претходни дани',
         delete: 'Обриши',
         deleted: 'Обрисано',
         done: 'Готово',

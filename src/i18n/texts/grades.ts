@@ -13,7 +13,7 @@ export default defineTexts(
         count_one: '{{count}} grade',
         count_other: '{{count}} grades',
         empty: 'No grades yet',
-        emptyHint: 'A grade shows here as soon as a teacher enters it.',
+        emptyHint: 'Grades appear here as teachers enter them.',
         trend: '{{change}} since {{month}}',
         trendUnchanged: 'Unchanged since {{month}}',
         otherYears: 'Earlier school years',

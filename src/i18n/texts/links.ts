@@ -3,7 +3,6 @@ import { defineTexts } from '../defineTexts';
 export default defineTexts(
     {
         title: 'Links',
-        tileCount: '{{total}} from the school',
         linkCount_one: '{{count}} link',
         linkCount_other: '{{count}} links',
         empty: 'No links yet',
@@ -51,7 +50,6 @@ export default defineTexts(
     },
     {
         title: 'Корисни линкови',
-        tileCount: 'Из школе: {{total}}',
         linkCount_one: '{{count}} линк',
         linkCount_few: '{{count}} линка',
         linkCount_other: '{{count}} линкова',

@@ -39,7 +39,7 @@ export default defineTexts(
         schoolYears: 'Школске године',
         inProgress: 'У току',
         noSuccess: 'Нису закључене све оцјене',
-        conduct: 'Владање: {{behaviour}}',
+        conduct: 'Владање: {{behaviour, lowercase}}',
         restricted: 'Није вам доступно',
         restrictedHint: 'Ову годину могу отворити породица и администратор школе.',
         savePdf: 'Сачувај као PDF',

@@ -71,7 +71,7 @@ export default defineTexts(
             left_after_year: 'Исписује се',
             undecided: 'Без одлуке',
         },
-        destinations: { promoted: 'У {{name}}', repeated: 'Понавља {{name}}' },
+        destinations: { promoted: 'Прелази у {{name}}', repeated: 'Понавља {{name}}' },
         undecidedHint: 'Одлучите касније, на примјер послије поправног испита',
         failingGrade: 'Има закључену јединицу',
         becomes: 'Постаје {{name}}',

@@ -50,7 +50,7 @@ export default defineTexts(
         title: 'Провјере',
         nextTests: 'Сљедеће провјере',
         nextTest: 'Сљедећа провјера',
-        nextOn: 'Слиједи: {{day}}',
+        nextOn: 'Слиједи: {{day, lowercase}}',
         upcoming: 'Предстојеће',
         past: 'Одржане',
         inDays_one: 'За {{count}} дан',

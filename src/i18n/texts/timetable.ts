@@ -94,7 +94,7 @@ export default defineTexts(
             noTimetable: 'Још нема распореда',
             noTimetableHint: 'Часови ће се појавити чим их школа унесе.',
             noLessons: 'Нема часова',
-            noLessonsHint: 'Овај дан је слободан по распореду.',
+            noLessonsHint: 'Слободан дан по распореду.',
         },
     },
 );

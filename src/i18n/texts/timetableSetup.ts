@@ -74,6 +74,7 @@ export default defineTexts(
             busy: 'Teaches {{className}} at this time',
             note: 'Note',
             alertHint: 'The lesson’s families and teachers get an alert and see this note.',
+            delete: 'Delete this change',
             deleteMessage: 'The lesson will take place as in the weekly timetable.',
         },
         days: {
@@ -135,7 +136,7 @@ export default defineTexts(
             add: 'Додај распоред звоњења',
             new: 'Нови распоред звоњења',
             edit: 'Измијени распоред звоњења',
-            default: 'Подразумијевани',
+            default: 'Основни',
             morning: 'Прва смјена',
             afternoon: 'Друга смјена',
             earlier: '{{minutes}} мин раније',
@@ -164,6 +165,7 @@ export default defineTexts(
             note: 'Напомена',
             alertHint:
                 'Ученици, родитељи и наставници овог часа добијају обавјештење и виде напомену.',
+            delete: 'Обриши измјену',
             deleteMessage: 'Час ће се одржати по седмичном распореду.',
         },
         days: {
