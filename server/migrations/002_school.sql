@@ -195,7 +195,7 @@ create table subject_students (
     school_id uuid not null,
     subject_id uuid not null,
     student_id uuid not null,
-    primary key (subject_id, student_id),
+    primary key (subject_id, student_id) include (school_id),
     foreign key (school_id, subject_id) references subjects (school_id, id) on delete cascade,
     foreign key (school_id, student_id) references students (school_id, id) on delete cascade
 );
@@ -206,11 +206,12 @@ create trigger copy_school_id before insert on subject_students
 
 -- The students in a class now or, for a finished year, at its end.
 create view class_members with (security_invoker) as
-select school_id, year_id, class_id, student_id from enrolments
+select school_id, year_id, class_id, student_id, end_date from enrolments
 where end_reason is null or end_reason not in ('moved', 'left');
 
 create view subject_rosters with (security_invoker) as
-select m.school_id, m.year_id, m.class_id, s.id as subject_id, m.student_id
+select m.school_id, m.year_id, m.class_id, s.id as subject_id, m.student_id, m.end_date,
+    s.name as subject_name, s.teacher_id, s.whole_class
 from subjects s join class_members m on m.class_id = s.class_id
 where s.whole_class or exists (
     select from subject_students r where r.subject_id = s.id and r.student_id = m.student_id
@@ -226,4 +227,4 @@ create table guardianships (
     foreign key (school_id, student_id) references students (school_id, id)
 );
 create index on guardianships (student_id) include (parent_profile_id, id);
-create index on guardianships (school_id) include (parent_profile_id);
+create index on guardianships (school_id) include (parent_profile_id, student_id);

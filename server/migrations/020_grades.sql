@@ -44,6 +44,8 @@ create table final_grades (
 create index on final_grades (subject_id);
 create index on final_grades (class_id);
 create index on final_grades (school_id, created_by);
+-- The students who fail a year.
+create index on final_grades (year_id) where period = 'year' and value = 1;
 
 -- Requests insert through add_grades only.
 alter table grades enable row level security;

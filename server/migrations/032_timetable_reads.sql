@@ -25,12 +25,16 @@ begin
     end;
     result."teacherId" := target_teacher_id;
     result.slots := (select coalesce(json_agg(item), '[]') from (
-        with class_subjects as materialized (
+        with slots as materialized (
+            -- IS TRUE makes this a hashed filter instead of one index look-up per slot.
+            select * from timetable_slots where class_id = any(class_ids) and id in (select unnest(slot_ids)) is true
+        ),
+        slot_subjects as materialized (
             -- As joins, the subqueries are planned as scans of every school's rows.
             select id, name, whole_class, teacher_id,
                 (select name from classes where id = class_id) as class_name,
                 (select full_name from staff where id = teacher_id) as teacher_name
-            from subjects where class_id = any(class_ids)
+            from subjects where class_id = any(class_ids) and id in (select subject_id from slots) is true
         )
         select s.id, s.class_id as "classId", s.weekday, subjects.class_name as "className",
             s.lesson_no as "lessonNo", to_char(s.start_time, 'HH24:MI') as start,
@@ -39,10 +43,7 @@ begin
             subjects.whole_class as "wholeClass", subjects.teacher_id as "teacherId",
             subjects.teacher_name as "teacherName", s.student_id as "studentId",
             (select full_name from students where id = s.student_id) as "studentName"
-        from timetable_slots s
-        join class_subjects subjects on subjects.id = s.subject_id
-        -- IS TRUE makes this a hashed filter instead of one index look-up per slot.
-        where s.class_id = any(class_ids) and s.id in (select unnest(slot_ids)) is true
+        from slots s join slot_subjects subjects on subjects.id = s.subject_id
         order by s.weekday, s.lesson_no, "className", subjects.name, s.start_time
     ) item);
     result."bellSchedules" := (select coalesce(json_agg(item), '[]') from (

@@ -25,7 +25,7 @@ create table absences (
 create index absences_student_idx on absences (student_id, year_id, date desc, lesson_no)
     include (id, school_id, class_id, subject_id, decided_by, status, subject_name);
 create index on absences (class_id, status);
-create index on absences (school_id, date, subject_id);
+create index on absences (school_id, date, subject_id, lesson_no) include (student_id, class_id, year_id);
 create index on absences (subject_id);
 create index on absences (created_by);
 create index on absences (decided_by) where decided_by is not null;

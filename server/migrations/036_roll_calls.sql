@@ -10,7 +10,7 @@ create table roll_calls (
     lesson_no integer not null check (lesson_no between 1 and 9),
     created_by uuid not null,
     created_at timestamptz not null default now(),
-    unique nulls not distinct (subject_id, date, lesson_no, student_id),
+    unique nulls not distinct (subject_id, date, lesson_no, student_id) include (id),
     foreign key (school_id, subject_id) references subjects (school_id, id),
     foreign key (school_id, class_id) references classes (school_id, id),
     foreign key (school_id, student_id) references students (school_id, id),
@@ -25,9 +25,13 @@ create function get_substituted_roll_call_ids() returns uuid[]
 language plpgsql stable security definer set search_path = zvono, pg_temp as $$
 begin
     return array(
-        select r.id from substituted_lessons l join roll_calls r using (subject_id, date, lesson_no)
-        where l.substitute_id = any((select get_staff_ids())::uuid[])
-            and coalesce(l.student_id = r.student_id, true)
+        -- As a join, it is planned as a scan of each subject's whole year.
+        select unnest(array(
+            select r.id from roll_calls r
+            where (r.subject_id, r.date, r.lesson_no) = (l.subject_id, l.date, l.lesson_no)
+                and coalesce(l.student_id = r.student_id, true)
+        ))
+        from substituted_lessons l where l.substitute_id = any((select get_staff_ids())::uuid[])
     );
 end $$;
 

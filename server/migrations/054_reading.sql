@@ -47,7 +47,7 @@ create table reading_marks (
     foreign key (school_id, student_id) references students (school_id, id) on delete cascade
 );
 create index on reading_marks (class_id);
-create index on reading_marks (item_id);
+create index on reading_marks (item_id) include (id, school_id, class_id, student_id, read);
 create index on reading_marks (school_id);
 
 alter table reading_marks enable row level security;

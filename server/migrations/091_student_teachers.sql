@@ -5,11 +5,7 @@ select e.student_id, c.class_teacher_id as staff_id, null::text collate serbian 
 from enrolments e join classes c on c.id = e.class_id
 where e.end_date is null
 union all
-select e.student_id, s.teacher_id, s.name
-from enrolments e
-join subject_rosters r on r.class_id = e.class_id and r.student_id = e.student_id
-join subjects s on s.id = r.subject_id
-where e.end_date is null
+select student_id, teacher_id, subject_name from subject_rosters where end_date is null
 union all
 select m.student_id, a.leader_id, a.name
 from activity_members m join activities a on a.id = m.activity_id

@@ -24,24 +24,22 @@ const SELECT_CLASSES = `
 const CLASSES: RowResource = { table: 'classes', selectById: `${SELECT_CLASSES} where c.id = $1` };
 
 const SELECT_CLASS_SUMMARIES = `
-    select class.*, members.*,
-        (select count(*) from subjects where class_id = class.id) as "subjectCount",
-        (select count(*) from timetable_slots where class_id = class.id) as "lessonCount",
-        array(
-            select name from subjects where class_id = class.id and teacher_id is null order by name
-        ) as "unassignedSubjectNames"
+    select class.*, members.*, class_subjects.*,
+        (select count(*) from timetable_slots where class_id = class.id) as "lessonCount"
     from (${SELECT_CLASSES}) class
     cross join lateral (
-        select count(*) as "studentCount", count(guardian.found) as "joinedFamilyCount",
-            count(coalesce(guardian.found, invite.found)) as "invitedFamilyCount"
-        from class_members m
-        left join lateral (
-            select true as found from guardianships where student_id = m.student_id limit 1
-        ) guardian on true
-        left join lateral (
-            select true as found from invite_codes where student_id = m.student_id and role = 'parent' limit 1
-        ) invite on true
-        where m.class_id = class.id
+        select count(*) as "subjectCount",
+            coalesce(array_agg(name order by name) filter (where teacher_id is null), '{}') as "unassignedSubjectNames"
+        from subjects where class_id = class.id
+    ) class_subjects
+    cross join lateral (
+        select count(*) as "studentCount", count(*) filter (where has_guardian) as "joinedFamilyCount",
+            count(*) filter (where has_guardian or has_invite) as "invitedFamilyCount"
+        from (
+            select student_id in (select student_id from guardianships where school_id = $1) as has_guardian,
+                student_id in (select student_id from invite_codes where school_id = $1 and role = 'parent') as has_invite
+            from class_members where class_id = class.id
+        ) member
     ) members
     where class."schoolId" = $1 and $1 = any((select get_admin_school_ids())::uuid[])
     order by class.name`;

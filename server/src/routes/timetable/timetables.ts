@@ -10,10 +10,8 @@ export const SELECT_BY_FILTER: Record<keyof TimetableFilter, string> = {
     yearId: `
         select *, (select coalesce(json_agg(member), '[]') from (
             select r.subject_id as "subjectId", r.student_id as "studentId", s.full_name as "studentName"
-            from subject_rosters r
-            join subjects on subjects.id = r.subject_id and not subjects.whole_class
-            join students s on s.id = r.student_id
-            where r.class_id = any(array(select id from classes where year_id = $1))
+            from subject_rosters r join students s on s.id = r.student_id
+            where not r.whole_class and r.class_id = any(array(select id from classes where year_id = $1))
             order by s.sort_key
         ) member) as "groupMembers"
         from get_school_timetable($1)`,
