@@ -7,14 +7,23 @@ export type Language = (typeof LANGUAGES)[number];
 export type LocalizedText = { en: string; sr: string };
 export type TextParams = Record<string, string | number | null>;
 
+const latinTemplates = new WeakMap<LocalizedText, string>();
+
+function getTemplate(text: LocalizedText, language: Language): string {
+    if (language === 'en') return text.en;
+    if (language === 'sr-Cyrl') return text.sr;
+    const template = latinTemplates.get(text) ?? convertToLatin(text.sr);
+    latinTemplates.set(text, template);
+    return template;
+}
+
 /** Selects the text for `language` and fills its `{{name}}` placeholders, which stay as typed. */
 export function localizeText(
     text: LocalizedText,
     language: Language,
     params: TextParams = {},
 ): string {
-    const source = language === 'en' ? text.en : text.sr;
-    const template = language === 'sr-Latn' ? convertToLatin(source) : source;
+    const template = getTemplate(text, language);
     return template.replace(/\{\{(\w+)\}\}/g, (_match, name: string) => String(params[name] ?? ''));
 }
 
