@@ -1,3 +1,7 @@
+-- 32 random bytes. A browser encrypts the unsent messages of an ended session with them.
+alter table profiles add outbox_key bytea not null
+    default uuid_send(gen_random_uuid()) || uuid_send(gen_random_uuid());
+
 -- The caller's Account. Security definer because requests cannot select profiles.email.
 create function get_account() returns json
 language plpgsql stable security definer set search_path = zvono, pg_temp as $$
@@ -31,7 +35,7 @@ begin
         select json_build_object(
             'id', id, 'fullName', full_name, 'email', email,
             'emailConfirmed', email_confirmed_at is not null, 'language', language,
-            'pushEnabled', push_enabled, 'memberships', memberships
+            'pushEnabled', push_enabled, 'outboxKey', encode(outbox_key, 'base64'), 'memberships', memberships
         )
         from profiles where id = caller_id
     );

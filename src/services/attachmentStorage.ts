@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import type { AttachmentStorage } from './attachmentStorageTypes';
+import { hasSuspendedOutbox } from './suspendedOutboxStorage';
 
 // Pickers write to the cache directory, which the system purges. Keys are relative to this
 // directory because its absolute path changes with each iOS app update.
@@ -27,9 +28,9 @@ export const attachmentStorage: AttachmentStorage = {
         const file = new File(getDirectory(), storageKey);
         if (file.exists) file.delete();
     },
-    async clear() {
+    async deleteTemporaryFiles() {
         const directory = getDirectory();
-        if (directory.exists) directory.delete();
+        if (directory.exists && !(await hasSuspendedOutbox())) directory.delete();
         await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
     },
 };

@@ -2,56 +2,32 @@ import { randomUUID } from 'expo-crypto';
 import { Refusal } from '@zvono/contract';
 import { accountStorage } from './accountStorage';
 import type { AttachmentStorage } from './attachmentStorageTypes';
+import { decryptBytes, encryptBytes, generateBase64Key } from './webEncryption';
 
-// Files are too large for sessionStorage, and Cache Storage outlives the tab. So they are encrypted
-// with a key kept in accountStorage, which is cleared when a tab that is not kept signed in closes.
-const CONFIG_KEY = 'attachmentStorage';
-const TAB_CACHE_PREFIX = 'zvono.tab-attachments';
-const PERSISTENT_CACHE_NAME = 'zvono.attachments';
-const MAX_TAB_CACHE_AGE_MS = 30 * 24 * 3_600_000;
-const CIPHER = 'AES-GCM';
-const SECRET_BYTES = 32;
+// Files are too large for sessionStorage, and Cache Storage outlives the tab. So each is encrypted,
+// and its encryption key is part of the storage key, which only the queued message holds.
+const CACHE_NAME = 'zvono.attachments';
+const TAB_FILE_LIFETIME_MS = 30 * 24 * 3_600_000;
 
-type StorageConfig = { cacheName: string; secret: number[] };
+type FileReference = { path: string; encryptionKey: string };
 
 const objectUrls = new Map<string, string>();
 
-async function readConfig(): Promise<StorageConfig | null> {
-    return JSON.parse((await accountStorage.getItem(CONFIG_KEY)) ?? 'null');
+function parseStorageKey(storageKey: string): FileReference {
+    return JSON.parse(storageKey);
 }
 
-async function deleteExpiredTabCaches(): Promise<void> {
-    for (const cacheName of await caches.keys()) {
-        const [prefix, createdAt] = cacheName.split(':');
-        const isExpired = Date.now() - Number(createdAt) > MAX_TAB_CACHE_AGE_MS;
-        if (prefix === TAB_CACHE_PREFIX && isExpired) await caches.delete(cacheName);
+/** A tab that is not kept signed in cannot delete its files when it closes, so they expire. */
+function buildExpiryHeaders(): HeadersInit {
+    if (accountStorage.isPersistent()) return {};
+    return { Expires: new Date(Date.now() + TAB_FILE_LIFETIME_MS).toUTCString() };
+}
+
+async function deleteExpiredFiles(cache: Cache): Promise<void> {
+    for (const request of await cache.keys()) {
+        const expiresAt = (await cache.match(request))?.headers.get('Expires');
+        if (expiresAt && Date.parse(expiresAt) < Date.now()) await cache.delete(request);
     }
-}
-
-async function createConfig(): Promise<StorageConfig> {
-    const config = {
-        cacheName: accountStorage.isPersistent()
-            ? PERSISTENT_CACHE_NAME
-            : `${TAB_CACHE_PREFIX}:${Date.now()}`,
-        secret: [...crypto.getRandomValues(new Uint8Array(SECRET_BYTES))],
-    };
-    await accountStorage.setItem(CONFIG_KEY, JSON.stringify(config));
-    await deleteExpiredTabCaches();
-    return config;
-}
-
-async function openStorage(): Promise<{ cache: Cache; key: CryptoKey }> {
-    const { cacheName, secret } = (await readConfig()) ?? (await createConfig());
-    const key = await crypto.subtle.importKey('raw', new Uint8Array(secret), CIPHER, false, [
-        'encrypt',
-        'decrypt',
-    ]);
-    return { cache: await caches.open(cacheName), key };
-}
-
-/** A storage key is random and encrypts one file, so it also serves as the initialisation vector. */
-function getCipherParams(storageKey: string): AesGcmParams {
-    return { name: CIPHER, iv: new TextEncoder().encode(storageKey) };
 }
 
 function revokeObjectUrl(storageKey: string): void {
@@ -61,21 +37,22 @@ function revokeObjectUrl(storageKey: string): void {
 }
 
 async function decryptFile(storageKey: string): Promise<Blob> {
-    const { cache, key } = await openStorage();
-    const response = await cache.match(`/${storageKey}`);
+    const { path, encryptionKey } = parseStorageKey(storageKey);
+    const response = await caches.match(path, { cacheName: CACHE_NAME });
     if (!response) throw new Refusal('attachment_missing');
-    const encrypted = await response.arrayBuffer();
-    return new Blob([await crypto.subtle.decrypt(getCipherParams(storageKey), key, encrypted)]);
+    const encrypted = new Uint8Array(await response.arrayBuffer());
+    return new Blob([await decryptBytes(encryptionKey, encrypted)]);
 }
 
 export const attachmentStorage: AttachmentStorage = {
     async storeFile(uri) {
-        const storageKey = randomUUID();
-        const { cache, key } = await openStorage();
+        const file: FileReference = { path: `/${randomUUID()}`, encryptionKey: generateBase64Key() };
         const content = await (await fetch(uri)).arrayBuffer();
-        const encrypted = await crypto.subtle.encrypt(getCipherParams(storageKey), key, content);
-        await cache.put(`/${storageKey}`, new Response(encrypted));
-        return storageKey;
+        const encrypted = await encryptBytes(file.encryptionKey, content);
+        const cache = await caches.open(CACHE_NAME);
+        await deleteExpiredFiles(cache);
+        await cache.put(file.path, new Response(encrypted, { headers: buildExpiryHeaders() }));
+        return JSON.stringify(file);
     },
     async getFileUri(storageKey) {
         if (!objectUrls.has(storageKey)) {
@@ -87,12 +64,10 @@ export const attachmentStorage: AttachmentStorage = {
     },
     async deleteFile(storageKey) {
         revokeObjectUrl(storageKey);
-        const { cache } = await openStorage();
-        await cache.delete(`/${storageKey}`);
+        const cache = await caches.open(CACHE_NAME);
+        await cache.delete(parseStorageKey(storageKey).path);
     },
-    async clear() {
+    async deleteTemporaryFiles() {
         for (const storageKey of [...objectUrls.keys()]) revokeObjectUrl(storageKey);
-        const config = await readConfig();
-        if (config) await caches.delete(config.cacheName);
     },
 };

@@ -5,6 +5,6 @@ export type AttachmentStorage = {
     /** Rejects with the attachment_missing refusal when the file does not exist. */
     getFileUri: (storageKey: string) => Promise<string>;
     deleteFile: (storageKey: string) => Promise<void>;
-    /** Deletes the stored files and any cached photos. */
-    clear: () => Promise<void>;
+    /** Deletes cached photos and orphaned copies. The files of a suspended outbox stay. */
+    deleteTemporaryFiles: () => Promise<void>;
 };

@@ -2,10 +2,12 @@ import type { Account, Membership, SignInResult } from '@zvono/contract';
 import { create } from 'zustand';
 import { deleteSession } from '@/src/services/accountApi';
 import { accountStorage } from '@/src/services/accountStorage';
+import { attachmentStorage } from '@/src/services/attachmentStorage';
 import { reportError, setCrashReportUser } from '@/src/services/crashReports';
 import { setCredentials } from '@/src/services/credentials';
 import { deleteDownloads } from '@/src/services/deviceFiles';
 import { closeSocket, connectSocket } from '@/src/services/socket';
+import { clearOutbox, resumeOutbox, suspendOutbox } from './outbox';
 import { queryClient } from './queryClient';
 import { startQueryPersistence } from './queryPersistence';
 import { useSignOutNotice } from './signOutNotice';
@@ -17,7 +19,7 @@ type CleanupHandler = () => unknown;
 
 export const useSession = create<SessionState>(() => ({ account: null, membershipId: null }));
 
-const cleanupHandlers = new Set<CleanupHandler>([deleteDownloads]);
+const cleanupHandlers = new Set<CleanupHandler>([deleteDownloads, attachmentStorage.deleteTemporaryFiles]);
 let stopQueryPersistence: (() => void) | undefined;
 
 function updateSession(changes: Partial<SessionState>): void {
@@ -32,6 +34,7 @@ async function activateSession(
 ): Promise<void> {
     setCredentials({ token, onRejected: () => endSession({ isRevoked: true }) });
     setCrashReportUser(account.id);
+    resumeOutbox(account).catch(reportError);
     stopQueryPersistence = await startQueryPersistence(account.id);
     connectSocket();
     updateSession({ account, membershipId });
@@ -81,9 +84,14 @@ export function addSessionCleanup(handler: CleanupHandler): void {
     cleanupHandlers.add(handler);
 }
 
-/** Deletes the session and all account data from this device. */
+async function keepUnsentMessages(account: Account): Promise<void> {
+    useSignOutNotice.setState({ unsentMessageCount: await suspendOutbox(account) });
+}
+
+/** Deletes the session and all account data from this device, except a revoked session's outbox. */
 export async function endSession({ isRevoked = false } = {}): Promise<void> {
-    useSignOutNotice.setState({ isRevoked, deletedMessageCount: 0 });
+    const { account } = useSession.getState();
+    useSignOutNotice.setState({ isRevoked, unsentMessageCount: 0 });
     setCredentials(null);
     setCrashReportUser(null);
     closeSocket();
@@ -91,6 +99,8 @@ export async function endSession({ isRevoked = false } = {}): Promise<void> {
     // Cleared first, so that a throttled write that is still pending stores an empty cache.
     queryClient.clear();
     stopQueryPersistence?.();
+    if (isRevoked && account) await keepUnsentMessages(account).catch(reportError);
+    else await clearOutbox().catch(reportError);
     await Promise.allSettled([...cleanupHandlers].map(async (handler) => handler()));
     await accountStorage.clear();
 }

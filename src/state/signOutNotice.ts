@@ -3,11 +3,11 @@ import { create } from 'zustand';
 type SignOutNotice = {
     /** True when the server ended the session, and false when the user did. */
     isRevoked: boolean;
-    deletedMessageCount: number;
+    unsentMessageCount: number;
 };
 
 /** What the sign-in screen says about the end of the previous session. */
 export const useSignOutNotice = create<SignOutNotice>(() => ({
     isRevoked: false,
-    deletedMessageCount: 0,
+    unsentMessageCount: 0,
 }));

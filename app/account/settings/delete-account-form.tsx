@@ -10,7 +10,9 @@ import Sheet from '@/components/layout/Sheet';
 import IconWell from '@/components/ui/IconWell';
 import ListRow from '@/components/ui/ListRow';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useAccount } from '@/hooks/use-session';
 import { deleteAccount } from '@/src/services/accountApi';
+import { deleteSuspendedOutbox } from '@/src/state/outbox';
 import { endSession } from '@/src/state/session';
 import { showSuccess } from '@/src/utils/toast';
 
@@ -18,11 +20,14 @@ type Props = { onClose: () => void };
 
 export default function DeleteAccountForm({ onClose }: Props): ReactNode {
     const { t } = useTranslation();
+    const account = useAccount();
     const form = useSchemaForm(deleteAccountSchema, { password: '' });
 
     async function submitDeletion(input: DeleteAccountInput): Promise<void> {
         await deleteAccount(input);
         await endSession();
+        // The socket can report the revoked session before the response arrives.
+        await deleteSuspendedOutbox(account);
         showSuccess(t('settings.accountDeleted'));
     }
 

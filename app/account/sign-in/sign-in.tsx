@@ -86,10 +86,10 @@ function SignInForms({ linkedCode }: { linkedCode: string }): ReactNode {
 
 function SignOutBanner(): ReactNode {
     const { t } = useTranslation();
-    const { isRevoked, deletedMessageCount } = useSignOutNotice();
+    const { isRevoked, unsentMessageCount } = useSignOutNotice();
     if (!isRevoked) return null;
-    return deletedMessageCount > 0 ? (
-        <Banner message={t('account.signedOutWithUnsent', { count: deletedMessageCount })} />
+    return unsentMessageCount > 0 ? (
+        <Banner message={t('account.signedOutWithUnsent', { count: unsentMessageCount })} />
     ) : (
         <Banner tone="info" message={t('account.signedOut')} />
     );

@@ -41,6 +41,8 @@ export type Account = {
     emailConfirmed: boolean;
     language: Language;
     pushEnabled: Record<AlertCategory, boolean>;
+    /** A base64 AES-256 key. A browser encrypts the unsent messages of an ended session with it. */
+    outboxKey: string;
     memberships: Membership[];
 };
 

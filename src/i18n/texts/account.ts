@@ -41,9 +41,9 @@ export default defineTexts(
         signOut: 'Sign out',
         signedOut: 'You were signed out on this device. Please sign in again.',
         signedOutWithUnsent_one:
-            'You were signed out, and {{count}} unsent message was deleted. Sign in and write it again.',
+            'You were signed out with {{count}} unsent message. It is sent when you sign in here again with the same account.',
         signedOutWithUnsent_other:
-            'You were signed out, and {{count}} unsent messages were deleted. Sign in and write them again.',
+            'You were signed out with {{count}} unsent messages. They are sent when you sign in here again with the same account.',
         unsentTitle_one: '{{count}} message is not sent',
         unsentTitle_other: '{{count}} messages are not sent',
         unsentMessage: 'Signing out deletes unsent messages from this device.',
@@ -86,11 +86,11 @@ export default defineTexts(
         signOut: 'Одјави се',
         signedOut: 'Одјављени сте са овог уређаја. Пријавите се поново.',
         signedOutWithUnsent_one:
-            'Одјављени сте, па је обрисана {{count}} непослата порука. Пријавите се и напишите је поново.',
+            'Одјављени сте, а {{count}} порука није послата. Биће послата када се овдје поново пријавите истим налогом.',
         signedOutWithUnsent_few:
-            'Одјављени сте, па су обрисане {{count}} непослате поруке. Пријавите се и напишите их поново.',
+            'Одјављени сте, а {{count}} поруке нису послате. Биће послате када се овдје поново пријавите истим налогом.',
         signedOutWithUnsent_other:
-            'Одјављени сте, па је обрисано {{count}} непослатих порука. Пријавите се и напишите их поново.',
+            'Одјављени сте, а {{count}} порука није послато. Биће послате када се овдје поново пријавите истим налогом.',
         unsentTitle_one: '{{count}} порука није послата',
         unsentTitle_few: '{{count}} поруке нису послате',
         unsentTitle_other: '{{count}} порука није послато',

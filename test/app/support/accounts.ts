@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { addDays, getSchoolClock } from '@zvono/contract';
 
 export const IDS = {
@@ -37,6 +37,7 @@ export function buildAccount(role) {
         emailConfirmed: true,
         language: 'en',
         pushEnabled: { grades: true, absences: true, messages: true, tests: true, news: true },
+        outboxKey: randomBytes(32).toString('base64'),
         memberships: role === 'unlinked' ? [] : [{ role, ...school, ...person }],
     };
 }
