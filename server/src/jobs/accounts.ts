@@ -21,8 +21,6 @@ export type InviteMailPayload = {
     inviteId: string;
     /** Used when the recipient has no login yet. */
     language: Language;
-    /** Only for the operator's command, which mails the code that it has already printed. */
-    code?: string;
 };
 
 export type EmailCodePurpose = 'confirm_email' | 'reset_password' | 'claim_email';
@@ -42,8 +40,9 @@ const SELECT_CONFIRMED_RECIPIENTS = `
 
 async function sendInvite(
     { ownerPool, mailer, settings }: ServerContext,
-    { inviteId, language, code = generateCode() }: InviteMailPayload,
+    { inviteId, language }: InviteMailPayload,
 ): Promise<void> {
+    const code = generateCode();
     const { rows: recipients } = await ownerPool.query<Recipient>(
         `update invite_codes i set code_hash = $2 where id = $1 and used_at is null and expires_at > now()
          returning email, coalesce((select language from profiles where email = i.email), $3) as language`,
