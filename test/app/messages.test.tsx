@@ -1,12 +1,15 @@
 import './support/nativeFormData';
 import { randomUUID } from 'node:crypto';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Refusal } from '@zvono/contract';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { useOutbox } from '@/src/state/outbox';
-import { TODAY } from './support/accounts';
+import { endSession, startSession } from '@/src/state/session';
+import { buildAccount, TODAY } from './support/accounts';
 import { buildMessage, CONVERSATION_ID, createMessagingBackend } from './support/messages';
 import { navigateTo, renderApp } from './support/renderApp';
 import { pressButton } from './support/actions';
@@ -212,6 +215,62 @@ describe('the outbox', () => {
         await pressButton('Retry');
 
         expect(await screen.findByText(/· Sent$/)).toBeOnTheScreen();
+    });
+});
+
+describe('a message that is unsent when the server ends the session', () => {
+    const OTHER_ACCOUNT = { ...buildAccount('parent'), id: randomUUID() };
+    let backend;
+
+    async function signIn(account) {
+        backend.api.setHandler('GET /account', () => account);
+        await startSession({ token: randomUUID(), account }, true);
+        await waitFor(() => expect(screen.queryAllByLabelText('Password')).toHaveLength(0));
+        await navigateTo('Thread', { conversationId: CONVERSATION_ID });
+        await screen.findByText('Is everything all right?');
+    }
+
+    beforeEach(async () => {
+        getDocumentAsync.mockResolvedValue({
+            assets: [{ name: 'note.pdf', uri: writeCacheFile('note.pdf', '%PDF') }],
+        });
+        backend = await openThread();
+        backend.api.setHandler('POST /files', () => {
+            throw new Refusal('not_signed_in');
+        });
+        await pressButton('Attach');
+        await pressButton('File');
+        await screen.findByText('note.pdf');
+        fireEvent.changeText(screen.getByLabelText('Message'), 'Ana is ill.');
+        await pressButton('Send');
+        await screen.findByText(/signed out with 1 unsent message/);
+        backend.api.setHandler('POST /files', () => ({ fileId: 'file-1' }));
+    });
+
+    afterEach(() => AsyncStorage.clear());
+
+    test('is sent with its file by the same account, even after another one signed out', async () => {
+        await signIn(OTHER_ACCOUNT);
+        await endSession();
+        await screen.findByLabelText('Password');
+
+        await signIn(buildAccount('parent'));
+
+        await waitFor(() =>
+            expect(backend.sentFrames).toMatchObject([
+                { body: 'Ana is ill.', attachments: [{ fileId: 'file-1' }] },
+            ]),
+        );
+    });
+
+    test('is neither shown to nor sent by another account', async () => {
+        await signIn(OTHER_ACCOUNT);
+
+        await sendText('Hello');
+
+        await screen.findByText(/· Sent$/);
+        expect(backend.sentFrames).toMatchObject([{ body: 'Hello' }]);
+        expect(screen.queryByText('Ana is ill.')).toBeNull();
     });
 });
 
