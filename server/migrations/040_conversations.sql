@@ -29,9 +29,13 @@ create table conversation_participants (
     -- Set when the Staff record loses its login, and by remove_former_teachers. profile_id then holds
     -- the login that took part, which alone can get the conversation back.
     is_unlinked boolean not null default false,
+    -- Set with is_unlinked while an admin's login holds a Staff record for which the conversation was
+    -- waiting. It goes on waiting for another login.
+    is_withheld boolean not null default false,
     last_read_no integer not null default 0,
     check ((role = 'teacher') = (staff_id is not null)),
     check (staff_id is null or profile_id is null or is_unlinked),
+    check (not is_withheld or (is_unlinked and profile_id is null)),
     unique (conversation_id, staff_id),
     foreign key (conversation_id, student_id) references conversations (id, student_id),
     foreign key (school_id, staff_id) references staff (school_id, id)
@@ -41,6 +45,13 @@ create index on conversation_participants (staff_id) include (conversation_id, i
 create trigger copy_school_id before insert on conversation_participants
     for each row execute function copy_school_id('conversations', 'conversation_id');
 
+create function has_admin_login(target_staff_id uuid) returns boolean language sql stable
+return exists (
+    select from staff t join staff a using (profile_id, school_id)
+    where t.id = target_staff_id and a.role = 'admin' and a.retired_at is null
+);
+revoke execute on function has_admin_login from public;
+
 -- Otherwise an admin could read a teacher's conversations by linking their own login to the record.
 create function keep_conversations_with_login() returns trigger
 language plpgsql security definer set search_path = zvono, pg_temp as $$
@@ -48,6 +59,13 @@ begin
     update conversation_participants
     set is_unlinked = true, profile_id = (select id from profiles where id = old.profile_id)
     where staff_id = new.id and not is_unlinked and old.profile_id is not null;
+    if has_admin_login(new.id) then
+        update conversation_participants set is_unlinked = true, is_withheld = true
+        where staff_id = new.id and not is_unlinked;
+    else
+        update conversation_participants set is_unlinked = false, is_withheld = false
+        where staff_id = new.id and is_withheld;
+    end if;
     update conversation_participants set is_unlinked = false, profile_id = null
     where staff_id = new.id and profile_id = new.profile_id;
     return null;

@@ -88,9 +88,11 @@ end $$;
 create function remove_former_teachers(conversation_ids uuid[]) returns void language plpgsql as $$
 begin
     with removed as (
-        update conversation_participants p set is_unlinked = true, profile_id = t.profile_id
+        update conversation_participants p
+        set is_unlinked = true, is_withheld = false, profile_id = case when not p.is_withheld then t.profile_id end
         from staff t
-        where t.id = p.staff_id and p.conversation_id = any(conversation_ids) and not p.is_unlinked
+        where t.id = p.staff_id and p.conversation_id = any(conversation_ids)
+            and (not p.is_unlinked or p.is_withheld)
             and p.staff_id not in (select staff_id from list_student_teachers(array[p.student_id]))
         returning p.conversation_id, p.staff_id
     )
@@ -99,6 +101,7 @@ begin
 end $$;
 
 -- Adds each student's class teacher to the conversations of excuses that still await a decision.
+-- Admins choose the class teacher, so an admin's login only returns to those it took part in.
 create function join_pending_excuses(student_ids uuid[]) returns void language plpgsql as $$
 declare
     conversation_ids uuid[];
@@ -116,9 +119,15 @@ begin
                     and a.date between x.from_date and x.to_date
                     and (x.lesson_nos is null or a.lesson_no = any(x.lesson_nos))
             )
+        ) and (
+            not has_admin_login(c.class_teacher_id) or exists (
+                select from conversation_participants p join staff t on t.id = p.staff_id
+                where p.conversation_id = x.conversation_id and t.id = c.class_teacher_id
+                    and p.profile_id = t.profile_id
+            )
         )
         on conflict (conversation_id, staff_id) do update
-            set is_unlinked = false, profile_id = null, last_read_no = 0
+            set is_unlinked = false, is_withheld = false, profile_id = null, last_read_no = 0
             where conversation_participants.is_unlinked
         returning conversation_id
     )

@@ -31,7 +31,7 @@ export default defineTexts(
         notJoined:
             '{{name}} has not joined Zvono yet. Your message will wait until they do; if it is urgent, call the school.',
         notJoinedShort: 'Not on Zvono yet',
-        closed: 'This conversation is closed: the teacher no longer teaches the student, or an account was removed. You can still read it.',
+        closed: 'This conversation is closed: the teacher no longer teaches the student, or an account was changed or removed. If your message was not read, start a new conversation.',
         to: 'To',
         subject: 'Subject',
         message: 'Message',
@@ -112,7 +112,7 @@ export default defineTexts(
         notJoined:
             '{{name}} још не користи Звоно. Порука ће чекати до прве пријаве; ако је хитно, позовите школу.',
         notJoinedShort: 'Још не користи Звоно',
-        closed: 'Разговор је затворен: наставник више не предаје ученику или је нечији налог уклоњен. И даље га можете читати.',
+        closed: 'Разговор је затворен: наставник више не предаје ученику или је нечији налог промијењен или уклоњен. Ако ваша порука није прочитана, започните нови разговор.',
         to: 'Прималац',
         subject: 'Наслов',
         message: 'Порука',

@@ -88,6 +88,26 @@ describe("when a teacher's record gets another login", () => {
         expect((await getConversation(school.classTeacher)).status).toBe(404);
     });
 
+    test('an admin who takes the record over does not join a pending excuse', async () => {
+        const conversationId = await sendExcuse(school.today);
+        await unlinkClassTeacher();
+        await linkClassTeacher(school.admin);
+
+        expect((await getConversation(school.admin, conversationId)).status).toBe(404);
+    });
+
+    test('an admin does not get a waiting excuse by passing the class on and taking it back', async () => {
+        const { admin, classId, classTeacher, otherTeacher, today } = school;
+        await unlinkClassTeacher();
+        const conversationId = await sendExcuse(today);
+        await linkClassTeacher(admin);
+
+        await admin.patch(`/classes/${classId}`, { classTeacherId: otherTeacher.staffId });
+        await admin.patch(`/classes/${classId}`, { classTeacherId: classTeacher.staffId });
+
+        expect((await getConversation(admin, conversationId)).status).toBe(404);
+    });
+
     test("a class teacher's new login joins the thread of a pending excuse", async () => {
         const newLogin = await createUser(backend, 'Jelena Ilić');
         const conversationId = await sendExcuse(school.today);
@@ -95,6 +115,82 @@ describe("when a teacher's record gets another login", () => {
         await linkClassTeacher(newLogin);
 
         expect(await listMessages(newLogin, conversationId)).toMatchObject([{ body: 'Dentist' }]);
+    });
+});
+
+describe('a thread that waits for a teacher without a login', () => {
+    let conversationId;
+
+    beforeEach(async () => {
+        const { parent, studentId, classTeacher } = school;
+        await unlinkClassTeacher();
+        conversationId = (await startConversation(parent, studentId, classTeacher.staffId)).body.id;
+        await postMessage(parent, conversationId, 'Please call me.');
+        await linkClassTeacher(school.admin);
+    });
+
+    test("is hidden from an admin who redeems the teacher's code", async () => {
+        expect((await getConversation(school.admin, conversationId)).status).toBe(404);
+    });
+
+    test('stays hidden when that admin links the record a second time', async () => {
+        await unlinkClassTeacher();
+        await linkClassTeacher(school.admin);
+
+        expect((await getConversation(school.admin, conversationId)).status).toBe(404);
+    });
+
+    test('is closed for the family while the admin holds the record', async () => {
+        expect((await getConversation(school.parent, conversationId)).body.isClosed).toBe(true);
+    });
+
+    test("reaches the record's next login, which may administer another school", async () => {
+        await unlinkClassTeacher();
+        await linkClassTeacher(school.foreignAdmin);
+
+        expect(await listMessages(school.foreignAdmin, conversationId)).toMatchObject([
+            { body: 'Please call me.' },
+        ]);
+    });
+});
+
+describe('an admin who is also a teacher', () => {
+    let staffId;
+
+    function setClassTeacher(classTeacherId) {
+        return school.admin.patch(`/classes/${school.classId}`, { classTeacherId });
+    }
+
+    beforeEach(async () => {
+        const { admin } = school;
+        staffId = (await admin.post('/staff', { fullName: admin.fullName, role: 'teacher' })).body.id;
+        await linkLogin(admin, { role: 'teacher', staffId });
+    });
+
+    test('does not join a pending excuse by becoming the class teacher', async () => {
+        const conversationId = await sendExcuse(school.today);
+
+        await setClassTeacher(staffId);
+
+        expect((await getConversation(school.admin, conversationId)).status).toBe(404);
+    });
+
+    test('reads an excuse that is sent to them as the class teacher', async () => {
+        await setClassTeacher(staffId);
+
+        const conversationId = await sendExcuse(school.today);
+
+        expect(await listMessages(school.admin, conversationId)).toMatchObject([{ body: 'Dentist' }]);
+    });
+
+    test('gets their own pending excuse back with the class', async () => {
+        await setClassTeacher(staffId);
+        const conversationId = await sendExcuse(school.today);
+        await setClassTeacher(school.otherTeacher.staffId);
+
+        await setClassTeacher(staffId);
+
+        expect((await getConversation(school.admin, conversationId)).status).toBe(200);
     });
 });
 
