@@ -6,6 +6,7 @@ import Pill from '../ui/Pill';
 
 const STATUS_TONES: Record<InviteeStatus, Tone> = {
     joined: 'success',
+    undelivered: 'danger',
     pending: 'warning',
     expired: 'danger',
     uninvited: 'neutral',

@@ -35,6 +35,8 @@ create table invite_codes (
     email text,
     -- Null until the mail job has generated the code.
     code_hash bytea unique,
+    -- True when the last attempt to mail the code failed.
+    has_mail_failed boolean not null default false,
     created_at timestamptz not null default now(),
     expires_at timestamptz not null default now() + interval '14 days',
     used_at timestamptz,

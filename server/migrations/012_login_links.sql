@@ -142,6 +142,7 @@ begin
             'email', case when is_admin then coalesce(p.email, i.email, v.email) end,
             'status', case
                 when p.id is not null then 'joined'
+                when i.has_mail_failed then 'undelivered'
                 when i.expires_at > now() then 'pending'
                 when i.id is not null then 'expired'
                 else 'uninvited'

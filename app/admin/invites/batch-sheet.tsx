@@ -12,7 +12,7 @@ import { useSave } from '@/hooks/use-save';
 import { mailInvites } from '@/src/services/invitesApi';
 import { showSuccess } from '@/src/utils/toast';
 
-const WITHOUT_VALID_CODE: InviteeStatus[] = ['uninvited', 'expired'];
+const WITHOUT_VALID_CODE: InviteeStatus[] = ['uninvited', 'expired', 'undelivered'];
 
 type Props = { groupName: string; people: PersonInvitees[]; onClose: () => void };
 

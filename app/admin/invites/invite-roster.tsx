@@ -36,6 +36,10 @@ function formatEmails({ invitees }: PersonInvitees): string {
     return joinDetails(...invitees.map(({ email }) => email));
 }
 
+function hasUndeliveredInvite({ invitees }: PersonInvitees): boolean {
+    return invitees.some(({ status }) => status === 'undelivered');
+}
+
 type Props = { group: InviteGroup; people: PersonInvitees[] };
 
 /** Who in a class or on the staff has joined. An admin also invites them from here. */
@@ -76,6 +80,8 @@ export default function InviteRoster({ group, people }: Props): ReactNode {
     };
     const statuses = rows.map(({ invitees }) => getCombinedStatus(invitees));
     const showsTeacherHint = !isAdmin && statuses.some((status) => status !== 'joined');
+    // A family's combined status hides a failed e-mail once another guardian has joined.
+    const undeliveredNames = rows.filter(hasUndeliveredInvite).map(formatName);
 
     return (
         <>
@@ -88,6 +94,9 @@ export default function InviteRoster({ group, people }: Props): ReactNode {
                             label={t(`invites.joinedLabels.${group}`)}
                             statuses={statuses}
                         />
+                        {isAdmin && undeliveredNames.length > 0 ? (
+                            <Banner tone="danger" message={t('invites.undeliveredList', { names: undeliveredNames.join(', ') })} />
+                        ) : null}
                         {showsTeacherHint ? (
                             <Banner tone="gold" message={t('invites.teacherHint')} />
                         ) : null}

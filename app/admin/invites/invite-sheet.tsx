@@ -6,6 +6,7 @@ import SaveButton from '@/components/forms/SaveButton';
 import IssuedCodeCard from '@/components/invites/IssuedCodeCard';
 import Sheet from '@/components/layout/Sheet';
 import AppText from '@/components/ui/AppText';
+import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import { usePrintSlips } from '@/hooks/use-invites';
 import { useSave } from '@/hooks/use-save';
@@ -44,6 +45,9 @@ export default function InviteSheet({ person, invitee, onClose }: Props): ReactN
     }
     return (
         <Sheet {...sheet}>
+            {status === 'undelivered' ? (
+                <Banner tone="danger" message={t('invites.undeliveredHint', { email: invitee.email })} />
+            ) : null}
             <AppText color="muted">
                 {t(status === 'pending' ? 'invites.reissueHint' : 'invites.issueHint')}
             </AppText>

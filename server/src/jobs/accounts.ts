@@ -38,6 +38,9 @@ type Recipient = { email: string; language: Language; profileId?: string };
 const SELECT_CONFIRMED_RECIPIENTS = `
     select id as "profileId", email, language from profiles where email_confirmed_at is not null`;
 
+const UPDATE_MAIL_FAILURE =
+    'update invite_codes set has_mail_failed = $2 where id = $1 and has_mail_failed <> $2';
+
 async function sendInvite(
     { ownerPool, mailer, settings }: ServerContext,
     { inviteId, language }: InviteMailPayload,
@@ -56,16 +59,21 @@ async function sendInvite(
     // The invite was revoked, used or expired while the job waited.
     if (!recipient || !invite) return;
 
-    await mailer.sendMail(
-        buildAccountMail('invite', recipient, {
-            schoolName: invite.schoolName,
-            personName: invite.personName,
-            roleLabel: getAddresseeLabel(invite.role, recipient.language),
-            expiryDate: formatDate(invite.expiryDate, recipient.language, 'long'),
-            code: formatCode(code),
-            url: buildInviteUrl(settings.PUBLIC_URL, code),
-        }),
-    );
+    const mail = buildAccountMail('invite', recipient, {
+        schoolName: invite.schoolName,
+        personName: invite.personName,
+        roleLabel: getAddresseeLabel(invite.role, recipient.language),
+        expiryDate: formatDate(invite.expiryDate, recipient.language, 'long'),
+        code: formatCode(code),
+        url: buildInviteUrl(settings.PUBLIC_URL, code),
+    });
+    try {
+        await mailer.sendMail(mail);
+    } catch (error) {
+        await ownerPool.query(UPDATE_MAIL_FAILURE, [inviteId, true]);
+        throw error;
+    }
+    await ownerPool.query(UPDATE_MAIL_FAILURE, [inviteId, false]);
 }
 
 /** A reset code goes only to a confirmed address. */

@@ -16,6 +16,7 @@ export default defineTexts(
         },
         statuses: {
             joined: 'Joined',
+            undelivered: 'E-mail failed',
             pending: 'Invited',
             expired: 'Expired',
             uninvited: 'Not invited',
@@ -23,6 +24,8 @@ export default defineTexts(
         progress: '{{joined}} of {{total}}',
         joinedCount: '{{joined}} of {{total}} joined',
         validUntil: 'Valid until {{date}}',
+        undeliveredList: 'An invitation could not be e-mailed for: {{names}}. Open each name to check the address or print a slip.',
+        undeliveredHint: 'The e-mail to {{email}} could not be sent. Check the address and send it again, or print a slip.',
         teacherHint: 'The school’s administrator issues codes to those who have not joined.',
         guardian: 'Parent or guardian',
         addGuardian: 'Add a guardian',
@@ -73,6 +76,7 @@ export default defineTexts(
         },
         statuses: {
             joined: 'Повезано',
+            undelivered: 'Није послато',
             pending: 'Код издат',
             expired: 'Истекло',
             uninvited: 'Без кода',
@@ -80,6 +84,8 @@ export default defineTexts(
         progress: '{{joined}} од {{total}}',
         joinedCount: 'Повезано {{joined}} од {{total}}',
         validUntil: 'Важи до {{date}}',
+        undeliveredList: 'Слање позивнице имејлом није успјело за: {{names}}. Отворите свако име, па провјерите адресу или одштампајте позивницу.',
+        undeliveredHint: 'Слање имејла на {{email}} није успјело. Провјерите адресу и пошаљите поново или одштампајте позивницу.',
         teacherHint: 'Кодове за оне који се још нису повезали издаје администратор школе.',
         guardian: 'Родитељ/старатељ',
         addGuardian: 'Додај родитеља',

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createCredentials, issueCode } from '../../support/accounts';
 import { createApiClient } from '../../support/apiClient';
 import { createSchool } from '../../support/school';
@@ -95,6 +95,35 @@ describe('the invitee list', () => {
         expect(
             (await school.foreignAdmin.get(`/invitees?classId=${school.classId}`)).body.items,
         ).toEqual([]);
+    });
+});
+
+describe('an invite whose mail fails', () => {
+    let invite;
+    let sendMail;
+
+    async function getInviteStatus() {
+        return (await listGuardians()).at(-1).status;
+    }
+
+    beforeEach(async () => {
+        sendMail = vi.spyOn(backend.context.mailer, 'sendMail').mockRejectedValue(new Error('550'));
+        onTestFinished(() => sendMail.mockRestore());
+        invite = { ...(await addContact('Ivan Kovač')), email: 'ivan@example.org' };
+        await school.admin.post('/invite-codes/mail', { invites: [invite] });
+        await expect.poll(getInviteStatus).toBe('undelivered');
+    });
+
+    test('is undelivered until a retry succeeds', async () => {
+        sendMail.mockRestore();
+
+        await expect.poll(getInviteStatus).toBe('pending');
+    });
+
+    test('is undelivered until the admin issues another code', async () => {
+        await issueCode(school.admin, invite);
+
+        expect(await getInviteStatus()).toBe('pending');
     });
 });
 
