@@ -13,6 +13,7 @@ const IMPORTED_RESOURCES = [
     'subjects',
     'timetable-slots',
     'guardian-contacts',
+    'staff-contacts',
 ];
 
 type ReaderOptions = Pick<ImportQuery, 'sheetIndex' | 'fields'>;

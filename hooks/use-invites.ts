@@ -13,6 +13,7 @@ import { useSave, type SaveFunction } from './use-save';
 const inviteesQuery = defineQuery('invitees', fetchInvitees, [
     'invite-codes',
     'guardian-contacts',
+    'staff-contacts',
     'guardianships',
     'students',
     'staff',

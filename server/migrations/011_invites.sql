@@ -24,6 +24,25 @@ create policy manage_as_admin on guardian_contacts
     using (school_id = any((select get_admin_school_ids())::uuid[]));
 call track_changes('guardian_contacts', 'guardian-contacts', 'staff');
 
+-- The address that a staff member's invite goes to. It is not in staff, which the whole school reads.
+create table staff_contacts (
+    staff_id uuid primary key,
+    school_id uuid not null,
+    email text,
+    -- The value of email when an admin unlinked the login, so that an import does not add it again.
+    unlinked_email text,
+    foreign key (school_id, staff_id) references staff (school_id, id) on delete cascade
+);
+create index on staff_contacts (school_id);
+create trigger copy_school_id before insert on staff_contacts
+    for each row execute function copy_school_id('staff', 'staff_id');
+
+alter table staff_contacts enable row level security;
+grant select, insert (staff_id, school_id, email), update (email) on staff_contacts to public;
+create policy manage_as_admin on staff_contacts
+    using (school_id = any((select get_admin_school_ids())::uuid[]));
+call track_changes('staff_contacts', 'staff-contacts', 'staff');
+
 create table invite_codes (
     id uuid primary key default gen_random_uuid(),
     school_id uuid not null,
@@ -115,9 +134,20 @@ create trigger revoke_staff_invite after update of role, retired_at on staff
 create function revoke_contact_invite() returns trigger
 language plpgsql security definer set search_path = zvono, pg_temp as $$
 begin
-    delete from invite_codes where contact_id = old.id and used_at is null and email = lower(old.email);
+    if tg_table_name = 'staff_contacts' then
+        delete from invite_codes
+        where staff_id = new.staff_id and used_at is null and email <> coalesce(new.email, '');
+    else
+        delete from invite_codes
+        where contact_id = new.id and used_at is null and email <> coalesce(lower(new.email), '');
+    end if;
     return null;
 end $$;
 create trigger revoke_contact_invite after update of email on guardian_contacts
+    for each row when (new.email is distinct from old.email)
+    execute function revoke_contact_invite();
+create trigger revoke_earlier_invite after insert on staff_contacts
+    for each row execute function revoke_contact_invite();
+create trigger revoke_contact_invite after update of email on staff_contacts
     for each row when (new.email is distinct from old.email)
     execute function revoke_contact_invite();

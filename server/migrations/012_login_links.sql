@@ -96,12 +96,25 @@ end $$;
 create trigger mark_unlinked_contacts before delete on guardianships
     for each row when (get_profile_id() is not null) execute function mark_unlinked_contacts();
 
+-- The same for a staff member.
+create function clear_unlinked_staff_email() returns trigger
+language plpgsql security definer set search_path = zvono, pg_temp as $$
+begin
+    update staff_contacts set unlinked_email = email, email = null where staff_id = old.id and email is not null;
+    return null;
+end $$;
+create trigger clear_unlinked_staff_email after update of profile_id on staff
+    for each row when (get_profile_id() is not null and old.profile_id is not null and new.profile_id is null)
+    execute function clear_unlinked_staff_email();
+
 -- Everyone who has or could have a login for a Student or a Staff row (person_id).
 -- For security definer functions only.
 create view invitees with (security_invoker) as
-select t.id as person_id, t.id, t.role, t.profile_id, t.full_name, null as email,
+select t.id as person_id, t.id, t.role, t.profile_id, t.full_name, c.email,
     null::uuid as contact_id, i.id as invite_id
-from staff t left join invite_codes i on i.staff_id = t.id and i.used_at is null
+from staff t
+left join staff_contacts c on c.staff_id = t.id
+left join invite_codes i on i.staff_id = t.id and i.used_at is null
 union all
 select s.id, s.id, 'student', s.profile_id, s.full_name, null, null, i.id
 from students s

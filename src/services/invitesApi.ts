@@ -7,6 +7,7 @@ import type {
     IssuedInvite,
     MailedInviteInput,
     PersonInvitees,
+    StaffContact,
 } from '@zvono/contract';
 import { downloadFile } from './fileTransfer';
 import { sendRequest, type RequestOptions } from './http';
@@ -17,6 +18,10 @@ export const guardianContactsApi = createResourceClient<
     GuardianContactInput,
     never
 >('/guardian-contacts');
+
+export function saveStaffContact({ staffId, email }: StaffContact): Promise<StaffContact> {
+    return sendRequest({ method: 'PUT', url: `/staff-contacts/${staffId}`, data: { email } });
+}
 
 export function fetchInvitees(
     filter: InviteeFilter,

@@ -39,7 +39,7 @@ export default function GuardianForm({ person, invitee, onClose }: Props): React
             <EmailField
                 control={form.control}
                 name="email"
-                hint={t('invites.guardianEmailHint')}
+                hint={t('invites.contactEmailHint')}
                 autoComplete="off"
             />
         </FormSheet>

@@ -13,13 +13,14 @@ import { useSave } from '@/hooks/use-save';
 import { issueInviteCode, revokeInvite } from '@/src/services/invitesApi';
 import GuardianForm from './guardian-form';
 import MailInviteForm from './mail-invite-form';
+import StaffEmailForm from './staff-email-form';
 
 type Props = { person: PersonInvitees; invitee: Invitee; onClose: () => void };
 
 /** The ways to give one invitee a code. */
 export default function InviteSheet({ person, invitee, onClose }: Props): ReactNode {
     const { t } = useTranslation();
-    const [formName, setFormName] = useState<'mail' | 'guardian' | null>(null);
+    const [formName, setFormName] = useState<'mail' | 'guardian' | 'staff' | null>(null);
     const [issuedCode, setIssuedCode] = useState<string | null>(null);
     const issueCode = useSave(issueInviteCode, ['invite-codes']);
     const revokeCode = useSave(revokeInvite, ['invite-codes']);
@@ -84,6 +85,12 @@ export default function InviteSheet({ person, invitee, onClose }: Props): ReactN
                     label={t('invites.editGuardian')}
                     onPress={() => setFormName('guardian')}
                 />
+            ) : null}
+            {person.kind === 'staff' ? (
+                <Button variant="text" icon="pencil-outline" label={t('invites.editEmail')} onPress={() => setFormName('staff')} />
+            ) : null}
+            {formName === 'staff' ? (
+                <StaffEmailForm person={person} invitee={invitee} onClose={onClose} />
             ) : null}
             {formName === 'guardian' ? (
                 <GuardianForm person={person} invitee={invitee} onClose={onClose} />

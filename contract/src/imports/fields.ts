@@ -17,6 +17,7 @@ export const IMPORT_FIELD_LABELS = {
     secondGuardianName: { en: 'Second guardian', sr: 'Други родитељ' },
     secondGuardianEmail: { en: 'Second guardian e-mail', sr: 'Имејл другог родитеља' },
     role: { en: 'Role', sr: 'Улога' },
+    email: { en: 'E-mail', sr: 'Имејл' },
     subjectName: { en: 'Subject', sr: 'Предмет' },
     teacherName: { en: 'Teacher', sr: 'Наставник' },
     roster: { en: 'Group members', sr: 'Ученици у групи' },
@@ -42,7 +43,7 @@ export const IMPORT_FIELDS: Record<ImportKind, ImportField[]> = {
         'secondGuardianName',
         'secondGuardianEmail',
     ],
-    staff: [...NAME_FIELDS, 'role'],
+    staff: [...NAME_FIELDS, 'role', 'email'],
     subjects: ['className', 'subjectName', 'teacherName', 'roster'],
     timetable: [
         'className',

@@ -97,6 +97,10 @@ export const importsRefusals = {
         en: 'This year has no class “{{value}}”. Import students or subjects first.',
         sr: 'У овој години нема одјељења „{{value}}“. Прво увезите ученике или предмете.',
     },
+    import_email_ambiguous: {
+        en: 'Several staff members have this name. Empty this cell and enter the address in People.',
+        sr: 'Више запослених има ово име. Испразните ову ћелију, а адресу унесите у одјељку Особе.',
+    },
     import_match_ambiguous: {
         en: '“{{value}}” matches more than one record. Rename one of them so that they differ.',
         sr: '„{{value}}“ одговара већем броју записа. Преименујте један од њих да би се разликовали.',

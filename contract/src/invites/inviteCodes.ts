@@ -59,17 +59,21 @@ export const guardianshipFilterSchema = schoolQuerySchema.extend({
     studentId: idSchema.optional(),
 });
 
+const contactEmailSchema = z
+    .string()
+    .trim()
+    .transform((email) => email || null)
+    .pipe(emailSchema.nullable());
+
 export const guardianContactSchema = z.object({
     studentId: idSchema,
     fullName: nameSchema,
-    email: z
-        .string()
-        .trim()
-        .transform((email) => email || null)
-        .pipe(emailSchema.nullable())
-        .nullish(),
+    email: contactEmailSchema.nullish(),
 });
 export type GuardianContactInput = z.infer<typeof guardianContactSchema>;
 export type GuardianContact = Required<GuardianContactInput> & { id: string };
 
 export const guardianContactPatchSchema = guardianContactSchema.omit({ studentId: true }).partial();
+
+export const staffContactSchema = z.object({ email: contactEmailSchema.nullable() });
+export type StaffContact = z.infer<typeof staffContactSchema> & { staffId: string };

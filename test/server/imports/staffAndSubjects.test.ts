@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createSchool } from '../../support/school';
 import { startTestServer } from '../../support/server';
 import { listRowErrors, postImport, readRoster } from './support';
@@ -27,6 +27,62 @@ test('a job title does not make an admin', async () => {
         'Vera Lukić,sekretar',
     ]);
     expect(listRowErrors(response)).toEqual(['B2 import_role_unknown']);
+});
+
+describe("a staff member's e-mail", () => {
+    let school;
+
+    function importEmail(email, fullName = 'Vera Lukić') {
+        return postImport(school, 'staff', ['Ime i prezime;E-pošta', `${fullName};${email}`]);
+    }
+
+    async function getInviteEmail(name = 'Vera Lukić') {
+        const { body } = await school.admin.get(`/invitees?schoolId=${school.schoolId}`);
+        return body.items.find(({ fullName }) => fullName === name).invitees[0].email;
+    }
+
+    beforeEach(async () => {
+        school = await createSchool(backend);
+        await importEmail('Vera@Example.org');
+    });
+
+    test('is offered for their invite', async () => {
+        expect(await getInviteEmail()).toBe('vera@example.org');
+    });
+
+    test('is replaced by a later import, which reports the change', async () => {
+        const { body } = await importEmail('lukic@example.org');
+
+        expect(body.rows[0].changes).toEqual([
+            { field: 'email', before: 'vera@example.org', after: 'lukic@example.org' },
+        ]);
+        expect(await getInviteEmail()).toBe('lukic@example.org');
+    });
+
+    test('is not erased by an empty cell', async () => {
+        await importEmail('');
+
+        expect(await getInviteEmail()).toBe('vera@example.org');
+    });
+
+    test('is an error when it is malformed', async () => {
+        expect(listRowErrors(await importEmail('vera@'))).toEqual(['B2 invalid_email']);
+    });
+
+    test('is an error when two staff members have the name', async () => {
+        await school.admin.post('/staff', { fullName: 'Vera Lukić', role: 'teacher' });
+
+        expect(listRowErrors(await importEmail('lukic@example.org'))).toEqual(['B2 import_email_ambiguous']);
+    });
+
+    test('is not added again after their login was unlinked', async () => {
+        await importEmail('marko@example.org', 'Marko Savić');
+        await school.admin.delete(`/staff/${school.teacher.staffId}/login`);
+
+        await importEmail('marko@example.org', 'Marko Savić');
+
+        expect(await getInviteEmail('Marko Savić')).toBeNull();
+    });
 });
 
 test('a known subject gets the teacher in the file', async () => {

@@ -127,6 +127,17 @@ describe('a code stops working', () => {
 
         expect((await redeemCode(code)).body.code).toBe('invalid_code');
     });
+
+    test("when the staff member's address is corrected", async () => {
+        const { email } = createCredentials();
+        const { staffId } = await inviteTeacher();
+        await admin.post('/invite-codes/mail', { invites: [{ role: 'teacher', staffId, email }] });
+        const code = await readMailedCode(backend, email);
+
+        await admin.put(`/staff-contacts/${staffId}`, { email: 'correct@example.org' });
+
+        expect((await redeemCode(code)).body.code).toBe('invalid_code');
+    });
 });
 
 describe('a mailed code', () => {

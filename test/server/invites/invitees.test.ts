@@ -163,3 +163,13 @@ describeTableAccess(backend, 'guardian_contacts', {
     update: ['admin'],
     delete: ['admin'],
 });
+
+describeTableAccess(backend, 'staff_contacts', {
+    async createRow({ admin, teacher }) {
+        await admin.put(`/staff-contacts/${teacher.staffId}`, { email: 'marko@example.org' });
+        return { staff_id: teacher.staffId };
+    },
+    select: ['admin'],
+    insert: ['admin'],
+    update: ['admin'],
+});

@@ -42,6 +42,7 @@ export async function createSchoolWithRecords(backend: Backend): Promise<School>
         'PUT /class-shifts/:id',
         'POST /subjects',
         'POST /guardian-contacts',
+        'PUT /staff-contacts/:id',
         'POST /invite-codes',
     ];
     for (const route of [...setupRoutes, ...recordRoutes, 'DELETE /grades/:id']) {

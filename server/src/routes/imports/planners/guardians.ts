@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { emailSchema, groupBy, parseInput, type ImportChange } from '@zvono/contract';
+import { groupBy, type ImportChange } from '@zvono/contract';
 import { parseOptionalCell, type SourceRow } from '../reader/sourceRow';
 import { buildNameKey, parseFullName } from '../values/names';
+import { parseEmail } from '../values/text';
 import { listChanges, type ImportContext } from './plan';
 
 export type Contact = {
@@ -42,9 +43,7 @@ export function planContacts(
 ): PlannedContact[] {
     const guardians = GUARDIAN_COLUMNS.map((fields) => {
         const fullName = parseOptionalCell(row, fields.nameField, parseFullName)?.fullName;
-        const email = parseOptionalCell(row, fields.emailField, (text) =>
-            parseInput(emailSchema, text),
-        );
+        const email = parseOptionalCell(row, fields.emailField, parseEmail);
         const namesake = fullName
             ? storedContacts.find(
                   (contact) => buildNameKey(contact.fullName) === buildNameKey(fullName),

@@ -33,6 +33,7 @@ const TITLE_ALIASES: Record<ImportField, string> = {
     secondGuardianEmail:
         'guardian 2 email, guardian email 2, parent 2 email, email drugog roditelja, email roditelja 2, father email, email oca',
     role: 'position, funkcija, radno mjesto',
+    email: 'email address, email adresa, imejl adresa, mejl, mail, e-pošta, elektronska pošta, teacher email, email nastavnika, work email, službeni email',
     subjectName: 'subject name, naziv predmeta, nastavni predmet',
     teacherName: 'teacher name, ime i prezime nastavnika, predmetni nastavnik, profesor',
     roster: 'student numbers, brojevi učenika',

@@ -1,4 +1,4 @@
-import { normalizeForSearch, parseInput, Refusal, studentSchema } from '@zvono/contract';
+import { emailSchema, normalizeForSearch, parseInput, Refusal, studentSchema } from '@zvono/contract';
 
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 // Spreadsheets keep leading zeros by writing ="0042" or '0042.
@@ -25,4 +25,8 @@ export function buildTextKey(text: string): string {
 export function parseStudentNo(text: string): string {
     if (/^\d([.,]\d+)?e\+\d+$/i.test(text)) throw new Refusal('import_number_rounded');
     return parseInput(studentSchema.shape.studentNo, text);
+}
+
+export function parseEmail(text: string): string {
+    return parseInput(emailSchema, text);
 }
