@@ -11,6 +11,7 @@ import {
 import { useRef, type ReactNode, type RefCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
+import { selectInputText } from '@/components/forms/selectInputText';
 import TextBox from '@/components/forms/TextBox';
 import Column from '@/components/layout/Column';
 import Row from '@/components/layout/Row';
@@ -31,10 +32,11 @@ type EntryCellProps = {
     text: string;
     inputRef: RefCallback<TextInput>;
     onChange: (text: string) => void;
+    onFocus: () => void;
     onMoveFocus: (rowOffset: number) => void;
 };
 
-function EntryCell({ inputRef, onMoveFocus, ...entry }: EntryCellProps): ReactNode {
+function EntryCell({ inputRef, onFocus, onMoveFocus, ...entry }: EntryCellProps): ReactNode {
     const { t } = useTranslation();
     const { language } = useFormat();
     const isInvalid = entry.text !== '' && parseDraftGrade(entry.text) === null;
@@ -54,6 +56,7 @@ function EntryCell({ inputRef, onMoveFocus, ...entry }: EntryCellProps): ReactNo
                     label={t('classBook.entry.newGradeFor', { name: entry.studentName })}
                     value={entry.text}
                     onChangeText={(text) => entry.onChange(text.trim())}
+                    onFocus={onFocus}
                     onKeyPress={handleKeyPress}
                     onSubmitEditing={() => onMoveFocus(1)}
                     error={isInvalid}
@@ -61,8 +64,6 @@ function EntryCell({ inputRef, onMoveFocus, ...entry }: EntryCellProps): ReactNo
                     autoComplete="off"
                     enterKeyHint="next"
                     submitBehavior="submit"
-                    // A browser selects on a timer, which would replace the first typed characters.
-                    selectTextOnFocus={entry.text !== ''}
                     style={styles.input}
                 />
                 <DraftGradePicker {...entry} skipsKeyboardFocus />
@@ -125,6 +126,13 @@ export default function RosterTable({
     const { t } = useTranslation();
     const columns = useColumns(period);
     const inputs = useRef<(TextInput | null)[]>([]);
+
+    function selectDraftText(index: number): void {
+        const input = inputs.current[index];
+        const text = draft[students[index].id];
+        if (input && text) selectInputText(input, text);
+    }
+
     return (
         <ListCard>
             <Row gap="md">
@@ -156,6 +164,7 @@ export default function RosterTable({
                                 inputs.current[index] = input;
                             }}
                             onChange={(text) => onDraftChange(student.id, text)}
+                            onFocus={() => selectDraftText(index)}
                             onMoveFocus={(rowOffset) => inputs.current[index + rowOffset]?.focus()}
                         />
                     ) : null}

@@ -81,13 +81,26 @@ async function findOrInsertAdmin(
 
 async function insertPrintedInvite(transaction: Transaction, staffId: string): Promise<string> {
     const code = generateCode();
-    await insertRow(transaction, 'invite_codes', { staffId, role: 'admin', codeHash: hashSecret(code) });
+    await insertRow(transaction, 'invite_codes', {
+        staffId,
+        role: 'admin',
+        codeHash: hashSecret(code),
+    });
     return code;
 }
 
 /** The mail job generates the code. */
-async function insertMailedInvite(transaction: Transaction, staffId: string, email: string, language: Language): Promise<void> {
-    const inviteId = await insertRow(transaction, 'invite_codes', { staffId, role: 'admin', email });
+async function insertMailedInvite(
+    transaction: Transaction,
+    staffId: string,
+    email: string,
+    language: Language,
+): Promise<void> {
+    const inviteId = await insertRow(transaction, 'invite_codes', {
+        staffId,
+        role: 'admin',
+        email,
+    });
     const payload: InviteMailPayload = { inviteId, language };
     await transaction.queryRows("select enqueue_job('send_invite', $1)", [JSON.stringify(payload)]);
 }

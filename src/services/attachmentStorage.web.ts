@@ -46,7 +46,10 @@ async function decryptFile(storageKey: string): Promise<Blob> {
 
 export const attachmentStorage: AttachmentStorage = {
     async storeFile(uri) {
-        const file: FileReference = { path: `/${randomUUID()}`, encryptionKey: generateBase64Key() };
+        const file: FileReference = {
+            path: `/${randomUUID()}`,
+            encryptionKey: generateBase64Key(),
+        };
         const content = await (await fetch(uri)).arrayBuffer();
         const encrypted = await encryptBytes(file.encryptionKey, content);
         const cache = await caches.open(CACHE_NAME);

@@ -7,7 +7,10 @@ import { decodeBase64, decryptBytes, encodeBase64, encryptBytes } from './webEnc
 export const suspendedOutboxStorage: SuspendedOutboxStorage = {
     async addItem(account, value) {
         const encrypted = await encryptBytes(account.outboxKey, new TextEncoder().encode(value));
-        localStorage.setItem(buildAccountKeyPrefix(account) + randomUUID(), encodeBase64(encrypted));
+        localStorage.setItem(
+            buildAccountKeyPrefix(account) + randomUUID(),
+            encodeBase64(encrypted),
+        );
     },
     async listItems(account) {
         const items = [];

@@ -17,7 +17,10 @@ export function generateBase64Key(): string {
 }
 
 function importKey(base64Key: string): Promise<CryptoKey> {
-    return crypto.subtle.importKey('raw', decodeBase64(base64Key), CIPHER, false, ['encrypt', 'decrypt']);
+    return crypto.subtle.importKey('raw', decodeBase64(base64Key), CIPHER, false, [
+        'encrypt',
+        'decrypt',
+    ]);
 }
 
 /** Returns the initialisation vector followed by the ciphertext. */

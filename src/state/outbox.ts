@@ -130,7 +130,9 @@ export function retryQueuedMessage({ clientId }: QueuedMessage): Promise<void> {
 }
 
 export async function removeQueuedMessage(message: QueuedMessage): Promise<void> {
-    await updateOutbox((messages) => messages.filter(({ clientId }) => clientId !== message.clientId));
+    await updateOutbox((messages) =>
+        messages.filter(({ clientId }) => clientId !== message.clientId),
+    );
     await deleteAttachments(message);
 }
 
@@ -148,7 +150,8 @@ export function suspendOutbox(account: Account): Promise<number> {
         // Emptied first, so that a failed write leaves nothing in memory for the next account.
         useOutbox.setState({ messages: [] });
         const messages = await readMessages();
-        if (messages.length > 0) await suspendedOutboxStorage.addItem(account, JSON.stringify(messages));
+        if (messages.length > 0)
+            await suspendedOutboxStorage.addItem(account, JSON.stringify(messages));
         await writeMessages([]);
         return messages.length;
     });
@@ -164,7 +167,9 @@ export function resumeOutbox(account: Account): Promise<void> {
         // Browser tabs that share a session each suspend a copy of its outbox.
         const messagesById = new Map(messages.map((message) => [message.clientId, message]));
         await writeMessages(
-            [...messagesById.values()].sort((first, second) => first.queuedAt.localeCompare(second.queuedAt)),
+            [...messagesById.values()].sort((first, second) =>
+                first.queuedAt.localeCompare(second.queuedAt),
+            ),
         );
         for (const { key } of items) await suspendedOutboxStorage.removeItem(key);
     });

@@ -19,7 +19,10 @@ type CleanupHandler = () => unknown;
 
 export const useSession = create<SessionState>(() => ({ account: null, membershipId: null }));
 
-const cleanupHandlers = new Set<CleanupHandler>([deleteDownloads, attachmentStorage.deleteTemporaryFiles]);
+const cleanupHandlers = new Set<CleanupHandler>([
+    deleteDownloads,
+    attachmentStorage.deleteTemporaryFiles,
+]);
 let stopQueryPersistence: (() => void) | undefined;
 
 function updateSession(changes: Partial<SessionState>): void {

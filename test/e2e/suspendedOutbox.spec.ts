@@ -23,7 +23,9 @@ async function suspendMessage(page, backend, { parent, conversationId }) {
     await fillField(page, 'Message', BODY);
     await pressButton(page, 'Send');
     await expect(findText(page, 'Sending')).toBeVisible();
-    await backend.database.queryRows('delete from sessions where profile_id = $1', [parent.profileId]);
+    await backend.database.queryRows('delete from sessions where profile_id = $1', [
+        parent.profileId,
+    ]);
     await expect(findText(page, /signed out with 1 unsent message/)).toBeVisible();
     await page.unroute('**/files');
 }
@@ -37,7 +39,10 @@ async function expectDelivery({ classTeacher, conversationId }) {
         ]);
 }
 
-test("a revoked session's message waits out another login's session and is then sent", async ({ backend, openApp }) => {
+test("a revoked session's message waits out another login's session and is then sent", async ({
+    backend,
+    openApp,
+}) => {
     const school = await createSchoolWithThread(backend);
     const page = await openApp(school.parent);
     await suspendMessage(page, backend, school);
@@ -51,7 +56,10 @@ test("a revoked session's message waits out another login's session and is then 
     await expectDelivery(school);
 });
 
-test("a revoked session's message is sent from a new tab after its own tab closed", async ({ backend, openApp }) => {
+test("a revoked session's message is sent from a new tab after its own tab closed", async ({
+    backend,
+    openApp,
+}) => {
     const school = await createSchoolWithThread(backend);
     const page = await openApp(null);
     await signIn(page, school.parent);
@@ -65,7 +73,10 @@ test("a revoked session's message is sent from a new tab after its own tab close
     await expectDelivery(school);
 });
 
-test("a revoked session leaves neither its message's text nor the key in the browser", async ({ backend, openApp }) => {
+test("a revoked session leaves neither its message's text nor the key in the browser", async ({
+    backend,
+    openApp,
+}) => {
     const school = await createSchoolWithThread(backend);
     const page = await openApp(school.parent);
 

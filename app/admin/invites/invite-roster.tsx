@@ -95,7 +95,12 @@ export default function InviteRoster({ group, people }: Props): ReactNode {
                             statuses={statuses}
                         />
                         {isAdmin && undeliveredNames.length > 0 ? (
-                            <Banner tone="danger" message={t('invites.undeliveredList', { names: undeliveredNames.join(', ') })} />
+                            <Banner
+                                tone="danger"
+                                message={t('invites.undeliveredList', {
+                                    names: undeliveredNames.join(', '),
+                                })}
+                            />
                         ) : null}
                         {showsTeacherHint ? (
                             <Banner tone="gold" message={t('invites.teacherHint')} />

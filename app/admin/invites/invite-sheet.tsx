@@ -47,7 +47,10 @@ export default function InviteSheet({ person, invitee, onClose }: Props): ReactN
     return (
         <Sheet {...sheet}>
             {status === 'undelivered' ? (
-                <Banner tone="danger" message={t('invites.undeliveredHint', { email: invitee.email })} />
+                <Banner
+                    tone="danger"
+                    message={t('invites.undeliveredHint', { email: invitee.email })}
+                />
             ) : null}
             <AppText color="muted">
                 {t(status === 'pending' ? 'invites.reissueHint' : 'invites.issueHint')}
@@ -87,7 +90,12 @@ export default function InviteSheet({ person, invitee, onClose }: Props): ReactN
                 />
             ) : null}
             {person.kind === 'staff' ? (
-                <Button variant="text" icon="pencil-outline" label={t('invites.editEmail')} onPress={() => setFormName('staff')} />
+                <Button
+                    variant="text"
+                    icon="pencil-outline"
+                    label={t('invites.editEmail')}
+                    onPress={() => setFormName('staff')}
+                />
             ) : null}
             {formName === 'staff' ? (
                 <StaffEmailForm person={person} invitee={invitee} onClose={onClose} />

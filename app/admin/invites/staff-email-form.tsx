@@ -21,7 +21,12 @@ export default function StaffEmailForm({ person, invitee, onClose }: Props): Rea
             onSubmit={({ email }) => saveContact({ staffId: person.id, email })}
             onClose={onClose}
         >
-            <EmailField control={form.control} name="email" hint={t('invites.contactEmailHint')} autoComplete="off" />
+            <EmailField
+                control={form.control}
+                name="email"
+                hint={t('invites.contactEmailHint')}
+                autoComplete="off"
+            />
         </FormSheet>
     );
 }

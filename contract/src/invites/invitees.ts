@@ -4,7 +4,13 @@ import { classQuerySchema, idSchema, studentQuerySchema, type Timestamp } from '
 import type { InviteInput } from './inviteCodes';
 
 /** In descending order of precedence within a family. */
-export const INVITEE_STATUSES = ['joined', 'undelivered', 'pending', 'expired', 'uninvited'] as const;
+export const INVITEE_STATUSES = [
+    'joined',
+    'undelivered',
+    'pending',
+    'expired',
+    'uninvited',
+] as const;
 export type InviteeStatus = (typeof INVITEE_STATUSES)[number];
 
 /** Someone who has, or could be invited to have, a login for a Student or a Staff record. */

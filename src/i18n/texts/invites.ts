@@ -24,8 +24,10 @@ export default defineTexts(
         progress: '{{joined}} of {{total}}',
         joinedCount: '{{joined}} of {{total}} joined',
         validUntil: 'Valid until {{date}}',
-        undeliveredList: 'An invitation could not be e-mailed for: {{names}}. Open each name to check the address or print a slip.',
-        undeliveredHint: 'The e-mail to {{email}} could not be sent. Check the address and send it again, or print a slip.',
+        undeliveredList:
+            'An invitation could not be e-mailed for: {{names}}. Open each name to check the address or print a slip.',
+        undeliveredHint:
+            'The e-mail to {{email}} could not be sent. Check the address and send it again, or print a slip.',
         teacherHint: 'The school’s administrator issues codes to those who have not joined.',
         guardian: 'Parent or guardian',
         addGuardian: 'Add a guardian',
@@ -85,8 +87,10 @@ export default defineTexts(
         progress: '{{joined}} од {{total}}',
         joinedCount: 'Повезано {{joined}} од {{total}}',
         validUntil: 'Важи до {{date}}',
-        undeliveredList: 'Слање позивнице имејлом није успјело за: {{names}}. Отворите свако име, па провјерите адресу или одштампајте позивницу.',
-        undeliveredHint: 'Слање имејла на {{email}} није успјело. Провјерите адресу и пошаљите поново или одштампајте позивницу.',
+        undeliveredList:
+            'Слање позивнице имејлом није успјело за: {{names}}. Отворите свако име, па провјерите адресу или одштампајте позивницу.',
+        undeliveredHint:
+            'Слање имејла на {{email}} није успјело. Провјерите адресу и пошаљите поново или одштампајте позивницу.',
         teacherHint: 'Кодове за оне који се још нису повезали издаје администратор школе.',
         guardian: 'Родитељ/старатељ',
         addGuardian: 'Додај родитеља',

@@ -72,7 +72,9 @@ describe("a staff member's e-mail", () => {
     test('is an error when two staff members have the name', async () => {
         await school.admin.post('/staff', { fullName: 'Vera Lukić', role: 'teacher' });
 
-        expect(listRowErrors(await importEmail('lukic@example.org'))).toEqual(['B2 import_email_ambiguous']);
+        expect(listRowErrors(await importEmail('lukic@example.org'))).toEqual([
+            'B2 import_email_ambiguous',
+        ]);
     });
 
     test('is not added again after their login was unlinked', async () => {

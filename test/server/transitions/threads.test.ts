@@ -163,7 +163,8 @@ describe('an admin who is also a teacher', () => {
 
     beforeEach(async () => {
         const { admin } = school;
-        staffId = (await admin.post('/staff', { fullName: admin.fullName, role: 'teacher' })).body.id;
+        staffId = (await admin.post('/staff', { fullName: admin.fullName, role: 'teacher' })).body
+            .id;
         await linkLogin(admin, { role: 'teacher', staffId });
     });
 
@@ -180,7 +181,9 @@ describe('an admin who is also a teacher', () => {
 
         const conversationId = await sendExcuse(school.today);
 
-        expect(await listMessages(school.admin, conversationId)).toMatchObject([{ body: 'Dentist' }]);
+        expect(await listMessages(school.admin, conversationId)).toMatchObject([
+            { body: 'Dentist' },
+        ]);
     });
 
     test('gets their own pending excuse back with the class', async () => {

@@ -58,7 +58,10 @@ export const ACCOUNT_REQUESTS: RequestTable = {
         input: { invites: [{ role: 'parent', studentId, email: 'guardian@example.org' }] },
     }),
     'POST /guardian-contacts': ({ studentId }) => ({ input: { studentId, fullName: 'Iva Perić' } }),
-    'PUT /staff-contacts/:id': ({ teacher }) => ({ param: teacher.staffId, input: { email: 'marko@example.org' } }),
+    'PUT /staff-contacts/:id': ({ teacher }) => ({
+        param: teacher.staffId,
+        input: { email: 'marko@example.org' },
+    }),
     'POST /guardianships': ({ classmateId, parent }) => ({
         input: { studentId: classmateId, parentProfileId: parent.profileId },
     }),

@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { localizeText, Refusal, type LocalizedText, type Staff, type StaffContact, type StaffRole } from '@zvono/contract';
+import {
+    localizeText,
+    Refusal,
+    type LocalizedText,
+    type Staff,
+    type StaffContact,
+    type StaffRole,
+} from '@zvono/contract';
 import { saveStaffContacts } from '../../invites/staffContacts';
 import { createDuplicateCheck, parseOptionalCell, type SourceRow } from '../reader/sourceRow';
 import { buildNameKey, readPersonName } from '../values/names';
@@ -22,7 +29,10 @@ function parseRole(text: string): StaffRole {
     throw new Refusal('import_role_unknown');
 }
 
-async function loadContactsByStaffId({ transaction, schoolId }: ImportContext): Promise<Map<string, StoredContact>> {
+async function loadContactsByStaffId({
+    transaction,
+    schoolId,
+}: ImportContext): Promise<Map<string, StoredContact>> {
     const contacts = await transaction.queryRows<StoredContact>(
         `select staff_id as "staffId", email, unlinked_email as "unlinkedEmail"
          from staff_contacts where school_id = $1`,

@@ -1,4 +1,10 @@
-import { emailSchema, normalizeForSearch, parseInput, Refusal, studentSchema } from '@zvono/contract';
+import {
+    emailSchema,
+    normalizeForSearch,
+    parseInput,
+    Refusal,
+    studentSchema,
+} from '@zvono/contract';
 
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 // Spreadsheets keep leading zeros by writing ="0042" or '0042.

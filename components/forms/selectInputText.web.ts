@@ -1,0 +1,3 @@
+export function selectInputText(input: HTMLInputElement): void {
+    input.select();
+}
