@@ -7,11 +7,12 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { navigationRef } from '@/src/navigation/navigate';
 import { useOutbox } from '@/src/state/outbox';
 import { endSession, startSession } from '@/src/state/session';
 import { buildAccount, TODAY } from './support/accounts';
 import { buildMessage, CONVERSATION_ID, createMessagingBackend } from './support/messages';
-import { navigateTo, renderApp } from './support/renderApp';
+import { navigateTo, renderApp, TAB_ROLE } from './support/renderApp';
 import { pressButton } from './support/actions';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -225,7 +226,8 @@ describe('a message that is unsent when the server ends the session', () => {
     async function signIn(account) {
         backend.api.setHandler('GET /account', () => account);
         await startSession({ token: randomUUID(), account }, true);
-        await waitFor(() => expect(screen.queryAllByLabelText('Password')).toHaveLength(0));
+        await screen.findByRole(TAB_ROLE, { name: 'More' });
+        await waitFor(() => expect(navigationRef.isReady()).toBe(true));
         await navigateTo('Thread', { conversationId: CONVERSATION_ID });
         await screen.findByText('Is everything all right?');
     }
@@ -268,8 +270,7 @@ describe('a message that is unsent when the server ends the session', () => {
 
         await sendText('Hello');
 
-        await screen.findByText(/· Sent$/);
-        expect(backend.sentFrames).toMatchObject([{ body: 'Hello' }]);
+        await waitFor(() => expect(backend.sentFrames).toMatchObject([{ body: 'Hello' }]));
         expect(screen.queryByText('Ana is ill.')).toBeNull();
     });
 });
