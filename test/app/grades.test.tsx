@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '@zvono/contract';
+import { Dimensions, TextInput } from 'react-native';
 import { Circle } from 'react-native-svg';
 import { IDS, TODAY } from './support/accounts';
 import { pressControl, waitForRequest } from './support/actions';
@@ -82,6 +83,26 @@ test('a refused save shows the reason and keeps the picked grade', async () => {
 
     expect(await screen.findByText('This student does not take this subject.')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: '4' })).toBeChecked();
+});
+
+describe('on a tablet', () => {
+    const phoneWindow = Dimensions.get('window');
+
+    beforeAll(() => Dimensions.set({ window: { ...phoneWindow, width: 1200 } }));
+    afterAll(() => Dimensions.set({ window: phoneWindow }));
+
+    test('focusing a grade box selects its text', async () => {
+        // Jest's mock of TextInput lacks this method.
+        TextInput.prototype.setSelection = jest.fn();
+        await renderWithGrades('teacher', []);
+        await navigateTo('SubjectBook', SUBJECT_PARAMS);
+        const [gradeBox] = await screen.findAllByLabelText('New grade for Ana Kovač');
+        fireEvent.changeText(gradeBox, '4');
+
+        fireEvent(await screen.findByDisplayValue('4'), 'focus');
+
+        expect(TextInput.prototype.setSelection).toHaveBeenCalledWith(0, 1);
+    });
 });
 
 test('the suggested final grades are saved together', async () => {

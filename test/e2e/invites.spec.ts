@@ -1,5 +1,6 @@
 import { issueCode, readMailbox } from '../support/accounts';
 import { createEmptySchool, createSchool, createStudent } from '../support/school';
+import { REJECTED_ADDRESS } from '../support/smtp';
 import { fillField, findButton, findText, pressButton } from './support/actions';
 import { startDownload } from './support/files';
 import { expect, test } from './support/fixtures';
@@ -38,6 +39,30 @@ test('staff can be invited before the first class exists', async ({ backend, ope
     await pressButton(page, 'Print 1 slip');
 
     await expect(findText(page, 'Invited: 1')).toBeVisible();
+});
+
+test("an admin corrects a teacher's address that the mail server rejected", async ({
+    backend,
+    openApp,
+}) => {
+    const { admin } = await createEmptySchool(backend);
+    const { body: staff } = await admin.post('/staff', { fullName: 'Vera Lukić', role: 'teacher' });
+    await admin.put(`/staff-contacts/${staff.id}`, { email: REJECTED_ADDRESS });
+    const page = await openApp(admin, '/setup/invites?group=staff');
+    await pressButton(page, 'Invite everyone');
+    await pressButton(page, 'Send 1 e-mail');
+    await expect(findText(page, 'E-mail failed: 1')).toBeVisible();
+
+    await pressButton(page, /Vera Lukić/);
+    await pressButton(page, 'Edit e-mail');
+    await fillField(page, 'E-mail', 'vera.lukic@example.org');
+    await pressButton(page, 'Save');
+    await expect(findText(page, 'Not invited: 1')).toBeVisible();
+    await pressButton(page, 'Invite everyone');
+    await pressButton(page, 'Send 1 e-mail');
+
+    await expect(findText(page, 'Invited: 1')).toBeVisible();
+    expect(await readMailbox(backend, 'vera.lukic@example.org')).toHaveLength(1);
 });
 
 test("unlinking takes the child off the parent's open screen until a new code is added", async ({
