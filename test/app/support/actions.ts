@@ -12,3 +12,13 @@ export function pressButton(name) {
 export function waitForRequest(api, expected) {
     return waitFor(() => expect(api.requests).toContainEqual(expect.objectContaining(expected)));
 }
+
+export async function pressText(text) {
+    fireEvent.press(await screen.findByText(text));
+}
+
+export function listPostedBodies(api, path) {
+    return api.requests
+        .filter((request) => request.method === 'POST' && request.path === path)
+        .map(({ body }) => body);
+}

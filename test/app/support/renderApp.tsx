@@ -76,3 +76,14 @@ export async function renderApp({ api, socketServer }, role, services = {}) {
 export async function navigateTo(screen, params?) {
     await act(async () => openScreen(screen, params));
 }
+
+/** Returns a function that opens a screen on an API prepared by `setRows`, and resolves with that API. */
+export function createScreenRenderer(setRows) {
+    return async (role, screenName, params?) => {
+        const backend = createFakeBackend();
+        setRows(backend.api);
+        await renderApp(backend, role);
+        await navigateTo(screenName, params);
+        return backend.api;
+    };
+}

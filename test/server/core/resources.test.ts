@@ -1,10 +1,13 @@
-// The API as a client sees it that knows only the data model: no fixture touches the database.
+// The conventions that every resource of the data model follows.
 import { randomUUID } from 'node:crypto';
-import { addDays } from '@zvono/contract';
 import { describe, expect, test } from 'vitest';
-import { createCredentials, issueCode, runCreateSchool } from '../../support/accounts';
 import { createApiClient } from '../../support/apiClient';
-import { buildPdf, uploadFile } from '../../support/messages';
+import {
+    buildStudent,
+    buildYear,
+    createSchoolAdmin,
+    createSchoolThroughApi,
+} from '../../support/apiSchool';
 import { getToday } from '../../support/school';
 import { startTestServer } from '../../support/server';
 
@@ -13,72 +16,12 @@ const guest = createApiClient(backend.url);
 const date = getToday();
 const ANY_TEXT = expect.any(String);
 
-async function redeemCode(code) {
-    const { body } = await guest.post('/auth/redeem-code', { code, ...createCredentials() });
-    return { ...createApiClient(backend.url, body.token), profileId: body.account.id };
-}
-
-async function createAdmin(name) {
-    const code = await runCreateSchool(
-        backend,
-        ['--import', 'tsx', 'server/src/create-school.ts'],
-        {
-            name,
-            type: 'secondary',
-            'admin-name': 'Gordana Simić',
-            'admin-email': createCredentials().email,
-        },
-    );
-    return redeemCode(code);
-}
-
-async function createRow(user, path, values) {
-    const { status, body } = await user.post(path, values);
-    if (status !== 201) throw new Error(`POST ${path} responded with ${status}: ${body.code}`);
-    return body.id;
-}
-
-function buildYear(label, dayOffset) {
-    const [startDate, termSplit, endDate] = [0, 150, 300].map((day) =>
-        addDays(date, dayOffset + day),
-    );
-    return { label, startDate, termSplit, endDate };
-}
-
-function buildStudent(fullName, studentNo) {
-    return {
-        schoolId,
-        classId,
-        fullName,
-        birthDate: '2010-03-04',
-        studentNo,
-        programme: 'General',
-    };
-}
-
-const [admin, foreignAdmin] = await Promise.all(['Riverside', 'Hillside'].map(createAdmin));
-const [{ schoolId }] = (await admin.get('/account')).body.memberships;
-const yearId = await createRow(admin, '/school-years', buildYear('This year', -100));
-const teacherId = await createRow(admin, '/staff', { fullName: 'Marko Savić', role: 'teacher' });
-const classId = await createRow(admin, '/classes', {
-    yearId,
-    name: 'II-3',
-    classTeacherId: teacherId,
-});
-const subjectId = await createRow(admin, '/subjects', { classId, name: 'Mathematics', teacherId });
-const studentId = await createRow(admin, '/students', buildStudent('Ana Kovač', '1'));
-const siblingId = await createRow(admin, '/students', buildStudent('Iva Kovač', '2'));
-const teacher = await redeemCode(await issueCode(admin, { role: 'teacher', staffId: teacherId }));
-const parent = await redeemCode(await issueCode(admin, { role: 'parent', studentId }));
-const student = await redeemCode(await issueCode(admin, { role: 'student', studentId }));
-const activityId = await createRow(admin, '/activities', { name: 'Choir' });
-const itemId = await createRow(teacher, '/reading-items', { subjectId, title: 'Elements' });
-const participantIds = [teacher.profileId, parent.profileId];
-const conversationId = await createRow(parent, '/conversations', {
-    studentId,
-    participantIds,
-    subject: 'Trip',
-});
+const [school, foreignAdmin] = await Promise.all([
+    createSchoolThroughApi(backend),
+    createSchoolAdmin(backend, 'Hillside'),
+]);
+const { admin, teacher, parent, student, participantIds, activityId, itemId } = school;
+const { schoolId, yearId, teacherId, classId, subjectId, studentId, siblingId } = school;
 
 // `filled` holds the fields that the server adds. `reader` is the parent unless it is named.
 const RESOURCES = [
@@ -123,7 +66,7 @@ const RESOURCES = [
         path: '/students',
         author: admin,
         reader: teacher,
-        values: buildStudent('Luka Babić', '0042'),
+        values: { schoolId, ...buildStudent(classId, 'Luka Babić', '0042') },
         filled: { profileId: null },
         filters: { classId },
         patch: { programme: 'Science' },
@@ -311,95 +254,4 @@ describe.each(RESOURCES)('$path', (resource) => {
             expect(await listIds(reader)).not.toContain(id);
         });
     }
-});
-
-test('PATCH /absences/:id records who decided', async () => {
-    const id = await createRow(teacher, '/absences', { studentId, date, lessonNo: 4, subjectId });
-    const { body } = await teacher.patch(`/absences/${id}`, { status: 'excused' });
-    expect(body).toMatchObject({ status: 'excused', decidedBy: teacherId });
-});
-
-test("GET /activities?studentId= lists the student's own activities", async () => {
-    await createRow(admin, '/activities', { name: 'Drama' });
-    await createRow(teacher, '/activity-members', { activityId, studentId });
-    const { body } = await parent.get(`/activities?studentId=${studentId}`);
-    expect(body.items).toMatchObject([{ name: 'Choir' }]);
-});
-
-test("a parent's calendar event is a private reminder", async () => {
-    const { body } = await parent.post('/calendar-events', {
-        title: 'Dentist',
-        start: `${date}T10:00:00Z`,
-    });
-    expect(body.ownerProfileId).toBe(parent.profileId);
-});
-
-describe('/messages', () => {
-    test('a message with an upload is listed by conversationId', async () => {
-        const attachment = (await uploadFile(parent, buildPdf(1000), 'note.pdf')).body;
-        await parent.post('/messages', {
-            conversationId,
-            body: 'Hello',
-            attachments: [attachment],
-        });
-
-        expect(
-            (await teacher.get(`/messages?conversationId=${conversationId}`)).body.items,
-        ).toMatchObject([
-            {
-                conversationId,
-                senderId: parent.profileId,
-                body: 'Hello',
-                attachments: [
-                    { fileId: ANY_TEXT, name: 'note.pdf', mime: 'application/pdf', size: 1000 },
-                ],
-                sentAt: ANY_TEXT,
-                readBy: [],
-            },
-        ]);
-    });
-
-    test('an 11 MB upload gets 413', async () => {
-        expect((await uploadFile(parent, buildPdf(11 * 1024 * 1024), 'scan.pdf')).status).toBe(413);
-    });
-});
-
-describe('/notifications', () => {
-    async function createNotification() {
-        const grade = { studentId, subjectId, value: 5, kind: 'oral', date };
-        const targetId = await createRow(teacher, '/grades', grade);
-        const { body } = await parent.get('/notifications');
-        return body.items.find((item) => item.targetId === targetId);
-    }
-
-    test('a new grade adds an item', async () => {
-        expect(await createNotification()).toMatchObject({
-            profileId: parent.profileId,
-            category: 'grades',
-            title: 'New grade',
-            body: ANY_TEXT,
-            targetType: 'grade',
-            createdAt: ANY_TEXT,
-            read: false,
-        });
-    });
-
-    test('GET filters by studentId', async () => {
-        const item = await createNotification();
-        expect(
-            (await parent.get(`/notifications?studentId=${studentId}`)).body.items,
-        ).toContainEqual(item);
-        expect((await parent.get(`/notifications?studentId=${siblingId}`)).body.items).toEqual([]);
-    });
-
-    test('PATCH marks an item as read', async () => {
-        const { id } = await createNotification();
-        expect((await parent.patch(`/notifications/${id}`, { read: true })).body.read).toBe(true);
-    });
-
-    test('only its recipient can DELETE an item', async () => {
-        const { id } = await createNotification();
-        expect((await admin.delete(`/notifications/${id}`)).status).toBe(404);
-        expect((await parent.delete(`/notifications/${id}`)).status).toBe(204);
-    });
 });
