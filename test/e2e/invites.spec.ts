@@ -54,9 +54,12 @@ test("an admin corrects a teacher's address that the mail server rejected", asyn
     await expect(findText(page, 'E-mail failed: 1')).toBeVisible();
 
     await pressButton(page, /Vera Lukić/);
+    await pressButton(page.getByRole('dialog'), /Vera Lukić/);
     await pressButton(page, 'Edit e-mail');
     await fillField(page, 'E-mail', 'vera.lukic@example.org');
     await pressButton(page, 'Save');
+    await expect(page.getByLabel('E-mail', { exact: true })).toBeHidden();
+    await pressButton(page, 'Close');
     await expect(findText(page, 'Not invited: 1')).toBeVisible();
     await pressButton(page, 'Invite everyone');
     await pressButton(page, 'Send 1 e-mail');
