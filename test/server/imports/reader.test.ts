@@ -54,6 +54,17 @@ test.each([
     );
 });
 
+test('the student number 1207.0 is 1207', async () => {
+    const { body } = await previewStudents([HEADER, '1207.0;Iva Lukić;3.4.2010;II-3']);
+    expect(body.rows[0].details).toContain('1207');
+});
+
+test('the total under a staff list is not a person', async () => {
+    const lines = ['Ime i prezime', 'Vera Lukić', 'Ukupno nastavnika: 1'];
+    const { body } = await postImport(school, 'staff', lines, { commit: 'false' });
+    expect(body.rows).toMatchObject([{ title: 'Vera Lukić' }]);
+});
+
 test('a date cell keeps its day', async () => {
     const birthDate = { value: new Date('2010-04-03'), format: 'mm/dd/yyyy' };
     const workbook = await writeXlsxFile([TITLES, [1, 'Iva Lukić', birthDate, 'II-3']]).toBuffer();

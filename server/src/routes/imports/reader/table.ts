@@ -24,7 +24,8 @@ export type ImportTable = {
 };
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
-const TOTAL_ROW_KEY = /^(total|ukupno|svega)(ucenika|students)?\d*$/;
+const TOTAL_ROW_KEY =
+    /^(total|ukupno|svega)(ucenika|nastavnika|zaposlenih|students|teachers|staff)?\d*$/;
 
 async function readSheets(content: Buffer, kind: ImportKind): Promise<Sheet[]> {
     try {
