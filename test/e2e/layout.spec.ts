@@ -3,12 +3,13 @@ import { createAbsence } from '../support/absences';
 import { addGrades } from '../support/grades';
 import { createSchool } from '../support/school';
 import { createAsAdmin, createSlot, getNextWeekDate } from '../support/timetable';
-import { findText } from './support/actions';
+import { findText, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { listBrokenWords, listOverflowingTexts, listTruncatedTexts } from './support/pageAudit';
 import { openPath } from './support/screenPaths';
 
 const SUBJECT_NAME = 'Српски језик и књижевност';
+const SMALL_PHONE = { locale: 'sr-Cyrl', viewport: { width: 360, height: 740 } };
 const MONDAY = getNextWeekDate(1);
 const TIMETABLE_PATH = `/timetable?date=${MONDAY}`;
 
@@ -34,10 +35,7 @@ test('nothing is clipped at 360 wide with text at 200%', async ({ backend, openA
         kind: 'written',
         topic: 'Романтизам',
     });
-    const page = await openApp(school.parent, TIMETABLE_PATH, {
-        locale: 'sr-Cyrl',
-        viewport: { width: 360, height: 740 },
-    });
+    const page = await openApp(school.parent, TIMETABLE_PATH, SMALL_PHONE);
 
     await doubleTextSize(page);
 
@@ -59,4 +57,26 @@ test('nothing is clipped at 360 wide with text at 200%', async ({ backend, openA
         expect.soft(await listBrokenWords(page), path).toEqual([]);
         expect.soft(await listTruncatedTexts(page), path).toEqual([]);
     }
+});
+
+test("a sheet's eyebrow and title fit at 360 wide with text at 200%", async ({
+    backend,
+    openApp,
+}) => {
+    const school = await createSchool(backend);
+    await school.admin.patch(`/subjects/${school.subjectId}`, { name: SUBJECT_NAME });
+    await addGrades(school, [5, 4, 4]);
+    const page = await openApp(
+        school.parent,
+        `/grades/subject-grades/${school.subjectId}`,
+        SMALL_PHONE,
+    );
+    await doubleTextSize(page);
+
+    await pressButton(page, /Шта ми треба/);
+
+    await expect(findText(page.getByRole('dialog'), SUBJECT_NAME)).toBeInViewport({ ratio: 1 });
+    expect(await listOverflowingTexts(page)).toEqual([]);
+    expect(await listBrokenWords(page)).toEqual([]);
+    expect(await listTruncatedTexts(page)).toEqual([]);
 });

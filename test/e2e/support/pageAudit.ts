@@ -3,21 +3,22 @@ import type { Page } from '@playwright/test';
 import * as texts from '../../../src/i18n/texts';
 
 const TEXT_KEY_PATTERN = new RegExp(
-    `\\b(${Object.keys(texts).join('|')})\\.[a-z]\\w+|\\{\\{\\w+\\}\\}|\\bundefined\\b|\\bNaN\\b`,
+    `\\b(${Object.keys(texts).join('|')})\\.[a-z]\\w+|\\{\\{\\w+|\\bundefined\\b|\\bNaN\\b`,
     'g',
 );
 
 /** Translation keys and unfilled placeholders, in visible text and in accessible names. */
-export async function listUntranslatedKeys(page: Page) {
-    return (await page.locator('body').ariaSnapshot()).match(TEXT_KEY_PATTERN) ?? [];
+export async function listUntranslatedKeys(page: Page, selector: string) {
+    return (await page.locator(selector).ariaSnapshot()).match(TEXT_KEY_PATTERN) ?? [];
 }
 
-export async function listSeriousAxeViolations(page: Page) {
+export async function listSeriousAxeViolations(page: Page, selector: string) {
     // Evaluating axe's source is slow, so a page gets it only once.
     const axeSource = (await page.evaluate(() => 'axe' in window)) ? 'window.axe;' : undefined;
     // Legacy mode skips the second page that AxeBuilder opens to merge the results of frames.
     const { violations } = await new AxeBuilder({ page, axeSource })
         .setLegacyMode()
+        .include(selector)
         .options({ resultTypes: ['violations'] })
         // A slow rule; its impact is only moderate.
         .disableRules('region')
