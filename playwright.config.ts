@@ -6,8 +6,6 @@ export default defineConfig({
     testDir: 'test/e2e',
     fullyParallel: true,
     forbidOnly: true,
-    // A test that passes only on its retry is reported as flaky.
-    retries: process.env.CI ? 1 : 0,
     workers: Math.min(3, availableParallelism()),
     timeout: 120_000,
     expect: { timeout: 15_000 },

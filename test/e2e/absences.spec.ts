@@ -1,6 +1,7 @@
 import { addDays } from '@zvono/contract';
 import { createAbsence, createMathsLesson, listAbsences } from '../support/absences';
 import { createSchool } from '../support/school';
+import { getNextWeekDate } from '../support/timetable';
 import {
     fillField,
     findButton,
@@ -10,6 +11,7 @@ import {
     selectOption,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { disconnectNetwork, waitForNetworkIdle } from './support/network';
 
 /** Opens Today on the morning of `date`, which is yesterday when the test runs on a Sunday. */
 async function openTodayOn(openApp, user, date) {
@@ -92,7 +94,7 @@ test('a roll cannot be saved offline and keeps its marks', async ({ backend, ope
     );
     await markStudent(page, 'Kovač Ana');
 
-    await page.context().setOffline(true);
+    await disconnectNetwork(page);
     await expect(findButton(page, 'Save roll call')).toBeDisabled();
     await page.context().setOffline(false);
     await pressButton(page, 'Save roll call');
@@ -116,6 +118,7 @@ test('the class teacher excuses the lessons that a parent’s note covers', asyn
     await pressButton(parentPage, 'Send excuse');
     await fillField(parentPage, 'Message', 'She was at the dentist.');
     await pressButton(parentPage, 'Send excuse');
+    await expect(findText(parentPage, /· Sent$/)).toBeVisible();
 
     const page = await openApp(school.classTeacher, '/more/class-absences');
     await expect(findText(page, 'She was at the dentist.')).toBeVisible();
@@ -127,6 +130,18 @@ test('the class teacher excuses the lessons that a parent’s note covers', asyn
     await expect
         .poll(() => listAbsences(school))
         .toMatchObject([{ status: 'pending' }, { status: 'excused' }, { status: 'excused' }]);
+});
+
+test('on a weekend, an excuse in advance starts on Monday', async ({ backend, openApp }) => {
+    const page = await openApp((await createSchool(backend)).parent, '/more/absences');
+    await page.clock.setSystemTime(new Date(`${getNextWeekDate(7)}T12:00:00Z`));
+    await page.reload();
+    await findButton(page, 'Excuse in advance').waitFor();
+    await waitForNetworkIdle(page);
+
+    await pressButton(page, 'Excuse in advance');
+
+    await expect(page.getByLabel('First day')).toHaveValue(addDays(getNextWeekDate(7), 1));
 });
 
 test('the class teacher excuses one lesson of several days', async ({ backend, openApp }) => {

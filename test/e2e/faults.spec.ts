@@ -5,6 +5,7 @@ import { createSchool } from '../support/school';
 import { startServerProcess } from '../support/serverProcess';
 import { findButton, findText } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { waitForNetworkIdle } from './support/network';
 
 test('an open screen catches up after the database connections were cut', async ({
     backend,
@@ -14,7 +15,7 @@ test('an open screen catches up after the database connections were cut', async 
     const page = await openApp(school.parent, '/grades');
     await expect(findText(page, 'No grades yet')).toBeVisible();
     await addGrades(school, [5, 4]);
-    await expect(findButton(page, /Mathematics/)).toContainText('4.50');
+    await expect(findButton(page, /^Mathematics/)).toContainText('4.50');
 
     // The grade commits while no server is listening, so its event is lost.
     const terminatedConnections = await runTransaction(
@@ -29,7 +30,7 @@ test('an open screen catches up after the database connections were cut', async 
     );
 
     expect(terminatedConnections.map(({ query }) => query)).toContain('listen zvono_events');
-    await expect(findButton(page, /Mathematics/)).toContainText('4.33');
+    await expect(findButton(page, /^Mathematics/)).toContainText('4.33');
 });
 
 test('an open screen catches up after its refetch was refused with 503', async ({
@@ -39,6 +40,7 @@ test('an open screen catches up after its refetch was refused with 503', async (
     const school = await createSchool(backend);
     const page = await openApp(school.parent, '/grades');
     await expect(findText(page, 'No grades yet')).toBeVisible();
+    await waitForNetworkIdle(page);
     await page.clock.install();
     await page.route('**/student-grades?*', (route) =>
         route.fulfill({ status: 503, json: { code: 'unavailable', message: 'Unavailable' } }),
@@ -49,7 +51,7 @@ test('an open screen catches up after its refetch was refused with 503', async (
     await page.unrouteAll();
     await page.clock.fastForward(15_000);
 
-    await expect(findButton(page, /Mathematics/)).toContainText('5.00');
+    await expect(findButton(page, /^Mathematics/)).toContainText('5.00');
 });
 
 test('npm start passes SIGTERM on to the built server', async ({ backend }) => {

@@ -14,6 +14,7 @@ import {
 import { findToast, waitForPushChannel } from './support/alerts';
 import { startDownload } from './support/files';
 import { expect, test } from './support/fixtures';
+import { disconnectNetwork } from './support/network';
 
 const DESKTOP = { viewport: { width: 1280, height: 800 } };
 const RANGE_ERROR = 'A grade must be a whole number from 1 to 5.';
@@ -136,7 +137,7 @@ test('offline, saving is blocked and the entered grades stay', async ({ backend,
     const page = await openApp(school.teacher, getBookPath(school));
     await findAnaGradeButton(page, 5).click();
 
-    await page.context().setOffline(true);
+    await disconnectNetwork(page);
     await expect(findText(page, /^You are offline/)).toBeVisible();
     await expect(findButton(page, 'Save 1 grade')).toBeDisabled();
     await page.context().setOffline(false);
@@ -173,6 +174,7 @@ test("a suggested final grade reaches the class teacher's overview and spreadshe
     await pressButton(teacherPage, /^Final grades/);
     await pressButton(teacherPage, 'Use suggestions');
     await pressButton(teacherPage, 'Save 1 final grade');
+    await expect(findButton(teacherPage, 'Save final grades')).toBeDisabled();
 
     const page = await openApp(school.classTeacher, '/class-book');
     await pressButton(page, /^Class overview/);

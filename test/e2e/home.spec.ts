@@ -4,7 +4,7 @@ import { addGrades, addSubject } from '../support/grades';
 import { createSchool } from '../support/school';
 import { findButton, findText, openTab, pressButton, switchMembership } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { blockApi } from './support/network';
+import { blockApi, waitForNetworkIdle, waitForStoredCache } from './support/network';
 import {
     ANA_MARKER,
     createParentOfTwo,
@@ -96,7 +96,8 @@ test("the first child's late reply never shows under the second child", async ({
     await expect(findTextPart(page, `${VUK_MARKER} maths`)).toBeVisible();
     const lateReply = page.waitForResponse(anaGradesUrl);
     releaseReplies();
-    await (await lateReply).finished();
+    await lateReply;
+    await waitForNetworkIdle(page);
 
     await pressButton(page, /maths/);
     await expect(page.getByRole('heading', { name: `${VUK_MARKER} maths` })).toBeVisible();
@@ -112,12 +113,7 @@ test("after only Home was opened, both children's screens open offline", async (
         `${ANA_MARKER} ${text}`,
         `${VUK_MARKER} ${text}`,
     ]);
-    async function listUnstoredTexts() {
-        const stored = await firstVisit.evaluate(() => JSON.stringify(localStorage));
-        return expectedTexts.filter((text) => !stored.includes(text));
-    }
-    await firstVisit.waitForLoadState('networkidle');
-    await expect.poll(listUnstoredTexts).toEqual([]);
+    await waitForStoredCache(firstVisit, expectedTexts);
     const context = firstVisit.context();
     await firstVisit.close();
 

@@ -21,6 +21,7 @@ import {
 } from './support/actions';
 import { pickFile, startDownload } from './support/files';
 import { expect, test } from './support/fixtures';
+import { disconnectNetwork, waitForNetworkIdle } from './support/network';
 import { createSignedInState } from './support/storageState';
 
 /** Attaches a PNG of 2400 × 1200. */
@@ -48,7 +49,7 @@ test('acceptance check 7: a photo sent offline goes through when back online', a
     const parentPage = await openApp(parent, `/messages/thread/${conversationId}`);
     await pressButton(parentPage, 'Attach');
 
-    await parentPage.context().setOffline(true);
+    await disconnectNetwork(parentPage);
     await attachPhoto(parentPage);
     await sendText(parentPage, 'Here is the note.');
     await expect(findText(parentPage, 'Sending')).toBeVisible();
@@ -171,14 +172,17 @@ test('a tab that is not kept signed in asks before closing with an unsent messag
     await openTab(page, 'Messages');
     await pressButton(page, /^Jelena Ilić/);
     await pressButton(page, 'Attach');
-    await page.context().setOffline(true);
+    await disconnectNetwork(page);
     await attachPhoto(page);
     await sendText(page, 'Unsent');
 
     const dialogEvent = page.waitForEvent('dialog');
     await page.close({ runBeforeUnload: true });
+    const dialog = await dialogEvent;
+    // Chromium can crash when a context closes with the dialog open.
+    await dialog.dismiss();
 
-    expect((await dialogEvent).type()).toBe('beforeunload');
+    expect(dialog.type()).toBe('beforeunload');
 });
 
 test('a thread of 5,000 messages fetches and mounts one page until it is scrolled', async ({
@@ -196,15 +200,16 @@ test('a thread of 5,000 messages fetches and mounts one page until it is scrolle
 
     await page.goto(`/app/messages/thread/${conversationId}`);
     await expect(findText(page, 'Message 5000')).toBeInViewport();
+    await waitForNetworkIdle(page);
     expect(await findText(page, /^Message \d+$/).count()).toBeLessThanOrEqual(MESSAGE_PAGE_SIZE);
     expect([...requestedCursors]).toEqual([null]);
 
     await findText(page, 'Message 5000').hover();
     await expect(async () => {
         await page.mouse.wheel(0, -600);
-        await expect(findText(page, `Message ${5000 - MESSAGE_PAGE_SIZE}`)).toBeVisible({
-            timeout: 1000,
-        });
+        const bodies = await findText(page, /^Message \d+$/).allTextContents();
+        const oldestNumber = Math.min(...bodies.map((body) => Number(body.split(' ')[1])));
+        expect(oldestNumber).toBeLessThanOrEqual(5000 - MESSAGE_PAGE_SIZE);
     }).toPass();
 });
 
@@ -240,17 +245,22 @@ test('the outbox delivers 200 messages once and in order although the server is 
         value: JSON.stringify(outbox),
     });
     const page = await browser.newPage({ storageState });
+    let killServer: () => void;
+    const serverKilled = new Promise<void>((resolve) => (killServer = resolve)).then(() =>
+        server.stop('SIGKILL'),
+    );
+    // Frames pass through the test, so the outbox cannot run ahead of the kill.
+    await page.routeWebSocket('**/socket', (socket) => {
+        const serverSocket = socket.connectToServer();
+        socket.onMessage((frame) => {
+            serverSocket.send(frame);
+            if (frame.includes('Message 100')) killServer();
+        });
+    });
 
     try {
-        const socketEvent = page.waitForEvent('websocket');
-        await page.goto(`${server.url}/app/more`, { waitUntil: 'commit' });
-        await (
-            await socketEvent
-        ).waitForEvent('framesent', {
-            predicate: ({ payload }) => payload.includes('Message 100'),
-            timeout: 60_000,
-        });
-        await server.stop('SIGKILL');
+        await page.goto(`${server.url}/app/more`);
+        await serverKilled;
         expect((await listStoredBodies()).length).toBeLessThan(bodies.length);
         server = await startServerProcess(BUILT_ENTRY, { ...environment, PORT: server.port });
 

@@ -1,7 +1,7 @@
 import { createSchool } from '../support/school';
-import { fillField, findText, pressButton, selectOption } from './support/actions';
+import { fillField, findText, pressBack, pressButton, selectOption } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { blockApi } from './support/network';
+import { blockApi, waitForStoredCache } from './support/network';
 
 const NEWS = { title: 'Open day', body: 'Come at ten.' };
 
@@ -31,9 +31,9 @@ test('opening an item clears the count on its tile', async ({ backend, openApp }
     await pressButton(page, 'School news 1 new');
     await pressButton(page, /Open day/);
     await expect(page).toHaveURL(/news\/.+/);
-    await pressButton(page, 'Back');
+    await pressBack(page);
     await expect(page).toHaveURL(/news$/);
-    await pressButton(page, 'Back');
+    await pressBack(page);
 
     await expect(page.getByRole('button', { name: 'School news Nothing new' })).toBeVisible();
 });
@@ -45,7 +45,7 @@ test('an item opens from the stored feed after a restart without the API', async
     const { admin, parent } = await createSchool(backend);
     const { id } = (await admin.post('/news', NEWS)).body;
     const page = await openApp(parent);
-    await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain(NEWS.body);
+    await waitForStoredCache(page, [NEWS.body]);
 
     await blockApi(page);
     await page.goto(`/app/more/news/${id}`);

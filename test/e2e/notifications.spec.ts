@@ -2,8 +2,9 @@ import { createAbsence } from '../support/absences';
 import { fillInbox, listNotifications, postGrade } from '../support/notifications';
 import { addGuardianship, createSchool } from '../support/school';
 import { findButton, findText, openTab, pressButton } from './support/actions';
-import { findToast } from './support/alerts';
+import { findToast, waitForPushChannel } from './support/alerts';
 import { expect, test } from './support/fixtures';
+import { waitForNetworkIdle } from './support/network';
 
 test('acceptance check 10: with grades off, also after a restart, there is no push and no inbox item', async ({
     backend,
@@ -22,9 +23,11 @@ test('acceptance check 10: with grades off, also after a restart, there is no pu
     await expect(gradesToggle).not.toBeChecked();
 
     await openTab(page, 'Grades');
+    await waitForPushChannel(page);
     await postGrade(school);
 
     await expect(findText(page, '5.00').first()).toBeVisible();
+    await waitForNetworkIdle(page);
     expect(await findToast(page).count()).toBe(0);
     expect(await listNotifications(school.parent)).toEqual([]);
 });
@@ -56,6 +59,7 @@ test('an inbox of 2,000 mounts one screenful and is marked read in one step', as
     const page = await openApp(school.parent, '/more/notifications');
     const rows = page.getByRole('button', { name: /New absence/ });
     await expect(rows.first()).toBeVisible();
+    await waitForNetworkIdle(page);
     expect(await rows.count()).toBeLessThan(25);
 
     await pressButton(page, 'Mark all as read');

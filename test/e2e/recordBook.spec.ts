@@ -6,7 +6,7 @@ import { createSchool } from '../support/school';
 import { findText, pressButton } from './support/actions';
 import { startDownload } from './support/files';
 import { expect, test } from './support/fixtures';
-import { blockApi } from './support/network';
+import { blockApi, waitForStoredCache } from './support/network';
 
 async function downloadFile(page: Page, buttonName: string) {
     const download = await startDownload(page, buttonName);
@@ -71,11 +71,7 @@ test('the record book, activities and links read offline after only Home was ope
         links: 'Library',
     };
     const page = await openApp(school.parent);
-    for (const storedText of [...Object.values(expectedTextByPath), 'bellSchedules']) {
-        await expect
-            .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-            .toContain(storedText);
-    }
+    await waitForStoredCache(page, Object.values(expectedTextByPath));
 
     await blockApi(page);
 

@@ -1,6 +1,7 @@
 import { createSchool, createStudent } from '../support/school';
 import { findText, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { waitForNetworkIdle } from './support/network';
 
 async function decideOutcomes(page, outcomesByName) {
     await pressButton(page, /^II-3/);
@@ -37,6 +38,9 @@ test('the preview accounts for 30 students, and the undecided one is settled in 
     await expect(findText(page, '2027/28 is ready')).toBeVisible();
 
     await page.reload();
+    // The stored cache can still hold the first run's plan.
+    await expect(page.getByRole('heading', { name: 'Undecided students' })).toBeVisible();
+    await waitForNetworkIdle(page);
     await decideOutcomes(page, { Kovač: 'Promoted' });
     await pressButton(page, 'Apply the decisions');
     await expect(findText(page, 'Apply these decisions?')).toBeVisible();

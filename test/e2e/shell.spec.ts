@@ -1,6 +1,7 @@
 import { addGuardianship, createSchool, createStudent } from '../support/school';
-import { findButton, findText, pressButton, switchMembership } from './support/actions';
+import { findButton, findText, pressBack, pressButton, switchMembership } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { waitForNetworkIdle } from './support/network';
 
 test('the chosen child stays active after a reload', async ({ backend, openApp }) => {
     const { parent, otherClassId } = await createSchool(backend);
@@ -8,6 +9,7 @@ test('the chosen child stays active after a reload', async ({ backend, openApp }
     const page = await openApp(parent, '/more');
 
     await switchMembership(page, 'Vuk Kovač');
+    await expect(findText(page, 'Vuk · II-4')).toBeVisible();
     await page.reload();
 
     await expect(findText(page, 'Vuk · II-4')).toBeVisible();
@@ -35,8 +37,9 @@ test('a long list stays virtualised after another screen has covered it', async 
     const page = await openApp(admin, '/people');
 
     await pressButton(page, /Student0\b/);
-    await pressButton(page, 'Back');
+    await pressBack(page);
     await expect(findButton(page, /Student0\b/)).toBeVisible();
+    await waitForNetworkIdle(page);
 
     expect(await page.getByText('Aleksić').count()).toBeLessThan(60);
 });

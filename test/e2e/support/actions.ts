@@ -1,9 +1,12 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
+
+function getPage(scope: Page | Locator) {
+    return 'page' in scope ? scope.page() : scope;
+}
 
 /** Screens lower in a stack stay in the document, so text is looked up among visible elements. */
 export function findText(scope: Page | Locator, text: string | RegExp) {
-    const page = 'page' in scope ? scope.page() : scope;
-    const outsideInactiveTabs = page.locator(':not([aria-hidden="true"] *)');
+    const outsideInactiveTabs = getPage(scope).locator(':not([aria-hidden="true"] *)');
     return scope
         .getByText(text, { exact: true })
         .and(outsideInactiveTabs)
@@ -16,7 +19,16 @@ export function findButton(scope: Page | Locator, name: string | RegExp) {
 }
 
 export async function pressButton(scope: Page | Locator, name: string | RegExp) {
-    await findButton(scope, name).click();
+    // A button ignores presses until its previous action has settled.
+    const notBusy = getPage(scope).locator(':not([aria-busy="true"])');
+    await findButton(scope, name).and(notBusy).click();
+}
+
+/** The browser's history follows asynchronously, and would undo a navigation made before it has. */
+export async function pressBack(page: Page) {
+    const previousUrl = page.url();
+    await pressButton(page, 'Back');
+    await expect(page).not.toHaveURL(previousUrl);
 }
 
 export async function openTab(page: Page, name: string) {

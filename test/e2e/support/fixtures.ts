@@ -10,6 +10,7 @@ import { createTestDatabase, type Backend } from '../../support/database';
 import type { TestUser } from '../../support/school';
 import { BUILT_ENTRY, startServerProcess } from '../../support/serverProcess';
 import { startSmtpServer } from '../../support/smtp';
+import { trackRequests } from './network';
 import { createSignedInState } from './storageState';
 
 type TestFixtures = {
@@ -60,6 +61,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
             contexts.push(context);
             context.on('weberror', (webError) => uncaughtErrors.push(webError.error().message));
             const page = await context.newPage();
+            trackRequests(page);
             await page.goto(`/app${path}`);
             return page;
         });

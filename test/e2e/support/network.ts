@@ -1,4 +1,66 @@
-import type { BrowserContext, Page } from '@playwright/test';
+import { expect, type BrowserContext, type Page } from '@playwright/test';
+
+const POLL_INTERVAL_MS = 50;
+const IDLE_CALLBACK_TIMEOUT_MS = 1000;
+const CACHE_WRITE_THROTTLE_MS = 1000;
+
+const pendingRequestsByPage = new WeakMap<Page, Set<unknown>>();
+
+/** Records the pending requests of `page`. A socket is pending until its first frame. */
+export function trackRequests(page: Page) {
+    const pendingRequests = new Set();
+    pendingRequestsByPage.set(page, pendingRequests);
+    page.on('request', (request) => {
+        if (request.isNavigationRequest()) pendingRequests.clear();
+        pendingRequests.add(request);
+    });
+    page.on('requestfinished', (request) => pendingRequests.delete(request));
+    page.on('requestfailed', (request) => pendingRequests.delete(request));
+    page.on('websocket', (socket) => {
+        pendingRequests.add(socket);
+        socket.once('framereceived', () => pendingRequests.delete(socket));
+        socket.once('close', () => pendingRequests.delete(socket));
+    });
+}
+
+export async function waitForMainThreadIdle(page: Page) {
+    // After a click, Chromium can withhold idle callbacks until its next frame, which may never come.
+    await page.evaluate(
+        (timeout) => new Promise((resolve) => requestIdleCallback(resolve, { timeout })),
+        IDLE_CALLBACK_TIMEOUT_MS,
+    );
+}
+
+/** Resolves once no request is pending and rendering the responses has started no other. */
+export async function waitForNetworkIdle(page: Page) {
+    const pendingRequests = pendingRequestsByPage.get(page);
+    await expect(async () => {
+        expect(pendingRequests.size).toBe(0);
+        await waitForMainThreadIdle(page);
+        expect(pendingRequests.size).toBe(0);
+    }).toPass({ intervals: [POLL_INTERVAL_MS] });
+}
+
+export async function disconnectNetwork(page: Page) {
+    // A response that arrived after the offline event would mark the app as online again.
+    await waitForNetworkIdle(page);
+    await page.context().setOffline(true);
+}
+
+/** Resolves once the stored query cache holds `expectedTexts` and every other response. */
+export async function waitForStoredCache(page: Page, expectedTexts: string[]) {
+    async function listMissingTexts() {
+        const stored = await page.evaluate(() => JSON.stringify(localStorage));
+        return expectedTexts.filter((text) => !stored.includes(text));
+    }
+    await expect.poll(listMissingTexts).toEqual([]);
+    await waitForNetworkIdle(page);
+    // A page's timers fire in order, so this one follows the persister's throttled last write.
+    await page.evaluate(
+        (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+        CACHE_WRITE_THROTTLE_MS,
+    );
+}
 
 /** Fails API requests and new sockets. Unlike setOffline, it lets the app's own files load. */
 export async function blockApi(scope: Page | BrowserContext) {

@@ -7,7 +7,7 @@ import { addGrade } from '../../support/grades';
 import { postMessage, startConversation } from '../../support/messages';
 import { addGuardianship, createSchool, type TestSchool } from '../../support/school';
 import { createAsAdmin, createSlot } from '../../support/timetable';
-import { openTab, pressButton } from './actions';
+import { openTab, pressBack, pressButton } from './actions';
 
 /** Each family screen with a text that it shows, after the child's marker. */
 export const FAMILY_SCREENS = [
@@ -99,7 +99,7 @@ export async function visitFamilyScreens(page: Page, checkScreen: (text: string)
                 await page.getByRole('heading', { name: tile, exact: true }).waitFor();
             }
             await checkScreen(text);
-            if (tile) await pressButton(page, 'Back');
+            if (tile) await pressBack(page);
         });
     }
 }
