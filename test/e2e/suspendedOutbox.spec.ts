@@ -12,8 +12,8 @@ async function signIn(page, user) {
     await pressButton(page, 'Sign in');
 }
 
-/** Queues a message whose upload fails, then ends the parent's sessions on the server. */
-async function suspendMessage(page, backend, { parent, conversationId }) {
+/** The message stays queued because its upload fails. */
+async function queueMessage(page, { parent, conversationId }) {
     await postMessage(parent, conversationId, 'Hello');
     await openTab(page, 'Messages');
     await pressButton(page, /^Jelena Ilić/);
@@ -23,6 +23,10 @@ async function suspendMessage(page, backend, { parent, conversationId }) {
     await fillField(page, 'Message', BODY);
     await pressButton(page, 'Send');
     await expect(findText(page, 'Sending')).toBeVisible();
+}
+
+async function suspendMessage(page, backend, { parent, conversationId }) {
+    await queueMessage(page, { parent, conversationId });
     await backend.database.queryRows('delete from sessions where profile_id = $1', [
         parent.profileId,
     ]);
@@ -39,7 +43,7 @@ async function expectDelivery({ classTeacher, conversationId }) {
         ]);
 }
 
-test("a revoked session's message waits out another login's session and is then sent", async ({
+test("a revoked session's message is still sent after another login signed in and out", async ({
     backend,
     openApp,
 }) => {
@@ -88,4 +92,27 @@ test("a revoked session leaves neither its message's text nor the key in the bro
         .toEqual([expect.stringContaining('suspendedOutbox')]);
     const [storedValue] = Object.values(await readStorage());
     expect(atob(storedValue)).not.toContain(BODY);
+});
+
+test('deleting the account deletes its unsent message, also when the socket closes first', async ({
+    backend,
+    openApp,
+}) => {
+    const school = await createSchoolWithThread(backend);
+    const page = await openApp(school.parent);
+    await queueMessage(page, school);
+    await page.goto('/app/more/settings');
+    await page.route('**/account', async (route) => {
+        if (route.request().method() !== 'DELETE') return route.continue();
+        const response = await route.fetch();
+        await findText(page, /signed out with 1 unsent message/).waitFor();
+        await route.fulfill({ response });
+    });
+
+    await pressButton(page, /^Delete account/);
+    await fillField(page, 'Password', school.parent.password);
+    await pressButton(page, /^Delete/);
+
+    await expect(findText(page, /account .*deleted/i)).toBeVisible();
+    expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
 });
