@@ -115,6 +115,25 @@ test('on a wide screen the keyboard fills the table, and one bad value saves not
     await expect(findButton(page, /Kovač Ana 5 5\.00/)).toBeVisible();
 });
 
+test('typing at once into a filled grade box replaces its text and loses no character', async ({
+    backend,
+    openApp,
+}) => {
+    const school = await createSchool(backend);
+    const page = await openApp(school.teacher, getBookPath(school), DESKTOP);
+    const firstBox = page.getByRole('textbox', { name: 'Luka Babić' });
+    await firstBox.pressSequentially('3\n');
+
+    // In one task, so that no timer can run between the focus and the first character.
+    await firstBox.evaluate((box) => {
+        box.focus();
+        document.execCommand('insertText', false, '4');
+    });
+    await page.keyboard.type('.5');
+
+    await expect(firstBox).toHaveValue('4.5');
+});
+
 test("an admin's correction reaches the parent with its history", async ({ backend, openApp }) => {
     const school = await createSchool(backend);
     await addGrade(school, { value: 3 });
