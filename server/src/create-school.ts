@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { emailSchema, LANGUAGES, nameSchema, SCHOOL_TYPES, type Language } from '@zvono/contract';
+import { emailSchema, LANGUAGES, nameSchema, SCHOOL_TYPES } from '@zvono/contract';
 import * as z from 'zod';
 import { migrateDatabase } from './db/migrate';
 import { createPool } from './db/pool';
@@ -12,15 +12,14 @@ import { runCommand } from './process';
 import { generateCode } from './routes/accounts/codes';
 
 const USAGE = `Create a school and invite its first admin:
-  --name NAME --type secondary|art --admin-name NAME [--time-zone ZONE]
+  --name NAME --type secondary|art --admin-name NAME --admin-email EMAIL [--time-zone ZONE]
 Invite a new admin to a school that is locked out:
-  --school NAME_OR_ID --admin-name NAME
-Both need DATABASE_URL and print the invite code. To have it mailed instead, add:
-  --admin-email EMAIL [--language ${LANGUAGES.join('|')}]`;
+  --school NAME_OR_ID --admin-name NAME --admin-email EMAIL
+Both need DATABASE_URL and take --language ${LANGUAGES.join('|')} for the mail.`;
 
 const adminOptionsSchema = z.strictObject({
     'admin-name': nameSchema,
-    'admin-email': emailSchema.optional(),
+    'admin-email': emailSchema,
     language: z.enum(LANGUAGES).default('sr-Latn'),
 });
 const existingSchoolOptionsSchema = adminOptionsSchema.extend({ school: nameSchema });
@@ -79,34 +78,12 @@ async function findOrInsertAdmin(
     return admin?.id ?? insertRow(transaction, 'staff', { schoolId, fullName, role: 'admin' });
 }
 
-async function insertPrintedInvite(transaction: Transaction, staffId: string): Promise<string> {
-    const code = generateCode();
-    await insertRow(transaction, 'invite_codes', {
-        staffId,
-        role: 'admin',
-        codeHash: hashSecret(code),
-    });
-    return code;
-}
-
-/** The mail job generates the code. */
-async function insertMailedInvite(
+/** Returns the id of the school. */
+async function inviteAdmin(
     transaction: Transaction,
-    staffId: string,
-    email: string,
-    language: Language,
-): Promise<void> {
-    const inviteId = await insertRow(transaction, 'invite_codes', {
-        staffId,
-        role: 'admin',
-        email,
-    });
-    const payload: InviteMailPayload = { inviteId, language };
-    await transaction.queryRows("select enqueue_job('send_invite', $1)", [JSON.stringify(payload)]);
-}
-
-/** Returns the command's output. */
-async function inviteAdmin(transaction: Transaction, options: Options): Promise<string> {
+    options: Options,
+    code: string,
+): Promise<string> {
     const schoolId =
         'school' in options
             ? await findSchoolId(transaction, options.school)
@@ -117,13 +94,15 @@ async function inviteAdmin(transaction: Transaction, options: Options): Promise<
               });
     const staffId = await findOrInsertAdmin(transaction, schoolId, options['admin-name']);
     await transaction.queryRows('delete from invite_codes where staff_id = $1', [staffId]);
-    const email = options['admin-email'];
-    if (email) {
-        await insertMailedInvite(transaction, staffId, email, options.language);
-        return `School id: ${schoolId}\nThe running server mails the invite code to ${email}.`;
-    }
-    const code = await insertPrintedInvite(transaction, staffId);
-    return `School id: ${schoolId}\nAdmin invite code: ${code}`;
+    const inviteId = await insertRow(transaction, 'invite_codes', {
+        staffId,
+        role: 'admin',
+        email: options['admin-email'],
+        codeHash: hashSecret(code),
+    });
+    const payload: InviteMailPayload = { inviteId, code, language: options.language };
+    await transaction.queryRows("select enqueue_job('send_invite', $1)", [JSON.stringify(payload)]);
+    return schoolId;
 }
 
 runCommand(async () => {
@@ -132,8 +111,13 @@ runCommand(async () => {
     if (!databaseUrl) throw new Error('DATABASE_URL is not set.');
     await migrateDatabase(databaseUrl);
 
+    const code = generateCode();
     const pool = createPool({ databaseUrl, size: 1, logger: createLogger('warn') });
-    const output = await runTransaction(pool, (transaction) => inviteAdmin(transaction, options));
+    const schoolId = await runTransaction(pool, (transaction) =>
+        inviteAdmin(transaction, options, code),
+    );
     await pool.end();
-    console.log(output);
+    console.log(`School id: ${schoolId}`);
+    console.log(`The running server mails the code to ${options['admin-email']}.`);
+    console.log(`Admin invite code: ${code}`);
 });

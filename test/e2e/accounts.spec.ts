@@ -22,6 +22,7 @@ test("acceptance check 1: a new school's admin invites a parent, who joins on an
         name: 'Riverside Grammar School',
         type: 'secondary',
         'admin-name': 'Gordana Simić',
+        'admin-email': adminCredentials.email,
     });
     const adminPage = await openApp(null);
     await redeemCode(adminPage, adminCode, adminCredentials);

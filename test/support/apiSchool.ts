@@ -15,7 +15,12 @@ async function redeemCode({ url }: Backend, code: string) {
 /** Runs school:create and signs the new school's admin in. */
 export async function createSchoolAdmin(backend: Backend, schoolName: string) {
     const entry = ['--import', 'tsx', 'server/src/create-school.ts'];
-    const options = { name: schoolName, type: 'secondary', 'admin-name': 'Gordana Simić' };
+    const options = {
+        name: schoolName,
+        type: 'secondary',
+        'admin-name': 'Gordana Simić',
+        'admin-email': 'admin@example.org',
+    };
     return redeemCode(backend, await runCreateSchool(backend, entry, options));
 }
 

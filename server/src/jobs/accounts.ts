@@ -21,6 +21,8 @@ export type InviteMailPayload = {
     inviteId: string;
     /** Used when the recipient has no login yet. */
     language: Language;
+    /** Only for the operator's command, which mails the code that it has already printed. */
+    code?: string;
 };
 
 export type EmailCodePurpose = 'confirm_email' | 'reset_password' | 'claim_email';
@@ -43,9 +45,8 @@ const UPDATE_MAIL_FAILURE =
 
 async function sendInvite(
     { ownerPool, mailer, settings }: ServerContext,
-    { inviteId, language }: InviteMailPayload,
+    { inviteId, language, code = generateCode() }: InviteMailPayload,
 ): Promise<void> {
-    const code = generateCode();
     const { rows: recipients } = await ownerPool.query<Recipient>(
         `update invite_codes i set code_hash = $2 where id = $1 and used_at is null and expires_at > now()
          returning email, coalesce((select language from profiles where email = i.email), $3) as language`,
