@@ -4,7 +4,7 @@ export const IMPORT_KINDS = ['staff', 'students', 'subjects', 'timetable'] as co
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
 export const IMPORT_FIELD_LABELS = {
-    studentNo: { en: 'Student number', sr: 'Број ученика' },
+    studentNo: { en: 'Student number', sr: 'Евиденциони број' },
     surname: { en: 'Surname', sr: 'Презиме' },
     givenName: { en: 'Given name', sr: 'Име' },
     fullName: { en: 'Full name', sr: 'Име и презиме' },

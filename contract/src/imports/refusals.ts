@@ -107,7 +107,7 @@ export const importsRefusals = {
     },
     import_student_no_repeated: {
         en: 'This student number is already used in row {{rowNumber}}.',
-        sr: 'Овај број ученика се већ користи у реду {{rowNumber}}.',
+        sr: 'Овај евиденциони број се већ користи у реду {{rowNumber}}.',
     },
     import_student_no_conflict: {
         en: 'This number belongs to {{name}} ({{birthday}}).',

@@ -13,7 +13,7 @@ const TEXTS = {
         sr: 'Информативни извод из електронског дневника. Није јавна исправа.',
     },
     birthDate: { en: 'Date of birth', sr: 'Датум рођења' },
-    studentNo: { en: 'Student no.', sr: 'Број ученика' },
+    studentNo: { en: 'Student no.', sr: 'Евиденциони број' },
     schoolYear: { en: 'School year', sr: 'Школска година' },
     inProgress: { en: 'in progress', sr: 'у току' },
     className: { en: 'Class', sr: 'Одјељење' },

@@ -33,7 +33,7 @@ export default defineTexts(
         classTitle: 'Ђачке књижице',
         classTileHint: 'Преглед и штампа',
         tileNumber: 'Бр. {{studentNo}}',
-        studentNo: 'Број ученика',
+        studentNo: 'Евиденциони број',
         year: 'Година',
         guardians: 'Родитељи/старатељи',
         schoolYears: 'Школске године',

@@ -25,7 +25,7 @@ export type SheetDefinition = {
 
 const STUDENT_COLUMNS: ColumnDefinition[] = [
     { title: { en: 'Class', sr: 'Одјељење' }, sql: 'c.name', width: 11 },
-    { title: { en: 'Student number', sr: 'Број ученика' }, sql: 's.student_no', width: 16 },
+    { title: { en: 'Student number', sr: 'Евиденциони број' }, sql: 's.student_no', width: 18 },
     { title: { en: 'Full name', sr: 'Име и презиме' }, sql: 's.full_name', width: 28 },
 ];
 const DATE_COLUMNS: ColumnDefinition[] = [

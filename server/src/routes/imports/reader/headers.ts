@@ -14,7 +14,7 @@ export const MAX_HEADER_ROW_NUMBER = 30;
 // punctuation are ignored when they are compared.
 const TITLE_ALIASES: Record<ImportField, string> = {
     studentNo:
-        'student no, student id, broj u matičnoj knjizi, matični broj učenika, matični broj, evidencioni broj, šifra učenika, br učenika, šifra, broj, number, id',
+        'broj učenika, student no, student id, broj u matičnoj knjizi, matični broj učenika, matični broj, šifra učenika, br učenika, šifra, broj, number, id',
     surname: 'last name, family name, prezime učenika, prezime nastavnika',
     givenName: 'first name, forename, ime učenika, ime nastavnika, name',
     fullName:
