@@ -1,8 +1,16 @@
 import { createCredentials, issueCode, readMailedCode, runCreateSchool } from '../support/accounts';
 import { createSchoolWithThread, postMessage } from '../support/messages';
 import { createSchool } from '../support/school';
-import { fillField, findButton, findText, openTab, pressButton } from './support/actions';
+import {
+    fillField,
+    findButton,
+    findText,
+    openTab,
+    pressBack,
+    pressButton,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
+import { disconnectNetwork } from './support/network';
 import { fillCredentials, redeemCode } from './support/signIn';
 
 async function saveForm(page, buttonName, valuesByLabel = {}) {
@@ -30,7 +38,7 @@ test("acceptance check 1: a new school's admin invites a parent, who joins on an
     await openTab(adminPage, 'School setup');
     await pressButton(adminPage, /^School years/);
     await saveForm(adminPage, 'Add school year');
-    await pressButton(adminPage, 'Back');
+    await pressBack(adminPage);
     await pressButton(adminPage, /^Classes/);
     await saveForm(adminPage, 'Add class', { 'Class name': 'II-3' });
     await pressButton(adminPage, /^II-3/);
@@ -175,10 +183,10 @@ test('signing out asks first while a message is unsent', async ({ backend, openA
     await openTab(page, 'Messages');
     await pressButton(page, /School trip/);
     await fillField(page, 'Message', 'Ana is ill.');
-    await page.context().setOffline(true);
+    await disconnectNetwork(page);
     await expect(findText(page, /^Offline/)).toBeVisible();
     await pressButton(page, 'Send');
-    await pressButton(page, 'Back');
+    await pressBack(page);
     await openTab(page, 'More');
 
     await pressButton(page, 'Sign out');

@@ -1,5 +1,5 @@
 import { buildPdf, createSchoolWithThread, listMessages, postMessage } from '../support/messages';
-import { fillField, findText, openTab, pressButton } from './support/actions';
+import { fillField, findButton, findText, openTab, pressButton } from './support/actions';
 import { pickFile } from './support/files';
 import { expect, test } from './support/fixtures';
 import { fillCredentials } from './support/signIn';
@@ -20,6 +20,7 @@ async function queueMessage(page, { parent, conversationId }) {
     await page.route('**/files', (route) => route.abort());
     await pressButton(page, 'Attach');
     await pickFile(page, 'File', DOCUMENT);
+    await expect(findButton(page, `Remove ${DOCUMENT.name}`)).toBeVisible();
     await fillField(page, 'Message', BODY);
     await pressButton(page, 'Send');
     await expect(findText(page, 'Sending')).toBeVisible();
