@@ -42,6 +42,7 @@ export type PersonInvitees = {
 export const inviteeFilterSchema = z.union([
     studentQuerySchema,
     classQuerySchema,
+    z.object({ classTeacherId: idSchema }),
     z.object({ staffId: idSchema }),
     z.object({ schoolId: idSchema }),
 ]);

@@ -7,6 +7,9 @@ export type ClassFilter = z.infer<typeof classFilterSchema>;
 export const subjectFilterSchema = classFilterSchema.extend({
     classId: idSchema.optional(),
     teacherId: idSchema.optional(),
+    classTeacherId: idSchema.optional(),
+    /** A school's id, which selects the year that `findCurrentYear` picks. */
+    currentYearOf: idSchema.optional(),
     studentId: idSchema.optional(),
 });
 export type SubjectFilter = z.infer<typeof subjectFilterSchema>;

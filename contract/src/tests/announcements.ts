@@ -44,7 +44,13 @@ export type TestAnnouncementInput = z.infer<typeof testAnnouncementSchema>;
 export const testAnnouncementPatchSchema = z.object(editableFields).partial();
 
 export const testFilterSchema = z
-    .object({ studentId: idSchema, classId: idSchema, subjectId: idSchema, yearId: idSchema })
+    .object({
+        studentId: idSchema,
+        classId: idSchema,
+        subjectId: idSchema,
+        yearId: idSchema,
+        currentYearOf: idSchema,
+    })
     .partial();
 export type TestFilter = z.infer<typeof testFilterSchema>;
 

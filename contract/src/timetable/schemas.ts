@@ -43,7 +43,13 @@ export const timetableSlotFilterSchema = z
     .partial();
 
 export const timetableFilterSchema = z
-    .object({ studentId: idSchema, teacherId: idSchema, classId: idSchema, yearId: idSchema })
+    .object({
+        studentId: idSchema,
+        teacherId: idSchema,
+        classId: idSchema,
+        yearId: idSchema,
+        currentYearOf: idSchema,
+    })
     .partial();
 export type TimetableFilter = z.infer<typeof timetableFilterSchema>;
 

@@ -14,6 +14,7 @@ import {
     createUpdateHandler,
     type RowResource,
 } from '../../http/rowHandlers';
+import { selectCurrentYearId } from '../school/currentYear';
 
 const PERSON_COLUMNS = 'id, full_name as "fullName", list_invitees(id) as invitees';
 const SELECT_STUDENTS = `select 'student' as kind, surname, ${PERSON_COLUMNS} from students`;
@@ -25,15 +26,25 @@ const CONTACTS: RowResource = {
         from guardian_contacts where id = $1`,
 };
 
+const SELECT_FIRST_OWN_CLASS_ID = `(
+    select c.id from classes c
+    where c.class_teacher_id = $1 and c.year_id = ${selectCurrentYearId('c.school_id')}
+    order by c.name limit 1
+)`;
+
+function selectClassStudents(classIdSql: string): string {
+    return `${SELECT_STUDENTS}
+        where id in (select student_id from enrolments where class_id = ${classIdSql} and end_date is null)`;
+}
+
 function buildPeopleQuery(filter: InviteeFilter): { sql: string; id: string } {
     if ('studentId' in filter) {
         return { sql: `${SELECT_STUDENTS} where id = $1`, id: filter.studentId };
     }
     if ('staffId' in filter) return { sql: `${SELECT_STAFF} where id = $1`, id: filter.staffId };
-    if ('classId' in filter) {
-        const sql = `${SELECT_STUDENTS}
-            where id in (select student_id from enrolments where class_id = $1 and end_date is null)`;
-        return { sql, id: filter.classId };
+    if ('classId' in filter) return { sql: selectClassStudents('$1'), id: filter.classId };
+    if ('classTeacherId' in filter) {
+        return { sql: selectClassStudents(SELECT_FIRST_OWN_CLASS_ID), id: filter.classTeacherId };
     }
     const sql = `${SELECT_STAFF} where school_id = $1 and retired_at is null`;
     return { sql, id: filter.schoolId };

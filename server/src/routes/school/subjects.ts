@@ -13,6 +13,7 @@ import { insertRow, lockRow, updateRow } from '../../db/rows';
 import { getIdParam } from '../../http/request';
 import { sendJson } from '../../http/response';
 import { createDeleteHandler } from '../../http/rowHandlers';
+import { selectCurrentYearId } from './currentYear';
 import { requireSchoolAdmin } from './permissions';
 import { replaceRosters } from './rosters';
 
@@ -44,6 +45,8 @@ export function registerSubjectRoutes(router: Router, { db }: ServerContext): vo
         const filter = buildFilter({
             's.school_id = ?': query.schoolId,
             'c.year_id = ?': query.yearId,
+            [`c.year_id = ${selectCurrentYearId('?')}`]: query.currentYearOf,
+            'c.class_teacher_id = ?': query.classTeacherId,
             's.class_id = ?': query.classId,
             's.teacher_id = ?': query.teacherId,
             's.id = any(array(select subject_id from subject_rosters where student_id = ?))':

@@ -14,6 +14,7 @@ import {
     createUpdateHandler,
     type RowResource,
 } from '../../http/rowHandlers';
+import { selectCurrentYearId } from '../school/currentYear';
 import { createLimitErrorHandler } from './limitRefusal';
 
 const SELECT_TESTS = `
@@ -35,6 +36,8 @@ export function registerTestsRoutes(router: Router, { db }: ServerContext): void
             't.subject_id = any(array(select subject_id from subject_rosters where student_id = ?))':
                 query.studentId,
             't.class_id = any(array(select id from classes where year_id = ?))': query.yearId,
+            [`t.class_id = any(array(select id from classes where year_id = ${selectCurrentYearId('?')}))`]:
+                query.currentYearOf,
         });
         const sql = `${SELECT_TESTS} where ${filter.condition} order by t.date, s.name, t.id`;
         sendJson(response, await db.readList(request, sql, filter.params));

@@ -2,19 +2,25 @@ import { parseInput, Refusal, timetableFilterSchema, type TimetableFilter } from
 import type { Router } from 'express';
 import type { ServerContext } from '../../context';
 import { sendJson } from '../../http/response';
+import { selectCurrentYearId } from '../school/currentYear';
+
+function selectSchoolTimetable(yearIdSql: string): string {
+    return `
+        select *, (select coalesce(json_agg(member), '[]') from (
+            select r.subject_id as "subjectId", r.student_id as "studentId", s.full_name as "studentName"
+            from subject_rosters r join students s on s.id = r.student_id
+            where not r.whole_class and r.class_id = any(array(select id from classes where year_id = ${yearIdSql}))
+            order by s.sort_key
+        ) member) as "groupMembers"
+        from get_school_timetable(${yearIdSql})`;
+}
 
 export const SELECT_BY_FILTER: Record<keyof TimetableFilter, string> = {
     studentId: 'select * from get_student_timetable($1)',
     teacherId: 'select * from get_teacher_timetable($1)',
     classId: 'select * from get_class_timetable($1)',
-    yearId: `
-        select *, (select coalesce(json_agg(member), '[]') from (
-            select r.subject_id as "subjectId", r.student_id as "studentId", s.full_name as "studentName"
-            from subject_rosters r join students s on s.id = r.student_id
-            where not r.whole_class and r.class_id = any(array(select id from classes where year_id = $1))
-            order by s.sort_key
-        ) member) as "groupMembers"
-        from get_school_timetable($1)`,
+    yearId: selectSchoolTimetable('$1'),
+    currentYearOf: selectSchoolTimetable(selectCurrentYearId('$1')),
 };
 
 export function registerTimetableReadRoute(router: Router, { db }: ServerContext): void {
