@@ -43,3 +43,22 @@ test('a long list stays virtualised after another screen has covered it', async 
 
     expect(await page.getByText('Aleksić').count()).toBeLessThan(60);
 });
+
+test('a list that lost rows while it was covered shows the remaining ones', async ({
+    backend,
+    openApp,
+}) => {
+    const { admin, otherClassId } = await createSchool(backend);
+    for (let index = 0; index < 5; index += 1)
+        await createStudent(backend, otherClassId, `Student${index} Zec`);
+    const page = await openApp(admin, '/people');
+    await pressButton(page, /^Kovač Ana/);
+    await waitForNetworkIdle(page);
+
+    for (const { id } of (await admin.get(`/students?classId=${otherClassId}`)).body.items)
+        await admin.delete(`/students/${id}`);
+    await waitForNetworkIdle(page);
+    await pressBack(page);
+
+    await expect(page.getByRole('button', { name: /General programme/ })).toHaveCount(2);
+});
