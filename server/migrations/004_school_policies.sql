@@ -89,6 +89,17 @@ create policy select_guardian on profiles for select using (
 
 grant select on class_members, subject_rosters to public;
 
+-- The year that findCurrentYear in the contract picks: the earliest open one, or else the latest.
+create function get_current_year_id(target_school_id uuid) returns uuid
+language plpgsql stable security definer set search_path = zvono, pg_temp as $$
+begin
+    return (
+        select id from school_years y
+        where school_id = target_school_id and school_id = any((select get_member_school_ids())::uuid[])
+        order by case when is_year_open(y) then start_date end, start_date desc limit 1
+    );
+end $$;
+
 -- The other classes that the students of a class were in during its year. Security definer because
 -- its teachers read those students' records but not their other enrolments.
 create function list_class_transfers(target_class_id uuid)

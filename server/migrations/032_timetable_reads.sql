@@ -101,7 +101,7 @@ begin
     ));
 end $$;
 
--- The teacher's own lessons and substitutions in the earliest open year, or else in the latest year.
+-- The teacher's own lessons and substitutions in the current year.
 create function get_teacher_timetable(target_staff_id uuid) returns timetable
 language plpgsql stable security definer set search_path = zvono, pg_temp as $$
 declare
@@ -114,8 +114,7 @@ begin
     if not found or not (teacher.id = any(get_staff_ids()) or teacher.school_id = any(get_admin_school_ids())) then
         perform raise_refusal('not_found');
     end if;
-    select id into current_year_id from school_years y where school_id = teacher.school_id
-    order by case when is_year_open(y) then start_date end, start_date desc limit 1;
+    current_year_id := get_current_year_id(teacher.school_id);
 
     select array_agg(distinct s.class_id), array_agg(s.id) into class_ids, slot_ids
     from timetable_slots s join classes c on c.id = s.class_id

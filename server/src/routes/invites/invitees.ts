@@ -14,7 +14,6 @@ import {
     createUpdateHandler,
     type RowResource,
 } from '../../http/rowHandlers';
-import { selectCurrentYearId } from '../school/currentYear';
 
 const PERSON_COLUMNS = 'id, full_name as "fullName", list_invitees(id) as invitees';
 const SELECT_STUDENTS = `select 'student' as kind, surname, ${PERSON_COLUMNS} from students`;
@@ -28,7 +27,7 @@ const CONTACTS: RowResource = {
 
 const SELECT_FIRST_OWN_CLASS_ID = `(
     select c.id from classes c
-    where c.class_teacher_id = $1 and c.year_id = ${selectCurrentYearId('c.school_id')}
+    where c.class_teacher_id = $1 and c.year_id = get_current_year_id(c.school_id)
     order by c.name limit 1
 )`;
 

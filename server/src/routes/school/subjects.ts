@@ -13,7 +13,6 @@ import { insertRow, lockRow, updateRow } from '../../db/rows';
 import { getIdParam } from '../../http/request';
 import { sendJson } from '../../http/response';
 import { createDeleteHandler } from '../../http/rowHandlers';
-import { selectCurrentYearId } from './currentYear';
 import { requireSchoolAdmin } from './permissions';
 import { replaceRosters } from './rosters';
 
@@ -45,7 +44,7 @@ export function registerSubjectRoutes(router: Router, { db }: ServerContext): vo
         const filter = buildFilter({
             's.school_id = ?': query.schoolId,
             'c.year_id = ?': query.yearId,
-            [`c.year_id = ${selectCurrentYearId('?')}`]: query.currentYearOf,
+            'c.year_id = (select get_current_year_id(?))': query.currentYearOf,
             'c.class_teacher_id = ?': query.classTeacherId,
             's.class_id = ?': query.classId,
             's.teacher_id = ?': query.teacherId,

@@ -14,7 +14,6 @@ import {
     createUpdateHandler,
     type RowResource,
 } from '../../http/rowHandlers';
-import { selectCurrentYearId } from '../school/currentYear';
 import { createLimitErrorHandler } from './limitRefusal';
 
 const SELECT_TESTS = `
@@ -36,7 +35,7 @@ export function registerTestsRoutes(router: Router, { db }: ServerContext): void
             't.subject_id = any(array(select subject_id from subject_rosters where student_id = ?))':
                 query.studentId,
             't.class_id = any(array(select id from classes where year_id = ?))': query.yearId,
-            [`t.class_id = any(array(select id from classes where year_id = ${selectCurrentYearId('?')}))`]:
+            't.class_id = any(array(select id from classes where year_id = (select get_current_year_id(?))))':
                 query.currentYearOf,
         });
         const sql = `${SELECT_TESTS} where ${filter.condition} order by t.date, s.name, t.id`;

@@ -2,7 +2,6 @@ import { parseInput, Refusal, timetableFilterSchema, type TimetableFilter } from
 import type { Router } from 'express';
 import type { ServerContext } from '../../context';
 import { sendJson } from '../../http/response';
-import { selectCurrentYearId } from '../school/currentYear';
 
 function selectSchoolTimetable(yearIdSql: string): string {
     return `
@@ -20,7 +19,7 @@ export const SELECT_BY_FILTER: Record<keyof TimetableFilter, string> = {
     teacherId: 'select * from get_teacher_timetable($1)',
     classId: 'select * from get_class_timetable($1)',
     yearId: selectSchoolTimetable('$1'),
-    currentYearOf: selectSchoolTimetable(selectCurrentYearId('$1')),
+    currentYearOf: selectSchoolTimetable('(select get_current_year_id($1))'),
 };
 
 export function registerTimetableReadRoute(router: Router, { db }: ServerContext): void {
