@@ -33,7 +33,7 @@ export default defineTexts(
         classTitle: 'Ђачке књижице',
         classTileHint: 'Преглед и штампа',
         tileNumber: 'Бр. {{studentNo}}',
-        studentNo: 'Евиденциони број',
+        studentNo: 'Евид. број',
         year: 'Година',
         guardians: 'Родитељи/старатељи',
         schoolYears: 'Школске године',
