@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect } from './support/fixtures';
+import { waitForNetworkIdle } from './support/network';
 import {
     hasHorizontalScroll,
     listBrokenWords,
@@ -31,6 +32,7 @@ const RUNS = [
 
 /** The slower checks, of keys and of accessibility, cover only the element of `selector`. */
 async function auditPage(page: Page, selector: string, label: string) {
+    await waitForNetworkIdle(page);
     expect.soft(await hasHorizontalScroll(page), label).toBe(false);
     expect.soft(await listOverflowingTexts(page), label).toEqual([]);
     expect.soft(await listBrokenWords(page), label).toEqual([]);

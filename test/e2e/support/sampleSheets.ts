@@ -1,7 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import type { Role } from '@zvono/contract';
 import { openTab, pressButton } from './actions';
-import { waitForNetworkIdle } from './network';
 import { openPath } from './screenPaths';
 
 /** `screen` is part of a screen's path. Pressing `buttons` there, in order, opens the sheet. */
@@ -76,11 +75,10 @@ export const SHEETS_BY_ROLE: Record<Role, SampleSheet[]> = {
 /** `paths` are those of the signed-in role's screens. */
 export async function openSheet(page: Page, paths: string[], sheet: SampleSheet) {
     const path = paths.find((candidate) => candidate.includes(sheet.screen));
-    await openPath(page, path);
+    if (!page.url().endsWith(path)) await openPath(page, path);
     if (sheet.tab) await openTab(page, sheet.tab);
     for (const name of sheet.buttons) await pressButton(page, name);
     await expect(page.getByRole('dialog')).toBeVisible();
-    await waitForNetworkIdle(page);
 }
 
 export async function closeSheets(page: Page) {
