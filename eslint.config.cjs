@@ -68,5 +68,10 @@ module.exports = defineConfig([
         files: ['{app,components,hooks,src,contract}/**'],
         rules: { 'no-restricted-properties': ['error', ...MISSING_FROM_HERMES] },
     },
+    {
+        // Expo's list of the assets that may be required lacks WOFF2.
+        files: ['src/theme/fontAssets.web.ts'],
+        rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.woff2$'] }] },
+    },
     { files: ['**/*.config.{js,cjs}'], languageOptions: { globals: globals.node } },
 ]);

@@ -9,7 +9,7 @@ import { EXPO_ENVIRONMENT } from './expo-environment';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 const WEB_OUTPUT_DIRECTORY = 'dist/web';
-const COMPRESSIBLE_FILE = /\.(js|css|ttf)$/;
+const COMPRESSIBLE_FILE = /\.(js|css|ico)$/;
 
 function runExpoExport(args: string[], environment: Record<string, string> = {}): void {
     execFileSync(process.execPath, [EXPO_CLI_PATH, 'export', ...args], {

@@ -8,6 +8,7 @@ const ICONS_DIRECTORY = '@expo/vector-icons/build/vendor/react-native-vector-ico
 const SOURCE_DIRECTORIES = ['app', 'components', 'hooks', 'src'];
 const OUTPUT_DIRECTORY = 'assets/generated';
 const QUOTED_NAME = /(?<=['"])[a-z0-9-]+(?=['"])/g;
+const FORMATS_BY_EXTENSION = { ttf: 'truetype', woff2: 'woff2' } as const;
 const TEXT_WEIGHTS = ['500Medium', '700Bold', '800ExtraBold'];
 // Other characters are drawn in the system's font.
 const TEXT_RANGES = {
@@ -43,11 +44,16 @@ async function writeIfChanged(fileName: string, content: Buffer): Promise<void> 
 async function writeSubset(
     sourcePath: string,
     codePoints: number[],
-    fileName: string,
+    fontName: string,
 ): Promise<void> {
     const source = await readPackageFile(sourcePath);
     const text = String.fromCodePoint(...codePoints);
-    await writeIfChanged(fileName, await subsetFont(source, text, { targetFormat: 'truetype' }));
+    for (const [extension, targetFormat] of Object.entries(FORMATS_BY_EXTENSION)) {
+        await writeIfChanged(
+            `${fontName}.${extension}`,
+            await subsetFont(source, text, { targetFormat }),
+        );
+    }
 }
 
 async function generateIconFont(): Promise<void> {
@@ -61,7 +67,7 @@ async function generateIconFont(): Promise<void> {
     await writeSubset(
         `${ICONS_DIRECTORY}/Fonts/MaterialCommunityIcons.ttf`,
         Object.values(glyphs),
-        'icons.ttf',
+        'icons',
     );
     await writeIfChanged('icon-glyphs.json', Buffer.from(JSON.stringify(glyphs)));
 }
@@ -71,8 +77,12 @@ async function generateTextFonts(): Promise<void> {
         Array.from({ length: last - first + 1 }, (_item, index) => first + index),
     );
     for (const weight of TEXT_WEIGHTS) {
-        const fileName = `Manrope_${weight}.ttf`;
-        await writeSubset(`@expo-google-fonts/manrope/${weight}/${fileName}`, codePoints, fileName);
+        const fontName = `Manrope_${weight}`;
+        await writeSubset(
+            `@expo-google-fonts/manrope/${weight}/${fontName}.ttf`,
+            codePoints,
+            fontName,
+        );
     }
 }
 

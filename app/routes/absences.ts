@@ -20,24 +20,28 @@ export const absencesScreens = {
         path: 'absences',
         audiences: FAMILY,
         tile: AbsencesTile,
-        load: () => import('../family/absences/absences'),
+        load: async () => (await import('../bundles/family')).Absences,
     },
     ClassAbsences: {
         path: 'class-absences',
         audiences: STAFF,
         tile: ClassAbsencesTile,
-        load: () => import('../teacher/absences/class-absences'),
+        load: async () => (await import('../bundles/staff')).ClassAbsences,
     },
     StudentAbsences: {
         path: 'class-absences/:classId/:studentId',
         audiences: STAFF,
-        load: () => import('../teacher/absences/student-absences'),
+        load: async () => (await import('../bundles/staff')).StudentAbsences,
     },
-    Today: { path: 'today', audiences: ['teacher'], load: () => import('../teacher/today/today') },
+    Today: {
+        path: 'today',
+        audiences: ['teacher'],
+        load: async () => (await import('../bundles/staff')).Today,
+    },
     RollCall: {
         path: 'roll-call/:subjectId/:date/:lessonNo',
         audiences: STAFF,
         hidesTabBar: true,
-        load: () => import('../teacher/roll-call/roll-call'),
+        load: async () => (await import('../bundles/staff')).RollCall,
     },
 } satisfies ScreenTable;

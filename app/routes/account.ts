@@ -26,8 +26,12 @@ export const accountScreens = {
     Settings: {
         path: 'settings',
         audiences: SIGNED_IN,
-        load: () => import('../account/settings/settings'),
+        load: async () => (await import('../bundles/common')).Settings,
         tile: SettingsTile,
     },
-    About: { path: 'about', audiences: SIGNED_IN, load: () => import('../account/about') },
+    About: {
+        path: 'about',
+        audiences: SIGNED_IN,
+        load: async () => (await import('../bundles/common')).About,
+    },
 } satisfies ScreenTable;

@@ -16,28 +16,28 @@ export const activitiesScreens = {
     Activities: {
         path: 'activities',
         audiences: FAMILY,
-        load: () => import('../family/activities/activities'),
+        load: async () => (await import('../bundles/family')).Activities,
         tile: ActivitiesTile,
     },
     ActivityDetail: {
         path: 'activities/:activityId',
         audiences: FAMILY,
-        load: () => import('../family/activities/activity-detail'),
+        load: async () => (await import('../bundles/family')).ActivityDetail,
     },
     ManageActivities: {
         path: 'manage-activities',
         audiences: STAFF,
-        load: () => import('../teacher/activities/manage-activities'),
+        load: async () => (await import('../bundles/staff')).ManageActivities,
         tile: ManageActivitiesTile,
     },
     ManageActivity: {
         path: 'manage-activities/:activityId',
         audiences: STAFF,
-        load: () => import('../teacher/activities/manage-activity'),
+        load: async () => (await import('../bundles/staff')).ManageActivity,
     },
     ClassActivities: {
         path: 'class-activities/:classId',
         audiences: STAFF,
-        load: () => import('../teacher/activities/class-activities'),
+        load: async () => (await import('../bundles/staff')).ClassActivities,
     },
 } satisfies ScreenTable;

@@ -11,7 +11,7 @@ export const calendarScreens = {
     Calendar: {
         path: 'calendar',
         audiences: ALL_ROLES,
-        load: () => import('../common/calendar/calendar'),
+        load: async () => (await import('../bundles/common')).Calendar,
         tile: CalendarTile,
     },
 } satisfies ScreenTable;

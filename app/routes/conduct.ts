@@ -12,12 +12,12 @@ export const conductScreens = {
     Conduct: {
         path: 'conduct',
         audiences: FAMILY,
-        load: () => import('../family/conduct/conduct'),
+        load: async () => (await import('../bundles/family')).Conduct,
         tile: ConductTile,
     },
     ClassConduct: {
         path: 'class-conduct/:classId',
         audiences: STAFF,
-        load: () => import('../teacher/conduct/class-conduct'),
+        load: async () => (await import('../bundles/staff')).ClassConduct,
     },
 } satisfies ScreenTable;

@@ -11,7 +11,7 @@ export const exportsScreens = {
     Exports: {
         path: 'export',
         audiences: ['admin'],
-        load: () => import('../admin/exports/exports'),
+        load: async () => (await import('../bundles/staff')).Exports,
         tile: ExportsTile,
     },
 } satisfies ScreenTable;

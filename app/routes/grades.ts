@@ -20,39 +20,43 @@ declare global {
 }
 
 export const gradesScreens = {
-    Grades: { path: 'grades', audiences: FAMILY, load: () => import('../family/grades/grades') },
+    Grades: {
+        path: 'grades',
+        audiences: FAMILY,
+        load: async () => (await import('../bundles/family')).Grades,
+    },
     YearGrades: {
         path: 'year-grades/:yearId',
         audiences: FAMILY,
-        load: () => import('../family/grades/grades'),
+        load: async () => (await import('../bundles/family')).Grades,
     },
     SubjectGrades: {
         path: 'subject-grades/:subjectId',
         audiences: FAMILY,
-        load: () => import('../family/grades/subject-grades'),
+        load: async () => (await import('../bundles/family')).SubjectGrades,
     },
     ClassBook: {
         path: 'class-book',
         audiences: STAFF,
-        load: () => import('../teacher/class-book/class-book'),
+        load: async () => (await import('../bundles/staff')).ClassBook,
         tile: ClassBookTile,
     },
     SubjectBook: {
         path: 'subject-book/:subjectId',
         audiences: STAFF,
-        load: () => import('../teacher/class-book/subject-book'),
+        load: async () => (await import('../bundles/staff')).SubjectBook,
         hidesTabBar: true,
     },
     FinalGrades: {
         path: 'final-grades/:subjectId',
         audiences: STAFF,
-        load: () => import('../teacher/grades/final-grades'),
+        load: async () => (await import('../bundles/staff')).FinalGrades,
         hidesTabBar: true,
     },
     ClassOverview: {
         path: 'class-overview',
         audiences: STAFF,
-        load: () => import('../teacher/grades/class-overview'),
+        load: async () => (await import('../bundles/staff')).ClassOverview,
         tile: ClassOverviewTile,
         hidesTabBar: true,
     },

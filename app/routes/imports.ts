@@ -12,7 +12,7 @@ export const importsScreens = {
     Import: {
         path: 'import',
         audiences: ['admin'],
-        load: () => import('../admin/imports/import'),
+        load: async () => (await import('../bundles/staff')).Import,
         tile: ImportTile,
     },
 } satisfies ScreenTable;

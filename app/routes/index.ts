@@ -41,5 +41,9 @@ export const SCREENS: Record<ScreenName, ScreenDefinition> = {
     ...setupScreens,
     ...testsScreens,
     ...timetableScreens,
-    More: { path: 'more', audiences: ALL_ROLES, load: () => import('../shell/more') },
+    More: {
+        path: 'more',
+        audiences: ALL_ROLES,
+        load: async () => (await import('../bundles/common')).More,
+    },
 };

@@ -11,7 +11,7 @@ export const invitesScreens = {
     ClassInvites: {
         path: 'invites',
         audiences: STAFF,
-        load: () => import('../admin/invites/class-invites'),
+        load: async () => (await import('../bundles/staff')).ClassInvites,
         tile: ClassInvitesTile,
     },
 } satisfies ScreenTable;

@@ -13,13 +13,13 @@ export const linksScreens = {
     Links: {
         path: 'links',
         audiences: ALL_ROLES,
-        load: () => import('../common/links/links'),
+        load: async () => (await import('../bundles/common')).Links,
         tile: LinksTile,
     },
     ManageLinks: {
         path: 'manage-links',
         audiences: ['admin'],
-        load: () => import('../admin/links/manage-links'),
+        load: async () => (await import('../bundles/staff')).ManageLinks,
         tile: ManageLinksTile,
     },
 } satisfies ScreenTable;

@@ -15,24 +15,24 @@ export const messagesScreens = {
     Messages: {
         path: 'messages',
         audiences: PARTICIPANTS,
-        load: () => import('../inbox/messages/messages'),
+        load: async () => (await import('../bundles/common')).Messages,
     },
     Thread: {
         path: 'thread/:conversationId',
         audiences: PARTICIPANTS,
-        load: () => import('../inbox/messages/thread'),
+        load: async () => (await import('../bundles/common')).Thread,
         hidesTabBar: true,
     },
     NewMessage: {
         path: 'new-message',
         audiences: PARTICIPANTS,
-        load: () => import('../inbox/messages/new-message'),
+        load: async () => (await import('../bundles/common')).NewMessage,
         hidesTabBar: true,
     },
     NewExcuse: {
         path: 'new-excuse',
         audiences: ['parent'],
-        load: () => import('../inbox/messages/new-excuse'),
+        load: async () => (await import('../bundles/common')).NewExcuse,
         hidesTabBar: true,
     },
 } satisfies ScreenTable;

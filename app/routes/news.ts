@@ -12,12 +12,12 @@ export const newsScreens = {
     News: {
         path: 'news',
         audiences: ALL_ROLES,
-        load: () => import('../common/news/news'),
+        load: async () => (await import('../bundles/common')).News,
         tile: NewsTile,
     },
     NewsItem: {
         path: 'news/:newsId',
         audiences: ALL_ROLES,
-        load: () => import('../common/news/news-item'),
+        load: async () => (await import('../bundles/common')).NewsItem,
     },
 } satisfies ScreenTable;

@@ -10,6 +10,6 @@ export const notificationsScreens = {
     Notifications: {
         path: 'notifications',
         audiences: ALL_ROLES,
-        load: () => import('../inbox/notifications/notifications'),
+        load: async () => (await import('../bundles/common')).Notifications,
     },
 } satisfies ScreenTable;

@@ -12,12 +12,12 @@ export const readingScreens = {
     ReadingList: {
         path: 'reading-list',
         audiences: FAMILY,
-        load: () => import('../family/reading/reading-list'),
+        load: async () => (await import('../bundles/family')).ReadingList,
         tile: ReadingTile,
     },
     SubjectReading: {
         path: 'subject-reading/:subjectId',
         audiences: STAFF,
-        load: () => import('../teacher/reading/subject-reading'),
+        load: async () => (await import('../bundles/staff')).SubjectReading,
     },
 } satisfies ScreenTable;

@@ -16,23 +16,23 @@ export const recordBookScreens = {
     RecordBook: {
         path: 'record-book',
         audiences: FAMILY,
-        load: () => import('../family/record-book/record-book'),
+        load: async () => (await import('../bundles/family')).RecordBook,
         tile: RecordBookTile,
     },
     RecordYear: {
         path: 'record-year/:yearId/:studentId?',
         audiences: ALL_ROLES,
-        load: () => import('../common/record-book/record-year'),
+        load: async () => (await import('../bundles/common')).RecordYear,
     },
     StudentRecordBook: {
         path: 'record-books/:studentId',
         audiences: STAFF,
-        load: () => import('../teacher/record-book/student-record-book'),
+        load: async () => (await import('../bundles/staff')).StudentRecordBook,
     },
     ClassRecordBooks: {
         path: 'record-books',
         audiences: STAFF,
-        load: () => import('../teacher/record-book/class-record-books'),
+        load: async () => (await import('../bundles/staff')).ClassRecordBooks,
         tile: ClassRecordBooksTile,
     },
 } satisfies ScreenTable;

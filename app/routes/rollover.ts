@@ -11,7 +11,7 @@ export const rolloverScreens = {
     NewYear: {
         path: 'new-year',
         audiences: ['admin'],
-        load: () => import('../admin/rollover/new-year'),
+        load: async () => (await import('../bundles/staff')).NewYear,
         tile: NewYearTile,
     },
 } satisfies ScreenTable;

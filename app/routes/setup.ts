@@ -18,39 +18,43 @@ export const setupScreens = {
     Overview: {
         path: 'overview',
         audiences: ['admin'],
-        load: () => import('../admin/overview/overview'),
+        load: async () => (await import('../bundles/staff')).Overview,
     },
     SchoolSetup: {
         path: 'setup',
         audiences: ['admin'],
-        load: () => import('../admin/setup/school-setup'),
+        load: async () => (await import('../bundles/staff')).SchoolSetup,
     },
-    People: { path: 'people', audiences: ['admin'], load: () => import('../admin/people/people') },
+    People: {
+        path: 'people',
+        audiences: ['admin'],
+        load: async () => (await import('../bundles/staff')).People,
+    },
     Years: {
         path: 'years',
         audiences: ['admin'],
-        load: () => import('../admin/years/years'),
+        load: async () => (await import('../bundles/staff')).Years,
         tile: YearsTile,
     },
     Classes: {
         path: 'classes',
         audiences: ['admin'],
-        load: () => import('../admin/classes/classes'),
+        load: async () => (await import('../bundles/staff')).Classes,
         tile: ClassesTile,
     },
     ClassDetail: {
         path: 'classes/:classId',
         audiences: ['admin'],
-        load: () => import('../admin/classes/class-detail'),
+        load: async () => (await import('../bundles/staff')).ClassDetail,
     },
     StudentDetail: {
         path: 'students/:studentId',
         audiences: ['admin'],
-        load: () => import('../admin/people/student-detail'),
+        load: async () => (await import('../bundles/staff')).StudentDetail,
     },
     StaffDetail: {
         path: 'staff/:staffId',
         audiences: ['admin'],
-        load: () => import('../admin/people/staff-detail'),
+        load: async () => (await import('../bundles/staff')).StaffDetail,
     },
 } satisfies ScreenTable;

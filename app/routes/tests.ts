@@ -11,7 +11,7 @@ export const testsScreens = {
     Tests: {
         path: 'tests',
         audiences: FAMILY,
-        load: () => import('../family/tests/tests'),
+        load: async () => (await import('../bundles/family')).Tests,
         tile: TestsTile,
     },
 } satisfies ScreenTable;

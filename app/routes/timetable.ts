@@ -19,29 +19,29 @@ export const timetableScreens = {
     Timetable: {
         path: 'timetable',
         audiences: FAMILY,
-        load: () => import('../family/timetable/timetable'),
+        load: async () => (await import('../bundles/family')).Timetable,
     },
     TeacherTimetable: {
         path: 'my-timetable',
         audiences: ['teacher'],
-        load: () => import('../teacher/timetable/teacher-timetable'),
+        load: async () => (await import('../bundles/staff')).TeacherTimetable,
     },
     TimetableEditor: {
         path: 'timetable-editor',
         audiences: ['admin'],
-        load: () => import('../admin/timetable/timetable-editor'),
+        load: async () => (await import('../bundles/staff')).TimetableEditor,
         tile: TimetableEditorTile,
     },
     BellSchedules: {
         path: 'bell-schedules',
         audiences: ['admin'],
-        load: () => import('../admin/timetable/bell-schedules'),
+        load: async () => (await import('../bundles/staff')).BellSchedules,
         tile: BellSchedulesTile,
     },
     TimetableChanges: {
         path: 'timetable-changes',
         audiences: ['admin'],
-        load: () => import('../admin/timetable/timetable-changes'),
+        load: async () => (await import('../bundles/staff')).TimetableChanges,
         tile: TimetableChangesTile,
     },
 } satisfies ScreenTable;
