@@ -15,6 +15,8 @@ export default defineConfig({
         viewport: { width: 390, height: 844 },
         locale: 'en-GB',
         timezoneId: 'Europe/Sarajevo',
+        // A click can miss a control while its sheet slides in.
+        contextOptions: { reducedMotion: 'reduce' },
         actionTimeout: 15_000,
     },
 });

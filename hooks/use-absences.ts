@@ -74,7 +74,7 @@ export function useDecideAbsences(): SaveFunction<AbsenceDecision, void> {
 export function useSchoolAttendance(date: IsoDate): QueryState<SchoolAttendance> {
     const clock = useSchoolClock();
     const year = useCurrentYear();
-    const timetable = useSchoolTimetable(year.data?.id);
+    const timetable = useSchoolTimetable();
     const query = combineQueries({
         absentStudents: useApiQuery(attendanceQuery, { schoolId: useActiveStaff().schoolId, date }),
         rollCalls: useRollCalls(date),

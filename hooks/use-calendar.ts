@@ -10,7 +10,6 @@ import { useMemo } from 'react';
 import { calendarEventsApi } from '@/src/services/calendarApi';
 import { combineQueries, mapQuery, type QueryState } from '@/src/utils/queryState';
 import { buildQueryOptions, defineQuery, useApiQuery } from './use-api-query';
-import { useCurrentYear } from './use-school';
 import { useAccount, useMembership } from './use-session';
 import { useStudentTests, useTests } from './use-tests';
 import { useDayExceptions, useStudentTimetable } from './use-timetable';
@@ -71,9 +70,9 @@ export function useStudentCalendar(): QueryState<CalendarSources> {
 }
 
 export function useStaffCalendar(): QueryState<CalendarSources> {
-    const year = useCurrentYear().data;
-    // The tests need the year's id, so the rest is shown without waiting for them.
-    const tests = useTests(year ? { yearId: year.id } : null).data ?? [];
-    const query = combineQueries({ events: useCalendarEvents(), exceptions: useDayExceptions() });
-    return mapQuery(query, (sources) => ({ ...sources, tests }));
+    return combineQueries({
+        events: useCalendarEvents(),
+        tests: useTests({ currentYearOf: useMembership().schoolId }),
+        exceptions: useDayExceptions(),
+    });
 }

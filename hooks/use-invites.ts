@@ -19,7 +19,7 @@ const inviteesQuery = defineQuery('invitees', fetchInvitees, [
     'staff',
 ]);
 
-export function useInvitees(filter: InviteeFilter | null): QueryState<PersonInvitees[]> {
+export function useInvitees(filter: InviteeFilter): QueryState<PersonInvitees[]> {
     return mapQuery(useApiQuery(inviteesQuery, filter), (people) => people.map(addMissingGuardian));
 }
 

@@ -26,7 +26,12 @@ import { useActiveStaff, useMembership } from './use-session';
 const yearsQuery = defineQuery('school-years', yearsApi.list);
 const staffQuery = defineQuery('staff', staffApi.list);
 const classesQuery = defineQuery('classes', classesApi.list, ['classes', 'staff']);
-const subjectsQuery = defineQuery('subjects', subjectsApi.list, ['subjects', 'classes', 'staff']);
+const subjectsQuery = defineQuery('subjects', subjectsApi.list, [
+    'subjects',
+    'classes',
+    'staff',
+    'school-years',
+]);
 const studentsQuery = defineQuery('students', studentsApi.list, [
     'students',
     'subjects',

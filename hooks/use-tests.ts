@@ -6,10 +6,10 @@ import { useActiveStudent } from './use-session';
 
 const RESOURCE = 'test-announcements';
 
-const testsQuery = defineQuery(RESOURCE, testsApi.list, [RESOURCE, 'subjects']);
+const testsQuery = defineQuery(RESOURCE, testsApi.list, [RESOURCE, 'subjects', 'school-years']);
 
 /** Oldest first. */
-export function useTests(filter: TestFilter | null): QueryState<TestAnnouncement[]> {
+export function useTests(filter: TestFilter): QueryState<TestAnnouncement[]> {
     return useApiQuery(testsQuery, filter);
 }
 

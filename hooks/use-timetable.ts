@@ -7,6 +7,7 @@ import {
 } from '@/src/services/timetableApi';
 import type { QueryState } from '@/src/utils/queryState';
 import { defineQuery, useApiQuery } from './use-api-query';
+import { useCurrentYear } from './use-school';
 import { useActiveStaff, useActiveStudent, useMembership } from './use-session';
 
 /** Every resource that a Timetable is built from. */
@@ -45,9 +46,11 @@ export function useClassTimetable(classId: string | null | undefined): QueryStat
     return useApiQuery(timetableQuery, classId ? { classId } : null);
 }
 
-/** For admins. Does not fetch without `yearId`. */
-export function useSchoolTimetable(yearId: string | null | undefined): QueryState<SchoolTimetable> {
-    return useApiQuery(schoolTimetableQuery, yearId ? { yearId } : null);
+/** For admins: the current year's. A school without a year has none, and the query then stays idle. */
+export function useSchoolTimetable(): QueryState<SchoolTimetable> {
+    const { schoolId } = useMembership();
+    const hasNoYear = useCurrentYear().data === null;
+    return useApiQuery(schoolTimetableQuery, hasNoYear ? null : { currentYearOf: schoolId });
 }
 
 /** Oldest first; the first is the default for classes without a shift. */

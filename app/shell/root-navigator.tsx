@@ -13,11 +13,12 @@ import { createNavigationTheme } from '@/src/theme/libraryThemes';
 import { joinDetails } from '@/src/utils/text';
 import MainNavigation from './main-navigation';
 import ScreenHost from './screen-host';
-import { preloadScreens } from './screen-loader';
-import { createLinking, listScreens, listStackScreens, listTabs } from './screen-registry';
+import { createLinking, listStackScreens, listTabs } from './screen-registry';
 import SessionEffects from './session-effects';
 import SessionProvider from './session-provider';
 import { useRouteSessionValue, useSessionValue } from './session-value';
+import StaffPrefetch from './staff-prefetch';
+import { useScreenPreload } from './use-screen-preload';
 
 // Off by default in a browser, where the controls of inactive tabs would then stay focusable.
 if (Platform.OS === 'web') enableScreens();
@@ -49,11 +50,8 @@ export default function RootNavigator(): ReactNode {
     const { account, membership } = useSessionValue();
     const hasMembership = membership !== undefined;
     const audience: Audience = membership?.role ?? (account ? 'unlinked' : 'guest');
+    const preloadedTabCount = useScreenPreload(audience);
 
-    useEffect(() => {
-        const firstScreen = listTabs(audience)[0].screen;
-        void preloadScreens([firstScreen]).then(() => preloadScreens(listScreens(audience)));
-    }, [audience]);
     useEffect(() => flushPendingNavigation(membership?.id), [membership?.id]);
 
     return (
@@ -82,8 +80,12 @@ export default function RootNavigator(): ReactNode {
                         ) : null
                     }
                 >
-                    {listTabs(audience).map(({ screen }) => (
-                        <Tabs.Screen key={screen} name={getTabRouteName(screen)}>
+                    {listTabs(audience).map(({ screen }, index) => (
+                        <Tabs.Screen
+                            key={screen}
+                            name={getTabRouteName(screen)}
+                            options={{ lazy: index >= preloadedTabCount }}
+                        >
                             {() => <TabStack audience={audience} rootScreen={screen} />}
                         </Tabs.Screen>
                     ))}
@@ -92,6 +94,7 @@ export default function RootNavigator(): ReactNode {
             {account ? (
                 <SessionProvider key={account.id}>
                     <SessionEffects />
+                    <StaffPrefetch />
                 </SessionProvider>
             ) : null}
         </>

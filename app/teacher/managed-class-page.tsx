@@ -10,7 +10,9 @@ import Page from '../shell/page';
 import NoClassesState from './no-classes-state';
 
 export type ManagedClassProps = {
-    schoolClass: SchoolClass;
+    classId: string;
+    /** Undefined until the classes are loaded, which the screen's own queries do not wait for. */
+    schoolClass: SchoolClass | undefined;
     /** A chip for the page's toolbar; null when there is only one class. */
     classPicker: ReactNode;
 };
@@ -25,13 +27,14 @@ type Props = {
 /** Resolves the `classId` parameter of a class teacher's or an admin's screen. `children` renders the Page. */
 export default function ManagedClassPage({ title, toolbar, children }: Props): ReactNode {
     const { t } = useTranslation();
-    const { classId } = useScreenParams<'ClassAbsences'>();
+    const params = useScreenParams<'ClassAbsences'>();
     const setParams = useSetScreenParams<'ClassAbsences'>();
     const query = useManagedClasses();
     const classes = query.data ?? [];
-    const schoolClass = classes.find(({ id }) => id === classId) ?? classes.at(0);
+    const schoolClass = classes.find(({ id }) => id === params.classId) ?? classes.at(0);
+    const classId = query.data ? schoolClass?.id : params.classId;
 
-    if (!schoolClass) {
+    if (!classId) {
         return (
             <Page wide title={title} toolbar={toolbar}>
                 <QueryView query={query}>{() => <NoClassesState />}</QueryView>
@@ -44,9 +47,9 @@ export default function ManagedClassPage({ title, toolbar, children }: Props): R
             <SelectChip
                 label={t('common.class')}
                 options={options}
-                value={schoolClass.id}
+                value={classId}
                 onChange={(id) => setParams({ classId: id })}
             />
         ) : null;
-    return <Fragment key={schoolClass.id}>{children({ schoolClass, classPicker })}</Fragment>;
+    return <Fragment key={classId}>{children({ classId, schoolClass, classPicker })}</Fragment>;
 }

@@ -1,17 +1,22 @@
 import { formatAverage, type ClassOverviewCell } from '@zvono/contract';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import { useFormat } from '@/src/i18n/useFormat';
 import { radii, useColors } from '@/src/theme';
 import { joinDetails } from '@/src/utils/text';
 
-type Props = { cell: ClassOverviewCell; studentName: string; width: number };
+type Props = {
+    cell: ClassOverviewCell;
+    studentName: string;
+    width: number;
+    /** Passed in, because a useTranslation in each of several hundred cells is slow. */
+    t: TFunction;
+};
 
 /** The average, below the final grade once there is one. A failing cell has an outline as well as a colour. */
-export default function OverviewCell({ cell, studentName, width }: Props): ReactNode {
-    const { t } = useTranslation();
+export default function OverviewCell({ cell, studentName, width, t }: Props): ReactNode {
     const { language } = useFormat();
     const { danger } = useColors().tones;
     const { subjectName, finalValue, isFailing } = cell;

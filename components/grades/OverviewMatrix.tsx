@@ -14,6 +14,7 @@ import Icon from '@/components/ui/Icon';
 import Touchable from '@/components/ui/Touchable';
 import { useFormat } from '@/src/i18n/useFormat';
 import { MAX_FONT_SCALE, spacing, useColors, useFontScale, useIsWide } from '@/src/theme';
+import { ROWS_PER_SCREEN, useProgressiveList } from '@/src/utils/useProgressiveList';
 import OverviewCell from './OverviewCell';
 
 // The names and the cells scroll separately, so both need fixed sizes. They grow with the text.
@@ -62,6 +63,7 @@ export default function OverviewMatrix({ rows, onOpenStudent }: Props): ReactNod
         { borderColor: colors.border },
     ];
     const rowStyle = [styles.row, { height: ROW_HEIGHT * scale, borderColor: colors.border }];
+    const shownRows = useProgressiveList(rows, ROWS_PER_SCREEN);
     const hasSuccessColumn = rows.some(({ success }) => success !== null);
 
     function listCells({ cells, success }: ClassOverviewRow): ClassOverviewCell[] {
@@ -112,7 +114,7 @@ export default function OverviewMatrix({ rows, onOpenStudent }: Props): ReactNod
             </View>
             <ScrollView contentContainerStyle={styles.columns}>
                 <View style={nameColumn}>
-                    {rows.map((row) => (
+                    {shownRows.map((row) => (
                         <Touchable
                             key={row.id}
                             onPress={() => onOpenStudent(row.id)}
@@ -139,7 +141,7 @@ export default function OverviewMatrix({ rows, onOpenStudent }: Props): ReactNod
                     }
                 >
                     <View style={styles.grow}>
-                        {rows.map((row) => (
+                        {shownRows.map((row) => (
                             <View key={row.id} style={rowStyle}>
                                 {listCells(row).map((cell) => (
                                     <OverviewCell
@@ -147,6 +149,7 @@ export default function OverviewMatrix({ rows, onOpenStudent }: Props): ReactNod
                                         cell={cell}
                                         studentName={row.fullName}
                                         width={cellWidth}
+                                        t={t}
                                     />
                                 ))}
                             </View>

@@ -64,7 +64,7 @@ function RosterRow({
 /** The grade book on a phone: one tap per student. */
 export default function RosterList({ students, draft, ...row }: RosterProps): ReactNode {
     return (
-        <ListCard>
+        <ListCard initialRowCount={row.onDraftChange ? 7 : undefined}>
             {students.map((student) => (
                 <RosterRow
                     key={student.id}

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Activity, memo, useDeferredValue, type ReactNode } from 'react';
+import { Activity, memo, useLayoutEffect, useState, type ReactNode } from 'react';
 
 type Props = { children: ReactNode };
 
@@ -18,7 +18,10 @@ const FreezableContent = memo(
 export default function MeasuredContent({ children }: Props): ReactNode {
     const isFocused = useIsFocused();
     // A paused FlashList throws when its data shrinks. An effect resumes it, so new data waits a render.
-    const hasResumed = useDeferredValue(isFocused);
+    const [hasResumed, setHasResumed] = useState(isFocused);
+    // That render must precede the next frame, which would measure the rows that it removes.
+    // eslint-disable-next-line react-hooks/set-state-in-effect
+    useLayoutEffect(() => setHasResumed(isFocused), [isFocused]);
     return (
         <Activity mode={isFocused ? 'visible' : 'hidden'}>
             <FreezableContent frozen={!isFocused || !hasResumed}>{children}</FreezableContent>

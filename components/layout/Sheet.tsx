@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '@/components/ui/AppText';
 import RoundButton from '@/components/ui/RoundButton';
 import { radii, spacing, useColors, useIsWide } from '@/src/theme';
+import { isMotionReduced } from '@/src/utils/reducedMotion';
 import FormScrollView from './FormScrollView';
 import KeyboardArea from './KeyboardArea';
 import SheetLayer from './SheetLayer';
@@ -27,7 +28,7 @@ function SheetContent({ title, eyebrow, onClose, children, footer }: SheetProps)
     const colors = useColors();
     const insets = useSafeAreaInsets();
     const isWide = useIsWide();
-    const [translateY] = useState(() => new Animated.Value(ENTRY_OFFSET));
+    const [translateY] = useState(() => new Animated.Value(isMotionReduced() ? 0 : ENTRY_OFFSET));
 
     useEffect(() => {
         Animated.timing(translateY, {

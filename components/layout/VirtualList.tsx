@@ -1,10 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { createThemedStyles, radii, spacing } from '@/src/theme';
 import MeasuredContent from './MeasuredContent';
 import RefreshArea from './RefreshArea';
+
+// FlashList's default on a phone; in a browser it is twice as much.
+const DRAW_DISTANCE = 250;
 
 type Props<Item> = {
     items: readonly Item[];
@@ -28,12 +31,15 @@ export default function VirtualList<Item extends { id: string }>({
     onEndReached,
 }: Props<Item>): ReactNode {
     const styles = useStyles();
+    const [isFirstFrameDrawn, setIsFirstFrameDrawn] = useState(false);
     return (
         <MeasuredContent>
             <FlashList
                 // Lets a keyboard scroll a list whose rows have no controls.
                 tabIndex={0}
                 data={items}
+                drawDistance={isFirstFrameDrawn ? DRAW_DISTANCE : 0}
+                onLoad={() => setIsFirstFrameDrawn(true)}
                 keyExtractor={(item) => item.id}
                 renderItem={({ item, index }) => (
                     <View

@@ -32,6 +32,16 @@ export default function ConversationRow({
     const { formatUnreadLabel } = useFormat();
     const isUnread = unreadCount > 0;
     const label = [title, caption, subject, preview, time].join(', ');
+    const summary = (
+        <Column grow={isUnread} style={styles.summary}>
+            <AppText variant="captionStrong" numberOfLines={1}>
+                {subject}
+            </AppText>
+            <AppText variant="caption" color={isUnread ? 'text' : 'muted'} numberOfLines={1}>
+                {preview}
+            </AppText>
+        </Column>
+    );
     return (
         <Touchable
             aria-label={formatUnreadLabel(label, unreadCount)}
@@ -52,21 +62,14 @@ export default function ConversationRow({
                 <AppText variant="caption" color="accent">
                     {caption}
                 </AppText>
-                <Row style={styles.summary}>
-                    <Column grow>
-                        <AppText variant="captionStrong" numberOfLines={1}>
-                            {subject}
-                        </AppText>
-                        <AppText
-                            variant="caption"
-                            color={isUnread ? 'text' : 'muted'}
-                            numberOfLines={1}
-                        >
-                            {preview}
-                        </AppText>
-                    </Column>
-                    <CountBadge count={unreadCount} />
-                </Row>
+                {isUnread ? (
+                    <Row>
+                        {summary}
+                        <CountBadge count={unreadCount} style={styles.summary} />
+                    </Row>
+                ) : (
+                    summary
+                )}
             </Column>
         </Touchable>
     );

@@ -1,13 +1,24 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
+import { ROWS_PER_SCREEN, useProgressiveList } from '@/src/utils/useProgressiveList';
 import Card from './Card';
 
-type Props = { children: ReactNode };
+type Props = {
+    children: ReactNode;
+    /** How many rows the first frame draws; lower it for tall rows. */
+    initialRowCount?: number;
+};
 
 /** A card with a divider between each two of its children. */
-export default function ListCard({ children }: Props): ReactNode {
-    const rows = Children.toArray(children).filter(isValidElement);
+export default function ListCard({
+    children,
+    initialRowCount = ROWS_PER_SCREEN,
+}: Props): ReactNode {
+    const rows = useProgressiveList(
+        Children.toArray(children).filter(isValidElement),
+        initialRowCount,
+    );
     return (
         <Card style={styles.card}>
             {rows.map((row, index) => (

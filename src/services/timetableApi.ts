@@ -38,7 +38,7 @@ export function fetchTimetable(
 }
 
 export function fetchSchoolTimetable(
-    filter: { yearId: string },
+    filter: { currentYearOf: string },
     options?: RequestOptions,
 ): Promise<SchoolTimetable> {
     return sendRequest({ ...options, url: '/timetable', params: filter });

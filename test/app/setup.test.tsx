@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { IDS } from './support/accounts';
+import { setAccount } from '@/src/state/session';
+import { buildAccount, IDS } from './support/accounts';
 import { pressButton } from './support/actions';
 import { createFakeBackend, navigateTo, renderApp } from './support/renderApp';
 
@@ -43,6 +44,18 @@ async function chooseFile(size) {
     jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
     fireEvent.press(await screen.findByText('Choose a file'));
 }
+
+test('the classes of a staff role are requested while another role is active', async () => {
+    const backend = createFakeBackend();
+    await renderApp(backend, 'parent');
+    const account = buildAccount('parent');
+    account.memberships.push(...buildAccount('teacher').memberships);
+    backend.api.setHandler('GET /account', () => account);
+
+    await act(async () => setAccount(account));
+
+    expect(backend.api.requests.map(({ path }) => path)).toContain('/classes');
+});
 
 test.each([
     ['Overview', undefined, '6 of 7 steps done'],

@@ -8,9 +8,9 @@ import { openScreen } from '@/src/navigation/navigate';
 
 function FamiliesTile(): ReactNode {
     const { t } = useTranslation();
-    const classId = useManagedClasses().data?.at(0)?.id;
-    const students = useInvitees(classId ? { classId } : null).data;
-    if (!classId) return null;
+    const hasClass = Boolean(useManagedClasses().data?.length);
+    const students = useInvitees({ classTeacherId: useActiveStaff().staffId }).data;
+    if (!hasClass) return null;
     const joinedFamilies = students?.filter(({ invitees }) =>
         invitees.some(({ role, status }) => role === 'parent' && status === 'joined'),
     );

@@ -94,7 +94,7 @@ export default function ClassInvitesScreen(): ReactNode {
     }
     return (
         <ManagedClassPage title={title} toolbar={groupControl}>
-            {({ schoolClass, classPicker }) => (
+            {({ classId, schoolClass, classPicker }) => (
                 <InvitesPage
                     title={title}
                     toolbar={
@@ -104,8 +104,8 @@ export default function ClassInvitesScreen(): ReactNode {
                         </>
                     }
                     group={group}
-                    filter={{ classId: schoolClass.id }}
-                    className={schoolClass.name}
+                    filter={{ classId }}
+                    className={schoolClass?.name}
                 />
             )}
         </ManagedClassPage>

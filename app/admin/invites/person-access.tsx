@@ -1,16 +1,16 @@
+import type { PersonInvitees } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
 import Section from '@/components/ui/Section';
-import { useInvitees } from '@/hooks/use-invites';
+import type { QueryState } from '@/src/utils/queryState';
 import InviteeList from './invitee-list';
 
-type Props = { studentId: string } | { staffId: string };
+type Props = { query: QueryState<PersonInvitees[]> };
 
 /** The logins and invite codes of one student or staff member. */
-export default function PersonAccess(filter: Props): ReactNode {
+export default function PersonAccess({ query }: Props): ReactNode {
     const { t } = useTranslation();
-    const query = useInvitees(filter);
     return (
         <Section title={t('invites.access')}>
             <QueryView query={query} hideStaleBanner>

@@ -12,6 +12,7 @@ import ListRow from '@/components/ui/ListRow';
 import PersonCard from '@/components/ui/PersonCard';
 import RoundButton from '@/components/ui/RoundButton';
 import Section from '@/components/ui/Section';
+import { useInvitees } from '@/hooks/use-invites';
 import { useSave } from '@/hooks/use-save';
 import { useCurrentClasses, useStaff, useSubjects } from '@/hooks/use-school';
 import { useActiveStaff } from '@/hooks/use-session';
@@ -102,6 +103,7 @@ export default function StaffDetailScreen(): ReactNode {
         classes: useCurrentClasses(),
         subjects: useSubjects({ teacherId: staffId }),
     });
+    const accessQuery = useInvitees({ staffId });
     const [isFormOpen, setIsFormOpen] = useState(false);
     const staff = query.data?.allStaff.find(({ id }) => id === staffId);
 
@@ -146,7 +148,7 @@ export default function StaffDetailScreen(): ReactNode {
                             }
                             second={
                                 <>
-                                    {staff.retired ? null : <PersonAccess staffId={staffId} />}
+                                    {staff.retired ? null : <PersonAccess query={accessQuery} />}
                                     {isOwnRecord ? null : <RetirementButton staff={staff} />}
                                 </>
                             }

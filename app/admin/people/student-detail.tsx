@@ -16,6 +16,7 @@ import PersonCard from '@/components/ui/PersonCard';
 import Pill from '@/components/ui/Pill';
 import RoundButton from '@/components/ui/RoundButton';
 import Section from '@/components/ui/Section';
+import { useInvitees } from '@/hooks/use-invites';
 import { useStudentDetails } from '@/hooks/use-school';
 import { useFormat } from '@/src/i18n/useFormat';
 import { openScreen, useScreenParams } from '@/src/navigation/navigate';
@@ -100,6 +101,7 @@ export default function StudentDetailScreen(): ReactNode {
     const { t } = useTranslation();
     const { studentId } = useScreenParams<'StudentDetail'>();
     const query = useStudentDetails(studentId);
+    const accessQuery = useInvitees({ studentId });
     const [openForm, setOpenForm] = useState<FormName>();
     const closeForm = (): void => setOpenForm(undefined);
 
@@ -124,7 +126,7 @@ export default function StudentDetailScreen(): ReactNode {
                             first={<StudentSummary student={student} onOpenForm={setOpenForm} />}
                             second={
                                 <>
-                                    <PersonAccess studentId={studentId} />
+                                    <PersonAccess query={accessQuery} />
                                     <Section title={t('setup.students.history')}>
                                         <ListCard>
                                             {student.enrolments.map((enrolment) => (

@@ -9,7 +9,7 @@ import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import { useCurrentYear } from '@/hooks/use-school';
-import { useBellSchedules } from '@/hooks/use-timetable';
+import { useBellSchedules, useSchoolTimetable } from '@/hooks/use-timetable';
 import BellScheduleForm from './bell-schedule-form';
 import ClassShifts from './class-shifts';
 
@@ -17,6 +17,7 @@ export default function BellSchedulesScreen(): ReactNode {
     const { t } = useTranslation();
     const query = useBellSchedules();
     const year = useCurrentYear().data;
+    const timetableQuery = useSchoolTimetable();
     const [form, setForm] = useState<{ schedule?: BellSchedule } | null>(null);
     return (
         <Page
@@ -54,7 +55,7 @@ export default function BellSchedulesScreen(): ReactNode {
                         second={
                             <>
                                 {year && schedules.length > 1 ? (
-                                    <ClassShifts yearId={year.id} />
+                                    <ClassShifts timetableQuery={timetableQuery} />
                                 ) : null}
                                 {schedules.length === 1 ? (
                                     <Banner

@@ -21,9 +21,8 @@ import { useToday } from '@/hooks/use-clock';
 import { useSave } from '@/hooks/use-save';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useCurrentClasses } from '@/hooks/use-school';
-import { useSchoolTimetable } from '@/hooks/use-timetable';
 import { saveClassShift } from '@/src/services/timetableApi';
-import { combineQueries } from '@/src/utils/queryState';
+import { combineQueries, type QueryState } from '@/src/utils/queryState';
 
 type ClassProps = { timetable: Timetable; schoolClass: SchoolClass; today: IsoDate };
 
@@ -96,11 +95,13 @@ function ClassShiftRow(props: ClassProps): ReactNode {
     );
 }
 
-export default function ClassShifts({ yearId }: { yearId: string }): ReactNode {
+type Props = { timetableQuery: QueryState<Timetable> };
+
+export default function ClassShifts({ timetableQuery }: Props): ReactNode {
     const { t } = useTranslation();
     const today = useToday();
     const query = combineQueries({
-        timetable: useSchoolTimetable(yearId),
+        timetable: timetableQuery,
         classes: useCurrentClasses(),
     });
     if (query.data?.classes.length === 0) return null;

@@ -13,6 +13,7 @@ import { useCurrentYear } from '@/hooks/use-school';
 import { useSchoolTimetable } from '@/hooks/use-timetable';
 import { useFormat } from '@/src/i18n/useFormat';
 import { openScreen } from '@/src/navigation/navigate';
+import { useProgressiveList } from '@/src/utils/useProgressiveList';
 import LessonChangeForm from './lesson-change-form';
 import LessonPicker from './lesson-picker';
 
@@ -43,9 +44,10 @@ function LessonChangeEditor({ timetable }: { timetable: Timetable }): ReactNode 
             lessons: getLessonsOnDate(timetable, date).filter(({ change }) => change),
         }))
         .filter(({ lessons }) => lessons.length > 0);
+    const shownDays = useProgressiveList(upcomingDays, 2);
     const upcomingChanges = (
         <Section title={t('timetableSetup.changes.upcoming')}>
-            {upcomingDays.map(({ date, lessons }) => (
+            {shownDays.map(({ date, lessons }) => (
                 <Column key={date} gap="xs">
                     <AppText variant="label" color="accent">
                         {formatDay(date, today, 'longWithWeekday')}
@@ -74,7 +76,7 @@ function LessonChangeEditor({ timetable }: { timetable: Timetable }): ReactNode 
 
 export default function LessonChanges(): ReactNode {
     const yearQuery = useCurrentYear();
-    const timetableQuery = useSchoolTimetable(yearQuery.data?.id);
+    const timetableQuery = useSchoolTimetable();
     if (!yearQuery.data) return <QueryView query={yearQuery}>{() => <NoTimetable />}</QueryView>;
     return (
         <QueryView query={timetableQuery}>

@@ -1,4 +1,4 @@
-import { SATURDAY, SCHOOL_WEEKDAYS } from '@zvono/contract';
+import { SATURDAY, SCHOOL_WEEKDAYS, type SchoolTimetable, type Subject } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Page from '@/app/shell/page';
@@ -9,19 +9,23 @@ import Chip from '@/components/ui/Chip';
 import EmptyState from '@/components/ui/EmptyState';
 import RoundButton from '@/components/ui/RoundButton';
 import { useSubjects } from '@/hooks/use-school';
+import { useMembership } from '@/hooks/use-session';
 import { useSchoolTimetable } from '@/hooks/use-timetable';
 import { openScreen } from '@/src/navigation/navigate';
-import { combineQueries } from '@/src/utils/queryState';
+import { combineQueries, mapQuery, type QueryState } from '@/src/utils/queryState';
 import ClassWeek from './class-week';
 
-function ClassEditor({ schoolClass, classPicker }: ManagedClassProps): ReactNode {
+type Props = ManagedClassProps & {
+    schoolQuery: QueryState<{ timetable: SchoolTimetable; subjects: Subject[] }>;
+};
+
+function ClassEditor({ classId, schoolClass, classPicker, schoolQuery }: Props): ReactNode {
     const { t } = useTranslation();
     const [isSaturdayAdded, setIsSaturdayAdded] = useState(false);
-    const classId = schoolClass.id;
-    const query = combineQueries({
-        timetable: useSchoolTimetable(schoolClass.yearId),
-        subjects: useSubjects({ classId }),
-    });
+    const query = mapQuery(schoolQuery, ({ timetable, subjects }) => ({
+        timetable,
+        subjects: subjects.filter((subject) => subject.classId === classId),
+    }));
     const hasSaturday =
         isSaturdayAdded ||
         query.data?.timetable.slots.some(
@@ -33,13 +37,13 @@ function ClassEditor({ schoolClass, classPicker }: ManagedClassProps): ReactNode
         <Page
             wide
             title={t('timetable.title')}
-            eyebrow={`${t('common.class')} ${schoolClass.name}`}
+            eyebrow={schoolClass && `${t('common.class')} ${schoolClass.name}`}
             action={
                 <RoundButton
                     icon="tray-arrow-up"
                     label={t('setup.import')}
                     onPress={() =>
-                        openScreen('Import', { kind: 'timetable', yearId: schoolClass.yearId })
+                        openScreen('Import', { kind: 'timetable', yearId: schoolClass?.yearId })
                     }
                 />
             }
@@ -88,9 +92,13 @@ function ClassEditor({ schoolClass, classPicker }: ManagedClassProps): ReactNode
 
 export default function TimetableEditorScreen(): ReactNode {
     const { t } = useTranslation();
+    const schoolQuery = combineQueries({
+        timetable: useSchoolTimetable(),
+        subjects: useSubjects({ currentYearOf: useMembership().schoolId }),
+    });
     return (
         <ManagedClassPage title={t('timetable.title')}>
-            {(props) => <ClassEditor {...props} />}
+            {(props) => <ClassEditor {...props} schoolQuery={schoolQuery} />}
         </ManagedClassPage>
     );
 }

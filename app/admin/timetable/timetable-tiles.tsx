@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import MenuTile from '@/components/ui/MenuTile';
 import { useToday } from '@/hooks/use-clock';
-import { useCurrentYear } from '@/hooks/use-school';
 import { useBellSchedules, useDayExceptions, useSchoolTimetable } from '@/hooks/use-timetable';
 import { useFormat } from '@/src/i18n/useFormat';
 import { openScreen } from '@/src/navigation/navigate';
@@ -10,8 +9,7 @@ import { joinDetails } from '@/src/utils/text';
 
 export function TimetableEditorTile(): ReactNode {
     const { t } = useTranslation();
-    const year = useCurrentYear().data;
-    const count = useSchoolTimetable(year?.id).data?.slots.length;
+    const count = useSchoolTimetable().data?.slots.length;
     return (
         <MenuTile
             icon="calendar-clock-outline"

@@ -1,6 +1,7 @@
 import { getSiteName, groupLinks, matchesSearch, type Link } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useProgressiveList } from '@/src/utils/useProgressiveList';
 import Page from '@/app/shell/page';
 import SearchBox from '@/components/forms/SearchBox';
 import QueryView from '@/components/layout/QueryView';
@@ -40,15 +41,19 @@ export default function LinksScreen(): ReactNode {
     const [sharedLink, setSharedLink] = useState<Link | null>(null);
 
     function isMatch({ title, description, url, category, favourite }: Link): boolean {
+        if (tab === 'favourites' && !favourite) return false;
+        if (!search) return true;
         const text = joinDetails(
             title,
             description,
             getSiteName(url),
             t(`links.groups.${category}`),
         );
-        return (tab === 'all' || favourite) && matchesSearch(text, search);
+        return matchesSearch(text, search);
     }
 
+    const groupsQuery = mapQuery(query, (links) => groupLinks(links.filter(isMatch)));
+    const shownGroups = useProgressiveList(groupsQuery.data ?? [], 3);
     const emptyState = EMPTY_STATES[search ? 'search' : tab];
     return (
         <Page title={t('links.title')}>
@@ -70,7 +75,7 @@ export default function LinksScreen(): ReactNode {
                 </>
             ) : null}
             <QueryView
-                query={mapQuery(query, (links) => groupLinks(links.filter(isMatch)))}
+                query={groupsQuery}
                 empty={
                     <EmptyState
                         icon={emptyState.icon}
@@ -79,8 +84,8 @@ export default function LinksScreen(): ReactNode {
                     />
                 }
             >
-                {(groups) =>
-                    groups.map(({ name, links }) => (
+                {() =>
+                    shownGroups.map(({ name, links }) => (
                         <LinkGroupCard key={name} name={name}>
                             {links.map((link) => (
                                 <LinkRow

@@ -80,7 +80,7 @@ function SubjectDetails({
                             values={listGradeValues(summary.grades)}
                         />
                     ) : null}
-                    <ListCard>{gradeRows}</ListCard>
+                    <ListCard initialRowCount={4}>{gradeRows}</ListCard>
                 </>
             ) : (
                 <EmptyState

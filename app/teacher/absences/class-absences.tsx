@@ -10,7 +10,7 @@ import ManagedClassPage, { type ManagedClassProps } from '../managed-class-page'
 import ClassTotals from './class-totals';
 import PendingAbsences from './pending-absences';
 
-function ClassAbsencesPage({ schoolClass, classPicker }: ManagedClassProps): ReactNode {
+function ClassAbsencesPage({ classId, schoolClass, classPicker }: ManagedClassProps): ReactNode {
     const { t } = useTranslation();
     const isAdmin = useActiveStaff().role === 'admin';
     const { studentId } = useScreenParams<'ClassAbsences'>();
@@ -31,15 +31,15 @@ function ClassAbsencesPage({ schoolClass, classPicker }: ManagedClassProps): Rea
         </Row>
     );
     return (
-        <Page wide title={t('absences.title')} eyebrow={schoolClass.name} toolbar={toolbar}>
+        <Page wide title={t('absences.title')} eyebrow={schoolClass?.name} toolbar={toolbar}>
             {tab === 'pending' ? (
                 <PendingAbsences
-                    classId={schoolClass.id}
+                    classId={classId}
                     firstStudentId={studentId}
                     canDecide={!isAdmin}
                 />
             ) : (
-                <ClassTotals classId={schoolClass.id} />
+                <ClassTotals classId={classId} />
             )}
         </Page>
     );

@@ -16,26 +16,37 @@ import { useActiveStaff } from '@/hooks/use-session';
 import { useTeacherTimetable } from '@/hooks/use-timetable';
 import { useFormat } from '@/src/i18n/useFormat';
 import { openScreen } from '@/src/navigation/navigate';
-import { combineQueries } from '@/src/utils/queryState';
+import { combineQueries, type QueryState } from '@/src/utils/queryState';
 import { joinDetails } from '@/src/utils/text';
 import Page from '../../shell/page';
 import NoClassesState from '../no-classes-state';
 import ClassTiles from './class-tiles';
 import SubjectList from './subject-list';
 
-function ClassSubjects({ schoolClass }: { schoolClass: SchoolClass }): ReactNode {
+type ClassesProps = {
+    classes: SchoolClass[];
+    /** The subjects of every class whose whole list the user is shown. */
+    classSubjectsQuery: QueryState<Subject[]>;
+};
+
+type ClassSubjectsProps = { schoolClass: SchoolClass; query: QueryState<Subject[]> };
+
+function ClassSubjects({ schoolClass, query }: ClassSubjectsProps): ReactNode {
     const { t } = useTranslation();
-    const query = useSubjects({ classId: schoolClass.id });
     return (
         <Section title={t('classBook.classSubjects', { name: schoolClass.name })}>
             <QueryView hideStaleBanner query={query}>
-                {(subjects) => <SubjectList subjects={subjects} />}
+                {(subjects) => (
+                    <SubjectList
+                        subjects={subjects.filter(({ classId }) => classId === schoolClass.id)}
+                    />
+                )}
             </QueryView>
         </Section>
     );
 }
 
-function AdminClasses({ classes }: { classes: SchoolClass[] }): ReactNode {
+function AdminClasses({ classes, classSubjectsQuery }: ClassesProps): ReactNode {
     const { t } = useTranslation();
     const [classId, setClassId] = useState<string>();
     const schoolClass = classes.find(({ id }) => id === classId) ?? classes.at(0);
@@ -48,14 +59,14 @@ function AdminClasses({ classes }: { classes: SchoolClass[] }): ReactNode {
                 value={schoolClass.id}
                 onChange={setClassId}
             />
-            <ClassSubjects schoolClass={schoolClass} />
+            <ClassSubjects schoolClass={schoolClass} query={classSubjectsQuery} />
         </>
     );
 }
 
-type TeacherClassesProps = { classes: SchoolClass[]; subjects: Subject[] };
+type TeacherClassesProps = ClassesProps & { subjects: Subject[] };
 
-function TeacherClasses({ classes, subjects }: TeacherClassesProps): ReactNode {
+function TeacherClasses({ classes, classSubjectsQuery, subjects }: TeacherClassesProps): ReactNode {
     const { t } = useTranslation();
     const { staffId } = useActiveStaff();
     const { formatDay } = useFormat();
@@ -86,7 +97,7 @@ function TeacherClasses({ classes, subjects }: TeacherClassesProps): ReactNode {
                     <Section title={t('classBook.myClass', { name: schoolClass.name })}>
                         <ClassTiles classId={schoolClass.id} />
                     </Section>
-                    <ClassSubjects schoolClass={schoolClass} />
+                    <ClassSubjects schoolClass={schoolClass} query={classSubjectsQuery} />
                 </Fragment>
             ))}
         </>
@@ -95,13 +106,17 @@ function TeacherClasses({ classes, subjects }: TeacherClassesProps): ReactNode {
 
 export default function ClassBookScreen(): ReactNode {
     const { t } = useTranslation();
-    const { role, staffId } = useActiveStaff();
+    const { role, staffId, schoolId } = useActiveStaff();
     const [chosenYearId, setChosenYearId] = useState<string>();
     const query = combineQueries({
         years: useYears(),
         classes: useClasses(),
         subjects: useSubjects({ teacherId: staffId }),
     });
+    const yearFilter = chosenYearId ? { yearId: chosenYearId } : { currentYearOf: schoolId };
+    const classSubjectsQuery = useSubjects(
+        role === 'admin' ? yearFilter : { classTeacherId: staffId },
+    );
     return (
         <Page wide title={t('classBook.title')}>
             <QueryView query={query}>
@@ -125,10 +140,14 @@ export default function ClassBookScreen(): ReactNode {
                                 />
                             </Row>
                             {role === 'admin' ? (
-                                <AdminClasses classes={classes.filter(isInYear)} />
+                                <AdminClasses
+                                    classes={classes.filter(isInYear)}
+                                    classSubjectsQuery={classSubjectsQuery}
+                                />
                             ) : (
                                 <TeacherClasses
                                     classes={classes.filter(isInYear)}
+                                    classSubjectsQuery={classSubjectsQuery}
                                     subjects={subjects.filter(isInYear)}
                                 />
                             )}

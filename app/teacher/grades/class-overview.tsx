@@ -44,19 +44,22 @@ function ClassResults({ classGrades }: { classGrades: ClassGrades }): ReactNode 
     );
 }
 
-function OverviewPage({ schoolClass, classPicker }: ManagedClassProps): ReactNode {
+function OverviewPage({ classId, schoolClass, classPicker }: ManagedClassProps): ReactNode {
     const { t } = useTranslation();
     const { period, periodControl } = useFinalPeriod(useCurrentYear().data);
-    const params = { classId: schoolClass.id, period: getFinalPeriod(period) };
-    const query = useClassGrades(params);
+    const params = { classId, period: getFinalPeriod(period) };
+    // The first period shown depends on the year, which the grades must not wait for.
+    const termQuery = useClassGrades({ classId, period: 'term1' });
+    const yearQuery = useClassGrades({ classId, period: 'year' });
+    const query = params.period === 'year' ? yearQuery : termQuery;
     const title = t('classBook.links.overview');
-    const fileName = [title, schoolClass.name, t(`common.periods.${period}`)].join(' ');
+    const fileName = [title, schoolClass?.name, t(`common.periods.${period}`)].join(' ');
     return (
         <Page
             wide
             scroll={false}
             title={title}
-            eyebrow={joinDetails(schoolClass.name, schoolClass.classTeacherName)}
+            eyebrow={joinDetails(schoolClass?.name, schoolClass?.classTeacherName)}
             action={
                 <RoundButton
                     icon="tray-arrow-down"

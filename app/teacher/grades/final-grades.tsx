@@ -128,7 +128,7 @@ function FinalGradesForm({
                         </Row>
                         <ProgressMeter label={progressLabel} value={savedCount} max={rows.length} />
                     </Card>
-                    <ListCard>
+                    <ListCard initialRowCount={canGrade ? 6 : undefined}>
                         {rows.map((row) => (
                             <FinalGradeRow
                                 key={row.student.id}

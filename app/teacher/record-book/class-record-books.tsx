@@ -17,10 +17,10 @@ import { downloadClassRecordBooks } from '@/src/services/recordBookApi';
 import { useIsOffline } from '@/src/utils/useIsOffline';
 import ManagedClassPage, { type ManagedClassProps } from '../managed-class-page';
 
-function ClassRecordBooks({ schoolClass, classPicker }: ManagedClassProps): ReactNode {
+function ClassRecordBooks({ classId, schoolClass, classPicker }: ManagedClassProps): ReactNode {
     const { t } = useTranslation();
     const isOffline = useIsOffline();
-    const query = useClassRecordBooks(schoolClass.id);
+    const query = useClassRecordBooks(classId);
 
     function formatAbsenceCount({ records }: RecordYear): string | undefined {
         if (!records) return undefined;
@@ -32,17 +32,15 @@ function ClassRecordBooks({ schoolClass, classPicker }: ManagedClassProps): Reac
         <Button
             icon="printer-outline"
             label={t('recordBook.printClass')}
-            disabled={isOffline || !query.data?.length}
-            onPress={() =>
-                downloadClassRecordBooks(schoolClass.id, `${title} - ${schoolClass.name}`)
-            }
+            disabled={isOffline || !schoolClass || !query.data?.length}
+            onPress={() => downloadClassRecordBooks(classId, `${title} - ${schoolClass?.name}`)}
         />
     );
     return (
         <Page
             wide
             title={title}
-            eyebrow={schoolClass.name}
+            eyebrow={schoolClass?.name}
             toolbar={classPicker ? <Row>{classPicker}</Row> : null}
             footer={printButton}
         >

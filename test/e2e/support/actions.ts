@@ -27,7 +27,7 @@ export async function pressButton(scope: Page | Locator, name: string | RegExp) 
 /** The browser's history follows asynchronously, and would undo a navigation made before it has. */
 export async function pressBack(page: Page) {
     await findButton(page, 'Back').waitFor();
-    const previousUrl = await page.evaluate(() => location.href);
+    const previousUrl = await page.evaluate<string>('location.href');
     await pressButton(page, 'Back');
     await expect(page).not.toHaveURL(previousUrl);
 }

@@ -1,11 +1,11 @@
-import type { Role } from '@zvono/contract';
+import type { Conversation, List, Role } from '@zvono/contract';
 import type { createApiClient } from '../../support/apiClient';
-import { listScreenPaths } from './screenPaths';
+import { listScreenPaths } from './screenTable';
 
-type Database = { queryRows: (sql: string) => Promise<object[]> };
+type Database = { queryRows: (sql: string) => Promise<Record<string, string>[]> };
 
 /** A value for each path parameter, from records that every sample role may open. */
-async function getSamplePathParams(database: Database) {
+export async function getSamplePathParams(database: Database) {
     const [params] = await database.queryRows(
         `select student.id as "studentId", class.id as "classId", class.year_id as "yearId",
                 class.class_teacher_id as "staffId", subject.id as "subjectId",
@@ -32,7 +32,7 @@ export async function listSamplePaths(
     api: ReturnType<typeof createApiClient>,
     database: Database,
 ) {
-    const [conversation] = (await api.get('/conversations')).body.items;
+    const [conversation] = ((await api.get('/conversations')).body as List<Conversation>).items;
     const params = { ...(await getSamplePathParams(database)), conversationId: conversation?.id };
     return listScreenPaths(role, params);
 }

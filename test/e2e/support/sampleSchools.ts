@@ -6,7 +6,7 @@ import type { Backend } from '../../support/database';
 import { createUser } from '../../support/school';
 import { test as base } from './fixtures';
 import { listSamplePaths } from './samplePaths';
-import { listScreenPaths } from './screenPaths';
+import { listScreenPaths } from './screenTable';
 
 const password = randomUUID();
 
