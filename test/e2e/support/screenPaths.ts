@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import commonTexts from '../../../src/i18n/texts/common';
+import { waitForMainThreadIdle } from './network';
 
 /** Navigates as the browser's Forward button does, which is much faster than a page load. */
 export async function openPath(page: Page, path: string) {
@@ -8,8 +9,8 @@ export async function openPath(page: Page, path: string) {
     await page.evaluate((url) => {
         history.pushState(null, '', url);
         dispatchEvent(new PopStateEvent('popstate'));
-        return new Promise((resolve) => requestIdleCallback(resolve));
     }, `/app${path}`);
+    await waitForMainThreadIdle(page);
     await heading.waitFor();
     const loadingLabel = new RegExp(`${commonTexts.en.loading}|${commonTexts.sr.loading}`);
     await expect(page.getByRole('progressbar', { name: loadingLabel })).toHaveCount(0);
