@@ -98,7 +98,7 @@ call track_changes('timetable_slots', 'timetable-slots', 'class');
 
 -- The students who attend each slot.
 create view slot_rosters with (security_invoker) as
-select s.id as slot_id, s.class_id, r.student_id
+select s.id as slot_id, s.class_id, r.student_id, s as slot
 from timetable_slots s
 join subject_rosters r on r.class_id = s.class_id and r.subject_id = s.subject_id
 where s.student_id is null or s.student_id = r.student_id;

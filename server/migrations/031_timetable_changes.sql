@@ -114,7 +114,7 @@ create table lesson_changes (
     foreign key (school_id, substitute_id) references staff (school_id, id)
 );
 create index on lesson_changes (school_id);
-create index on lesson_changes (class_id);
+create index on lesson_changes (class_id, date) include (id, slot_id, cancelled, room, substitute_id, note);
 create index on lesson_changes (substitute_id, date) where substitute_id is not null;
 alter table lesson_changes enable row level security;
 grant select, delete, insert (slot_id, date, cancelled, room, substitute_id, note),

@@ -11,8 +11,10 @@ create type timetable as (
     changes json
 );
 
+-- Of the changes to substituted_slot_ids, only those that name target_teacher_id are included.
 create function build_timetable(
-    target_year_id uuid, class_ids uuid[], slot_ids uuid[], target_teacher_id uuid default null
+    target_year_id uuid, class_ids uuid[], slots timetable_slots[],
+    target_teacher_id uuid default null, substituted_slot_ids uuid[] default '{}'
 ) returns timetable
 language plpgsql stable security definer set search_path = zvono, pg_temp as $$
 declare
@@ -25,16 +27,12 @@ begin
     end;
     result."teacherId" := target_teacher_id;
     result.slots := (select coalesce(json_agg(item), '[]') from (
-        with slots as materialized (
-            -- IS TRUE makes this a hashed filter instead of one index look-up per slot.
-            select * from timetable_slots where class_id = any(class_ids) and id in (select unnest(slot_ids)) is true
-        ),
-        slot_subjects as materialized (
+        with slot_subjects as materialized (
             -- As joins, the subqueries are planned as scans of every school's rows.
             select id, name, whole_class, teacher_id,
                 (select name from classes where id = class_id) as class_name,
                 (select full_name from staff where id = teacher_id) as teacher_name
-            from subjects where class_id = any(class_ids) and id in (select subject_id from slots) is true
+            from subjects where class_id = any(class_ids) and id in (select subject_id from unnest(slots)) is true
         )
         select s.id, s.class_id as "classId", s.weekday, subjects.class_name as "className",
             s.lesson_no as "lessonNo", to_char(s.start_time, 'HH24:MI') as start,
@@ -43,7 +41,7 @@ begin
             subjects.whole_class as "wholeClass", subjects.teacher_id as "teacherId",
             subjects.teacher_name as "teacherName", s.student_id as "studentId",
             (select full_name from students where id = s.student_id) as "studentName"
-        from slots s join slot_subjects subjects on subjects.id = s.subject_id
+        from unnest(slots) s join slot_subjects subjects on subjects.id = s.subject_id
         order by s.weekday, s.lesson_no, "className", subjects.name, s.start_time
     ) item);
     result."bellSchedules" := (select coalesce(json_agg(item), '[]') from (
@@ -67,13 +65,9 @@ begin
             x.substitute_id as "substituteId",
             (select full_name from staff where id = x.substitute_id) as "substituteName"
         from lesson_changes x
-        where x.class_id = any(class_ids) and x.slot_id in (select unnest(slot_ids)) is true and (
-            target_teacher_id is null or target_teacher_id in (x.substitute_id, (
-                select subjects.teacher_id
-                from timetable_slots s join subjects on subjects.id = s.subject_id
-                where s.id = x.slot_id
-            ))
-        )
+        -- IS TRUE makes the slots a hashed filter instead of one index look-up each.
+        where x.class_id = any(class_ids) and x.slot_id in (select id from unnest(slots)) is true
+            and (x.slot_id <> all(substituted_slot_ids) or x.substitute_id = target_teacher_id)
         order by x.date
     ) item);
     return result;
@@ -96,7 +90,7 @@ begin
         perform raise_refusal('not_found');
     end if;
     return build_timetable(enrolment.year_id, array[enrolment.class_id], array(
-        select slot_id from slot_rosters
+        select slot from slot_rosters
         where class_id = enrolment.class_id and student_id = target_student_id
     ));
 end $$;
@@ -108,7 +102,8 @@ declare
     teacher staff;
     current_year_id uuid;
     class_ids uuid[];
-    slot_ids uuid[];
+    slots timetable_slots[];
+    substituted_slot_ids uuid[];
 begin
     select * into teacher from staff where id = target_staff_id;
     if not found or not (teacher.id = any(get_staff_ids()) or teacher.school_id = any(get_admin_school_ids())) then
@@ -116,7 +111,10 @@ begin
     end if;
     current_year_id := get_current_year_id(teacher.school_id);
 
-    select array_agg(distinct s.class_id), array_agg(s.id) into class_ids, slot_ids
+    select array_agg(distinct s.class_id), array_agg(s), coalesce(array_agg(s.id) filter (
+        where s.subject_id <> all(array(select id from subjects where teacher_id = teacher.id))
+    ), '{}')
+    into class_ids, slots, substituted_slot_ids
     from timetable_slots s join classes c on c.id = s.class_id
     where c.year_id = current_year_id
         and s.id = any(array(
@@ -127,7 +125,7 @@ begin
         ))
         -- An individual lesson lapses when its student leaves the roster.
         and (s.student_id is null or (select true from slot_rosters where slot_id = s.id limit 1));
-    return build_timetable(current_year_id, class_ids, slot_ids, teacher.id);
+    return build_timetable(current_year_id, class_ids, slots, teacher.id, substituted_slot_ids);
 end $$;
 
 create function get_class_timetable(target_class_id uuid) returns timetable
@@ -140,7 +138,7 @@ begin
         perform raise_refusal('not_found');
     end if;
     return build_timetable(
-        class.year_id, array[class.id], array(select id from timetable_slots where class_id = class.id)
+        class.year_id, array[class.id], array(select s from timetable_slots s where class_id = class.id)
     );
 end $$;
 
@@ -154,6 +152,6 @@ begin
         perform raise_refusal('not_found');
     end if;
     return build_timetable(
-        target_year_id, class_ids, array(select id from timetable_slots where class_id = any(class_ids))
+        target_year_id, class_ids, array(select s from timetable_slots s where class_id = any(class_ids))
     );
 end $$;

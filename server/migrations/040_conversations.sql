@@ -76,27 +76,29 @@ create trigger keep_conversations_with_login after update of profile_id on staff
 -- Teachers and students have the name on the school's record, which they cannot change themselves.
 -- For security definer functions only.
 create view named_participants with (security_invoker) as
-select p.id, p.conversation_id, p.role, p.staff_id, p.last_read_no, t.sort_key,
+select p.id, p.school_id, p.conversation_id, p.student_id, p.role, p.staff_id, p.last_read_no, t.sort_key,
+    t.profile_id as teacher_profile_id, p.profile_id as family_profile_id,
     coalesce(p.profile_id, case when not p.is_unlinked then t.profile_id end) as profile_id,
     case p.role
         when 'teacher' then t.full_name
         when 'student' then (select full_name from students where id = p.student_id and p.profile_id is not null)
         else (select full_name from profiles where id = p.profile_id)
-    end as full_name
+    end as full_name,
+    -- False or null for a participant who is retired, unlinked or deleted.
+    t.retired_at is null and t.role = 'teacher' and not p.is_unlinked as is_active_teacher,
+    p.role <> 'teacher' and (
+        select true from family_profiles f
+        where f.student_id = p.student_id and f.profile_id = p.profile_id limit 1
+    ) as is_active_family
 from conversation_participants p left join staff t on t.id = p.staff_id;
 
--- The participants who are not retired, unlinked or deleted. For security definer functions only.
+-- A union, so that a filter on profile_id uses an index. For security definer functions only.
 create view active_participants with (security_invoker) as
-select p.id, p.school_id, p.conversation_id, p.student_id, p.role, p.staff_id, p.last_read_no, t.profile_id
-from conversation_participants p join staff t on t.id = p.staff_id
-where t.retired_at is null and t.role = 'teacher' and not p.is_unlinked
+select id, school_id, conversation_id, student_id, role, staff_id, last_read_no, teacher_profile_id as profile_id
+from named_participants where is_active_teacher
 union all
-select p.id, p.school_id, p.conversation_id, p.student_id, p.role, p.staff_id, p.last_read_no, p.profile_id
-from conversation_participants p
-where p.role <> 'teacher' and (
-    select true from family_profiles f
-    where f.student_id = p.student_id and f.profile_id = p.profile_id limit 1
-);
+select id, school_id, conversation_id, student_id, role, staff_id, last_read_no, family_profile_id
+from named_participants where is_active_family;
 
 create function get_conversation_ids() returns uuid[]
 language plpgsql stable security definer set search_path = zvono, pg_temp as $$
@@ -126,23 +128,7 @@ begin
     where link.student_id = any(student_ids) and (staff_ids is null or link.staff_id = any(staff_ids))
     group by link.student_id, link.staff_id;
 end $$;
-
--- Those of conversation_ids that take new messages: a member of the family and one of the student's
--- current teachers still take part.
-create function list_open_conversation_ids(conversation_ids uuid[]) returns uuid[]
-language plpgsql stable as $$
-begin
-    return array(
-        select conversation_id from active_participants p
-        where conversation_id = any(conversation_ids)
-        group by conversation_id
-        having bool_or(p.staff_id is null) and bool_or(p.staff_id is not null and (
-            select true from student_teachers link
-            where link.student_id = p.student_id and link.staff_id = p.staff_id limit 1
-        ))
-    );
-end $$;
-revoke execute on function list_student_teachers, list_open_conversation_ids from public;
+revoke execute on function list_student_teachers from public;
 
 -- The students about whom the caller may be able to start a conversation.
 create function get_contact_student_ids() returns uuid[]

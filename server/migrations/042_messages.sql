@@ -124,7 +124,7 @@ begin
     select * into message from messages where sender_id = caller_id and client_id = new_client_id;
     if message.conversation_id = target_conversation_id then
         return message.id;
-    elsif cardinality(list_open_conversation_ids(array[target_conversation_id])) = 0 then
+    elsif (select is_open from conversation_states where conversation_id = target_conversation_id) is not true then
         perform raise_refusal('conversation_closed');
     elsif max_messages_per_ten_minutes <= (
         select count(*) from messages where sender_id = caller_id and sent_at > now() - interval '10 minutes'

@@ -31,17 +31,16 @@ begin
     page as (
         select * from own where last_message_at < coalesce(before_time, 'infinity')
         order by last_message_at desc fetch first (page_size) rows with ties
-    ),
-    open as materialized (select list_open_conversation_ids(array(select id from page)) as ids)
+    )
     select
         coalesce(json_agg(json_build_object(
             'id', c.id, 'schoolId', c.school_id, 'studentId', c.student_id, 'studentName', student.full_name,
             'classId', student.class_id, 'className', coalesce(c.class_name, student.class_name),
             'subject', c.subject, 'role', c.role,
-            'participantIds', participants.ids, 'participants', participants.items,
+            'participantIds', state.participant_ids, 'participants', state.participants,
             'classMessageId', c.class_message_id, 'unreadCount', c.unread_count,
-            'isExcuse', (select count(*) > 0 from excuses x where x.conversation_id = c.id),
-            'isClosed', c.id <> all((select ids from open)::uuid[]), 'lastMessageAt', c.last_message_at,
+            'isExcuse', (select true from excuses x where x.conversation_id = c.id limit 1) is true,
+            'isClosed', not state.is_open, 'lastMessageAt', c.last_message_at,
             'lastMessage', (
                 select json_build_object(
                     'sequenceNo', m.sequence_no, 'senderId', m.sender_id, 'preview', left(m.body, 140),
@@ -54,20 +53,11 @@ begin
         (select coalesce(sum(unread_count), 0)::integer from own)
     from page c
     cross join lateral (
-        select s.full_name, s.sort_key, k.id as class_id, k.name as class_name, k.class_teacher_id
+        select s.full_name, s.sort_key, k.id as class_id, k.name as class_name
         from students s
         left join enrolments e on e.student_id = s.id and e.end_date is null
         left join classes k on k.id = e.class_id
         where s.id = c.student_id limit 1
     ) student
-    cross join lateral (
-        select array_remove(array_agg(coalesce(p.profile_id, p.staff_id) order by p.sort_key, p.id), null) as ids,
-            json_agg(json_build_object(
-                'profileId', p.profile_id, 'fullName', p.full_name, 'role', p.role, 'lastReadNo', p.last_read_no,
-                'isClassTeacher', coalesce(p.staff_id = student.class_teacher_id, false),
-                'isActive', p.id = any(array(select a.id from active_participants a where a.conversation_id = c.id))
-            ) order by p.sort_key, p.id) as items
-        from named_participants p
-        where p.conversation_id = c.id
-    ) participants;
+    cross join lateral (select * from conversation_states where conversation_id = c.id limit 1) state;
 end $$;

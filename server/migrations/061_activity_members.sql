@@ -191,10 +191,12 @@ declare
     );
 begin
     return query
-    select s.id, s.full_name, c.name, s.sort_key from students s
+    select s.id, s.full_name, c.name, s.sort_key
+    from (
+        select * from students o where o.school_id = managed_school_id and student_ids is null
+        union all
+        select * from students o where o.school_id = managed_school_id and o.id = any(student_ids)
+    ) s
     join enrolments e on e.student_id = s.id and e.end_date is null
-    join classes c on c.id = e.class_id
-    where s.school_id = managed_school_id and s.id = any(coalesce(
-        student_ids, array(select o.id from students o where o.school_id = managed_school_id)
-    ));
+    join classes c on c.id = e.class_id;
 end $$;

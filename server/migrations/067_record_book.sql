@@ -1,12 +1,13 @@
 -- One student's records of one year, as YearRecords in the contract. Subjects of one name are merged.
-create function build_year_records(target_student_id uuid, year school_years, last_class classes)
-returns json language plpgsql stable as $$
+create function build_year_records(
+    target_student_id uuid, year school_years, class_ids uuid[], last_class classes, class_teacher_name text
+) returns json language plpgsql stable as $$
 begin
-    return json_build_object(
+    return (select json_build_object(
         'className', last_class.name,
-        'classTeacherName', (select full_name from staff where id = last_class.class_teacher_id),
+        'classTeacherName', class_teacher_name,
         'subjects', (
-            with entries (subject_id, term1_values, term2_values, period, value, created_at) as materialized (
+            with entries (subject_id, term1_values, term2_values, period, value, created_at) as (
                 select subject_id,
                     array_agg(value) filter (where get_term(date, year.term_split) = 1),
                     array_agg(value) filter (where get_term(date, year.term_split) = 2),
@@ -16,23 +17,21 @@ begin
                 select subject_id, null, null, period, value, created_at
                 from final_grades where student_id = target_student_id and year_id = year.id
             ),
-            year_subjects as materialized (
+            year_subjects as (
                 select id, name, key, class_id = last_class.id and (whole_class or id = any(array(
                     select subject_id from subject_students where student_id = target_student_id
                 ))) as is_taken
-                from subjects where class_id = any(array(
-                    select class_id from enrolments where student_id = target_student_id and year_id = year.id
-                ))
+                from subjects where class_id = any(class_ids)
             )
             select coalesce(json_agg(subject), '[]') from (
                 select coalesce(min(s.name) filter (where is_taken), min(s.name)) as name,
                     concat_arrays(term1_values) as "term1Values", concat_arrays(term2_values) as "term2Values",
-                    (array_agg(value order by created_at desc) filter (where period = 'term1'))[1]
-                        as "term1FinalValue",
-                    (array_agg(value order by created_at desc) filter (where period = 'year'))[1]
-                        as "finalValue"
-                from year_subjects s left join entries e on e.subject_id = s.id
-                group by s.key having bool_or(is_taken or e.subject_id is not null)
+                    (array_agg(value) filter (where period = 'term1'))[1] as "term1FinalValue",
+                    (array_agg(value) filter (where period = 'year'))[1] as "finalValue"
+                from (
+                    select * from year_subjects left join entries on subject_id = id order by key, created_at desc
+                ) s
+                group by key having bool_or(is_taken or subject_id is not null)
             ) subject
         ),
         'absences', (
@@ -43,16 +42,11 @@ begin
             )
             from absences where student_id = target_student_id and year_id = year.id
         ),
-        'behaviourByTerm', (
-            select coalesce(json_object_agg(term, value), '{}') from conduct_entries
-            where student_id = target_student_id and year_id = year.id and kind = 'behaviourGrade'
-        ),
-        'commendations', (
-            select coalesce(json_agg(commendation), '[]') from (
-                select id, value, reason, date from conduct_entries
-                where student_id = target_student_id and year_id = year.id and kind = 'commendation'
-                order by date
-            ) commendation
+        'behaviourByTerm', coalesce(json_object_agg(term, value) filter (where kind = 'behaviourGrade'), '{}'),
+        'commendations', coalesce(
+            json_agg(json_build_object('id', id, 'value', value, 'reason', reason, 'date', date) order by date)
+                filter (where kind = 'commendation'),
+            '[]'
         ),
         'activities', (
             select coalesce(json_agg(membership), '[]') from (
@@ -64,7 +58,8 @@ begin
                 order by m.start_date, a.name
             ) membership
         )
-    );
+    )
+    from conduct_entries where student_id = target_student_id and year_id = year.id);
 end $$;
 revoke execute on function build_year_records from public;
 
@@ -93,39 +88,38 @@ language plpgsql stable security definer set search_path = zvono, pg_temp as $$
 begin
     return query
     select s.id, s.full_name, s.surname, s.birth_date, s.student_no, s.programme,
-        school.name, school.time_zone,
-        (
-            select t.id from enrolments e
-            join classes c on c.id = e.class_id
-            join staff t on t.id = c.class_teacher_id
-            where e.student_id = s.id and e.end_date is null and t.retired_at is null
-        ),
+        school.name, school.time_zone, history.class_teacher_id,
         array(
             select p.full_name from guardianships g join profiles p on p.id = g.parent_profile_id
             where g.student_id = s.id order by g.created_at
         ),
-        (
-            select coalesce(json_agg(json_build_object(
-                'yearId', y.id,
-                'label', y.label,
-                'isInProgress', last_enrolment.end_date is null and is_year_open(y),
-                'records', case when access.has_every_year or can_teacher_read_year(s.id, y.id)
-                    then build_year_records(s.id, y, c) end
-            ) order by y.start_date desc), '[]')
-            from (
-                select distinct on (year_id) year_id, class_id, end_date from enrolments
-                where student_id = s.id and year_id = coalesce(only_year_id, year_id)
-                order by year_id, end_date desc nulls first, end_reason = 'moved'
-            ) last_enrolment
-            join school_years y on y.id = last_enrolment.year_id and y.school_id = s.school_id
-            join classes c on c.id = last_enrolment.class_id
-        )
+        history.years
     from students s
     join schools school on school.id = s.school_id
     cross join lateral (
         select s.id = any((select get_family_student_ids())::uuid[])
             or s.school_id = any((select get_admin_school_ids())::uuid[]) as has_every_year
     ) access
+    cross join lateral (
+        select
+            (array_agg(t.id) filter (where e.is_current and t.retired_at is null))[1] as class_teacher_id,
+            coalesce(json_agg(json_build_object(
+                'yearId', y.id,
+                'label', y.label,
+                'isInProgress', e.is_current and is_year_open(y),
+                'records', case when access.has_every_year or can_teacher_read_year(s.id, y.id)
+                    then build_year_records(s.id, y, e.class_ids, c, t.full_name) end
+            ) order by y.start_date desc), '[]') as years
+        from (
+            select year_id, bool_or(end_date is null) as is_current,
+                array_agg(class_id order by end_date desc nulls first, end_reason = 'moved') as class_ids
+            from enrolments where student_id = s.id and year_id = coalesce(only_year_id, year_id)
+            group by year_id
+        ) e
+        join school_years y on y.id = e.year_id
+        join classes c on c.id = e.class_ids[1]
+        left join staff t on t.id = c.class_teacher_id
+    ) history
     where s.id = any(student_ids)
         and (access.has_every_year or s.id = any((select get_homeroom_student_ids())::uuid[]))
     order by s.sort_key;

@@ -7,7 +7,8 @@ function selectSchoolTimetable(yearIdSql: string): string {
     return `
         select *, (select coalesce(json_agg(member), '[]') from (
             select r.subject_id as "subjectId", r.student_id as "studentId", s.full_name as "studentName"
-            from subject_rosters r join students s on s.id = r.student_id
+            from subject_rosters r,
+                lateral (select full_name, sort_key from students where id = r.student_id limit 1) s
             where not r.whole_class and r.class_id = any(array(select id from classes where year_id = ${yearIdSql}))
             order by s.sort_key
         ) member) as "groupMembers"
