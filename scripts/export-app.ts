@@ -10,6 +10,12 @@ import { EXPO_ENVIRONMENT } from './expo-environment';
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 const WEB_OUTPUT_DIRECTORY = 'dist/web';
 const COMPRESSIBLE_FILE = /\.(js|css|ico)$/;
+// Expo's tree shaking drops about 100 KB, mostly the unused views of react-native-calendars.
+const WEB_ENVIRONMENT = {
+    WEB_BASE_PATH: '/app',
+    EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: process.env.TREE_SHAKING ?? '1',
+    EXPO_UNSTABLE_TREE_SHAKING: process.env.TREE_SHAKING ?? '1',
+};
 
 function runExpoExport(args: string[], environment: Record<string, string> = {}): void {
     execFileSync(process.execPath, [EXPO_CLI_PATH, 'export', ...args], {
@@ -35,7 +41,7 @@ runCommand(async () => {
         );
         return;
     }
-    runExpoExport(['-p', 'web', '--output-dir', WEB_OUTPUT_DIRECTORY], { WEB_BASE_PATH: '/app' });
+    runExpoExport(['-p', 'web', '--output-dir', WEB_OUTPUT_DIRECTORY], WEB_ENVIRONMENT);
     const files = await readdir(WEB_OUTPUT_DIRECTORY, { recursive: true });
     const compressibleFiles = files.filter((file) => COMPRESSIBLE_FILE.test(file));
     await Promise.all(
