@@ -3,11 +3,14 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { createThemedStyles, radii, spacing } from '@/src/theme';
+import { ROWS_PER_SCREEN } from '@/src/utils/useProgressiveList';
 import MeasuredContent from './MeasuredContent';
 import RefreshArea from './RefreshArea';
 
 // FlashList's default on a phone; in a browser it is twice as much.
 const DRAW_DISTANCE = 250;
+// By default the first frame is rendered and measured two rows at a time.
+const FIRST_FRAME_PROPS = { initialDrawBatchSize: ROWS_PER_SCREEN };
 
 type Props<Item> = {
     items: readonly Item[];
@@ -39,13 +42,13 @@ export default function VirtualList<Item extends { id: string }>({
                 tabIndex={0}
                 data={items}
                 drawDistance={isFirstFrameDrawn ? DRAW_DISTANCE : 0}
+                overrideProps={FIRST_FRAME_PROPS}
                 onLoad={() => setIsFirstFrameDrawn(true)}
                 keyExtractor={(item) => item.id}
                 renderItem={({ item, index }) => (
                     <View
                         style={[
                             styles.row,
-
                             index === 0 && styles.first,
                             index === items.length - 1 && styles.last,
                         ]}
