@@ -189,7 +189,7 @@ create index enrolments_student_idx on enrolments (student_id)
     include (class_id, year_id, school_id, start_date, end_date, end_reason);
 create index enrolments_class_idx on enrolments (class_id)
     include (student_id, year_id, school_id, start_date, end_date, end_reason);
-create index on enrolments (school_id);
+create index on enrolments (school_id, student_id) include (class_id, year_id, end_date);
 
 create table subject_students (
     school_id uuid not null,

@@ -29,7 +29,10 @@ begin
             'studentIds', case when s.whole_class then '{}' else roster.ids end
         ),
         roster.items, roster.ids,
-        array(select k.id from list_class_subject_keys(c.id) k where k.key = s.key)
+        array(
+            select id from subjects
+            where key = s.key and class_id = any(c.id || array(select class_id from list_class_transfers(c.id)))
+        )
     from subjects s
     join classes c on c.id = s.class_id
     cross join lateral (

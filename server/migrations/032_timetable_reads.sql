@@ -1,10 +1,11 @@
--- These functions return the contract's Timetable. They are security definer because a substitute
+-- These functions return the contract's TimetableReply. They are security definer because a substitute
 -- needs the names of a class and a subject that the policies hide, so each checks its caller.
 
 create type timetable as (
     year json,
     "teacherId" uuid,
     slots json,
+    "subjectsById" json,
     "bellSchedules" json,
     shifts json,
     exceptions json,
@@ -26,24 +27,26 @@ begin
         json_build_object('id', year.id, 'startDate', year.start_date, 'endDate', year.end_date)
     end;
     result."teacherId" := target_teacher_id;
-    result.slots := (select coalesce(json_agg(item), '[]') from (
-        with slot_subjects as materialized (
-            -- As joins, the subqueries are planned as scans of every school's rows.
-            select id, name, whole_class, teacher_id,
-                (select name from classes where id = class_id) as class_name,
-                (select full_name from staff where id = teacher_id) as teacher_name
-            from subjects where class_id = any(class_ids) and id in (select subject_id from unnest(slots)) is true
-        )
-        select s.id, s.class_id as "classId", s.weekday, subjects.class_name as "className",
-            s.lesson_no as "lessonNo", to_char(s.start_time, 'HH24:MI') as start,
-            to_char(s.end_time, 'HH24:MI') as "end", s.room,
-            s.subject_id as "subjectId", subjects.name as "subjectName",
-            subjects.whole_class as "wholeClass", subjects.teacher_id as "teacherId",
-            subjects.teacher_name as "teacherName", s.student_id as "studentId",
-            (select full_name from students where id = s.student_id) as "studentName"
-        from unnest(slots) s join slot_subjects subjects on subjects.id = s.subject_id
-        order by s.weekday, s.lesson_no, "className", subjects.name, s.start_time
-    ) item);
+    result.slots := (select to_json(columns) from (
+        select coalesce(array_agg(id), '{}') as id, coalesce(array_agg(subject_id), '{}') as "subjectId",
+            coalesce(array_agg(weekday), '{}') as weekday, coalesce(array_agg(lesson_no), '{}') as "lessonNo",
+            coalesce(array_agg(to_char(start_time, 'HH24:MI')), '{}') as start,
+            coalesce(array_agg(to_char(end_time, 'HH24:MI')), '{}') as "end",
+            coalesce(array_agg(room), '{}') as room, coalesce(array_agg(student_id), '{}') as "studentId",
+            coalesce(array_agg((select full_name from students where id = s.student_id)), '{}') as "studentName"
+        from unnest(slots) s
+    ) columns);
+    result."subjectsById" := (
+        select coalesce(json_object_agg(s.id, item), '{}')
+        from classes c
+        join subjects s on s.class_id = c.id
+        cross join lateral (
+            select c.id as "classId", c.name as "className", s.name as "subjectName",
+                s.whole_class as "wholeClass", s.teacher_id as "teacherId",
+                (select full_name from staff where id = s.teacher_id) as "teacherName"
+        ) item
+        where c.id = any(class_ids) and s.id in (select subject_id from unnest(slots)) is true
+    );
     result."bellSchedules" := (select coalesce(json_agg(item), '[]') from (
         select id, name, periods from bell_schedules
         where school_id = year.school_id order by created_at, id

@@ -19,7 +19,7 @@ create table test_announcements (
     foreign key (school_id, class_id) references classes (school_id, id),
     foreign key (class_id, subject_id) references subjects (class_id, id)
 );
-create index on test_announcements (class_id, date) include (id, school_id, subject_id, kind, topic);
+create index on test_announcements (class_id, subject_id) include (id, school_id, date, kind, topic);
 create index on test_announcements (subject_id);
 create index on test_announcements (school_id);
 

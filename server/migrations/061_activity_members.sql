@@ -197,6 +197,6 @@ begin
         union all
         select * from students o where o.school_id = managed_school_id and o.id = any(student_ids)
     ) s
-    join enrolments e on e.student_id = s.id and e.end_date is null
-    join classes c on c.id = e.class_id;
+    join enrolments e on e.school_id = managed_school_id and e.student_id = s.id and e.end_date is null
+    join classes c on c.school_id = managed_school_id and c.id = e.class_id;
 end $$;

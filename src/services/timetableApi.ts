@@ -1,16 +1,18 @@
-import type {
-    BellSchedule,
-    BellScheduleInput,
-    ClassShift,
-    DayException,
-    DayExceptionInput,
-    LessonChange,
-    LessonChangeInput,
-    SchoolTimetable,
-    Timetable,
-    TimetableFilter,
-    TimetableSlot,
-    TimetableSlotInput,
+import {
+    decodeTimetableReply,
+    type BellSchedule,
+    type BellScheduleInput,
+    type ClassShift,
+    type DayException,
+    type DayExceptionInput,
+    type LessonChange,
+    type LessonChangeInput,
+    type SchoolTimetable,
+    type Timetable,
+    type TimetableFilter,
+    type TimetableReply,
+    type TimetableSlot,
+    type TimetableSlotInput,
 } from '@zvono/contract';
 import { sendRequest, type RequestOptions } from './http';
 import { createResourceClient } from './resourceClient';
@@ -30,18 +32,26 @@ export const lessonChangesApi = createResourceClient<LessonChange, LessonChangeI
     '/lesson-changes',
 );
 
-export function fetchTimetable(
+export async function fetchTimetable(
     filter: TimetableFilter,
     options?: RequestOptions,
 ): Promise<Timetable> {
-    return sendRequest({ ...options, url: '/timetable', params: filter });
+    return decodeTimetableReply(
+        await sendRequest<TimetableReply>({ ...options, url: '/timetable', params: filter }),
+    );
 }
 
-export function fetchSchoolTimetable(
+export async function fetchSchoolTimetable(
     filter: { currentYearOf: string },
     options?: RequestOptions,
 ): Promise<SchoolTimetable> {
-    return sendRequest({ ...options, url: '/timetable', params: filter });
+    return decodeTimetableReply(
+        await sendRequest<TimetableReply<SchoolTimetable>>({
+            ...options,
+            url: '/timetable',
+            params: filter,
+        }),
+    );
 }
 
 export function saveClassShift(

@@ -3,6 +3,7 @@ import { addDays } from '@zvono/contract';
 import { IDS, TODAY } from './support/accounts';
 import { pressControl, waitForRequest } from './support/actions';
 import { STUDENT } from './support/defaults/absences';
+import { setTimetable } from './support/defaults/timetable';
 import { createFakeBackend, navigateTo, renderApp } from './support/renderApp';
 
 const ABSENCE = { studentId: IDS.student, subjectId: IDS.subject, date: TODAY };
@@ -42,7 +43,7 @@ async function renderWithAbsences(role) {
     ]);
     api.setRows('/absence-totals', [{ ...STUDENT, excused: 0, unexcused: 1, pending: 1 }]);
     api.setHandler('PATCH /absences', () => {});
-    api.setHandler('GET /timetable', () => TIMETABLE);
+    setTimetable(api, TIMETABLE);
     await renderApp(backend, role);
     return api;
 }

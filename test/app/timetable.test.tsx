@@ -11,7 +11,7 @@ import { Platform } from 'react-native';
 import { buildLessonChange, buildSlot } from '../support/timetableRows';
 import { IDS, TODAY } from './support/accounts';
 import { pressButton } from './support/actions';
-import { buildTimetable } from './support/defaults/timetable';
+import { buildTimetable, setTimetable } from './support/defaults/timetable';
 import { createFakeBackend, navigateTo, renderApp, TAB_ROLE } from './support/renderApp';
 
 const NEXT_MONDAY = addDays(getWeekStart(TODAY), 7);
@@ -20,7 +20,7 @@ const SLOT = buildSlot({ classId: IDS.class, subjectId: IDS.subject });
 async function renderWithTimetable(role, overrides = {}) {
     const backend = createFakeBackend();
     const timetable = buildTimetable({ slots: [SLOT], ...overrides });
-    backend.api.setHandler('GET /timetable', () => timetable);
+    setTimetable(backend.api, timetable);
     backend.api.setRows('/bell-schedules', timetable.bellSchedules);
     backend.api.setRows('/day-exceptions', timetable.exceptions);
     backend.api.setRows('/calendar-events', [], calendarEventSchema);
@@ -56,7 +56,7 @@ test('the family’s timetable marks a cancelled lesson', async () => {
 
 test('the family’s timetable marks the lesson of an announced test', async () => {
     const backend = createFakeBackend();
-    backend.api.setHandler('GET /timetable', () => buildTimetable({ slots: [SLOT] }));
+    setTimetable(backend.api, buildTimetable({ slots: [SLOT] }));
     backend.api.setRows('/test-announcements', [
         {
             id: 'test',

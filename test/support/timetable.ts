@@ -1,4 +1,10 @@
-import { addDays, getLessonsOnDate, getWeekStart, suggestPeriods } from '@zvono/contract';
+import {
+    addDays,
+    decodeTimetableReply,
+    getLessonsOnDate,
+    getWeekStart,
+    suggestPeriods,
+} from '@zvono/contract';
 import type { Backend } from './database';
 import { getToday, type TestSchool, type TestUser } from './school';
 
@@ -66,5 +72,6 @@ export async function createGroupSubject(
 
 /** `filter` is a query string such as `studentId=…`. */
 export async function fetchLessons(user: TestUser, filter: string, date = getNextWeekDate(1)) {
-    return getLessonsOnDate((await user.get(`/timetable?${filter}`)).body, date);
+    const { body } = await user.get(`/timetable?${filter}`);
+    return getLessonsOnDate(decodeTimetableReply(body), date);
 }

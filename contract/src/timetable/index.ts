@@ -3,6 +3,7 @@ export * from './clashes';
 export * from './labels';
 export * from './lessons';
 export * from './refusals';
+export * from './replies';
 export * from './schemas';
 export * from './shifts';
 export * from './types';

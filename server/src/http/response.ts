@@ -1,9 +1,13 @@
 import type { Response } from 'express';
 
+const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+
 /** Sends JSON text built by PostgreSQL without parsing it. */
 export function sendJson(response: Response, json: string): void {
     response.setHeader('Content-Type', 'application/json; charset=utf-8');
-    response.end(Buffer.from(json));
+    // Buffer.from() would scan the text a second time, to measure it.
+    const body = Buffer.allocUnsafe(json.length * MAX_UTF8_BYTES_PER_CODE_UNIT);
+    response.end(body.subarray(0, body.write(json)));
 }
 
 /** The content type follows the extension of `fileName`. */

@@ -1,3 +1,4 @@
+import { decodeTimetableReply } from '@zvono/contract';
 import { expect, test } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { buildSchoolFiles } from '../../support/importFiles';
@@ -28,7 +29,7 @@ async function createSchoolWithBells() {
 }
 
 async function listSlots({ admin, classId }) {
-    return (await admin.get(`/timetable?classId=${classId}`)).body.slots;
+    return decodeTimetableReply((await admin.get(`/timetable?classId=${classId}`)).body).slots;
 }
 
 test.each(['Srijeda', 'среда', 'WED', '3'])('%s is Wednesday', async (weekday) => {

@@ -88,6 +88,6 @@ test('a teacher of a school without years has an empty timetable', async () => {
     const teacher = await createStaffUser(backend, schoolId, 'teacher', 'Marko Savić');
     expect((await teacher.get(`/timetable?teacherId=${teacher.staffId}`)).body).toMatchObject({
         year: null,
-        slots: [],
+        slots: { id: [] },
     });
 });

@@ -23,8 +23,8 @@ export const SELECT_STUDENTS = `
         s.full_name as "fullName", s.surname, s.birth_date as "birthDate",
         s.student_no as "studentNo", s.programme, s.profile_id as "profileId"
     from students s
-    left join enrolments e on e.student_id = s.id and e.end_date is null
-    left join classes c on c.id = e.class_id`;
+    left join enrolments e on e.school_id = s.school_id and e.student_id = s.id and e.end_date is null
+    left join classes c on c.school_id = s.school_id and c.id = e.class_id`;
 
 const SELECT_STUDENT = `${SELECT_STUDENTS} where s.id = $1`;
 

@@ -34,8 +34,8 @@ export function registerTestsRoutes(router: Router, { db }: ServerContext): void
             't.subject_id = ?': query.subjectId,
             't.subject_id = any(array(select subject_id from subject_rosters where student_id = ?))':
                 query.studentId,
-            't.class_id = any(array(select id from classes where year_id = ?))': query.yearId,
-            't.class_id = any(array(select id from classes where year_id = (select get_current_year_id(?))))':
+            's.class_id = any(array(select id from classes where year_id = ?))': query.yearId,
+            's.class_id = any(array(select id from classes where year_id = (select get_current_year_id(?))))':
                 query.currentYearOf,
         });
         const sql = `${SELECT_TESTS} where ${filter.condition} order by t.date, s.name, t.id`;

@@ -1,8 +1,17 @@
-import { findNextFreeTestDate, Refusal, type IsoDate, type TestPlan } from '@zvono/contract';
+import {
+    decodeTimetableReply,
+    findNextFreeTestDate,
+    Refusal,
+    type IsoDate,
+    type TestPlan,
+    type TimetableReply,
+} from '@zvono/contract';
 import type { ErrorRequestHandler } from 'express';
 import type { Database } from '../../db/database';
 import { convertToRefusal } from '../../http/errorMapping';
 import { getIdParam } from '../../http/request';
+
+type TestPlanRow = Omit<TestPlan, 'timetable'> & { timetable: TimetableReply; today: IsoDate };
 
 // $1 is the id of a test being moved, and $2 the subject of a new test; the other one is null.
 const SELECT_TEST_PLAN = `
@@ -23,9 +32,10 @@ export function createLimitErrorHandler(db: Database): ErrorRequestHandler {
 
         const { subjectId, date } = request.body;
         const params = request.method === 'PATCH' ? [getIdParam(request), null] : [null, subjectId];
-        const { today, ...plan }: TestPlan & { today: IsoDate } = JSON.parse(
+        const { today, ...row }: TestPlanRow = JSON.parse(
             await db.readRow(request, SELECT_TEST_PLAN, params),
         );
+        const plan = { ...row, timetable: decodeTimetableReply(row.timetable) };
         const nextDate = findNextFreeTestDate(plan, date > today ? date : today);
         throw nextDate
             ? new Refusal(code, { params: { nextDate } })

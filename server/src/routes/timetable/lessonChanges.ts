@@ -1,11 +1,12 @@
 import {
+    decodeTimetableReply,
     getLessonsOnDate,
     lessonChangePatchSchema,
     lessonChangeSchema,
     parseInput,
     Refusal,
     type LessonChangeInput,
-    type Timetable,
+    type TimetableReply,
 } from '@zvono/contract';
 import type { Router } from 'express';
 import type { ServerContext } from '../../context';
@@ -26,11 +27,11 @@ async function requireLessonOnDate(
     transaction: Transaction,
     { slotId, date }: LessonChangeInput,
 ): Promise<void> {
-    const timetable = await transaction.queryRow<Timetable>(
+    const reply = await transaction.queryRow<TimetableReply>(
         'select * from get_class_timetable((select class_id from timetable_slots where id = $1))',
         [slotId],
     );
-    const lessons = getLessonsOnDate(timetable, date);
+    const lessons = getLessonsOnDate(decodeTimetableReply(reply), date);
     if (!lessons.some((lesson) => lesson.slotId === slotId))
         throw new Refusal('lesson_not_on_date');
 }

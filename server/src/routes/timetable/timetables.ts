@@ -4,12 +4,20 @@ import type { ServerContext } from '../../context';
 import { sendJson } from '../../http/response';
 
 function selectSchoolTimetable(yearIdSql: string): string {
+    const classIds = `array(select id from classes where year_id = ${yearIdSql})`;
+    // IS TRUE makes the class lists a hashed filter instead of one index look-up per student.
     return `
         select *, (select coalesce(json_agg(member), '[]') from (
-            select r.subject_id as "subjectId", r.student_id as "studentId", s.full_name as "studentName"
-            from subject_rosters r,
-                lateral (select full_name, sort_key from students where id = r.student_id limit 1) s
-            where not r.whole_class and r.class_id = any(array(select id from classes where year_id = ${yearIdSql}))
+            select subject.id as "subjectId", s.id as "studentId", s.full_name as "studentName"
+            from subjects subject, lateral (
+                select id, full_name, sort_key from students
+                where id = any(array(select student_id from subject_students where subject_id = subject.id))
+                order by id
+            ) s
+            where subject.class_id = any(${classIds}) and not subject.whole_class
+                and (subject.class_id, s.id) in (
+                    select class_id, student_id from class_members where class_id = any(${classIds})
+                ) is true
             order by s.sort_key
         ) member) as "groupMembers"
         from get_school_timetable(${yearIdSql})`;

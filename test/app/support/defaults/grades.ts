@@ -1,13 +1,9 @@
 import { IDS } from '../accounts';
+import { convertRowsToColumns } from '../columns';
 
 const NO_RECORDS = { finalGrades: [], changes: [] };
 const STAFF_NAMES = { [IDS.staff]: 'Jelena Ilić' };
 const SUBJECT = { id: IDS.subject, name: 'Mathematics', teacherId: IDS.staff };
-
-function convertRowsToColumns(rows) {
-    const fields = new Set(['id', ...rows.flatMap(Object.keys)]);
-    return Object.fromEntries([...fields].map((field) => [field, rows.map((row) => row[field])]));
-}
 
 export function buildStudentGrades({ grades = [], ...records } = {}) {
     return {

@@ -1,10 +1,12 @@
 import {
+    decodeTimetableReply,
     findSlotClashes,
     formatWeekday,
     groupBy,
     type Language,
     type SchoolTimetable,
     type SlotDetails,
+    type TimetableReply,
 } from '@zvono/contract';
 import { SELECT_BY_FILTER } from '../../timetable/timetables';
 import { createDuplicateCheck, type Issue, type SourceRow } from '../reader/sourceRow';
@@ -171,9 +173,11 @@ export async function planTimetableImport(
     context: ImportContext,
     rows: SourceRow[],
 ): Promise<ImportPlan> {
-    const timetable = await context.transaction.queryRow<SchoolTimetable>(SELECT_BY_FILTER.yearId, [
-        context.yearId,
-    ]);
+    const reply = await context.transaction.queryRow<TimetableReply<SchoolTimetable>>(
+        SELECT_BY_FILTER.yearId,
+        [context.yearId],
+    );
+    const timetable = decodeTimetableReply(reply);
     const lookups = {
         timetable,
         classes: await loadClassLookup(context),
