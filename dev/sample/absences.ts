@@ -6,6 +6,7 @@ import {
     type Timetable,
 } from '@zvono/contract';
 import { runWithMutedAlerts } from './mutedAlerts';
+import { readTimetable } from './readTimetable';
 import type { SampleClass, SampleContext, SampleSchool } from './types';
 
 const ROLL_HISTORY_DAYS = 10;
@@ -117,10 +118,7 @@ async function seedClass(
     schoolClass: SampleClass,
 ): Promise<void> {
     const { transaction, today } = context;
-    const timetable = await transaction.queryRow<Timetable>(
-        'select * from build_timetable($1, array[$2::uuid], array(select id from timetable_slots where class_id = $2))',
-        [schoolClass.year.id, schoolClass.id],
-    );
+    const timetable = await readTimetable(transaction, [schoolClass]);
     const days = listPastDays(timetable, schoolClass, today);
     const absences = planAbsences(schoolClass, days, school.childId);
     // The child is the first student and the latest day comes first.

@@ -3,11 +3,11 @@ import {
     findNextFreeTestDate,
     type TestAnnouncementInput,
     type TestKind,
-    type Timetable,
 } from '@zvono/contract';
 import { insertRow } from '../../server/src/db/rows';
 import { GRADE_TOPICS } from './gradeTopics';
 import { runWithMutedAlerts } from './mutedAlerts';
+import { readTimetable } from './readTimetable';
 import type { SampleClass, SampleContext } from './types';
 
 const ROUND_DAY_OFFSETS = [-90, -45, 1];
@@ -26,10 +26,7 @@ async function planClassTests(
     { transaction, today }: SampleContext,
     { id, year, subjects }: SampleClass,
 ): Promise<TestAnnouncementInput[]> {
-    const timetable = await transaction.queryRow<Timetable>(
-        'select * from build_timetable($1, array[$2::uuid], array(select id from timetable_slots where class_id = $2))',
-        [year.id, id],
-    );
+    const timetable = await readTimetable(transaction, [{ id, year }]);
     const testedSubjects = subjects.filter(({ name }) => name !== UNTESTED_SUBJECT);
     const tests: TestAnnouncementInput[] = [];
     for (const [roundIndex, roundOffset] of ROUND_DAY_OFFSETS.entries()) {

@@ -5,7 +5,6 @@ import {
     getWeekStart,
     listSimultaneousLessons,
     type Lesson,
-    type Timetable,
 } from '@zvono/contract';
 import { insertRow, type RowValues } from '../../server/src/db/rows';
 import type { Transaction } from '../../server/src/db/transaction';
@@ -19,7 +18,8 @@ import {
     ROOM_BY_SUBJECT,
     type WeekPlan,
 } from './timetablePlans';
-import type { SampleClass, SampleContext, SampleSchool } from './types';
+import { readTimetable } from './readTimetable';
+import type { SampleClass, SampleContext } from './types';
 
 const FIRST_CLASSROOM_NO = 12;
 const FIRST_INDIVIDUAL_LESSON_NO = 5;
@@ -115,13 +115,6 @@ async function insertDayExceptions(
     }
 }
 
-function readTimetable(transaction: Transaction, { classes }: SampleSchool): Promise<Timetable> {
-    return transaction.queryRow<Timetable>(
-        'select * from build_timetable($1, $2::uuid[], array(select id from timetable_slots where class_id = any($2)))',
-        [classes[0].year.id, classes.map(({ id }) => id)],
-    );
-}
-
 function insertChange(
     transaction: Transaction,
     { slotId, date }: Lesson,
@@ -136,7 +129,7 @@ async function insertLessonChanges({
     today,
     grammarSchool,
 }: SampleContext): Promise<void> {
-    const timetable = await readTimetable(transaction, grammarSchool);
+    const timetable = await readTimetable(transaction, grammarSchool.classes);
     const [childClass, , seniorClass] = grammarSchool.classes;
     const substituteId = childClass.classTeacherId;
     const listLessonsAfter = (date: string, schoolClass: SampleClass): Lesson[] =>
