@@ -61,7 +61,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
             contexts.push(context);
             context.on('weberror', (webError) => uncaughtErrors.push(webError.error().message));
             const page = await context.newPage();
-            trackRequests(page);
+            await trackRequests(page);
             await page.goto(`/app${path}`);
             return page;
         });

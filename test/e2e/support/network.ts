@@ -4,23 +4,30 @@ const POLL_INTERVAL_MS = 50;
 const IDLE_CALLBACK_TIMEOUT_MS = 1000;
 const CACHE_WRITE_THROTTLE_MS = 1000;
 
-const pendingRequestsByPage = new WeakMap<Page, Set<unknown>>();
+const pendingUrlsByPage = new WeakMap<Page, Map<string, string>>();
 
 /** Records the pending requests of `page`. A socket is pending until its first frame. */
-export function trackRequests(page: Page) {
-    const pendingRequests = new Set();
-    pendingRequestsByPage.set(page, pendingRequests);
-    page.on('request', (request) => {
-        if (request.isNavigationRequest()) pendingRequests.clear();
-        pendingRequests.add(request);
-    });
-    page.on('requestfinished', (request) => pendingRequests.delete(request));
-    page.on('requestfailed', (request) => pendingRequests.delete(request));
-    page.on('websocket', (socket) => {
-        pendingRequests.add(socket);
-        socket.once('framereceived', () => pendingRequests.delete(socket));
-        socket.once('close', () => pendingRequests.delete(socket));
-    });
+export async function trackRequests(page: Page) {
+    const pendingUrls = new Map();
+    pendingUrlsByPage.set(page, pendingUrls);
+    const removeRequest = ({ requestId }) => pendingUrls.delete(requestId);
+
+    const devTools = await page.context().newCDPSession(page);
+    devTools.on('Network.requestWillBeSent', ({ requestId, request }) =>
+        pendingUrls.set(requestId, request.url),
+    );
+    devTools.on('Network.loadingFinished', removeRequest);
+    devTools.on('Network.loadingFailed', removeRequest);
+    devTools.on('Network.webSocketCreated', ({ requestId, url }) =>
+        pendingUrls.set(requestId, url),
+    );
+    devTools.on('Network.webSocketFrameReceived', removeRequest);
+    devTools.on('Network.webSocketClosed', removeRequest);
+    // A document sends requests until the next one replaces it, and those never report an end.
+    // Playwright's own "framenavigated" event also fires for history.pushState.
+    devTools.on('Page.frameNavigated', () => pendingUrls.clear());
+    await devTools.send('Network.enable');
+    await devTools.send('Page.enable');
 }
 
 export async function waitForMainThreadIdle(page: Page) {
@@ -33,11 +40,11 @@ export async function waitForMainThreadIdle(page: Page) {
 
 /** Resolves once no request is pending and rendering the responses has started no other. */
 export async function waitForNetworkIdle(page: Page) {
-    const pendingRequests = pendingRequestsByPage.get(page);
+    const pendingUrls = pendingUrlsByPage.get(page);
     await expect(async () => {
-        expect(pendingRequests.size).toBe(0);
+        expect([...pendingUrls.values()]).toEqual([]);
         await waitForMainThreadIdle(page);
-        expect(pendingRequests.size).toBe(0);
+        expect([...pendingUrls.values()]).toEqual([]);
     }).toPass({ intervals: [POLL_INTERVAL_MS] });
 }
 
