@@ -7,7 +7,9 @@ const MAX_NESTING_DEPTH = 32;
 const [QUOTE, BACKSLASH, ARRAY_START, ARRAY_END, OBJECT_START, OBJECT_END] = Buffer.from('"\\[]{}');
 
 /** Runs before JSON.parse, which has no such limit and is slow on deep nesting. */
-function checkNestingDepth(body: Buffer): void {
+function checkNestingDepth(body: Buffer, encoding: string): void {
+    // Only in UTF-8 does each of these bytes always stand for its ASCII character.
+    if (encoding !== 'utf-8') throw new Refusal('malformed_request');
     let depth = 0;
     let isInString = false;
     for (let index = 0; index < body.length; index += 1) {
@@ -24,6 +26,6 @@ function checkNestingDepth(body: Buffer): void {
 export function createJsonBodyParser(): RequestHandler {
     return express.json({
         limit: MAX_BODY_SIZE,
-        verify: (_request, _response, body) => checkNestingDepth(body),
+        verify: (_request, _response, body, encoding) => checkNestingDepth(body, encoding),
     });
 }

@@ -61,6 +61,15 @@ test.each([
     expect((await user.patch('/account', { language: 'en', extra })).status).toBe(expectedStatus);
 });
 
+test('a UTF-16 body is refused', async () => {
+    const response = await sendRequest(backend.url, 'PATCH /account', {
+        user: await createUser(backend, 'Milica Kovač'),
+        rawBody: Buffer.from(JSON.stringify({ language: 'en' }), 'utf16le'),
+        headers: { 'Content-Type': 'application/json; charset=utf-16le' },
+    });
+    expect(response.status).toBe(422);
+});
+
 test('brackets in a text do not count as nesting', async () => {
     const { admin } = await createSchool(backend);
     const response = await admin.post('/news', { title: 'Sets\\', body: `"${'['.repeat(40)}` });

@@ -165,7 +165,7 @@ describe('downloading', () => {
         expect(Object.fromEntries((await parent.get(`/files/${fileId}`)).headers)).toMatchObject({
             'content-type': 'application/pdf',
             'content-disposition': expect.stringMatching(/^attachment; filename="?note\.pdf/),
-            'content-security-policy': "default-src 'none'; sandbox",
+            'content-security-policy': "default-src 'none'; frame-ancestors 'none'; sandbox",
             'x-content-type-options': 'nosniff',
         });
     });

@@ -37,7 +37,7 @@ export function registerFilesRoutes(router: Router, context: ServerContext): voi
         response.attachment(name).set({
             'Content-Type': mime,
             'Content-Length': size,
-            'Content-Security-Policy': "default-src 'none'; sandbox",
+            'Content-Security-Policy': "default-src 'none'; frame-ancestors 'none'; sandbox",
         });
         await pipeline(fileStore.readFile(fileId), response).catch(
             (error: NodeJS.ErrnoException) => {
