@@ -4,7 +4,7 @@ import {
     type InviteInput,
     type PersonInvitees,
 } from '@zvono/contract';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from '@/src/i18n/context';
 import { downloadInviteSlips, fetchInvitees } from '@/src/services/invitesApi';
 import { mapQuery, type QueryState } from '@/src/utils/queryState';
 import { defineQuery, useApiQuery } from './use-api-query';
@@ -25,7 +25,7 @@ export function useInvitees(filter: InviteeFilter): QueryState<PersonInvitees[]>
 
 /** `groupName` names the class or the person in the file name. */
 export function usePrintSlips(groupName: string): SaveFunction<InviteInput[], void> {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const fileName = `${t('invites.title')} ${groupName}.pdf`;
     return useSave((invites) => downloadInviteSlips(invites, fileName), ['invite-codes']);
 }

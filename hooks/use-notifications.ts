@@ -8,7 +8,7 @@ import {
     type PushStatus,
 } from '@zvono/contract';
 import { useEffect } from 'react';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { updateAccount } from '@/src/services/accountApi';
 import {
     fetchNotifications,
@@ -60,7 +60,7 @@ export function useUnreadAlertCounts(): UnreadAlertCounts {
 export function useNotifications(
     filter: NotificationFilter = {},
 ): PagedQueryState<NotificationItem> {
-    const { language } = useFormat();
+    const { language } = useI18n();
     return flattenPages(usePagedQuery(inboxQuery, { ...filter, language }));
 }
 

@@ -1,6 +1,5 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Column from '@/components/layout/Column';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
@@ -11,6 +10,7 @@ import ListCard from '@/components/ui/ListCard';
 import ListRow from '@/components/ui/ListRow';
 import Section from '@/components/ui/Section';
 import { useServerInfo } from '@/hooks/use-server-info';
+import { useI18n } from '@/src/i18n/context';
 import { joinDetails } from '@/src/utils/text';
 import Page from '../shell/page';
 
@@ -23,7 +23,7 @@ const PRIVACY_TOPICS = [
 ] as const;
 
 export default function AboutScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const serverInfo = useServerInfo();
     const version = t('settings.version', { version: Constants.expoConfig?.version });
     return (

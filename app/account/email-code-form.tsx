@@ -1,10 +1,10 @@
 import { emailCodeSchema, type EmailCodeInput } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import CodeField from '@/components/account/CodeField';
 import FormSheet from '@/components/forms/FormSheet';
 import AppText from '@/components/ui/AppText';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useI18n } from '@/src/i18n/context';
 
 type Props = {
     email: string;
@@ -14,7 +14,7 @@ type Props = {
 
 /** Asks for the code that was mailed to `email`. */
 export default function EmailCodeForm({ email, onSubmit, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const form = useSchemaForm(emailCodeSchema, { emailCode: '' });
     return (
         <FormSheet

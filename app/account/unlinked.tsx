@@ -1,6 +1,5 @@
 import { addCodeSchema } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import CodeField from '@/components/account/CodeField';
 import FormError from '@/components/forms/FormError';
 import { submitForm } from '@/components/forms/submitForm';
@@ -9,6 +8,7 @@ import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useAccount } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen, useScreenParams } from '@/src/navigation/navigate';
 import { addInviteToAccount } from './add-invite';
 import BrandPage from './brand-page';
@@ -16,7 +16,7 @@ import { getUnredeemedCode } from './invite-link';
 import SignOutButton from './sign-out-button';
 
 export default function UnlinkedScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { email, fullName } = useAccount();
     const { code } = useScreenParams<'Unlinked'>();
     const form = useSchemaForm(addCodeSchema, { code: getUnredeemedCode(code) });

@@ -7,6 +7,7 @@ import CrashBoundary from '@/components/layout/CrashBoundary';
 import InputProviders from '@/components/layout/InputProviders';
 import { RefreshContext } from '@/components/layout/RefreshArea';
 import ToastHost from '@/components/layout/ToastHost';
+import { I18nProvider } from '@/src/i18n/context';
 import { reportError } from '@/src/services/crashReports';
 import { startLiveUpdates } from '@/src/state/liveUpdates';
 import { restorePreferences } from '@/src/state/preferences';
@@ -40,17 +41,19 @@ export default function AppRoot(): ReactNode {
     return (
         <InputProviders>
             <SafeAreaProvider>
-                <ThemeProvider>
-                    <QueryClientProvider client={queryClient}>
-                        <RefreshContext value={invalidateQueries}>
-                            <CrashBoundary onError={reportError}>
-                                <RootNavigator />
-                            </CrashBoundary>
-                        </RefreshContext>
-                    </QueryClientProvider>
-                    <DiscardRequestDialog />
-                    <ToastHost />
-                </ThemeProvider>
+                <I18nProvider>
+                    <ThemeProvider>
+                        <QueryClientProvider client={queryClient}>
+                            <RefreshContext value={invalidateQueries}>
+                                <CrashBoundary onError={reportError}>
+                                    <RootNavigator />
+                                </CrashBoundary>
+                            </RefreshContext>
+                        </QueryClientProvider>
+                        <DiscardRequestDialog />
+                        <ToastHost />
+                    </ThemeProvider>
+                </I18nProvider>
             </SafeAreaProvider>
         </InputProviders>
     );

@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { capitalizeText, getFirstName, type ClockTime } from '@zvono/contract';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Column from '@/components/layout/Column';
@@ -14,7 +13,7 @@ import HeroBackground from '@/components/ui/HeroBackground';
 import RoundButton from '@/components/ui/RoundButton';
 import { useSchoolClock } from '@/hooks/use-clock';
 import { useAccount } from '@/hooks/use-session';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { invalidateQueries } from '@/src/state/queryClient';
 import { radii, spacing, useColors, useIsWide } from '@/src/theme';
 import MembershipPill from './membership-pill';
@@ -36,8 +35,7 @@ function getDayPart(time: ClockTime): 'morning' | 'afternoon' | 'evening' {
 
 /** The frame of each role's first screen: the navy header with the date and a greeting. */
 export default function HeroPage({ stats, children, wide }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { formatDate } = useFormat();
+    const { t, formatDate } = useI18n();
     const colors = useColors();
     const insets = useSafeAreaInsets();
     const isFocused = useIsFocused();

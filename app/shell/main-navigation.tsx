@@ -1,7 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Row from '@/components/layout/Row';
 import SideRail from '@/components/layout/SideRail';
 import TabBar from '@/components/layout/TabBar';
@@ -10,6 +9,7 @@ import AppText from '@/components/ui/AppText';
 import RoundButton from '@/components/ui/RoundButton';
 import { useUnreadMessageCount } from '@/hooks/use-conversations';
 import { useMembership } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { getTabRouteName, type TabDefinition } from '@/src/navigation/audienceNavigation';
 import { openScreen } from '@/src/navigation/navigate';
 import type { ScreenName } from '@/src/navigation/types';
@@ -29,7 +29,7 @@ type TabProps = {
 };
 
 function Tab({ tab: { screen, label, icon }, selected, navigation }: TabProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const Button = screen === 'Messages' ? MessagesTabButton : TabButton;
     return (
         <Button
@@ -45,7 +45,7 @@ function Tab({ tab: { screen, label, icon }, selected, navigation }: TabProps): 
 
 /** The tab bar on a phone and the side rail on a wide screen. */
 export default function MainNavigation({ state, navigation }: BottomTabBarProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { role, schoolName } = useMembership();
     const isWide = useIsWide();
 

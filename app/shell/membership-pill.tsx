@@ -1,18 +1,18 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Avatar from '@/components/ui/Avatar';
 import Icon from '@/components/ui/Icon';
 import Touchable from '@/components/ui/Touchable';
 import { useAccount, useMembership } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { radii, spacing, TOUCH_TARGET, useColors } from '@/src/theme';
 import { formatMembershipLabel } from './membership-label';
 import SwitcherSheet from './switcher-sheet';
 
 /** Names the active membership on a navy header, and opens the switcher when there are others. */
 export default function MembershipPill(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const colors = useColors();
     const membership = useMembership();
     const canSwitch = useAccount().memberships.length > 1;

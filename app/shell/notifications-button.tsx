@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import RoundButton from '@/components/ui/RoundButton';
 import { useUnreadAlertCounts } from '@/hooks/use-notifications';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 
 type Props = { variant?: 'hero' };
 
 export default function NotificationsButton({ variant }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { total } = useUnreadAlertCounts();
     return (
         <RoundButton

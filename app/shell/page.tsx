@@ -1,11 +1,11 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import { use, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import ActionBar from '@/components/layout/ActionBar';
 import ScreenHeader from '@/components/layout/ScreenHeader';
 import ScreenLayout, { type ScreenBodyProps } from '@/components/layout/ScreenLayout';
 import RoundButton from '@/components/ui/RoundButton';
 import { SessionContext, useAccount, useMembership } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { NAVIGATION_BY_AUDIENCE } from '@/src/navigation/audienceNavigation';
 import { goBack, openScreen } from '@/src/navigation/navigate';
 import { formatMembershipLabel } from './membership-label';
@@ -22,7 +22,7 @@ export type PageProps = ScreenBodyProps & {
 };
 
 function SwitcherButton(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { memberships } = useAccount();
     const [isOpen, setIsOpen] = useState(false);
     if (memberships.length < 2) return null;
@@ -39,7 +39,7 @@ function SwitcherButton(): ReactNode {
 }
 
 function HomeButton(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [homeTab] = NAVIGATION_BY_AUDIENCE[useMembership().role].tabs;
     return (
         <RoundButton
@@ -52,7 +52,7 @@ function HomeButton(): ReactNode {
 
 /** The frame of a task screen: the gold header with its round buttons, and the body. */
 export default function Page({ title, eyebrow, action, ...body }: PageProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { membership } = use(SessionContext);
     const route = useRoute();
     const isTabRoot = useNavigationState((state) => state.routes[0].key === route.key);

@@ -2,9 +2,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
+import { useI18n } from '@/src/i18n/context';
 import { getTabRouteName } from '@/src/navigation/audienceNavigation';
 import { flushPendingNavigation, navigationRef } from '@/src/navigation/navigate';
 import type { Audience, ScreenName } from '@/src/navigation/types';
@@ -44,7 +44,7 @@ function TabStack({ audience, rootScreen }: TabStackProps): ReactNode {
 }
 
 export default function RootNavigator(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const theme = createNavigationTheme(useColors(), useIsDark());
     const isWide = useIsWide();
     const { account, membership } = useSessionValue();

@@ -1,6 +1,5 @@
 import { isFamilyMembership } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Sheet from '@/components/layout/Sheet';
 import Avatar from '@/components/ui/Avatar';
@@ -8,6 +7,7 @@ import CheckRow from '@/components/ui/CheckRow';
 import Pill from '@/components/ui/Pill';
 import { useUnreadAlertCounts } from '@/hooks/use-notifications';
 import { useAccount, useMembership } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { selectMembership } from '@/src/state/session';
 import { runAfterDiscard } from '@/src/state/unsavedChanges';
 import { joinDetails } from '@/src/utils/text';
@@ -15,7 +15,7 @@ import { joinDetails } from '@/src/utils/text';
 type Props = { onClose: () => void };
 
 export default function SwitcherSheet({ onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { memberships } = useAccount();
     const activeId = useMembership().id;
     const unreadCounts = useUnreadAlertCounts().byMembershipId;

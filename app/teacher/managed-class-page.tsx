@@ -1,10 +1,10 @@
 import type { SchoolClass } from '@zvono/contract';
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { listNameOptions } from '@/components/forms/options';
 import SelectChip from '@/components/forms/SelectChip';
 import QueryView from '@/components/layout/QueryView';
 import { useManagedClasses } from '@/hooks/use-school';
+import { useI18n } from '@/src/i18n/context';
 import { useScreenParams, useSetScreenParams } from '@/src/navigation/navigate';
 import Page from '../shell/page';
 import NoClassesState from './no-classes-state';
@@ -26,7 +26,7 @@ type Props = {
 
 /** Resolves the `classId` parameter of a class teacher's or an admin's screen. `children` renders the Page. */
 export default function ManagedClassPage({ title, toolbar, children }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const params = useScreenParams<'ClassAbsences'>();
     const setParams = useSetScreenParams<'ClassAbsences'>();
     const query = useManagedClasses();

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import EmptyState from '@/components/ui/EmptyState';
 import { useActiveStaff } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 
 /** The empty state of a screen that needs a class. */
 export default function NoClassesState(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const isAdmin = useActiveStaff().role === 'admin';
     const action = { label: t('rollover.openClasses'), onPress: () => openScreen('Classes') };
     return (

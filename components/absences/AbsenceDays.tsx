@@ -7,10 +7,9 @@ import {
     type Timetable,
 } from '@zvono/contract';
 import { Fragment, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { spacing } from '@/src/theme';
 import { useProgressiveList } from '@/src/utils/useProgressiveList';
 import Button from '../ui/Button';
@@ -36,8 +35,7 @@ export default function AbsenceDays({
     onOpen,
     renderAction,
 }: AbsenceDaysProps): ReactNode {
-    const { t } = useTranslation();
-    const { formatDate } = useFormat();
+    const { t, formatDate } = useI18n();
     const [dayLimit, setDayLimit] = useState(DAYS_PER_PAGE);
     const days = groupAbsencesByDate(absences);
     const shownDays = useProgressiveList(days.slice(0, dayLimit), 1);

@@ -6,7 +6,7 @@ import {
     type SchoolYear,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from '@/src/i18n/context';
 import SelectChip from '../forms/SelectChip';
 import Row from '../layout/Row';
 import PeriodControl from '../school/PeriodControl';
@@ -34,7 +34,7 @@ export default function AbsenceOverview({
     extraChip,
     ...daysProps
 }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [period, setPeriod] = useState<Period>('year');
     const [grouping, setGrouping] = useState<(typeof GROUPINGS)[number]>('day');
 

@@ -1,6 +1,6 @@
 import { getLessonsOnDate, type Absence, type Timetable } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from '@/src/i18n/context';
 import { formatTimes } from '@/src/utils/lessonText';
 import IconWell from '../ui/IconWell';
 import ListRow from '../ui/ListRow';
@@ -16,7 +16,7 @@ type Props = {
 };
 
 export default function AbsenceRow({ absence, hasExcuse, timetable, onPress }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { date, lessonNo, subjectId, subjectName, status } = absence;
     const lesson =
         timetable &&

@@ -1,7 +1,7 @@
 import type { Absence } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useI18n } from '@/src/i18n/context';
 import { radii, spacing, TOUCH_TARGET, useColors } from '@/src/theme';
 import { joinDetails } from '@/src/utils/text';
 import AppText from '../ui/AppText';
@@ -14,7 +14,7 @@ export default function LessonToggle({
     checked,
     onPress,
 }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const colors = useColors();
     return (
         <Touchable

@@ -2,7 +2,7 @@ import { capitalizeText, type AbsenceGroup } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { joinDetails } from '@/src/utils/text';
 import Row from '../layout/Row';
 import CheckRow from '../ui/CheckRow';
@@ -24,7 +24,7 @@ export default function PendingDay({
     hasLessonToggles,
     onSelectionChange,
 }: Props): ReactNode {
-    const { formatDate } = useFormat();
+    const { formatDate } = useI18n();
     const title = capitalizeText(formatDate(day.key, 'longWithWeekday'));
     const dayIds = day.absences.map(({ id }) => id);
 

@@ -1,6 +1,6 @@
 import { LESSON_NUMBERS, type Lesson } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from '@/src/i18n/context';
 import { formatTimes } from '@/src/utils/lessonText';
 import { joinDetails } from '@/src/utils/text';
 import SelectChip from '../forms/SelectChip';
@@ -16,7 +16,7 @@ type Props = {
 
 /** Offers the lessons of the timetable first, then every other number for the whole roster. */
 export default function RollLessonChip({ lessons, value, onChange }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const unscheduledNumbers = LESSON_NUMBERS.filter(
         (lessonNo) => !lessons.some((lesson) => lesson.lessonNo === lessonNo && !lesson.studentId),
     );

@@ -1,6 +1,6 @@
 import { formatSurnameFirst, type RollStudent } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from '@/src/i18n/context';
 import AppText from '../ui/AppText';
 import IconWell from '../ui/IconWell';
 import ListRow from '../ui/ListRow';
@@ -11,7 +11,7 @@ type Props = { student: RollStudent; rowNumber: number; isAbsent: boolean; onTog
 
 /** A checkbox that is checked while the student is absent. */
 export default function RollRow({ student, rowNumber, isAbsent, onToggle }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const pill = isAbsent ? (
         <Pill
             tone="danger"

@@ -1,7 +1,7 @@
 import { ABSENCE_STATUSES, type AbsenceTotals } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useI18n } from '@/src/i18n/context';
 import { radii, spacing, useColors } from '@/src/theme';
 import { joinDetails } from '@/src/utils/text';
 import AppText from '../ui/AppText';
@@ -12,7 +12,7 @@ type Props = { totals: AbsenceTotals; maxCount: number };
 
 /** A bar split by status, with the same numbers in words below it. */
 export default function TotalsBar({ totals, maxCount }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const colors = useColors();
     const statuses = ABSENCE_STATUSES.filter((status) => totals[status] > 0);
     const labels = statuses.map((status) =>

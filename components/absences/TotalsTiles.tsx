@@ -1,6 +1,6 @@
 import { ABSENCE_STATUSES, type AbsenceStatus, type AbsenceTotals } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from '@/src/i18n/context';
 import Row from '../layout/Row';
 import StatTile from '../ui/StatTile';
 import { ABSENCE_TONES } from './absenceTones';
@@ -13,7 +13,7 @@ type Props = {
 };
 
 export default function TotalsTiles({ totals, selectedStatus, onSelect }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <Row wrap fill>
             {ABSENCE_STATUSES.map((status) => (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useI18n } from '@/src/i18n/context';
 import { radii, spacing, useColors } from '@/src/theme';
 import FormScrollView from '../layout/FormScrollView';
 import KeyboardArea from '../layout/KeyboardArea';
@@ -18,7 +18,7 @@ type Props = { ministryName?: string; children: ReactNode; footer: ReactNode };
 
 /** The navy frame of the screens before a school is linked: the brand above one card. */
 export default function BrandLayout({ ministryName, children, footer }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const colors = useColors();
     const insets = useSafeAreaInsets();
     const freeHeight =

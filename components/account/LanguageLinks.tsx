@@ -1,7 +1,7 @@
 import type { Language } from '@zvono/contract';
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useI18n } from '@/src/i18n/context';
 import { spacing, TOUCH_TARGET } from '@/src/theme';
 import Row from '../layout/Row';
 import AppText from '../ui/AppText';
@@ -12,7 +12,7 @@ type Props = { value: Language; onChange: (language: Language) => void };
 
 /** The language switch for a navy background. */
 export default function LanguageLinks({ value, onChange }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <Row
             wrap

@@ -1,6 +1,6 @@
 import type { Account } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from '@/src/i18n/context';
 import { joinDetails } from '@/src/utils/text';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
@@ -11,7 +11,7 @@ import HeroCard from '../ui/HeroCard';
 type Props = { account: Account };
 
 export default function ProfileCard({ account }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const roleLabels = new Set(account.memberships.map(({ role }) => t(`common.roles.${role}`)));
     return (
         <HeroCard>

@@ -1,7 +1,7 @@
 import type { StudentActivity } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useI18n } from '@/src/i18n/context';
 import { radii, spacing, useColors, type IconName } from '@/src/theme';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
@@ -23,7 +23,7 @@ function IconLine({ icon, text }: { icon: IconName; text: string }): ReactNode {
 }
 
 export default function ActivityCard({ activity, pills, onPress }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { formatSchedule } = useActivityFormat();
     const { icon, tone } = ACTIVITY_STYLES[activity.category];
     const backgroundColor = useColors().tones[tone].background;

@@ -1,7 +1,6 @@
 import { formatWeekday, type Activity } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { formatRoom, formatTimes } from '@/src/utils/lessonText';
 import AppText from '../ui/AppText';
 import IconWell from '../ui/IconWell';
@@ -14,8 +13,7 @@ type Props = { activity: Activity };
 
 /** The name, leader, description and meeting times at the top of an activity's screen. */
 export default function ActivityOverview({ activity }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const { formatSchedule } = useActivityFormat();
     const { name, category, description, leaderName, meetings } = activity;
     const clockIcon = <IconWell icon="clock-outline" />;

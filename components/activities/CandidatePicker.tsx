@@ -6,7 +6,7 @@ import {
     type ActivityStudent,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from '@/src/i18n/context';
 import SearchBox from '../forms/SearchBox';
 import SelectChip from '../forms/SelectChip';
 import Column from '../layout/Column';
@@ -30,7 +30,7 @@ export default function CandidatePicker({
     selectedIds,
     onChange,
 }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const allClassesLabel = t('common.allClasses');
     const [search, setSearch] = useState('');
     const [groupLabel, setGroupLabel] = useState<string>(allClassesLabel);

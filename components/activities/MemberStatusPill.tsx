@@ -1,6 +1,6 @@
 import type { ActivityMemberStatus } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from '@/src/i18n/context';
 import type { Tone } from '@/src/theme';
 import Pill from '../ui/Pill';
 
@@ -14,6 +14,6 @@ const STATUS_TONES: Record<ActivityMemberStatus, Tone> = {
 type Props = { status: ActivityMemberStatus };
 
 export default function MemberStatusPill({ status }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return <Pill label={t(`activities.statuses.${status}`)} tone={STATUS_TONES[status]} />;
 }

@@ -1,7 +1,6 @@
 import { getSchoolClock, type ActivityNote, type ActivityNoteKind } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import type { IconName, Tone } from '@/src/theme';
 import { joinDetails } from '@/src/utils/text';
 import Column from '../layout/Column';
@@ -19,8 +18,7 @@ const KIND_STYLES: Record<ActivityNoteKind, { icon: IconName; tone: Tone }> = {
 type Props = { note: ActivityNote; timeZone: string; action?: ReactNode };
 
 export default function NoteCard({ note, timeZone, action }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { formatDate } = useFormat();
+    const { t, formatDate } = useI18n();
     const { date } = getSchoolClock(timeZone, note.createdAt);
     return (
         <Card>

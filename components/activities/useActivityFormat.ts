@@ -7,8 +7,7 @@ import {
     type MeetingClash,
     type StudentMeeting,
 } from '@zvono/contract';
-import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { formatRoom } from '@/src/utils/lessonText';
 
 type ActivityFormatters = {
@@ -21,8 +20,7 @@ type ActivityFormatters = {
 };
 
 export function useActivityFormat(): ActivityFormatters {
-    const { t } = useTranslation();
-    const { language, formatDay } = useFormat();
+    const { t, language, formatDay } = useI18n();
     return {
         formatSchedule({ meetings, schedule }) {
             const lines = meetings.map((meeting) =>

@@ -2,7 +2,6 @@ import {
     filterEntriesByDate,
     listEntryKinds,
     type CalendarEntry,
-    type CalendarEntryKind,
     type IsoDate,
 } from '@zvono/contract';
 import { createContext, use, type ReactNode } from 'react';
@@ -10,6 +9,7 @@ import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 import AppText from '@/components/ui/AppText';
 import Touchable from '@/components/ui/Touchable';
+import { useI18n } from '@/src/i18n/context';
 import { createThemedStyles, radii } from '@/src/theme';
 import EntryDot from './EntryDot';
 
@@ -26,16 +26,13 @@ export type MonthState = {
     onSelect: (date: IsoDate) => void;
 };
 
-type MonthContextValue = MonthState & {
-    formatDayLabel: (date: IsoDate, kinds: CalendarEntryKind[]) => string;
-};
-
 /** react-native-calendars passes a day component only its own props, so the rest comes by context. */
-export const MonthContext = createContext<MonthContextValue | null>(null);
+export const MonthContext = createContext<MonthState | null>(null);
 
 type Props = { date?: DateData };
 
 export default function CalendarDay({ date }: Props): ReactNode {
+    const { t, formatDate } = useI18n();
     const styles = useStyles();
     const month = use(MonthContext);
     if (!date || !month) return null;
@@ -44,11 +41,16 @@ export default function CalendarDay({ date }: Props): ReactNode {
     const isSelected = dateString === month.selectedDate;
     const isToday = dateString === month.today;
     const kinds = listEntryKinds(filterEntriesByDate(month.entries, dateString));
+    const label = [
+        formatDate(dateString, 'longWithWeekday'),
+        ...(isToday ? [t('common.today')] : []),
+        ...kinds.map((kind) => t(`calendar.kinds.${kind}`)),
+    ].join(', ');
     return (
         <Touchable
             role="radio"
             aria-checked={isSelected}
-            aria-label={month.formatDayLabel(dateString, kinds)}
+            aria-label={label}
             onPress={() => month.onSelect(dateString)}
             style={styles.day}
         >

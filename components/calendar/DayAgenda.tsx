@@ -7,12 +7,11 @@ import {
     type SchoolClass,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import IconWell from '@/components/ui/IconWell';
 import ListCard from '@/components/ui/ListCard';
 import ListRow from '@/components/ui/ListRow';
 import Section from '@/components/ui/Section';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { useProgressiveList } from '@/src/utils/useProgressiveList';
 import EntryRow from './EntryRow';
 
@@ -34,8 +33,7 @@ export default function DayAgenda({
     editableKind,
     onEdit,
 }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { formatDate } = useFormat();
+    const { t, formatDate } = useI18n();
     const dayEntries = filterEntriesByDate(entries, date);
     const laterEntries = entries
         .filter(({ startDate }) => startDate > date)

@@ -6,11 +6,10 @@ import {
     type Language,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import AppText from '@/components/ui/AppText';
 import IconWell from '@/components/ui/IconWell';
 import ListRow from '@/components/ui/ListRow';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { joinDetails } from '@/src/utils/text';
 import { ENTRY_STYLES } from './entryStyles';
 
@@ -41,8 +40,7 @@ export default function EntryRow({
     showDate = false,
     onPress,
 }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     // A test's title already names its kind.
     const kindLabel = entry.kind !== 'test' && t(`calendar.kinds.${entry.kind}`);
     return (

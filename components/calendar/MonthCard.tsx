@@ -5,18 +5,15 @@ import {
     ISO_DATE_FORMAT,
     listEntryKinds,
     WEEKDAYS,
-    type CalendarEntryKind,
-    type IsoDate,
 } from '@zvono/contract';
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { spacing, useColors } from '@/src/theme';
 import DateStepper from '../forms/DateStepper';
 import CalendarDay, { MAX_CALENDAR_FONT_SCALE, MonthContext, type MonthState } from './CalendarDay';
@@ -25,7 +22,7 @@ import EntryDot from './EntryDot';
 const MONDAY = 1;
 
 function WeekdayHeader(): ReactNode {
-    const { language } = useFormat();
+    const { language } = useI18n();
     return (
         <View aria-hidden style={styles.weekdays}>
             {WEEKDAYS.map((weekday) => (
@@ -51,8 +48,7 @@ export default function MonthCard({
     entries,
     onSelect,
 }: MonthState): ReactNode {
-    const { t } = useTranslation();
-    const { formatDate } = useFormat();
+    const { t, formatDate } = useI18n();
     const colors = useColors();
     const monthStart = dayjs(selectedDate).startOf('month');
     const firstDate = monthStart.format(ISO_DATE_FORMAT);
@@ -69,14 +65,6 @@ export default function MonthCard({
         onSelect(target.isSame(today, 'month') ? today : target.format(ISO_DATE_FORMAT));
     }
 
-    function formatDayLabel(date: IsoDate, dayKinds: CalendarEntryKind[]): string {
-        return [
-            formatDate(date, 'longWithWeekday'),
-            ...(date === today ? [t('common.today')] : []),
-            ...dayKinds.map((kind) => t(`calendar.kinds.${kind}`)),
-        ].join(', ');
-    }
-
     return (
         <Card>
             <DateStepper
@@ -86,9 +74,7 @@ export default function MonthCard({
                 onReset={monthStart.isSame(today, 'month') ? undefined : () => onSelect(today)}
             />
             <View role="radiogroup" aria-label={title} style={styles.grid}>
-                <MonthContext
-                    value={{ selectedDate, today, entries: monthEntries, onSelect, formatDayLabel }}
-                >
+                <MonthContext value={{ selectedDate, today, entries: monthEntries, onSelect }}>
                     {/* Remounted by key, because the library announces a change of month in English. */}
                     <Calendar
                         key={firstDate}

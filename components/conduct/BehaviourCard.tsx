@@ -7,7 +7,6 @@ import {
     type BehaviourEntry,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Column from '@/components/layout/Column';
 import Row from '@/components/layout/Row';
@@ -15,7 +14,7 @@ import AppText from '@/components/ui/AppText';
 import HeroCard from '@/components/ui/HeroCard';
 import Icon from '@/components/ui/Icon';
 import StepMeter from '@/components/ui/StepMeter';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { radii, useColors } from '@/src/theme';
 import { joinDetails } from '@/src/utils/text';
 
@@ -24,8 +23,7 @@ const SCALE_ENDS = ['loše', 'primjerno'] as const;
 type Props = { entry: BehaviourEntry | undefined };
 
 export default function BehaviourCard({ entry }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const colors = useColors();
     return (
         <HeroCard>

@@ -6,7 +6,7 @@ import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import Icon from '@/components/ui/Icon';
 import IconWell from '@/components/ui/IconWell';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { joinDetails } from '@/src/utils/text';
 
 const KIND_STYLES = {
@@ -17,7 +17,7 @@ const KIND_STYLES = {
 type Props = { note: ConductNote; studentName?: string; onPress?: () => void };
 
 export default function ConductNoteCard({ note, studentName, onPress }: Props): ReactNode {
-    const { language, formatDate } = useFormat();
+    const { language, formatDate } = useI18n();
     const { icon, tone } = KIND_STYLES[note.kind];
     return (
         <Card onPress={onPress}>

@@ -1,13 +1,13 @@
 import type { ConductNote } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Row from '@/components/layout/Row';
 import StatTile from '@/components/ui/StatTile';
+import { useI18n } from '@/src/i18n/context';
 
 type Props = { notes: ConductNote[] };
 
 export default function ConductTotals({ notes }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const measureCount = notes.filter(({ kind }) => kind === 'measure').length;
     return (
         <Row wrap fill>

@@ -1,10 +1,9 @@
 import { addDays, type IsoDate } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Sheet from '@/components/layout/Sheet';
 import Button from '@/components/ui/Button';
 import Chip from '@/components/ui/Chip';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import ChipGroup from './ChipGroup';
 import DateTimeBox from './DateTimeBox';
 
@@ -20,8 +19,7 @@ type Props = {
 
 /** A browser lets a date outside `minDate` and `maxDate` be typed, so the caller still checks it. */
 export default function DateChip({ value, today, onChange, ...limits }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { formatDay } = useFormat();
+    const { t, formatDay } = useI18n();
     const [isOpen, setIsOpen] = useState(false);
     const [draft, setDraft] = useState<IsoDate | null>(value);
     const label = formatDay(value, today);

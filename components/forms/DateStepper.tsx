@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import RoundButton from '@/components/ui/RoundButton';
+import { useI18n } from '@/src/i18n/context';
 import { useFontScale } from '@/src/theme';
 
 const MIN_TITLE_WIDTH = 140;
@@ -18,7 +18,7 @@ type Props = {
 };
 
 export default function DateStepper({ unit, title, subtitle, onStep, onReset }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const fontScale = useFontScale();
     return (
         <Row wrap>

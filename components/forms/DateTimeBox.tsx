@@ -2,11 +2,10 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { ISO_DATE_FORMAT } from '@zvono/contract';
 import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import Sheet from '@/components/layout/Sheet';
 import Button from '@/components/ui/Button';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { useColors, useIsDark } from '@/src/theme';
 import type { DateTimeBoxProps } from './dateTimeBoxProps';
 import PickerBox from './PickerBox';
@@ -20,8 +19,7 @@ export default function DateTimeBox({
     maxDate,
     invalid,
 }: DateTimeBoxProps): ReactNode {
-    const { t } = useTranslation();
-    const { language, formatDate } = useFormat();
+    const { t, language, formatDate } = useI18n();
     const colors = useColors();
     const isDark = useIsDark();
     const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -1,6 +1,6 @@
 import type { CSSProperties, ReactNode } from 'react';
 import AppText from '@/components/ui/AppText';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { CONTROL_HEIGHT, fonts, radii, spacing, useColors } from '@/src/theme';
 import type { DateTimeBoxProps } from './dateTimeBoxProps';
 
@@ -13,7 +13,7 @@ export default function DateTimeBox({
     maxDate,
     invalid,
 }: DateTimeBoxProps): ReactNode {
-    const { formatDate } = useFormat();
+    const { formatDate } = useI18n();
     const colors = useColors();
     return (
         <>

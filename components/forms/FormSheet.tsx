@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import DiscardDialog from '@/components/layout/DiscardDialog';
 import Sheet, { type SheetProps } from '@/components/layout/Sheet';
+import { useI18n } from '@/src/i18n/context';
 import { showSuccess } from '@/src/utils/toast';
 import { useIsOffline } from '@/src/utils/useIsOffline';
 import ConfirmButton from './ConfirmButton';
@@ -36,7 +36,7 @@ export default function FormSheet<Values extends FieldValues, Output>({
     children,
     ...titles
 }: Props<Values, Output>): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { isDirty, isSubmitting } = useFormState({ control: form.control });
     const isOffline = useIsOffline();
     const [isDiscardOpen, setIsDiscardOpen] = useState(false);

@@ -1,11 +1,11 @@
 import { matchesSearch } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Sheet from '@/components/layout/Sheet';
 import AppText from '@/components/ui/AppText';
 import CheckRow from '@/components/ui/CheckRow';
 import type { Option } from '@/components/ui/option';
+import { useI18n } from '@/src/i18n/context';
 import { joinDetails } from '@/src/utils/text';
 import SearchBox from './SearchBox';
 
@@ -27,7 +27,7 @@ export default function OptionSheet<Value>({
     onSelect,
     onClose,
 }: Props<Value>): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [search, setSearch] = useState('');
     const matches = options.filter(({ label, description }) =>
         matchesSearch(joinDetails(label, description), search),

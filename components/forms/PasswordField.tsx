@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import RoundButton from '@/components/ui/RoundButton';
+import { useI18n } from '@/src/i18n/context';
 import TextField, { type TextFieldProps } from './TextField';
 
 export default function PasswordField<Values extends FieldValues, Output>(
     props: TextFieldProps<Values, Output>,
 ): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [isVisible, setIsVisible] = useState(false);
     const toggle = (
         <RoundButton

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Icon from '@/components/ui/Icon';
 import Touchable from '@/components/ui/Touchable';
+import { useI18n } from '@/src/i18n/context';
 import { CONTROL_HEIGHT, radii, spacing, useColors, type IconName } from '@/src/theme';
 
 type Props = {
@@ -16,7 +16,7 @@ type Props = {
 
 /** Looks like a text box and opens a picker. */
 export default function PickerBox({ label, valueLabel, icon, invalid, onPress }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const colors = useColors();
     const text = valueLabel || t('common.choose');
 

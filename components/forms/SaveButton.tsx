@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Banner from '@/components/ui/Banner';
 import Button, { type ButtonProps } from '@/components/ui/Button';
+import { useI18n } from '@/src/i18n/context';
 import { useIsOffline } from '@/src/utils/useIsOffline';
 
 /** A Button that is blocked offline and says why. */
 export default function SaveButton({ disabled, ...props }: ButtonProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const isOffline = useIsOffline();
     return (
         <>

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import RoundButton from '@/components/ui/RoundButton';
+import { useI18n } from '@/src/i18n/context';
 import { useFontScale } from '@/src/theme';
 import TextBox from './TextBox';
 
 type Props = { value: string; onChange: (value: string) => void; placeholder?: string };
 
 export default function SearchBox({ value, onChange, placeholder }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     // A placeholder cannot wrap, so large text gets the short one.
     const hasLargeText = useFontScale() > 1;
     return (

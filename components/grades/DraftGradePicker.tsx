@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from '@/src/i18n/context';
 import GradePicker from './GradePicker';
 import { parseDraftGrade } from './rosterProps';
 
@@ -17,7 +17,7 @@ export default function DraftGradePicker({
     onChange,
     skipsKeyboardFocus,
 }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const value = parseDraftGrade(text);
     return (
         <GradePicker

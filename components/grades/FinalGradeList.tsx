@@ -1,18 +1,16 @@
 import { FINAL_PERIOD_LABELS, GRADE_LABELS, localizeText, type FinalGrade } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Icon from '@/components/ui/Icon';
 import ListCard from '@/components/ui/ListCard';
 import ListRow from '@/components/ui/ListRow';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { joinDetails } from '@/src/utils/text';
 import GradeWell from './GradeWell';
 
 type Props = { finalGrades: FinalGrade[] };
 
 export default function FinalGradeList({ finalGrades }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     if (finalGrades.length === 0) return null;
     return (
         <ListCard>

@@ -7,13 +7,12 @@ import {
     type SubjectGrade,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Column from '@/components/layout/Column';
 import AppText from '@/components/ui/AppText';
 import IconWell from '@/components/ui/IconWell';
 import ListRow from '@/components/ui/ListRow';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { getGradeTone, spacing, useIsWide } from '@/src/theme';
 import GradePicker from './GradePicker';
 import GradeWellRow from './GradeWellRow';
@@ -32,8 +31,7 @@ export default function FinalGradeRow({
     value,
     onSelect,
 }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const isWide = useIsWide();
     const suggestion =
         average === null ? null : (

@@ -1,10 +1,9 @@
 import { listGradeValues, type GradeEntry } from '@zvono/contract';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { radii, spacing, useColors } from '@/src/theme';
 
 const PLOT_HEIGHT = 130;
@@ -35,8 +34,7 @@ function usePlotModule(): PlotModule | null | undefined {
 }
 
 export default function GradeChart({ grades }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { formatDate } = useFormat();
+    const { t, formatDate } = useI18n();
     const colors = useColors();
     const [width, setWidth] = useState(0);
     const plotModule = usePlotModule();

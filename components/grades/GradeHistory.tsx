@@ -8,13 +8,12 @@ import {
     type StaffNames,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import IconWell from '@/components/ui/IconWell';
 import ListCard from '@/components/ui/ListCard';
 import ListRow from '@/components/ui/ListRow';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { joinDetails } from '@/src/utils/text';
 import GradeWell from './GradeWell';
 
@@ -26,8 +25,7 @@ function getNote(snapshot: GradeSnapshot): string {
 }
 
 function ChangeRow({ change, authorName, timeZone }: RowProps): ReactNode {
-    const { t } = useTranslation();
-    const { language, formatDate } = useFormat();
+    const { t, language, formatDate } = useI18n();
     const { before, after } = change;
     const changedAt = getSchoolClock(timeZone, change.changedAt);
 

@@ -2,7 +2,7 @@ import { GRADE_KIND_LABELS, localizeText, type SubjectGrade } from '@zvono/contr
 import type { ReactNode } from 'react';
 import AppText from '@/components/ui/AppText';
 import ListRow from '@/components/ui/ListRow';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { joinDetails } from '@/src/utils/text';
 import GradeWell from './GradeWell';
 
@@ -14,7 +14,7 @@ type Props = {
 };
 
 export default function GradeRow({ grade, teacherName, ...row }: Props): ReactNode {
-    const { language, formatDate } = useFormat();
+    const { language, formatDate } = useI18n();
     return (
         <ListRow
             {...row}

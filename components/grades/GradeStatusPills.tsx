@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Column from '@/components/layout/Column';
 import Pill from '@/components/ui/Pill';
+import { useI18n } from '@/src/i18n/context';
 
 type Props = { isNew: boolean; isCorrected: boolean };
 
 export default function GradeStatusPills({ isNew, isCorrected }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <Column gap="xxs" style={styles.pills}>
             {isNew ? <Pill label={t('common.new')} /> : null}

@@ -1,11 +1,10 @@
 import { findGradeTarget, formatAverage } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Sheet from '@/components/layout/Sheet';
 import IconWell from '@/components/ui/IconWell';
 import ListCard from '@/components/ui/ListCard';
 import ListRow from '@/components/ui/ListRow';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import GradeTrial from './GradeTrial';
 
 /** `values` is not empty. */
@@ -13,8 +12,7 @@ type Props = { subjectName: string; values: number[] };
 
 /** "What do I need?": the fewest grades that reach the next band, and a sheet to try others. */
 export default function GradeTargetCard({ subjectName, values }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const [isOpen, setIsOpen] = useState(false);
     const target = findGradeTarget(values);
     const icon = <IconWell icon={target ? 'target' : 'star-outline'} />;

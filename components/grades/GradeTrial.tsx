@@ -1,6 +1,5 @@
 import { calculateAverage, formatAverage, suggestFinalGrade } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Column from '@/components/layout/Column';
 import Row from '@/components/layout/Row';
@@ -8,7 +7,7 @@ import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
 import RoundButton from '@/components/ui/RoundButton';
 import StatTile from '@/components/ui/StatTile';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { getGradeTone, radii, spacing, useColors } from '@/src/theme';
 import GradePicker from './GradePicker';
 import GradeWellRow from './GradeWellRow';
@@ -17,8 +16,7 @@ type Props = { realValues: number[] };
 
 /** Shows what the average would be with further grades. Nothing leaves this component. */
 export default function GradeTrial({ realValues }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const colors = useColors();
     const [triedValues, setTriedValues] = useState<number[]>([]);
     const hasTriedValues = triedValues.length > 0;

@@ -7,14 +7,13 @@ import {
     type PeriodSummary,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Column from '@/components/layout/Column';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import HeroCard from '@/components/ui/HeroCard';
 import Icon from '@/components/ui/Icon';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { spacing, useColors } from '@/src/theme';
 import Sparkline from './Sparkline';
 
@@ -23,8 +22,7 @@ const FALLING = { icon: 'trending-down', color: 'heroNegative', sign: '−' } as
 const UNCHANGED = { icon: 'trending-neutral', color: 'heroMuted', sign: '' } as const;
 
 function Trend({ from, to }: { from: MonthlyAverage; to: MonthlyAverage }): ReactNode {
-    const { t } = useTranslation();
-    const { language, formatDate } = useFormat();
+    const { t, language, formatDate } = useI18n();
     const change = to.average - from.average;
     const direction = change > 0 ? RISING : FALLING;
     const { icon, color, sign } = change === 0 ? UNCHANGED : direction;
@@ -44,8 +42,7 @@ function Trend({ from, to }: { from: MonthlyAverage; to: MonthlyAverage }): Reac
 type Props = { subjects: PeriodSummary[] };
 
 export default function OverallAverageCard({ subjects }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language, formatDate } = useFormat();
+    const { t, language, formatDate } = useI18n();
     const colors = useColors();
     const overallAverage = calculateOverallAverage(subjects.map(({ average }) => average));
     const months = listMonthlyAverages(subjects);

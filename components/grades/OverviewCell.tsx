@@ -1,23 +1,16 @@
 import { formatAverage, type ClassOverviewCell } from '@zvono/contract';
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { radii, useColors } from '@/src/theme';
 import { joinDetails } from '@/src/utils/text';
 
-type Props = {
-    cell: ClassOverviewCell;
-    studentName: string;
-    width: number;
-    /** Passed in, because a useTranslation in each of several hundred cells is slow. */
-    t: TFunction;
-};
+type Props = { cell: ClassOverviewCell; studentName: string; width: number };
 
 /** The average, below the final grade once there is one. A failing cell has an outline as well as a colour. */
-export default function OverviewCell({ cell, studentName, width, t }: Props): ReactNode {
-    const { language } = useFormat();
+export default function OverviewCell({ cell, studentName, width }: Props): ReactNode {
+    const { t, language } = useI18n();
     const { danger } = useColors().tones;
     const { subjectName, finalValue, isFailing } = cell;
     const average = formatAverage(cell.average, language);

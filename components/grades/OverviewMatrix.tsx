@@ -6,13 +6,12 @@ import {
     type ClassOverviewRow,
 } from '@zvono/contract';
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import Icon from '@/components/ui/Icon';
 import Touchable from '@/components/ui/Touchable';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { MAX_FONT_SCALE, spacing, useColors, useFontScale, useIsWide } from '@/src/theme';
 import { ROWS_PER_SCREEN, useProgressiveList } from '@/src/utils/useProgressiveList';
 import OverviewCell from './OverviewCell';
@@ -27,7 +26,7 @@ const NAME_LINE_COUNT = 2;
 type Props = { rows: ClassOverviewRow[]; onOpenStudent: (studentId: string) => void };
 
 function StudentLabel({ row, lineCount }: { row: ClassOverviewRow; lineCount: number }): ReactNode {
-    const { language } = useFormat();
+    const { language } = useI18n();
     const tone = row.failingSubjectNames.length > 0 ? 'danger' : undefined;
     return (
         <>
@@ -52,7 +51,7 @@ function StudentLabel({ row, lineCount }: { row: ClassOverviewRow; lineCount: nu
 
 /** Subjects by students, with the subject names and the student names fixed. Fills its parent. */
 export default function OverviewMatrix({ rows, onOpenStudent }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const colors = useColors();
     const headerScroll = useRef<ScrollView>(null);
     const scale = Math.min(Math.max(useFontScale(), 1), MAX_FONT_SCALE);
@@ -149,7 +148,6 @@ export default function OverviewMatrix({ rows, onOpenStudent }: Props): ReactNod
                                         cell={cell}
                                         studentName={row.fullName}
                                         width={cellWidth}
-                                        t={t}
                                     />
                                 ))}
                             </View>

@@ -1,6 +1,5 @@
 import { formatAverage, isFailingAverage, listGradeValues, summarizePeriod } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
@@ -8,7 +7,7 @@ import Icon from '@/components/ui/Icon';
 import ListCard from '@/components/ui/ListCard';
 import Pill from '@/components/ui/Pill';
 import Touchable from '@/components/ui/Touchable';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { spacing, TOUCH_TARGET } from '@/src/theme';
 import DraftGradePicker from './DraftGradePicker';
 import type { RosterProps, RosterRowProps } from './rosterProps';
@@ -21,8 +20,7 @@ function RosterRow({
     onDraftChange,
     onOpenStudent,
 }: RosterRowProps): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const { grades, average } = summarizePeriod(student, year, 'year');
     const isUngraded = summarizePeriod(student, year, term).grades.length === 0;
     return (

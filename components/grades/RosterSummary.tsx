@@ -1,16 +1,14 @@
 import { calculateOverallAverage, formatAverage, summarizePeriod } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import AppText from '@/components/ui/AppText';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { joinDetails } from '@/src/utils/text';
 import type { RosterProps } from './rosterProps';
 
 type Props = Pick<RosterProps, 'students' | 'year' | 'term'>;
 
 export default function RosterSummary({ students, year, term }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const average = calculateOverallAverage(
         students.map((student) => summarizePeriod(student, year, 'year').average),
     );

@@ -9,7 +9,6 @@ import {
     type Term,
 } from '@zvono/contract';
 import { useRef, type ReactNode, type RefCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { selectInputText } from '@/components/forms/selectInputText';
 import TextBox from '@/components/forms/TextBox';
@@ -19,7 +18,7 @@ import AppText from '@/components/ui/AppText';
 import ListCard from '@/components/ui/ListCard';
 import Pill from '@/components/ui/Pill';
 import { TableHeader, TableRow, type TableColumn } from '@/components/ui/Table';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { spacing, TOUCH_TARGET } from '@/src/theme';
 import DraftGradePicker from './DraftGradePicker';
 import GradeWellRow from './GradeWellRow';
@@ -37,8 +36,7 @@ type EntryCellProps = {
 };
 
 function EntryCell({ inputRef, onFocus, onMoveFocus, ...entry }: EntryCellProps): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const isInvalid = entry.text !== '' && parseDraftGrade(entry.text) === null;
 
     function handleKeyPress(event: TextInputKeyPressEvent): void {
@@ -81,8 +79,7 @@ function useColumns({
     year,
     term,
 }: Pick<RosterProps, 'year' | 'term'>): TableColumn<RosterStudent>[] {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const startedTerms: Term[] = term === 1 ? [1] : [1, 2];
     return [
         { title: t('common.student'), flex: 2, renderCell: ({ listName }) => listName },
@@ -123,7 +120,7 @@ export default function RosterTable({
     onOpenStudent,
     ...period
 }: RosterProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const columns = useColumns(period);
     const inputs = useRef<(TextInput | null)[]>([]);
 

@@ -1,20 +1,18 @@
 import { formatAverage, type PeriodSummary } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Column from '@/components/layout/Column';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import Pill from '@/components/ui/Pill';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import GradeChart from './GradeChart';
 
 /** `summary` has at least one grade. */
 type Props = { summary: PeriodSummary };
 
 export default function SubjectAverageCard({ summary: { grades, average } }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     return (
         <Card>
             <Row spread wrap>

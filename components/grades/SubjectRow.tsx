@@ -5,7 +5,6 @@ import {
     type PeriodSummary,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Column from '@/components/layout/Column';
 import Row from '@/components/layout/Row';
@@ -13,15 +12,14 @@ import AppText from '@/components/ui/AppText';
 import Icon from '@/components/ui/Icon';
 import ListRow from '@/components/ui/ListRow';
 import Pill from '@/components/ui/Pill';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { getGradeTone, spacing } from '@/src/theme';
 import GradeWellRow from './GradeWellRow';
 
 type Props = { name: string; summary: PeriodSummary; hasNewGrades: boolean; onPress: () => void };
 
 export default function SubjectRow({ name, summary, hasNewGrades, onPress }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const { grades, average, finalValue } = summary;
     const result = (
         <Row gap="xxs">

@@ -1,12 +1,12 @@
 import type { Subject } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Column from '@/components/layout/Column';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import HeroCard from '@/components/ui/HeroCard';
 import Icon from '@/components/ui/Icon';
+import { useI18n } from '@/src/i18n/context';
 import { radii, spacing, useFontScale } from '@/src/theme';
 import { joinDetails } from '@/src/utils/text';
 
@@ -15,7 +15,7 @@ const MIN_TEXT_WIDTH = 120;
 type Props = { subject: Subject; nextLessonTime?: string; onPress: () => void };
 
 export default function TaughtSubjectCard({ subject, nextLessonTime, onPress }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const fontScale = useFontScale();
     const { name, className, wholeClass, studentIds } = subject;
     return (

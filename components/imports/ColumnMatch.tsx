@@ -5,8 +5,8 @@ import {
     type ImportKind,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useI18n } from '@/src/i18n/context';
 import { spacing } from '@/src/theme';
 import SelectChip from '../forms/SelectChip';
 import Column from '../layout/Column';
@@ -33,7 +33,7 @@ export default function ColumnMatch({
     initiallyExpanded,
     onChange,
 }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const getFieldLabel = useFieldLabel();
     const [isExpanded, setIsExpanded] = useState(initiallyExpanded);
     const filledColumns = columns.filter(({ title, sample }) => title || sample);

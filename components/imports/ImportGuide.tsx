@@ -5,7 +5,7 @@ import {
     type ImportKind,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from '@/src/i18n/context';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
 import AppText from '../ui/AppText';
@@ -20,7 +20,7 @@ type Props = { kind: ImportKind; onDownloadTemplate: () => Promise<void> };
 
 /** What a file of `kind` must hold. */
 export default function ImportGuide({ kind, onDownloadTemplate }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const getFieldLabel = useFieldLabel();
     const groups = [
         { title: t('imports.requiredColumns'), tone: 'gold', fields: REQUIRED_IMPORT_FIELDS[kind] },

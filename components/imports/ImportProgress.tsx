@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from '@/src/i18n/context';
 import Column from '../layout/Column';
 import AppText from '../ui/AppText';
 import ProgressMeter from '../ui/ProgressMeter';
@@ -10,7 +10,7 @@ const UPLOAD_SHARE = 0.7;
 type Props = { uploadedFraction: number; isSaving: boolean };
 
 export default function ImportProgress({ uploadedFraction, isSaving }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const label =
         uploadedFraction < 1
             ? t('imports.progress.uploading', { percent: Math.round(uploadedFraction * 100) })

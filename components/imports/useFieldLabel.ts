@@ -1,7 +1,7 @@
 import { IMPORT_FIELD_LABELS, localizeText, type ImportField } from '@zvono/contract';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 
 export function useFieldLabel(): (field: ImportField) => string {
-    const { language } = useFormat();
+    const { language } = useI18n();
     return (field) => localizeText(IMPORT_FIELD_LABELS[field], language);
 }

@@ -1,6 +1,6 @@
 import type { ImportChange, ImportIssue, ImportRow } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from '@/src/i18n/context';
 import { joinDetails } from '@/src/utils/text';
 import Column from '../layout/Column';
 import type { RecordView } from '../layout/RecordRow';
@@ -17,7 +17,7 @@ export const IMPORT_STATUS_TONES = {
 } as const;
 
 function RowNotes({ row: { errors, warnings, changes } }: { row: ImportRow }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const getFieldLabel = useFieldLabel();
 
     function formatIssue({ column, field, message }: ImportIssue): string {
@@ -44,7 +44,7 @@ function RowNotes({ row: { errors, warnings, changes } }: { row: ImportRow }): R
 }
 
 export function usePreviewRowView(): RecordView<ImportRow> {
-    const { t } = useTranslation();
+    const { t } = useI18n();
 
     function renderStatusPill({ status }: ImportRow): ReactNode {
         return <Pill tone={IMPORT_STATUS_TONES[status]} label={t(`imports.statuses.${status}`)} />;

@@ -1,6 +1,6 @@
 import type { InviteeStatus } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from '@/src/i18n/context';
 import type { Tone } from '@/src/theme';
 import Pill from '../ui/Pill';
 
@@ -15,7 +15,7 @@ const STATUS_TONES: Record<InviteeStatus, Tone> = {
 type Props = { status: InviteeStatus; count?: number };
 
 export default function InviteStatusPill({ status, count }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const label = t(`invites.statuses.${status}`);
     return (
         <Pill

@@ -1,7 +1,7 @@
 import { formatCode } from '@zvono/contract';
 import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from '@/src/i18n/context';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import HeroCard from '../ui/HeroCard';
@@ -9,7 +9,7 @@ import HeroCard from '../ui/HeroCard';
 type Props = { code: string };
 
 export default function IssuedCodeCard({ code }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [isCopied, setIsCopied] = useState(false);
     return (
         <HeroCard>

@@ -1,6 +1,6 @@
 import { groupBy, INVITEE_STATUSES, type InviteeStatus } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from '@/src/i18n/context';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
 import AppText from '../ui/AppText';
@@ -11,7 +11,7 @@ import InviteStatusPill from './InviteStatusPill';
 type Props = { label: string; statuses: InviteeStatus[] };
 
 export default function JoinProgressCard({ label, statuses }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const groups = groupBy(statuses, (status) => status);
     const joinedCount = groups.get('joined')?.length ?? 0;
     const openStatuses = INVITEE_STATUSES.filter(

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
+import { useI18n } from '@/src/i18n/context';
 import { convertToApiError } from '@/src/services/apiError';
 import Sheet from './Sheet';
 
@@ -26,7 +26,7 @@ export default function ConfirmDialog({
     onClose,
     destructive = true,
 }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [errorMessage, setErrorMessage] = useState<string>();
 
     async function handleConfirm(): Promise<void> {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from '@/src/i18n/context';
 import ConfirmDialog from './ConfirmDialog';
 
 type Props = { onDiscard: () => void; onClose: () => void };
 
 export default function DiscardDialog({ onDiscard, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <ConfirmDialog
             title={t('common.discardTitle')}

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import EmptyState from '@/components/ui/EmptyState';
 import IconWell from '@/components/ui/IconWell';
 import ListCard from '@/components/ui/ListCard';
 import ListRow from '@/components/ui/ListRow';
 import RoundButton from '@/components/ui/RoundButton';
+import { useI18n } from '@/src/i18n/context';
 import { convertToApiError } from '@/src/services/apiError';
 
 type Props = {
@@ -15,7 +15,7 @@ type Props = {
 };
 
 export default function QueryError({ error, onRetry, compact }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { code, message } = convertToApiError(error);
     if (code === 'not_found') return <EmptyState icon="eye-off-outline" title={message} />;
 

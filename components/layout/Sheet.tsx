@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '@/components/ui/AppText';
 import RoundButton from '@/components/ui/RoundButton';
+import { useI18n } from '@/src/i18n/context';
 import { radii, spacing, useColors, useIsWide } from '@/src/theme';
 import { isMotionReduced } from '@/src/utils/reducedMotion';
 import FormScrollView from './FormScrollView';
@@ -24,7 +24,7 @@ export type SheetProps = {
 };
 
 function SheetContent({ title, eyebrow, onClose, children, footer }: SheetProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const colors = useColors();
     const insets = useSafeAreaInsets();
     const isWide = useIsWide();

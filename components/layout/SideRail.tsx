@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '@/components/ui/AppText';
 import BellMark from '@/components/ui/BellMark';
 import HeroBackground from '@/components/ui/HeroBackground';
+import { useI18n } from '@/src/i18n/context';
 import { spacing, useColors } from '@/src/theme';
 import Row from './Row';
 
 type Props = { children: ReactNode; footer: ReactNode };
 
 export default function SideRail({ children, footer }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const colors = useColors();
     const insets = useSafeAreaInsets();
     return (

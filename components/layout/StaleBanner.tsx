@@ -1,9 +1,8 @@
 import { ISO_DATE_FORMAT } from '@zvono/contract';
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Banner from '@/components/ui/Banner';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import type { QueryState } from '@/src/utils/queryState';
 import { joinDetails } from '@/src/utils/text';
 import { useIsOffline } from '@/src/utils/useIsOffline';
@@ -11,8 +10,7 @@ import { useIsOffline } from '@/src/utils/useIsOffline';
 type Props = { query: QueryState<unknown> };
 
 function LastUpdatedBanner({ query, isOffline }: Props & { isOffline: boolean }): ReactNode {
-    const { t } = useTranslation();
-    const { formatDate } = useFormat();
+    const { t, formatDate } = useI18n();
     const updatedAt = dayjs(query.dataUpdatedAt);
     const clockTime = updatedAt.format('HH:mm');
     const time = updatedAt.isSame(dayjs(), 'day')

@@ -4,7 +4,7 @@ import AppText from '@/components/ui/AppText';
 import CountBadge from '@/components/ui/CountBadge';
 import Icon from '@/components/ui/Icon';
 import Touchable from '@/components/ui/Touchable';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { radii, spacing, useColors, useIsWide, type IconName } from '@/src/theme';
 
 type Props = {
@@ -22,7 +22,7 @@ export default function TabButton({
     badgeCount = 0,
     onPress,
 }: Props): ReactNode {
-    const { formatUnreadLabel } = useFormat();
+    const { formatUnreadLabel } = useI18n();
     const colors = useColors();
     const isWide = useIsWide();
     const highlight = { backgroundColor: selected ? colors.gold : colors.transparent };

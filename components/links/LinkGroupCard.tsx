@@ -1,7 +1,7 @@
 import type { LinkGroup } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useI18n } from '@/src/i18n/context';
 import { spacing } from '@/src/theme';
 import Row from '../layout/Row';
 import AppText from '../ui/AppText';
@@ -13,7 +13,7 @@ import LinkGroupTitle from './LinkGroupTitle';
 type Props = { name: LinkGroup['name']; children: ReactNode };
 
 export default function LinkGroupCard({ name, children }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return name === 'pinned' ? (
         <HeroCard style={styles.hero}>
             <Row>

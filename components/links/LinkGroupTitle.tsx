@@ -1,7 +1,7 @@
 import type { LinkGroup } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useI18n } from '@/src/i18n/context';
 import { spacing, type IconName } from '@/src/theme';
 import Row from '../layout/Row';
 import AppText from '../ui/AppText';
@@ -20,7 +20,7 @@ const GROUP_ICONS: Record<LinkGroup['name'], IconName> = {
 type Props = { name: LinkGroup['name'] };
 
 export default function LinkGroupTitle({ name }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <Row gap="sm" style={styles.row}>
             <IconWell icon={GROUP_ICONS[name]} />

@@ -1,7 +1,7 @@
 import { getSiteName, type Link } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useI18n } from '@/src/i18n/context';
 import { spacing } from '@/src/theme';
 import Row from '../layout/Row';
 import AppText from '../ui/AppText';
@@ -31,7 +31,7 @@ type Props = {
 
 /** A pinned link is coloured for a HeroCard, any other for a ListCard. */
 export default function LinkRow({ link, onOpen, onToggleFavourite, onShare }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { title, description, favourite } = link;
     const colors = link.pinned ? HERO_COLORS : CARD_COLORS;
     return (

@@ -5,7 +5,7 @@ import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import CountBadge from '@/components/ui/CountBadge';
 import Touchable from '@/components/ui/Touchable';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { spacing } from '@/src/theme';
 
 type Props = {
@@ -29,7 +29,7 @@ export default function ConversationRow({
     unreadCount = 0,
     onPress,
 }: Props): ReactNode {
-    const { formatUnreadLabel } = useFormat();
+    const { formatUnreadLabel } = useI18n();
     const isUnread = unreadCount > 0;
     const label = [title, caption, subject, preview, time].join(', ');
     const summary = (

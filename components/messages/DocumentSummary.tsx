@@ -1,17 +1,15 @@
 import { formatFileSize, type Attachment } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import IconWell from '@/components/ui/IconWell';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 
 type Props = { document: Omit<Attachment, 'fileId'>; onHero?: boolean; isLoading?: boolean };
 
 export default function DocumentSummary({ document, onHero, isLoading }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const isPdf = document.mime === 'application/pdf';
     return (
         <Row gap="sm" style={styles.shrink}>

@@ -1,16 +1,14 @@
 import type { ExcusePeriod } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Row from '@/components/layout/Row';
 import Pill from '@/components/ui/Pill';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { formatExcuseLabel } from './excuseText';
 
 type Props = { period: ExcusePeriod };
 
 export default function ExcusePill({ period }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     return (
         <Row>
             <Pill label={formatExcuseLabel(t, language, period)} />

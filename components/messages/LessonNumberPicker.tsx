@@ -1,18 +1,18 @@
 import { LESSON_NUMBERS, toggleItem } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import FieldFrame from '@/components/forms/FieldFrame';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Touchable from '@/components/ui/Touchable';
+import { useI18n } from '@/src/i18n/context';
 import { radii, TOUCH_TARGET, useColors } from '@/src/theme';
 
 /** Null stands for the whole day. */
 type Props = { value: number[] | null; onChange: (lessonNos: number[] | null) => void };
 
 export default function LessonNumberPicker({ value, onChange }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const colors = useColors();
     const selectedNos = value ?? [];
 

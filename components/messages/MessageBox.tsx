@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput } from 'react-native';
+import { useI18n } from '@/src/i18n/context';
 import {
     fonts,
     MAX_FONT_SCALE,
@@ -18,7 +18,7 @@ const NEEDS_HEIGHT = Platform.OS === 'web';
 type Props = { value: string; onChange: (text: string) => void };
 
 export default function MessageBox({ value, onChange }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const colors = useColors();
     const [contentHeight, setContentHeight] = useState(0);
     const height = NEEDS_HEIGHT && value ? contentHeight + 2 * BORDER_WIDTH : undefined;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Icon from '@/components/ui/Icon';
+import { useI18n } from '@/src/i18n/context';
 import { radii, spacing, useColors, useIsDark } from '@/src/theme';
 import { joinDetails } from '@/src/utils/text';
 
@@ -35,7 +35,7 @@ export default function MessageBubble({
     children,
     footer,
 }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const colors = useColors();
     const navy = useIsDark() ? colors.heroStart : colors.heroEnd;
     const bubbleColors = isOwn

@@ -1,13 +1,13 @@
 import { Image, type ImageSource } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import FullScreenModal from '@/components/layout/FullScreenModal';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import RoundButton from '@/components/ui/RoundButton';
+import { useI18n } from '@/src/i18n/context';
 import { spacing, useColors } from '@/src/theme';
 
 const ZOOM_SCALE = 2.5;
@@ -20,7 +20,7 @@ type Props = {
 };
 
 export default function PhotoViewer({ name, source, onDownload, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const colors = useColors();
     const insets = useSafeAreaInsets();
     const verticalRef = useRef<ScrollView>(null);

@@ -1,6 +1,5 @@
 import type { NewsItem } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Column from '@/components/layout/Column';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
@@ -9,6 +8,7 @@ import HeroCard from '@/components/ui/HeroCard';
 import Icon from '@/components/ui/Icon';
 import Pill from '@/components/ui/Pill';
 import Touchable from '@/components/ui/Touchable';
+import { useI18n } from '@/src/i18n/context';
 import { formatAudience, formatExcerpt } from './newsText';
 
 type Props = {
@@ -21,7 +21,7 @@ type Props = {
 };
 
 export default function NewsCard({ item, timeLabel, excerpt, isNew, onPress }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const card = (
         <HeroCard>
             <Row spread wrap>

@@ -1,7 +1,7 @@
 import type { NotificationItem } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useI18n } from '@/src/i18n/context';
 import { radii, useColors } from '@/src/theme';
 import AppText from '../ui/AppText';
 import IconWell from '../ui/IconWell';
@@ -11,7 +11,7 @@ import { ALERT_STYLES } from './alertStyles';
 type Props = { item: NotificationItem; timeLabel: string; onPress: () => void };
 
 export default function NotificationRow({ item, timeLabel, onPress }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const colors = useColors();
     const unreadDot = (
         <View

@@ -1,10 +1,10 @@
 import { formatSurnameFirst, type ReadingItem, type Student } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Row from '@/components/layout/Row';
 import Sheet from '@/components/layout/Sheet';
 import Pill from '@/components/ui/Pill';
 import Section from '@/components/ui/Section';
+import { useI18n } from '@/src/i18n/context';
 import type { Tone } from '@/src/theme';
 import { joinDetails } from '@/src/utils/text';
 
@@ -31,7 +31,7 @@ type Props = {
 };
 
 export default function ReadersSheet({ item, roster, readers, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <Sheet title={item.title} eyebrow={item.author} onClose={onClose}>
             <StudentGroup title={t('reading.read')} students={readers} tone="success" />

@@ -1,6 +1,5 @@
 import type { ReadingItem, ReadingProgress } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
@@ -11,6 +10,7 @@ import ListRow from '@/components/ui/ListRow';
 import ProgressMeter from '@/components/ui/ProgressMeter';
 import RoundButton from '@/components/ui/RoundButton';
 import Touchable from '@/components/ui/Touchable';
+import { useI18n } from '@/src/i18n/context';
 import { spacing } from '@/src/theme';
 import ReadingKindPill from './ReadingKindPill';
 
@@ -27,7 +27,7 @@ export default function ReadingItemCard({
     onShowReaders,
     onEdit,
 }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const progressLabel = t('reading.progress', progress);
     const editLabel = `${t('common.edit')}: ${item.title}`;
     return (

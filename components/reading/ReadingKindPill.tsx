@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Pill from '@/components/ui/Pill';
+import { useI18n } from '@/src/i18n/context';
 
 type Props = { mandatory: boolean };
 
 export default function ReadingKindPill({ mandatory }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return mandatory ? (
         <Pill label={t('reading.mandatory')} />
     ) : (

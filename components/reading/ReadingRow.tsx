@@ -1,6 +1,5 @@
 import type { StudentReadingItem } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Row from '@/components/layout/Row';
 import Icon from '@/components/ui/Icon';
@@ -8,6 +7,7 @@ import IconWell from '@/components/ui/IconWell';
 import ListRow from '@/components/ui/ListRow';
 import Pill from '@/components/ui/Pill';
 import Touchable from '@/components/ui/Touchable';
+import { useI18n } from '@/src/i18n/context';
 import { spacing } from '@/src/theme';
 import ReadingKindPill from './ReadingKindPill';
 
@@ -18,7 +18,7 @@ type Props = {
 };
 
 export default function ReadingRow({ item, onToggle }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const checkbox = item.read ? (
         <Icon name="check-circle" size={28} tone="success" />
     ) : (

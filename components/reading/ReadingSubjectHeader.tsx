@@ -1,17 +1,17 @@
 import type { ReadingProgress } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Column from '@/components/layout/Column';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import ProgressMeter from '@/components/ui/ProgressMeter';
+import { useI18n } from '@/src/i18n/context';
 import { spacing } from '@/src/theme';
 
 type Props = { subjectName: string; progress: ReadingProgress };
 
 export default function ReadingSubjectHeader({ subjectName, progress }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { readCount, totalCount } = progress;
     const tone = readCount === totalCount ? 'success' : undefined;
     return (

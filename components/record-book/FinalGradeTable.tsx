@@ -1,8 +1,7 @@
 import { formatAverage, type YearRecordSummary } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { spacing, useFontScale } from '@/src/theme';
 import GradeWell from '../grades/GradeWell';
 import Column from '../layout/Column';
@@ -20,7 +19,7 @@ const COLUMNS = [
 type Props = { subjects: YearRecordSummary['subjects'] };
 
 function GradeCell({ title, value }: { title: string; value: number | null }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <View
             accessible
@@ -34,8 +33,7 @@ function GradeCell({ title, value }: { title: string; value: number | null }): R
 }
 
 export default function FinalGradeTable({ subjects }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const nameStyle = { flexGrow: 1, flexBasis: MIN_NAME_WIDTH * useFontScale() };
     return (
         <ListCard>

@@ -1,7 +1,7 @@
 import type { RecordBook } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useI18n } from '@/src/i18n/context';
 import { spacing } from '@/src/theme';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
@@ -14,7 +14,7 @@ const MAX_DISPLAY_NAME_LENGTH = 14;
 type Props = { book: RecordBook };
 
 export default function IdentityCard({ book }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const latestYear = book.years.at(0);
     const nameVariant = book.fullName.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display';
     const fields = [

@@ -1,7 +1,6 @@
 import { formatAverage, GRADE_LABELS, localizeText, type YearRecordSummary } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { getGradeTone } from '@/src/theme';
 import Row from '../layout/Row';
 import AppText from '../ui/AppText';
@@ -14,8 +13,7 @@ export default function YearHero({
     summary: { yearSuccess, overallAverage },
     isInProgress,
 }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     return (
         <HeroCard>
             <AppText variant="label" color="gold">

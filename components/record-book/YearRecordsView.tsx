@@ -8,8 +8,7 @@ import {
     type YearRecords,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import TotalsTiles from '../absences/TotalsTiles';
 import { ACTIVITY_STYLES } from '../activities/activityStyles';
 import AppText from '../ui/AppText';
@@ -24,8 +23,7 @@ import YearHero from './YearHero';
 type Props = { records: YearRecords; isInProgress: boolean };
 
 export default function YearRecordsView({ records, isInProgress }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language, formatDate } = useFormat();
+    const { t, language, formatDate } = useI18n();
     const { absences, behaviourByTerm, commendations, activities } = records;
     const summary = summarizeYearRecords(records);
     return (

@@ -7,8 +7,7 @@ import {
     type RecordYear,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { joinDetails } from '@/src/utils/text';
 import Row from '../layout/Row';
 import AppText from '../ui/AppText';
@@ -29,8 +28,7 @@ export default function YearResultRow({
     year: { records, isInProgress },
     ...row
 }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     if (!records) return <ListRow {...row} subtitle={t('recordBook.restricted')} />;
 
     const { yearSuccess, overallAverage } = summarizeYearRecords(records);

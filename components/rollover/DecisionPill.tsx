@@ -1,6 +1,6 @@
 import type { YearDecision, YearOutcome } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from '@/src/i18n/context';
 import type { Tone } from '@/src/theme';
 import Pill from '../ui/Pill';
 
@@ -15,7 +15,7 @@ export const OUTCOME_TONES: Record<YearOutcome, Tone> = {
 type Props = { decision: YearDecision };
 
 export default function DecisionPill({ decision }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const label =
         'className' in decision
             ? t(`rollover.destinations.${decision.outcome}`, { name: decision.className })

@@ -1,7 +1,6 @@
 import { formatDateSpan, type NextYear } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
 import AppText from '../ui/AppText';
@@ -11,8 +10,7 @@ import RoundButton from '../ui/RoundButton';
 type Props = { sourceLabel: string; year: NextYear; onEdit?: () => void };
 
 export default function NextYearCard({ sourceLabel, year, onEdit }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     return (
         <HeroCard>
             <Row>

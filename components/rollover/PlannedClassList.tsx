@@ -1,6 +1,6 @@
 import { groupBy, type PlannedClass } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from '@/src/i18n/context';
 import { joinDetails } from '@/src/utils/text';
 import RecordCard from '../layout/RecordCard';
 import type { RecordView } from '../layout/RecordRow';
@@ -14,7 +14,7 @@ type Props = {
 };
 
 export default function PlannedClassList({ classes, showsDecisions, onSelect }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
 
     function formatExceptions({ decision, students }: PlannedClass): string {
         const counts = [...groupBy(students, (student) => student.decision.outcome)]

@@ -1,6 +1,6 @@
 import { groupBy, YEAR_OUTCOMES, type PlannedClass } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from '@/src/i18n/context';
 import IconWell from '../ui/IconWell';
 import ListCard from '../ui/ListCard';
 import ListRow from '../ui/ListRow';
@@ -10,7 +10,7 @@ type Props = { plan: PlannedClass[] };
 
 /** Counts every student by outcome, and names those who are not promoted and do not graduate. */
 export default function RolloverPreview({ plan }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const entries = plan.flatMap(({ name, students }) =>
         students.map(({ fullName, decision }) => ({
             label: `${fullName} (${name})`,

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import EmptyState from '@/components/ui/EmptyState';
+import { useI18n } from '@/src/i18n/context';
 
 export default function NoStudentsState(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <EmptyState
             icon="account-group-outline"

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from '@/src/i18n/context';
 import EmptyState from '../ui/EmptyState';
 
 export default function NoSubjectsState(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <EmptyState
             icon="notebook-outline"

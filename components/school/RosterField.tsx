@@ -1,7 +1,7 @@
 import { formatSurnameFirst, toggleItem, type Student } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from '@/src/i18n/context';
 import FieldFrame from '../forms/FieldFrame';
 import type { FieldProps } from '../forms/fieldProps';
 import CheckRow from '../ui/CheckRow';
@@ -16,7 +16,7 @@ export default function RosterField<Values extends FieldValues, Output>({
     name,
     students,
 }: Props<Values, Output>): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { field, fieldState } = useController({ control, name });
     const checkedIds: string[] = field.value;
 

@@ -1,7 +1,7 @@
 import type { SchoolYear } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import SelectChip from '@/components/forms/SelectChip';
+import { useI18n } from '@/src/i18n/context';
 
 type Props = {
     years: SchoolYear[];
@@ -11,7 +11,7 @@ type Props = {
 
 /** Renders nothing when there is only one year to choose. */
 export default function YearChip({ years, yearId, onChange }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     if (years.length < 2) return null;
     return (
         <SelectChip

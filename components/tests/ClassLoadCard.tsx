@@ -6,12 +6,12 @@ import {
     type IsoDate,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Column from '@/components/layout/Column';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import HeroCard from '@/components/ui/HeroCard';
 import StepMeter from '@/components/ui/StepMeter';
+import { useI18n } from '@/src/i18n/context';
 import { joinDetails } from '@/src/utils/text';
 import { useWeekFormatter } from './useWeekFormatter';
 
@@ -20,7 +20,7 @@ const WEEK_DAY_OFFSETS = [0, 7, 14];
 type Props = { className: string; testDates: IsoDate[]; today: IsoDate };
 
 export default function ClassLoadCard({ className, testDates, today }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const formatWeek = useWeekFormatter(today);
     return (
         <HeroCard>

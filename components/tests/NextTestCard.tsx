@@ -10,13 +10,12 @@ import {
     type TestAnnouncement,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Column from '@/components/layout/Column';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import HeroCard from '@/components/ui/HeroCard';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { radii, spacing, useColors } from '@/src/theme';
 import { joinDetails } from '@/src/utils/text';
 import TestDots from './TestDots';
@@ -26,7 +25,7 @@ type Props = { test: TestAnnouncement; testDates: IsoDate[]; today: IsoDate };
 /** The week of `test`. The lists on the screen hold the same facts as text. */
 function WeekStrip({ test, testDates, today }: Props): ReactNode {
     const colors = useColors();
-    const { formatDate } = useFormat();
+    const { formatDate } = useI18n();
     const dates = Array.from({ length: 7 }, (_item, index) =>
         addDays(getWeekStart(test.date), index),
     );
@@ -66,8 +65,7 @@ function WeekStrip({ test, testDates, today }: Props): ReactNode {
 }
 
 export default function NextTestCard({ test, testDates, today }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language, formatDay } = useFormat();
+    const { t, language, formatDay } = useI18n();
     const dayCount = countDaysBetween(today, test.date);
     return (
         <HeroCard>

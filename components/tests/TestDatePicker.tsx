@@ -11,14 +11,13 @@ import {
     type TestPlan,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Column from '@/components/layout/Column';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Icon from '@/components/ui/Icon';
 import RoundButton from '@/components/ui/RoundButton';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { spacing, type Tone } from '@/src/theme';
 import TestDayCell from './TestDayCell';
 
@@ -57,8 +56,7 @@ function GridLabel({ text, tone }: { text: string; tone?: Tone }): ReactNode {
 
 /** Four weeks with the class's tests, its full days and the subject's lessons. */
 export default function TestDatePicker({ plan, today, value, onChange }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const { startDate = today, endDate = today } = plan.timetable.year ?? {};
     const minDate = startDate > today ? startDate : today;
     const firstWeekStart = getWeekStart(minDate);

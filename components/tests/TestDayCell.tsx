@@ -6,12 +6,11 @@ import {
     type TestPlan,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Icon from '@/components/ui/Icon';
 import Touchable from '@/components/ui/Touchable';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { radii, TOUCH_TARGET, useColors } from '@/src/theme';
 import { joinDetails } from '@/src/utils/text';
 import TestDots from './TestDots';
@@ -25,8 +24,7 @@ type Props = {
 };
 
 export default function TestDayCell({ date, plan, selected, disabled, onPress }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { formatDate } = useFormat();
+    const { t, formatDate } = useI18n();
     const colors = useColors();
     const { dayCount, isFull } = getTestLoad(plan.testDates, date);
     const hasLesson = hasSubjectLesson(plan.timetable, plan.subjectId, date);

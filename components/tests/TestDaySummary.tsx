@@ -7,10 +7,9 @@ import {
     type TestPlan,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { joinDetails } from '@/src/utils/text';
 
 type Props = {
@@ -23,8 +22,7 @@ type Props = {
 
 /** Has two lines in every state, so that picking a date does not move the picker above it. */
 export default function TestDaySummary({ plan, date, subjectNames }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { formatDate } = useFormat();
+    const { t, formatDate } = useI18n();
     if (!date) {
         return (
             <Banner tone="neutral" icon="calendar-blank-outline" message={t('common.chooseDate')}>

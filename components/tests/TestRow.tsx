@@ -8,13 +8,12 @@ import {
     type TestKind,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import IconWell from '@/components/ui/IconWell';
 import ListRow from '@/components/ui/ListRow';
 import Pill from '@/components/ui/Pill';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { spacing, type IconName } from '@/src/theme';
 import { joinDetails } from '@/src/utils/text';
 
@@ -35,8 +34,7 @@ type Props = {
 };
 
 export default function TestRow({ test, today, compact, onPress }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language, formatDate, formatDay } = useFormat();
+    const { t, language, formatDate, formatDay } = useI18n();
     const dayCount = countDaysBetween(today, test.date);
     const isPast = dayCount < 0;
     const date = capitalizeText(formatDate(test.date, 'shortWithWeekday'));

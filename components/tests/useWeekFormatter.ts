@@ -1,11 +1,9 @@
 import { addDays, formatDateSpan, getWeekStart, type IsoDate } from '@zvono/contract';
-import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 
 /** Names the week of a date: "This week", "Next week" or "23 Nov – 29 Nov". */
 export function useWeekFormatter(today: IsoDate): (date: IsoDate) => string {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const currentWeekStart = getWeekStart(today);
     return (date) => {
         const weekStart = getWeekStart(date);

@@ -1,12 +1,12 @@
 import type { BellSchedule } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Column from '@/components/layout/Column';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import Icon from '@/components/ui/Icon';
 import IconWell from '@/components/ui/IconWell';
+import { useI18n } from '@/src/i18n/context';
 import { useFontScale } from '@/src/theme';
 import { formatTimes } from '@/src/utils/lessonText';
 import { joinDetails } from '@/src/utils/text';
@@ -16,7 +16,7 @@ const PERIOD_WIDTH = 138;
 type Props = { schedule: BellSchedule; isDefault: boolean; onPress: () => void };
 
 export default function BellScheduleCard({ schedule, isDefault, onPress }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const minWidth = PERIOD_WIDTH * useFontScale();
     const { name, periods } = schedule;
     return (

@@ -1,8 +1,8 @@
 import type { TimetableClash } from '@zvono/contract';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Banner from '@/components/ui/Banner';
+import { useI18n } from '@/src/i18n/context';
 
 type Props = { clashes: TimetableClash[] };
 
@@ -14,7 +14,7 @@ export function formatClashes(t: TFunction, clashes: TimetableClash[]): string {
 }
 
 export default function ClashList({ clashes }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     if (clashes.length === 0) return null;
     return <Banner tone="caution" icon="alert-outline" message={formatClashes(t, clashes)} />;
 }

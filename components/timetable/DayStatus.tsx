@@ -6,10 +6,9 @@ import {
     type Timetable,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Banner from '@/components/ui/Banner';
 import EmptyState from '@/components/ui/EmptyState';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { joinDetails } from '@/src/utils/text';
 import { describeFreeDay } from './dayNotices';
 
@@ -22,8 +21,7 @@ type Props = {
 
 /** Explains a day without lessons or a make-up day. Renders nothing on an ordinary day. */
 export default function DayStatus({ timetable, date, compact }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     if (getLessonsOnDate(timetable, date).length === 0) {
         const notice = describeFreeDay(t, language, timetable, date);
         return compact ? (

@@ -1,8 +1,8 @@
 import type { Lesson } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import IconWell from '@/components/ui/IconWell';
 import ListRow from '@/components/ui/ListRow';
+import { useI18n } from '@/src/i18n/context';
 import { formatRoom, formatTimes } from '@/src/utils/lessonText';
 import { joinDetails } from '@/src/utils/text';
 import LessonMarks from './LessonMarks';
@@ -17,7 +17,7 @@ type Props = {
 };
 
 export default function LessonRow({ lesson, marks, detailed, onPress }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <ListRow
             leading={

@@ -1,16 +1,16 @@
 import type { Subject, TimetableSlot } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Row from '@/components/layout/Row';
 import Card from '@/components/ui/Card';
 import Pill from '@/components/ui/Pill';
 import Section from '@/components/ui/Section';
+import { useI18n } from '@/src/i18n/context';
 
 type Props = { subjects: Subject[]; slots: TimetableSlot[] };
 
 /** The weekly lesson count of each subject, which shows what is still to be entered. */
 export default function SubjectTotals({ subjects, slots }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <Section title={t('timetableSetup.editor.weeklyCount', { count: slots.length })}>
             <Card>

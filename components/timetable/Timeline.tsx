@@ -1,11 +1,11 @@
 import { countMinutesBetween } from '@zvono/contract';
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Column from '@/components/layout/Column';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Icon from '@/components/ui/Icon';
+import { useI18n } from '@/src/i18n/context';
 import { useFontScale } from '@/src/theme';
 import TimelineCard from './TimelineCard';
 import type { TimelineEntry } from './timelineEntries';
@@ -18,7 +18,7 @@ const TIME_COLUMN_WIDTH = 48;
 type GapProps = { previous: TimelineEntry; next: TimelineEntry };
 
 function Gap({ previous, next }: GapProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const minutes = countMinutesBetween(previous.end, next.start);
     if (minutes < MIN_LONG_BREAK_MINUTES || previous.cancelled || next.cancelled) return null;
     const isBetweenLessons =

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import Icon from '@/components/ui/Icon';
 import IconWell from '@/components/ui/IconWell';
+import { useI18n } from '@/src/i18n/context';
 import { spacing, useFontScale } from '@/src/theme';
 import { formatTimes } from '@/src/utils/lessonText';
 import LessonMarks from './LessonMarks';
@@ -20,7 +20,7 @@ type Props = {
 };
 
 export default function TimelineCard({ entry, stacked }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const fontScale = useFontScale();
     const { cancelled, minutesLeft } = entry;
     const well = (

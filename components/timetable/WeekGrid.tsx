@@ -1,12 +1,11 @@
 import { formatWeekday, LESSON_NUMBERS, type LessonTimes, type SlotDetails } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Column from '@/components/layout/Column';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { spacing, useIsWide } from '@/src/theme';
 import { formatCell, listCellSlots, type GridCell } from './gridCells';
 import WeekGridCell, { MAX_GRID_FONT_SCALE } from './WeekGridCell';
@@ -27,8 +26,7 @@ export default function WeekGrid({
     clashingSlotIds,
     onSelect,
 }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const isWide = useIsWide();
     const numberColumnStyle = isWide ? styles.wideNumberColumn : styles.numberColumn;
     const subjectNames = slots.map((slot) => slot.subjectName);

@@ -1,10 +1,10 @@
 import { isForWholeClass, type SlotDetails } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Icon from '@/components/ui/Icon';
 import Touchable from '@/components/ui/Touchable';
+import { useI18n } from '@/src/i18n/context';
 import { CONTROL_HEIGHT, radii, spacing, useColors, useIsWide } from '@/src/theme';
 import { formatRoom } from '@/src/utils/lessonText';
 import { joinDetails } from '@/src/utils/text';
@@ -28,7 +28,7 @@ export default function WeekGridCell({
     hasClash,
     onPress,
 }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const colors = useColors();
     const isWide = useIsWide();
 

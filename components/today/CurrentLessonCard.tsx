@@ -1,7 +1,7 @@
 import { convertToMinutes, isLessonRunning } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useI18n } from '@/src/i18n/context';
 import { spacing } from '@/src/theme';
 import { joinDetails } from '@/src/utils/text';
 import Column from '../layout/Column';
@@ -15,7 +15,7 @@ import LessonStatus from './LessonStatus';
 
 /** The running lesson or, between lessons, the next one. */
 export default function CurrentLessonCard(props: DayLessonProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { lesson, rollCall, clock, staffId, onOpenRoll, onOpenGrades } = props;
     const isRunning = isLessonRunning(lesson, clock);
     const [start, now, end] = [lesson.start, clock.time, lesson.end].map(convertToMinutes);

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from '@/src/i18n/context';
 import IconWell from '../ui/IconWell';
 import ListRow from '../ui/ListRow';
 import RoundButton from '../ui/RoundButton';
@@ -7,7 +7,7 @@ import { formatLessonDetails, formatLessonTitle, type DayLessonProps } from './d
 import LessonStatus from './LessonStatus';
 
 export default function DayLessonRow(props: DayLessonProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { lesson, staffId, onOpenRoll, onOpenGrades } = props;
     const title = formatLessonTitle(lesson);
     const gradesButton = (

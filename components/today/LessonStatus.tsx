@@ -1,7 +1,7 @@
 import { isRollDue } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useI18n } from '@/src/i18n/context';
 import { spacing } from '@/src/theme';
 import Row from '../layout/Row';
 import AppText from '../ui/AppText';
@@ -14,7 +14,7 @@ export default function LessonStatus({
     clock,
     staffId,
 }: DayLessonProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const absentCount = rollCall?.absentCount ?? null;
 
     function formatAttendance(total: number): string {

@@ -1,7 +1,6 @@
 import { findNextSchoolDay, getLessonsOnDate, type IsoDate, type Timetable } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import IconWell from '../ui/IconWell';
 import ListCard from '../ui/ListCard';
 import ListRow from '../ui/ListRow';
@@ -16,8 +15,7 @@ type Props = {
 };
 
 export default function NextSchoolDay({ timetable, staffId, today, onOpen }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { formatDay } = useFormat();
+    const { t, formatDay } = useI18n();
     const date = findNextSchoolDay(timetable, today);
     if (!date) return null;
     const lessons = getLessonsOnDate(timetable, date).filter((lesson) => isHeldBy(lesson, staffId));

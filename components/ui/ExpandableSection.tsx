@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from '@/src/i18n/context';
 import ListCard from './ListCard';
 import Section from './Section';
 
@@ -13,7 +13,7 @@ export default function ExpandableSection<Item>({
     items,
     renderRow,
 }: Props<Item>): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [isExpanded, setIsExpanded] = useState(false);
     if (items.length === 0) return null;
     const toggle = {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import {
     createThemedStyles,
     mapStyles,
@@ -41,7 +41,7 @@ export default function RoundButton({
     badgeCount = 0,
     disabled,
 }: Props): ReactNode {
-    const { formatUnreadLabel } = useFormat();
+    const { formatUnreadLabel } = useI18n();
     const colors = useColors();
     const { run, isPending } = useAsyncAction(onPress, showError);
     const variantStyle = useVariantStyles()[variant];

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useI18n } from '@/src/i18n/context';
 import { radii, spacing, useColors } from '@/src/theme';
 import Card from './Card';
 
 const LINE_WIDTHS = ['60%', '45%', '70%', '50%'] as const;
 
 export default function Skeleton(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const fill = { backgroundColor: useColors().well };
     return (
         <Card accessible role="progressbar" aria-label={t('common.loading')} style={styles.card}>

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import IconWell from '@/components/ui/IconWell';
@@ -7,6 +6,7 @@ import ListCard from '@/components/ui/ListCard';
 import ListRow from '@/components/ui/ListRow';
 import Section from '@/components/ui/Section';
 import { useAccount } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { confirmEmail, requestEmailConfirmation } from '@/src/services/accountApi';
 import { setAccount } from '@/src/state/session';
 import EmailCodeForm from '../email-code-form';
@@ -21,7 +21,7 @@ type SheetName = 'code' | 'name' | 'email' | 'password';
 type Props = { linkedCode: string };
 
 export default function AccountSection({ linkedCode }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { fullName, email, emailConfirmed } = useAccount();
     const [sheetName, setSheetName] = useState<SheetName | null>(linkedCode ? 'code' : null);
     const [emailToConfirm, setEmailToConfirm] = useState<string | null>(null);

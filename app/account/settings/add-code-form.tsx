@@ -1,16 +1,16 @@
 import { addCodeSchema } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import CodeField from '@/components/account/CodeField';
 import FormSheet from '@/components/forms/FormSheet';
 import AppText from '@/components/ui/AppText';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useI18n } from '@/src/i18n/context';
 import { addInviteToAccount } from '../add-invite';
 
 type Props = { code: string; onClose: () => void };
 
 export default function AddCodeForm({ code, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const form = useSchemaForm(addCodeSchema, { code });
     return (
         <FormSheet

@@ -1,6 +1,5 @@
 import { changeEmailSchema, type ChangeEmailInput, type EmailCodeInput } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import EmailField from '@/components/account/EmailField';
 import FormError from '@/components/forms/FormError';
 import PasswordField from '@/components/forms/PasswordField';
@@ -9,6 +8,7 @@ import { submitForm } from '@/components/forms/submitForm';
 import Sheet from '@/components/layout/Sheet';
 import AppText from '@/components/ui/AppText';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useI18n } from '@/src/i18n/context';
 import { confirmEmail, requestEmailChange } from '@/src/services/accountApi';
 import { setAccount } from '@/src/state/session';
 import EmailCodeForm from '../email-code-form';
@@ -16,7 +16,7 @@ import EmailCodeForm from '../email-code-form';
 type Props = { onClose: () => void };
 
 export default function ChangeEmailForm({ onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const form = useSchemaForm(changeEmailSchema, { email: '', password: '' });
     const [newEmail, setNewEmail] = useState<string | null>(null);
 

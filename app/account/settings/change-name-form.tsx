@@ -1,17 +1,17 @@
 import { accountPatchSchema } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import FormSheet from '@/components/forms/FormSheet';
 import TextField from '@/components/forms/TextField';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useAccount } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { updateAccount } from '@/src/services/accountApi';
 import { setAccount } from '@/src/state/session';
 
 type Props = { onClose: () => void };
 
 export default function ChangeNameForm({ onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { fullName } = useAccount();
     const form = useSchemaForm(accountPatchSchema, { fullName });
     return (

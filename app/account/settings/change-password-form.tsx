@@ -1,15 +1,15 @@
 import { changePasswordSchema } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import FormSheet from '@/components/forms/FormSheet';
 import PasswordField from '@/components/forms/PasswordField';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useI18n } from '@/src/i18n/context';
 import { changePassword } from '@/src/services/accountApi';
 
 type Props = { onClose: () => void };
 
 export default function ChangePasswordForm({ onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const form = useSchemaForm(changePasswordSchema, { password: '', newPassword: '' });
     return (
         <FormSheet

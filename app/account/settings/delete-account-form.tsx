@@ -1,6 +1,5 @@
 import { deleteAccountSchema, type DeleteAccountInput } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import FormError from '@/components/forms/FormError';
 import PasswordField from '@/components/forms/PasswordField';
 import SaveButton from '@/components/forms/SaveButton';
@@ -11,6 +10,7 @@ import IconWell from '@/components/ui/IconWell';
 import ListRow from '@/components/ui/ListRow';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useAccount } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { deleteAccount } from '@/src/services/accountApi';
 import { deleteSuspendedOutbox } from '@/src/state/outbox';
 import { endSession } from '@/src/state/session';
@@ -19,7 +19,7 @@ import { showSuccess } from '@/src/utils/toast';
 type Props = { onClose: () => void };
 
 export default function DeleteAccountForm({ onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const account = useAccount();
     const form = useSchemaForm(deleteAccountSchema, { password: '' });
 

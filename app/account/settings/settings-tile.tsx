@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import MenuTile from '@/components/ui/MenuTile';
 import { useAccount } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 
 export default function SettingsTile(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { emailConfirmed } = useAccount();
     return (
         <MenuTile

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LANGUAGE_OPTIONS } from '@/components/account/languageOptions';
 import ProfileCard from '@/components/account/ProfileCard';
 import IconWell from '@/components/ui/IconWell';
@@ -8,6 +7,7 @@ import ListRow from '@/components/ui/ListRow';
 import Section from '@/components/ui/Section';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useAccount } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen, useScreenParams } from '@/src/navigation/navigate';
 import {
     setAppearance,
@@ -24,7 +24,7 @@ import DeleteAccountForm from './delete-account-form';
 const APPEARANCES: Appearance[] = ['system', 'light', 'dark'];
 
 export default function SettingsScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const account = useAccount();
     const { language, appearance } = usePreferences();
     const { code } = useScreenParams<'Settings'>();

@@ -1,6 +1,5 @@
 import { forgotPasswordSchema, resetPasswordSchema } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import CodeField from '@/components/account/CodeField';
 import EmailField from '@/components/account/EmailField';
 import FormError from '@/components/forms/FormError';
@@ -10,6 +9,7 @@ import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useI18n } from '@/src/i18n/context';
 import { requestPasswordReset, resetPassword } from '@/src/services/accountApi';
 import { startSession } from '@/src/state/session';
 import { showSuccess } from '@/src/utils/toast';
@@ -18,7 +18,7 @@ import { useAndroidBack } from '@/src/utils/useAndroidBack';
 type RequestCodeProps = { email: string; onCodeSent: (email: string) => void };
 
 function RequestCodeForm({ email, onCodeSent }: RequestCodeProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const form = useSchemaForm(forgotPasswordSchema, { email });
 
     function sendCode(): Promise<unknown> {
@@ -46,7 +46,7 @@ function RequestCodeForm({ email, onCodeSent }: RequestCodeProps): ReactNode {
 type NewPasswordProps = { email: string; keepSignedIn: boolean };
 
 function NewPasswordForm({ email, keepSignedIn }: NewPasswordProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const form = useSchemaForm(resetPasswordSchema, { email, emailCode: '', password: '' });
 
     function savePassword(): Promise<unknown> {
@@ -79,7 +79,7 @@ function NewPasswordForm({ email, keepSignedIn }: NewPasswordProps): ReactNode {
 type Props = { email: string; keepSignedIn: boolean; onCancel: () => void };
 
 export default function ForgotPassword({ email, keepSignedIn, onCancel }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [recipientEmail, setRecipientEmail] = useState<string | null>(null);
     useAndroidBack(onCancel);
     return (

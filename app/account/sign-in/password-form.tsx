@@ -1,20 +1,20 @@
 import type { SignInInput } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import EmailField from '@/components/account/EmailField';
 import FormError from '@/components/forms/FormError';
 import PasswordField from '@/components/forms/PasswordField';
 import { submitForm } from '@/components/forms/submitForm';
 import Column from '@/components/layout/Column';
 import Button from '@/components/ui/Button';
+import { useI18n } from '@/src/i18n/context';
 import { createSession } from '@/src/services/accountApi';
 import { startSession } from '@/src/state/session';
 
 type Props = { form: UseFormReturn<SignInInput>; keepSignedIn: boolean; children: ReactNode };
 
 export default function PasswordForm({ form, keepSignedIn, children }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
 
     function signIn(): Promise<unknown> {
         return submitForm(form, async (input) =>

@@ -1,7 +1,6 @@
 import type { RedeemCodeInput } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import CodeField from '@/components/account/CodeField';
 import EmailField from '@/components/account/EmailField';
 import FormError from '@/components/forms/FormError';
@@ -11,6 +10,7 @@ import TextField from '@/components/forms/TextField';
 import Column from '@/components/layout/Column';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
+import { useI18n } from '@/src/i18n/context';
 import { redeemCode, requestEmailClaim } from '@/src/services/accountApi';
 import { convertToApiError } from '@/src/services/apiError';
 import { selectMembership, startSession } from '@/src/state/session';
@@ -20,7 +20,7 @@ import { markCodeRedeemed } from '../invite-link';
 type Props = { form: UseFormReturn<RedeemCodeInput>; keepSignedIn: boolean; children: ReactNode };
 
 export default function RedeemForm({ form, keepSignedIn, children }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [isEmailInUse, setIsEmailInUse] = useState(false);
     const [pendingClaim, setPendingClaim] = useState<RedeemCodeInput | null>(null);
 

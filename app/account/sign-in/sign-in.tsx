@@ -1,12 +1,12 @@
 import { formatCode, redeemCodeSchema, signInSchema } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import CheckRow from '@/components/ui/CheckRow';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useI18n } from '@/src/i18n/context';
 import { useScreenParams } from '@/src/navigation/navigate';
 import { useSignOutNotice } from '@/src/state/signOutNotice';
 import BrandPage from '../brand-page';
@@ -18,7 +18,7 @@ import RedeemForm from './redeem-form';
 type Method = 'password' | 'code';
 
 function SignInForms({ linkedCode }: { linkedCode: string }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [method, setMethod] = useState<Method>(linkedCode ? 'code' : 'password');
     const [keepSignedIn, setKeepSignedIn] = useState(false);
     const [resetEmail, setResetEmail] = useState<string | null>(null);
@@ -85,7 +85,7 @@ function SignInForms({ linkedCode }: { linkedCode: string }): ReactNode {
 }
 
 function SignOutBanner(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { isRevoked, unsentMessageCount } = useSignOutNotice();
     if (!isRevoked) return null;
     return unsentMessageCount > 0 ? (
@@ -96,7 +96,7 @@ function SignOutBanner(): ReactNode {
 }
 
 export default function SignInScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { code } = useScreenParams<'SignIn'>();
     return (
         <BrandPage title={t('account.signIn')}>

@@ -1,6 +1,5 @@
 import { findCurrentYear, type ClassSummary } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Column from '@/components/layout/Column';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
@@ -13,6 +12,7 @@ import HeroFacts from '@/components/ui/HeroFacts';
 import RoundButton from '@/components/ui/RoundButton';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useClassSummaries, useStudents, useSubjects, useYears } from '@/hooks/use-school';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen, useScreenParams } from '@/src/navigation/navigate';
 import { combineQueries } from '@/src/utils/queryState';
 import { joinDetails } from '@/src/utils/text';
@@ -28,7 +28,7 @@ import {
 const TABS = ['subjects', 'students'] as const;
 
 function ClassCard({ summary }: { summary: ClassSummary }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const facts = [
         { label: t('setup.students.title'), value: String(summary.studentCount) },
         { label: t('setup.classes.lessons'), value: String(summary.lessonCount) },
@@ -50,7 +50,7 @@ function ClassCard({ summary }: { summary: ClassSummary }): ReactNode {
 }
 
 function ClassLinks({ classId }: { classId: string }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <Row wrap>
             <Chip
@@ -68,7 +68,7 @@ function ClassLinks({ classId }: { classId: string }): ReactNode {
 }
 
 export default function ClassDetailScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { classId } = useScreenParams<'ClassDetail'>();
     const [tab, setTab] = useState<(typeof TABS)[number]>('subjects');
     const [isFormOpen, setIsFormOpen] = useState(false);

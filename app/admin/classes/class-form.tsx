@@ -1,11 +1,11 @@
 import { classSchema, type SchoolClass } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import FormSheet from '@/components/forms/FormSheet';
 import SelectField from '@/components/forms/SelectField';
 import TextField from '@/components/forms/TextField';
 import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useI18n } from '@/src/i18n/context';
 import { goBack } from '@/src/navigation/navigate';
 import { classesApi } from '@/src/services/schoolApi';
 import { useTeacherOptions } from './use-options';
@@ -13,7 +13,7 @@ import { useTeacherOptions } from './use-options';
 type Props = { yearId: string; schoolClass?: SchoolClass; onClose: () => void };
 
 export default function ClassForm({ yearId, schoolClass, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const teacherOptions = useTeacherOptions(
         t('setup.noClassTeacher'),
         schoolClass?.classTeacherId,

@@ -1,6 +1,5 @@
 import type { SchoolClass, Student, Subject } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import ButtonRow from '@/components/layout/ButtonRow';
 import RecordList from '@/components/layout/RecordList';
 import type { RecordView } from '@/components/layout/RecordRow';
@@ -8,6 +7,7 @@ import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import IconWell from '@/components/ui/IconWell';
 import Pill from '@/components/ui/Pill';
+import { useI18n } from '@/src/i18n/context';
 import { joinDetails } from '@/src/utils/text';
 import ImportButton from '../imports/import-button';
 import AddStudentButton from '../people/add-student-button';
@@ -32,7 +32,7 @@ export function ClassSubjectsPanel({
     isEditable,
     header,
 }: ClassPanelProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [editedSubject, setEditedSubject] = useState<Subject>();
     const noTeacherPill = <Pill tone="danger" label={t('common.noTeacher')} />;
 
@@ -91,7 +91,7 @@ export function ClassSubjectsPanel({
 }
 
 export function ClassSubjectActions({ schoolClass, students }: ActionsProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [formName, setFormName] = useState<'add' | 'copy'>();
     const closeForm = (): void => setFormName(undefined);
     return (
@@ -132,7 +132,7 @@ export function ClassStudentActions({ schoolClass }: ActionsProps): ReactNode {
 }
 
 export function ClassStudentsPanel({ students, isEditable, header }: ClassPanelProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const view = useStudentView();
 
     return (

@@ -1,6 +1,5 @@
 import { findCurrentYear, type ClassSummary } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import ButtonRow from '@/components/layout/ButtonRow';
 import QueryView from '@/components/layout/QueryView';
 import RecordList from '@/components/layout/RecordList';
@@ -14,6 +13,7 @@ import EmptyState from '@/components/ui/EmptyState';
 import IconWell from '@/components/ui/IconWell';
 import Pill from '@/components/ui/Pill';
 import { useClassSummaries, useYears } from '@/hooks/use-school';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { combineQueries } from '@/src/utils/queryState';
 import { joinDetails } from '@/src/utils/text';
@@ -23,7 +23,7 @@ import NoYearState from '../years/no-year-state';
 import ClassForm from './class-form';
 
 function useClassView(): RecordView<ClassSummary> {
-    const { t } = useTranslation();
+    const { t } = useI18n();
 
     function renderUnassignedPill({ unassignedSubjectNames: { length } }: ClassSummary): ReactNode {
         return length > 0 ? (
@@ -81,7 +81,7 @@ function useClassView(): RecordView<ClassSummary> {
 }
 
 export default function ClassesScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const view = useClassView();
     const query = combineQueries({ years: useYears(), classes: useClassSummaries() });
     const [selectedYearId, setSelectedYearId] = useState<string>();

@@ -1,7 +1,6 @@
 import { subjectSchema, type SchoolClass, type Student, type Subject } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import ChoiceField from '@/components/forms/ChoiceField';
 import FormSheet from '@/components/forms/FormSheet';
 import SelectField from '@/components/forms/SelectField';
@@ -9,6 +8,7 @@ import TextField from '@/components/forms/TextField';
 import RosterField from '@/components/school/RosterField';
 import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useI18n } from '@/src/i18n/context';
 import { subjectsApi } from '@/src/services/schoolApi';
 import { useTeacherOptions } from './use-options';
 
@@ -20,7 +20,7 @@ type Props = {
 };
 
 export default function SubjectForm({ schoolClass, subject, students, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const teacherOptions = useTeacherOptions(t('common.noTeacher'), subject?.teacherId);
     const { saveRow, deleteRow } = useRowActions(subjectsApi, subject?.id);
     const form = useSchemaForm(

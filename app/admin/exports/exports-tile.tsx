@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import MenuTile from '@/components/ui/MenuTile';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 
 export default function ExportsTile(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <MenuTile
             icon="file-export-outline"

@@ -6,7 +6,6 @@ import {
     type SchoolYear,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { listNameOptions } from '@/components/forms/options';
 import SelectChip from '@/components/forms/SelectChip';
 import Column from '@/components/layout/Column';
@@ -21,6 +20,7 @@ import ListCard from '@/components/ui/ListCard';
 import ListRow from '@/components/ui/ListRow';
 import RoundButton from '@/components/ui/RoundButton';
 import { useClasses, useYears } from '@/hooks/use-school';
+import { useI18n } from '@/src/i18n/context';
 import { downloadExport } from '@/src/services/exportsApi';
 import type { IconName } from '@/src/theme';
 import { combineQueries } from '@/src/utils/queryState';
@@ -40,7 +40,7 @@ function ExportList({
     years: SchoolYear[];
     classes: SchoolClass[];
 }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [yearId, setYearId] = useState<string>();
     const [classId, setClassId] = useState<string | null>(null);
     const year = years.find(({ id }) => id === yearId) ?? findCurrentYear(years);
@@ -98,7 +98,7 @@ function ExportList({
 }
 
 export default function ExportsScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const query = combineQueries({ years: useYears(), classes: useClasses() });
     return (
         <Page wide title={t('classBook.exports.title')}>

@@ -1,13 +1,13 @@
 import type { ImportKind } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Button from '@/components/ui/Button';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 
 type Props = { kind: ImportKind; yearId?: string };
 
 export default function ImportButton(params: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <Button
             variant="secondary"

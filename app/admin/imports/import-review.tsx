@@ -1,6 +1,5 @@
 import type { ImportKind, ImportRow, ImportRowStatus } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import SelectChip from '@/components/forms/SelectChip';
 import ColumnMatch from '@/components/imports/ColumnMatch';
 import { IMPORT_STATUS_TONES, usePreviewRowView } from '@/components/imports/usePreviewRowView';
@@ -15,6 +14,7 @@ import ListRow from '@/components/ui/ListRow';
 import RoundButton from '@/components/ui/RoundButton';
 import StatTile from '@/components/ui/StatTile';
 import type { ImportDraft, ImportFlow } from '@/hooks/use-import';
+import { useI18n } from '@/src/i18n/context';
 
 const STATUS_PAIRS = [
     ['new', 'changed'],
@@ -30,7 +30,7 @@ function getRowRank({ status, warnings }: ImportRow): number {
 }
 
 function FileCard({ draft: { file, options, preview }, flow }: Omit<Props, 'kind'>): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const needsSheet = preview.errors.some(({ code }) => code === 'import_sheet_ambiguous');
     return (
         <ListCard>
@@ -71,7 +71,7 @@ function FileCard({ draft: { file, options, preview }, flow }: Omit<Props, 'kind
 }
 
 export default function ImportReview({ kind, draft, flow }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const view = usePreviewRowView();
     const [statusFilter, setStatusFilter] = useState<ImportRowStatus>();
     const { rows, columns, counts, errors, warnings, newClassNames } = draft.preview;

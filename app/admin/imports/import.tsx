@@ -1,6 +1,5 @@
 import { findCurrentYear, IMPORT_KINDS, type ImportKind, type SchoolYear } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import SaveButton from '@/components/forms/SaveButton';
 import SelectChip from '@/components/forms/SelectChip';
 import ImportGuide from '@/components/imports/ImportGuide';
@@ -16,6 +15,7 @@ import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useImport, type ImportFlow } from '@/hooks/use-import';
 import { useYears } from '@/hooks/use-school';
 import { useMembership } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen, useScreenParams, useSetScreenParams } from '@/src/navigation/navigate';
 import { downloadImportTemplate } from '@/src/services/importsApi';
 import { useIsWide } from '@/src/theme';
@@ -28,7 +28,7 @@ import MissingBellsBanner from './missing-bells-banner';
 type ImportPageProps = { kind: ImportKind; year: SchoolYear; toolbar: ReactNode };
 
 function ImportAction({ flow }: { flow: ImportFlow }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     if (flow.progress) return <ImportProgress {...flow.progress} />;
     const preview = flow.draft?.preview;
     const canSave = preview && !preview.committed && preview.counts.invalid === 0;
@@ -45,7 +45,7 @@ function ImportAction({ flow }: { flow: ImportFlow }): ReactNode {
 }
 
 function ImportPage({ kind, year, toolbar }: ImportPageProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { schoolName } = useMembership();
     const flow = useImport(kind, year.id);
     const { draft, errorMessage } = flow;
@@ -99,7 +99,7 @@ function ImportPage({ kind, year, toolbar }: ImportPageProps): ReactNode {
 }
 
 export default function ImportScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const params = useScreenParams<'Import'>();
     const setParams = useSetScreenParams<'Import'>();
     const isWide = useIsWide();

@@ -1,16 +1,16 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Row from '@/components/layout/Row';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import { useBellSchedules } from '@/hooks/use-timetable';
+import { useI18n } from '@/src/i18n/context';
 import BellScheduleForm from '../timetable/bell-schedule-form';
 
 type Props = { onFormClose: () => void };
 
 /** Without a bell schedule, every imported lesson that has no times of its own is invalid. */
 export default function MissingBellsBanner({ onFormClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const isMissing = useBellSchedules().data?.length === 0;
     const [isFormOpen, setIsFormOpen] = useState(false);
 

@@ -1,6 +1,5 @@
 import { buildInviteBatch, type InviteeStatus, type PersonInvitees } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import SaveButton from '@/components/forms/SaveButton';
 import Sheet from '@/components/layout/Sheet';
 import AppText from '@/components/ui/AppText';
@@ -9,6 +8,7 @@ import Button from '@/components/ui/Button';
 import CheckRow from '@/components/ui/CheckRow';
 import { usePrintSlips } from '@/hooks/use-invites';
 import { useSave } from '@/hooks/use-save';
+import { useI18n } from '@/src/i18n/context';
 import { mailInvites } from '@/src/services/invitesApi';
 import { showSuccess } from '@/src/utils/toast';
 
@@ -18,7 +18,7 @@ type Props = { groupName: string; people: PersonInvitees[]; onClose: () => void 
 
 /** Invites everyone in `people` who has not joined. */
 export default function BatchSheet({ groupName, people, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [replacesValidCodes, setReplacesValidCodes] = useState(false);
     const printSlips = usePrintSlips(groupName);
     const sendInvites = useSave(mailInvites, ['invite-codes']);

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import MenuTile from '@/components/ui/MenuTile';
 import { useInvitees } from '@/hooks/use-invites';
 import { useManagedClasses } from '@/hooks/use-school';
 import { useActiveStaff } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 
 function FamiliesTile(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const hasClass = Boolean(useManagedClasses().data?.length);
     const students = useInvitees({ classTeacherId: useActiveStaff().staffId }).data;
     if (!hasClass) return null;
@@ -28,7 +28,7 @@ function FamiliesTile(): ReactNode {
 }
 
 export default function ClassInvitesTile(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { role } = useActiveStaff();
     if (role === 'teacher') return <FamiliesTile />;
     return (

@@ -1,6 +1,5 @@
 import type { InviteeFilter } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
 import NoStudentsState from '@/components/school/NoStudentsState';
@@ -8,6 +7,7 @@ import Button from '@/components/ui/Button';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useInvitees } from '@/hooks/use-invites';
 import { useActiveStaff } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { useScreenParams, useSetScreenParams } from '@/src/navigation/navigate';
 import { joinDetails } from '@/src/utils/text';
 import Page from '../../shell/page';
@@ -29,7 +29,7 @@ type Props = {
 };
 
 function InvitesPage({ title, toolbar, group, filter, className }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const isAdmin = useActiveStaff().role === 'admin';
     const query = useInvitees(filter);
     const [isBatchOpen, setIsBatchOpen] = useState(false);
@@ -69,7 +69,7 @@ function InvitesPage({ title, toolbar, group, filter, className }: Props): React
 }
 
 export default function ClassInvitesScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { role, schoolId } = useActiveStaff();
     const params = useScreenParams<'ClassInvites'>();
     const setParams = useSetScreenParams<'ClassInvites'>();

@@ -1,18 +1,18 @@
 import { guardianContactSchema, type Invitee, type PersonInvitees } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import EmailField from '@/components/account/EmailField';
 import FormSheet from '@/components/forms/FormSheet';
 import TextField from '@/components/forms/TextField';
 import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useI18n } from '@/src/i18n/context';
 import { guardianContactsApi } from '@/src/services/invitesApi';
 
 /** Without `invitee` the form adds a guardian. */
 type Props = { person: PersonInvitees; invitee?: Invitee; onClose: () => void };
 
 export default function GuardianForm({ person, invitee, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const form = useSchemaForm(guardianContactSchema, {
         studentId: person.id,
         fullName: invitee?.fullName ?? '',

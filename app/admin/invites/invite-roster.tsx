@@ -1,6 +1,5 @@
 import { formatSurnameFirst, getCombinedStatus, type PersonInvitees } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import InviteStatusPill from '@/components/invites/InviteStatusPill';
 import JoinProgressCard from '@/components/invites/JoinProgressCard';
 import RecordList from '@/components/layout/RecordList';
@@ -9,6 +8,7 @@ import Sheet from '@/components/layout/Sheet';
 import Avatar from '@/components/ui/Avatar';
 import Banner from '@/components/ui/Banner';
 import { useActiveStaff } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { joinDetails } from '@/src/utils/text';
 import InviteeList from './invitee-list';
 
@@ -44,7 +44,7 @@ type Props = { group: InviteGroup; people: PersonInvitees[] };
 
 /** Who in a class or on the staff has joined. An admin also invites them from here. */
 export default function InviteRoster({ group, people }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const isAdmin = useActiveStaff().role === 'admin';
     const [selectedId, setSelectedId] = useState<string | null>(null);
 

@@ -1,6 +1,5 @@
 import { buildInviteInput, type Invitee, type PersonInvitees } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import ConfirmButton from '@/components/forms/ConfirmButton';
 import SaveButton from '@/components/forms/SaveButton';
 import IssuedCodeCard from '@/components/invites/IssuedCodeCard';
@@ -10,6 +9,7 @@ import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import { usePrintSlips } from '@/hooks/use-invites';
 import { useSave } from '@/hooks/use-save';
+import { useI18n } from '@/src/i18n/context';
 import { issueInviteCode, revokeInvite } from '@/src/services/invitesApi';
 import GuardianForm from './guardian-form';
 import MailInviteForm from './mail-invite-form';
@@ -19,7 +19,7 @@ type Props = { person: PersonInvitees; invitee: Invitee; onClose: () => void };
 
 /** The ways to give one invitee a code. */
 export default function InviteSheet({ person, invitee, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [formName, setFormName] = useState<'mail' | 'guardian' | 'staff' | null>(null);
     const [issuedCode, setIssuedCode] = useState<string | null>(null);
     const issueCode = useSave(issueInviteCode, ['invite-codes']);

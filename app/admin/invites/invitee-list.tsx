@@ -1,6 +1,5 @@
 import { getSchoolClock, type Invitee, type PersonInvitees } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import InviteStatusPill from '@/components/invites/InviteStatusPill';
 import ConfirmDialog from '@/components/layout/ConfirmDialog';
 import Row from '@/components/layout/Row';
@@ -11,7 +10,7 @@ import ListRow from '@/components/ui/ListRow';
 import RoundButton from '@/components/ui/RoundButton';
 import { useSave } from '@/hooks/use-save';
 import { useActiveStaff } from '@/hooks/use-session';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { unlinkLogin } from '@/src/services/invitesApi';
 import { spacing } from '@/src/theme';
 import { joinDetails } from '@/src/utils/text';
@@ -21,8 +20,7 @@ import InviteSheet from './invite-sheet';
 type RowProps = { invitee: Invitee; onInvite: () => void; onUnlink: () => void };
 
 function InviteeRow({ invitee, onInvite, onUnlink }: RowProps): ReactNode {
-    const { t } = useTranslation();
-    const { formatDate } = useFormat();
+    const { t, formatDate } = useI18n();
     const { timeZone } = useActiveStaff();
     const { fullName, email, role, status, expiresAt } = invitee;
     const title = fullName ?? t('invites.guardian');
@@ -60,7 +58,7 @@ function InviteeRow({ invitee, onInvite, onUnlink }: RowProps): ReactNode {
 type Props = { person: PersonInvitees };
 
 export default function InviteeList({ person }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [inviteTarget, setInviteTarget] = useState<Invitee | null>(null);
     const [unlinkTarget, setUnlinkTarget] = useState<Invitee | null>(null);
     const [isGuardianFormOpen, setIsGuardianFormOpen] = useState(false);

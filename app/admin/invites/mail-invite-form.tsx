@@ -1,11 +1,11 @@
 import { inviteEmailSchema, type InviteInput } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import EmailField from '@/components/account/EmailField';
 import FormSheet from '@/components/forms/FormSheet';
 import type { SheetProps } from '@/components/layout/Sheet';
 import { useSave } from '@/hooks/use-save';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useI18n } from '@/src/i18n/context';
 import { mailInvites } from '@/src/services/invitesApi';
 
 type Props = Pick<SheetProps, 'title' | 'eyebrow' | 'onClose'> & {
@@ -14,7 +14,7 @@ type Props = Pick<SheetProps, 'title' | 'eyebrow' | 'onClose'> & {
 };
 
 export default function MailInviteForm({ invite, email, ...sheet }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const form = useSchemaForm(inviteEmailSchema, { email: email ?? '' });
     const sendInvites = useSave(mailInvites, ['invite-codes']);
     return (

@@ -1,8 +1,8 @@
 import type { PersonInvitees } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
 import Section from '@/components/ui/Section';
+import { useI18n } from '@/src/i18n/context';
 import type { QueryState } from '@/src/utils/queryState';
 import InviteeList from './invitee-list';
 
@@ -10,7 +10,7 @@ type Props = { query: QueryState<PersonInvitees[]> };
 
 /** The logins and invite codes of one student or staff member. */
 export default function PersonAccess({ query }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <Section title={t('invites.access')}>
             <QueryView query={query} hideStaleBanner>

@@ -1,16 +1,16 @@
 import { staffContactSchema, type Invitee, type PersonInvitees } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import EmailField from '@/components/account/EmailField';
 import FormSheet from '@/components/forms/FormSheet';
 import { useSave } from '@/hooks/use-save';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useI18n } from '@/src/i18n/context';
 import { saveStaffContact } from '@/src/services/invitesApi';
 
 type Props = { person: PersonInvitees; invitee: Invitee; onClose: () => void };
 
 export default function StaffEmailForm({ person, invitee, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const form = useSchemaForm(staffContactSchema, { email: invitee.email ?? '' });
     const saveContact = useSave(saveStaffContact, ['staff-contacts']);
     return (

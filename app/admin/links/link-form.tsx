@@ -1,6 +1,5 @@
 import { LINK_AUDIENCES, LINK_CATEGORIES, linkSchema, type Link } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import ChoiceField from '@/components/forms/ChoiceField';
 import FormSheet from '@/components/forms/FormSheet';
 import SelectField from '@/components/forms/SelectField';
@@ -9,6 +8,7 @@ import TextField from '@/components/forms/TextField';
 import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useMembership } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { linksApi } from '@/src/services/linksApi';
 
 const NEW_LINK = {
@@ -23,7 +23,7 @@ const NEW_LINK = {
 type Props = { link?: Link; onClose: () => void };
 
 export default function LinkForm({ link, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { schoolId } = useMembership();
     const { saveRow, deleteRow } = useRowActions(linksApi, link?.id);
     const form = useSchemaForm(linkSchema, link ?? { ...NEW_LINK, schoolId });

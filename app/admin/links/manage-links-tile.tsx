@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import MenuTile from '@/components/ui/MenuTile';
 import { useSchoolLinks } from '@/hooks/use-links';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 
 export default function ManageLinksTile(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const links = useSchoolLinks().data;
     return (
         <MenuTile

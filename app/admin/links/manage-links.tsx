@@ -1,6 +1,5 @@
 import { getSiteName, groupLinks, type Link } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Page from '@/app/shell/page';
 import CardGrid from '@/components/layout/CardGrid';
@@ -15,6 +14,7 @@ import Pill from '@/components/ui/Pill';
 import RoundButton from '@/components/ui/RoundButton';
 import { useSchoolLinks } from '@/hooks/use-links';
 import { useSave } from '@/hooks/use-save';
+import { useI18n } from '@/src/i18n/context';
 import { saveLinkOrder } from '@/src/services/linksApi';
 import { spacing } from '@/src/theme';
 import { mapQuery } from '@/src/utils/queryState';
@@ -22,7 +22,7 @@ import { useIsOffline } from '@/src/utils/useIsOffline';
 import LinkForm from './link-form';
 
 export default function ManageLinksScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const query = useSchoolLinks();
     const isOffline = useIsOffline();
     const saveOrder = useSave(saveLinkOrder, ['links']);

@@ -1,11 +1,11 @@
 import type { ClassSummary } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import OptionSheet from '@/components/forms/OptionSheet';
 import ExpandableSection from '@/components/ui/ExpandableSection';
 import IconWell from '@/components/ui/IconWell';
 import ListRow from '@/components/ui/ListRow';
 import { useSave } from '@/hooks/use-save';
+import { useI18n } from '@/src/i18n/context';
 import { classesApi } from '@/src/services/schoolApi';
 import { joinDetails } from '@/src/utils/text';
 import { showError } from '@/src/utils/toast';
@@ -15,7 +15,7 @@ type Props = { classes: ClassSummary[] };
 
 /** Nobody can decide the absences of these classes, or receive their excuses. */
 export default function MissingClassTeachers({ classes }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const teacherOptions = useTeacherOptions(t('setup.noClassTeacher'));
     const updateClass = useSave(classesApi.update, ['classes']);
     const [selectedClass, setSelectedClass] = useState<ClassSummary>();

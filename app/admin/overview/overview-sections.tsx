@@ -1,6 +1,5 @@
 import type { AbsentStudent, ClassSummary, Staff } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
 import Avatar from '@/components/ui/Avatar';
 import ExpandableSection from '@/components/ui/ExpandableSection';
@@ -10,6 +9,7 @@ import ListRow from '@/components/ui/ListRow';
 import Pill from '@/components/ui/Pill';
 import Section from '@/components/ui/Section';
 import type { SchoolAttendance } from '@/hooks/use-absences';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { mapQuery, type QueryState } from '@/src/utils/queryState';
 import { joinDetails } from '@/src/utils/text';
@@ -19,7 +19,7 @@ import { getStaffStatus } from '../people/staff-status';
 type ClassesProps = { classes: ClassSummary[] };
 
 export function MissingRolls({ query }: { query: QueryState<SchoolAttendance> }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const title = t('setup.overview.rollsNotTaken');
     const empty = (
         <Section title={title}>
@@ -65,7 +65,7 @@ export function AbsentStudents({
     students,
     classes,
 }: ClassesProps & { students: AbsentStudent[] }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <ExpandableSection
             title={t('setup.overview.absentToday')}
@@ -87,7 +87,7 @@ export function AbsentStudents({
 }
 
 export function UnassignedSubjects({ classes }: ClassesProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <ExpandableSection
             title={t('setup.overview.unassignedSubjects')}
@@ -107,7 +107,7 @@ export function UnassignedSubjects({ classes }: ClassesProps): ReactNode {
 
 /** Renders nothing once everyone has joined. */
 export function StaffWithoutLogin({ staff }: { staff: Staff[] }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const statuses = staff.filter(({ retired }) => !retired).map(getStaffStatus);
     const joinedCount = statuses.filter((status) => status === 'joined').length;
     if (joinedCount === statuses.length) return null;
@@ -130,7 +130,7 @@ export function StaffWithoutLogin({ staff }: { staff: Staff[] }): ReactNode {
 
 /** The classes with the smallest share of joined families come first. */
 export function FamiliesByClass({ classes }: ClassesProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const getShare = (summary: ClassSummary): number =>
         summary.joinedFamilyCount / summary.studentCount;
     return (

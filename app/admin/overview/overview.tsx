@@ -1,6 +1,5 @@
 import { sumBy } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
 import SplitColumns from '@/components/layout/SplitColumns';
 import StatPair from '@/components/layout/StatPair';
@@ -8,6 +7,7 @@ import StatTile from '@/components/ui/StatTile';
 import { useSchoolAttendance } from '@/hooks/use-absences';
 import { useToday } from '@/hooks/use-clock';
 import { useClassSummaries, useCurrentYear, useStaff } from '@/hooks/use-school';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { combineQueries, mapQuery } from '@/src/utils/queryState';
 import HeroPage from '../../shell/hero-page';
@@ -22,7 +22,7 @@ import {
 import SetupChecklist from './setup-checklist';
 
 export default function OverviewScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const attendance = useSchoolAttendance(useToday());
     const query = mapQuery(
         combineQueries({ year: useCurrentYear(), staff: useStaff(), classes: useClassSummaries() }),

@@ -6,7 +6,6 @@ import {
     type SetupStepName,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
@@ -18,6 +17,7 @@ import Pill from '@/components/ui/Pill';
 import ProgressMeter from '@/components/ui/ProgressMeter';
 import RoundButton from '@/components/ui/RoundButton';
 import Section from '@/components/ui/Section';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import YearForm from '../years/year-form';
 
@@ -44,7 +44,7 @@ function StepRow({
     step: { name, count, isDone, nextClassId },
     stepNumber,
 }: StepRowProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { open, importKind } = STEP_TARGETS[name];
     const title = t(`setup.checklist.steps.${name}`);
 
@@ -80,7 +80,7 @@ function StepRow({
 }
 
 export default function SetupChecklist({ school }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [isExpanded, setIsExpanded] = useState(false);
     const [isYearFormOpen, setIsYearFormOpen] = useState(false);
     const steps = buildSetupChecklist(school);

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Button from '@/components/ui/Button';
+import { useI18n } from '@/src/i18n/context';
 import StaffForm from './staff-form';
 
 export default function AddStaffButton(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [isFormOpen, setIsFormOpen] = useState(false);
     return (
         <>

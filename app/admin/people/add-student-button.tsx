@@ -1,16 +1,16 @@
 import { suggestStudentNo, type StudentInput } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Button from '@/components/ui/Button';
 import { useCurrentClasses, useStudents } from '@/hooks/use-school';
 import { useMembership } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import StudentForm from './student-form';
 
 type Props = { classId?: string };
 
 /** Opens the student form with the next free number and the programme of the class. */
 export default function AddStudentButton({ classId }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const students = useStudents({ schoolId: useMembership().schoolId }).data;
     const classes = useCurrentClasses().data;
     const [isFormOpen, setIsFormOpen] = useState(false);

@@ -1,6 +1,5 @@
 import { studentLeavingSchema, studentSchema, type StudentDetails } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import DateTimeField from '@/components/forms/DateTimeField';
 import FormSheet from '@/components/forms/FormSheet';
 import SelectField from '@/components/forms/SelectField';
@@ -8,6 +7,7 @@ import Banner from '@/components/ui/Banner';
 import { useToday } from '@/hooks/use-clock';
 import { useSave } from '@/hooks/use-save';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useI18n } from '@/src/i18n/context';
 import { recordStudentLeaving, studentsApi } from '@/src/services/schoolApi';
 import { useClassOptions } from '../classes/use-options';
 
@@ -19,7 +19,7 @@ type Props = { student: StudentDetails; onClose: () => void };
 
 /** Moves a student within their year, or enrols a former student in any open year. */
 export function MoveStudentForm({ student, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const yearId = student.enrolments.find(({ endDate }) => endDate === null)?.yearId;
     const options = useClassOptions((year) => year.isOpen && (!yearId || year.id === yearId));
     const updateStudent = useSave(studentsApi.update, RESOURCES);
@@ -44,7 +44,7 @@ export function MoveStudentForm({ student, onClose }: Props): ReactNode {
 }
 
 export function StudentLeavingForm({ student, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const today = useToday();
     const saveLeaving = useSave(recordStudentLeaving, RESOURCES);
     const form = useSchemaForm(studentLeavingSchema, { date: today });

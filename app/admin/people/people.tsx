@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import SearchBox from '@/components/forms/SearchBox';
 import ButtonRow from '@/components/layout/ButtonRow';
 import SplitColumns from '@/components/layout/SplitColumns';
 import NoResultsState from '@/components/ui/NoResultsState';
 import SegmentedControl from '@/components/ui/SegmentedControl';
+import { useI18n } from '@/src/i18n/context';
 import { useScreenParams, useSetScreenParams } from '@/src/navigation/navigate';
 import Page from '../../shell/page';
 import ImportButton from '../imports/import-button';
@@ -16,7 +16,7 @@ import StudentDirectory, { type ClassSelection } from './student-directory';
 const TABS = ['students', 'staff'] as const;
 
 export default function PeopleScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const tab = useScreenParams<'People'>().tab === 'staff' ? 'staff' : 'students';
     const setParams = useSetScreenParams<'People'>();
     const [search, setSearch] = useState('');

@@ -1,6 +1,5 @@
 import type { SchoolClass, Staff, Subject } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import ConfirmButton from '@/components/forms/ConfirmButton';
 import SaveButton from '@/components/forms/SaveButton';
 import QueryView from '@/components/layout/QueryView';
@@ -16,6 +15,7 @@ import { useInvitees } from '@/hooks/use-invites';
 import { useSave } from '@/hooks/use-save';
 import { useCurrentClasses, useStaff, useSubjects } from '@/hooks/use-school';
 import { useActiveStaff } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen, useScreenParams } from '@/src/navigation/navigate';
 import { staffApi } from '@/src/services/schoolApi';
 import { combineQueries } from '@/src/utils/queryState';
@@ -44,7 +44,7 @@ function listDuties(
 }
 
 function DutiesSection({ duties }: { duties: ClassDuties[] }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <Section title={t('setup.staff.duties')}>
             {duties.length === 0 ? (
@@ -74,7 +74,7 @@ function DutiesSection({ duties }: { duties: ClassDuties[] }): ReactNode {
 }
 
 function RetirementButton({ staff: { id, fullName, retired } }: { staff: Staff }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const updateStaff = useSave(staffApi.update, ['staff', 'classes', 'subjects']);
     return retired ? (
         <SaveButton
@@ -95,7 +95,7 @@ function RetirementButton({ staff: { id, fullName, retired } }: { staff: Staff }
 }
 
 export default function StaffDetailScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { staffId } = useScreenParams<'StaffDetail'>();
     const isOwnRecord = useActiveStaff().staffId === staffId;
     const query = combineQueries({

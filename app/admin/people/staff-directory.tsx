@@ -1,12 +1,12 @@
 import { groupBy, matchesSearch, type Staff } from '@zvono/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
 import RecordList from '@/components/layout/RecordList';
 import type { RecordView } from '@/components/layout/RecordRow';
 import Avatar from '@/components/ui/Avatar';
 import Pill from '@/components/ui/Pill';
 import { useCurrentClasses, useStaff } from '@/hooks/use-school';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { joinDetails } from '@/src/utils/text';
 import { getStaffStatus, STAFF_STATUS_TONES } from './staff-status';
@@ -14,7 +14,7 @@ import { getStaffStatus, STAFF_STATUS_TONES } from './staff-status';
 type Props = { search: string; noResults: ReactElement };
 
 export default function StaffDirectory({ search, noResults }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const query = useStaff();
     const classesByTeacher = groupBy(
         useCurrentClasses().data ?? [],

@@ -1,19 +1,19 @@
 import { STAFF_ROLES, staffSchema, type Staff } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import ChoiceField from '@/components/forms/ChoiceField';
 import FormSheet from '@/components/forms/FormSheet';
 import TextField from '@/components/forms/TextField';
 import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useMembership } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { goBack } from '@/src/navigation/navigate';
 import { staffApi } from '@/src/services/schoolApi';
 
 type Props = { staff?: Staff; onClose: () => void };
 
 export default function StaffForm({ staff, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { schoolId } = useMembership();
     const { saveRow, deleteRow } = useRowActions(staffApi, staff?.id);
     const form = useSchemaForm(staffSchema, staff ?? { schoolId, fullName: '', role: 'teacher' });

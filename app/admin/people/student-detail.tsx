@@ -6,7 +6,6 @@ import {
     type StudentInput,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
 import SplitColumns from '@/components/layout/SplitColumns';
 import IconWell from '@/components/ui/IconWell';
@@ -18,7 +17,7 @@ import RoundButton from '@/components/ui/RoundButton';
 import Section from '@/components/ui/Section';
 import { useInvitees } from '@/hooks/use-invites';
 import { useStudentDetails } from '@/hooks/use-school';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen, useScreenParams } from '@/src/navigation/navigate';
 import { joinDetails } from '@/src/utils/text';
 import Page from '../../shell/page';
@@ -40,8 +39,7 @@ function buildFormValues(student: StudentDetails): Partial<StudentInput> {
 }
 
 function EnrolmentRow({ enrolment }: { enrolment: StudentEnrolment }): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const { classId, className, yearLabel, endReason } = enrolment;
     return (
         <ListRow
@@ -59,8 +57,7 @@ function EnrolmentRow({ enrolment }: { enrolment: StudentEnrolment }): ReactNode
 }
 
 function StudentSummary({ student, onOpenForm }: ProfileProps): ReactNode {
-    const { t } = useTranslation();
-    const { formatDate } = useFormat();
+    const { t, formatDate } = useI18n();
     const facts = [
         { label: t('setup.students.studentNo'), value: student.studentNo },
         { label: t('common.birthDate'), value: formatDate(student.birthDate, 'long') },
@@ -98,7 +95,7 @@ function StudentSummary({ student, onOpenForm }: ProfileProps): ReactNode {
 }
 
 export default function StudentDetailScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { studentId } = useScreenParams<'StudentDetail'>();
     const query = useStudentDetails(studentId);
     const accessQuery = useInvitees({ studentId });

@@ -1,6 +1,5 @@
 import { matchesSearch, type Student } from '@zvono/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import SelectChip from '@/components/forms/SelectChip';
 import QueryView from '@/components/layout/QueryView';
 import RecordList from '@/components/layout/RecordList';
@@ -9,6 +8,7 @@ import AppText from '@/components/ui/AppText';
 import EmptyState from '@/components/ui/EmptyState';
 import { useStudents } from '@/hooks/use-school';
 import { useMembership } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { mapQuery } from '@/src/utils/queryState';
 import { useClassOptions } from '../classes/use-options';
 import { useStudentView } from './use-student-view';
@@ -42,7 +42,7 @@ export default function StudentDirectory({
     classId,
     onClassChange,
 }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const view = useStudentView();
     const classOptions = useClassOptions(({ isOpen }) => isOpen);
 

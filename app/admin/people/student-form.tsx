@@ -1,6 +1,5 @@
 import { studentSchema, type Student, type StudentInput } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import DateTimeField from '@/components/forms/DateTimeField';
 import FormSheet from '@/components/forms/FormSheet';
 import SelectField from '@/components/forms/SelectField';
@@ -8,6 +7,7 @@ import TextField from '@/components/forms/TextField';
 import { useToday } from '@/hooks/use-clock';
 import { useSave } from '@/hooks/use-save';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useI18n } from '@/src/i18n/context';
 import { goBack } from '@/src/navigation/navigate';
 import { studentsApi } from '@/src/services/schoolApi';
 import { useClassOptions } from '../classes/use-options';
@@ -18,7 +18,7 @@ const RESOURCES = ['students'];
 type Props = { studentId?: string; initialValues: Partial<StudentInput>; onClose: () => void };
 
 export default function StudentForm({ studentId, initialValues, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const today = useToday();
     const classOptions = useClassOptions(({ isOpen }) => isOpen);
     const createStudent = useSave(studentsApi.create, RESOURCES);

@@ -1,16 +1,14 @@
 import { formatSurnameFirst, type Student } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { RecordView } from '@/components/layout/RecordRow';
 import Avatar from '@/components/ui/Avatar';
 import Pill from '@/components/ui/Pill';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { joinDetails } from '@/src/utils/text';
 
 export function useStudentView(): RecordView<Student> {
-    const { t } = useTranslation();
-    const { formatDate } = useFormat();
+    const { t, formatDate } = useI18n();
 
     function renderClassPill({ className }: Student): ReactNode {
         return (

@@ -6,7 +6,6 @@ import {
     type YearDecision,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import FormSheet from '@/components/forms/FormSheet';
 import TextField from '@/components/forms/TextField';
 import Row from '@/components/layout/Row';
@@ -17,12 +16,13 @@ import Chip from '@/components/ui/Chip';
 import ListCard from '@/components/ui/ListCard';
 import ListRow from '@/components/ui/ListRow';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useI18n } from '@/src/i18n/context';
 import StudentDecisionSheet from './student-decision-sheet';
 
 type NameFormProps = { name: string; onSubmit: (name: string) => void; onClose: () => void };
 
 function NextClassNameForm({ name, onSubmit, onClose }: NameFormProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const form = useSchemaForm(nextClassSchema, { name });
     return (
         <FormSheet
@@ -59,7 +59,7 @@ export default function ClassPlanSheet({
     onDecide,
     onClose,
 }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [isNameFormOpen, setIsNameFormOpen] = useState(false);
     const [selectedStudentId, setSelectedStudentId] = useState<string | null>(null);
     const { id, name, decision, students } = plannedClass;

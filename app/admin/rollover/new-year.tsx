@@ -1,17 +1,17 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
 import EmptyState from '@/components/ui/EmptyState';
 import { useToday } from '@/hooks/use-clock';
 import { useRolloverSource } from '@/hooks/use-rollover';
 import { useClasses, useYears } from '@/hooks/use-school';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { combineQueries } from '@/src/utils/queryState';
 import Page from '../../shell/page';
 import RolloverPlanner from './rollover-planner';
 
 function YearReadyPage({ label }: { label: string }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <Page wide title={t('rollover.title')}>
             <EmptyState
@@ -25,7 +25,7 @@ function YearReadyPage({ label }: { label: string }): ReactNode {
 }
 
 export default function NewYearScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const today = useToday();
     const query = combineQueries({
         source: useRolloverSource(),

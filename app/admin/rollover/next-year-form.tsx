@@ -1,14 +1,14 @@
 import { schoolYearSchema, type NextYear } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import FormSheet from '@/components/forms/FormSheet';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useI18n } from '@/src/i18n/context';
 import YearFields from '../years/year-fields';
 
 type Props = { year: NextYear; onSubmit: (year: NextYear) => void; onClose: () => void };
 
 export default function NextYearForm({ year, onSubmit, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const form = useSchemaForm(schoolYearSchema, year);
     return (
         <FormSheet

@@ -1,11 +1,10 @@
 import type { NextYear, PlannedClass, RolloverSource, SchoolYear } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import ConfirmButton from '@/components/forms/ConfirmButton';
 import Sheet from '@/components/layout/Sheet';
 import RolloverPreview from '@/components/rollover/RolloverPreview';
 import Banner from '@/components/ui/Banner';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 
 type Props = {
     source: RolloverSource;
@@ -24,8 +23,7 @@ export default function PreviewSheet({
     onConfirm,
     onClose,
 }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { formatDate } = useFormat();
+    const { t, formatDate } = useI18n();
     const run = source.isClosed ? 'laterRun' : 'firstRun';
     const labels = { sourceLabel: sourceYear.label, label: year.label };
     const footer = (

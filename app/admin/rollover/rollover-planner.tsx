@@ -10,13 +10,13 @@ import {
     type SchoolYear,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import NextYearCard from '@/components/rollover/NextYearCard';
 import PlannedClassList from '@/components/rollover/PlannedClassList';
 import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
 import Section from '@/components/ui/Section';
 import { useSave } from '@/hooks/use-save';
+import { useI18n } from '@/src/i18n/context';
 import { runRollover } from '@/src/services/rolloverApi';
 import Page from '../../shell/page';
 import UnsavedChangesGuard from '../../shell/unsaved-changes-guard';
@@ -41,7 +41,7 @@ export default function RolloverPlanner({
     classes,
     onStarted,
 }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [choices, setChoices] = useState<RolloverChoices>({});
     const [draftYear, setDraftYear] = useState<NextYear>(suggestNextYear(sourceYear));
     const [selectedClassId, setSelectedClassId] = useState<string | null>(null);

@@ -6,7 +6,6 @@ import {
     type YearOutcome,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import SelectChip from '@/components/forms/SelectChip';
 import Row from '@/components/layout/Row';
@@ -14,6 +13,7 @@ import Sheet from '@/components/layout/Sheet';
 import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
 import CheckRow from '@/components/ui/CheckRow';
+import { useI18n } from '@/src/i18n/context';
 
 type Props = {
     student: PlannedStudent;
@@ -30,7 +30,7 @@ export default function StudentDecisionSheet({
     onDecide,
     onClose,
 }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { decision } = student;
     const classNames = new Set([...Object.values(defaultClassNames), ...nextClassNames]);
     const classOptions = [...classNames]

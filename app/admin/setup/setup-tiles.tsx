@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import MenuTile from '@/components/ui/MenuTile';
 import { useCurrentClasses, useCurrentYear } from '@/hooks/use-school';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 
 export function YearsTile(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const year = useCurrentYear().data;
     return (
         <MenuTile
@@ -18,7 +18,7 @@ export function YearsTile(): ReactNode {
 }
 
 export function ClassesTile(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const classes = useCurrentClasses().data;
     const subtitle = classes?.length
         ? t('setup.classes.count', { count: classes.length })
@@ -34,7 +34,7 @@ export function ClassesTile(): ReactNode {
 }
 
 export function ImportTile(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <MenuTile
             icon="tray-arrow-up"

@@ -8,7 +8,6 @@ import {
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import DateTimeField from '@/components/forms/DateTimeField';
 import FieldPair from '@/components/forms/FieldPair';
 import FormSheet from '@/components/forms/FormSheet';
@@ -17,6 +16,7 @@ import Button from '@/components/ui/Button';
 import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useMembership } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { bellSchedulesApi } from '@/src/services/timetableApi';
 
 const MORNING_START = '08:00';
@@ -32,7 +32,7 @@ type Props = {
 };
 
 export default function BellScheduleForm({ schedule, isFirst, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { schoolId } = useMembership();
     const { saveRow, deleteRow } = useRowActions(bellSchedulesApi, schedule?.id);
     const form = useSchemaForm(bellScheduleSchema, {

@@ -1,6 +1,5 @@
 import type { BellSchedule } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Page from '@/app/shell/page';
 import QueryView from '@/components/layout/QueryView';
 import SplitColumns from '@/components/layout/SplitColumns';
@@ -10,11 +9,12 @@ import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import { useCurrentYear } from '@/hooks/use-school';
 import { useBellSchedules, useSchoolTimetable } from '@/hooks/use-timetable';
+import { useI18n } from '@/src/i18n/context';
 import BellScheduleForm from './bell-schedule-form';
 import ClassShifts from './class-shifts';
 
 export default function BellSchedulesScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const query = useBellSchedules();
     const year = useCurrentYear().data;
     const timetableQuery = useSchoolTimetable();

@@ -8,7 +8,6 @@ import {
     type Timetable,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import ChoiceField from '@/components/forms/ChoiceField';
 import FormSheet from '@/components/forms/FormSheet';
 import { listNameOptions } from '@/components/forms/options';
@@ -21,6 +20,7 @@ import { useToday } from '@/hooks/use-clock';
 import { useSave } from '@/hooks/use-save';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useCurrentClasses } from '@/hooks/use-school';
+import { useI18n } from '@/src/i18n/context';
 import { saveClassShift } from '@/src/services/timetableApi';
 import { combineQueries, type QueryState } from '@/src/utils/queryState';
 
@@ -32,7 +32,7 @@ function ClassShiftForm({
     today,
     onClose,
 }: ClassProps & { onClose: () => void }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const saveShift = useSave(saveClassShift, ['class-shifts']);
     const shift = timetable.shifts.find(({ classId }) => classId === schoolClass.id);
     const form = useSchemaForm(classShiftSchema, {
@@ -67,7 +67,7 @@ function ClassShiftForm({
 
 function ClassShiftRow(props: ClassProps): ReactNode {
     const { timetable, schoolClass, today } = props;
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [isFormOpen, setIsFormOpen] = useState(false);
     const [current, next] = [today, addDays(today, 7)].map(
         (date) => findBellSchedule(timetable, schoolClass.id, getWeekRotation(date))?.name,
@@ -98,7 +98,7 @@ function ClassShiftRow(props: ClassProps): ReactNode {
 type Props = { timetableQuery: QueryState<Timetable> };
 
 export default function ClassShifts({ timetableQuery }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const today = useToday();
     const query = combineQueries({
         timetable: timetableQuery,

@@ -8,7 +8,6 @@ import {
     type Subject,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Sheet from '@/components/layout/Sheet';
 import { formatClashes } from '@/components/timetable/ClashList';
 import { formatCell, listCellSlots, type GridCell } from '@/components/timetable/gridCells';
@@ -21,7 +20,7 @@ import ListCard from '@/components/ui/ListCard';
 import ListRow from '@/components/ui/ListRow';
 import Section from '@/components/ui/Section';
 import { useToday } from '@/hooks/use-clock';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { formatRoom } from '@/src/utils/lessonText';
 import { joinDetails } from '@/src/utils/text';
 import SlotForm from './slot-form';
@@ -37,8 +36,7 @@ type Props = {
 type OpenSheet = { kind: 'list' | 'form'; cell: GridCell; slot?: SlotDetails };
 
 export default function ClassWeek({ classId, timetable, subjects, weekdays }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const today = useToday();
     const [sheet, setSheet] = useState<OpenSheet | null>(null);
     const closeSheet = (): void => setSheet(null);

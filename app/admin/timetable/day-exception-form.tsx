@@ -7,7 +7,6 @@ import {
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import ChoiceField from '@/components/forms/ChoiceField';
 import DateTimeField from '@/components/forms/DateTimeField';
 import FormSheet from '@/components/forms/FormSheet';
@@ -18,7 +17,7 @@ import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useMembership } from '@/hooks/use-session';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { dayExceptionsApi } from '@/src/services/timetableApi';
 
 const KINDS = ['holiday', 'makeUpDay'] as const;
@@ -26,8 +25,7 @@ const KINDS = ['holiday', 'makeUpDay'] as const;
 type Props = { exception?: DayException; onClose: () => void };
 
 export default function DayExceptionForm({ exception, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const { schoolId } = useMembership();
     const { saveRow, deleteRow } = useRowActions(dayExceptionsApi, exception?.id);
     const [kind, setKind] = useState<(typeof KINDS)[number]>(

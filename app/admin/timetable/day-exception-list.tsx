@@ -6,7 +6,6 @@ import {
     type DayException,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ENTRY_STYLES } from '@/components/calendar/entryStyles';
 import QueryView from '@/components/layout/QueryView';
 import RecordCard from '@/components/layout/RecordCard';
@@ -16,15 +15,14 @@ import IconWell from '@/components/ui/IconWell';
 import Section from '@/components/ui/Section';
 import { useToday } from '@/hooks/use-clock';
 import { useDayExceptions } from '@/hooks/use-timetable';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { joinDetails } from '@/src/utils/text';
 
 type Props = { onSelect: (exception: DayException) => void };
 type SectionProps = Props & { title: string; exceptions: DayException[]; dateStyle: DateStyle };
 
 function ExceptionSection({ title, exceptions, dateStyle, onSelect }: SectionProps): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     if (exceptions.length === 0) return null;
 
     const formatDates = (exception: DayException): string =>
@@ -57,7 +55,7 @@ function ExceptionSection({ title, exceptions, dateStyle, onSelect }: SectionPro
 }
 
 export default function DayExceptionList({ onSelect }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const today = useToday();
     const query = useDayExceptions();
     return (

@@ -8,7 +8,6 @@ import {
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import FormSheet from '@/components/forms/FormSheet';
 import SelectField from '@/components/forms/SelectField';
 import SwitchField from '@/components/forms/SwitchField';
@@ -18,7 +17,7 @@ import type { Option } from '@/components/ui/option';
 import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useStaff } from '@/hooks/use-school';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { lessonChangesApi } from '@/src/services/timetableApi';
 import { joinDetails } from '@/src/utils/text';
 
@@ -26,7 +25,7 @@ type Props = { timetable: Timetable; lesson: Lesson; onClose: () => void };
 
 /** The school's other teachers, with those who are free during `lesson` first. */
 function useSubstituteOptions(timetable: Timetable, lesson: Lesson): Option<string | null>[] {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const staff = useStaff().data ?? [];
     const classNameByTeacherId = new Map(
         listSimultaneousLessons(timetable, lesson).map((other) => [
@@ -55,8 +54,7 @@ function useSubstituteOptions(timetable: Timetable, lesson: Lesson): Option<stri
 }
 
 export default function LessonChangeForm({ timetable, lesson, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { formatDate } = useFormat();
+    const { t, formatDate } = useI18n();
     const { saveRow, deleteRow } = useRowActions(lessonChangesApi, lesson.change?.id);
     const substituteOptions = useSubstituteOptions(timetable, lesson);
     const { change, slotId, date, lessonNo } = lesson;

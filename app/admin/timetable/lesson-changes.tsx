@@ -1,6 +1,5 @@
 import { getLessonsOnDate, type Lesson, type Timetable } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
 import SplitColumns from '@/components/layout/SplitColumns';
 import SchoolLessonList from '@/components/timetable/SchoolLessonList';
@@ -11,14 +10,14 @@ import Section from '@/components/ui/Section';
 import { useToday } from '@/hooks/use-clock';
 import { useCurrentYear } from '@/hooks/use-school';
 import { useSchoolTimetable } from '@/hooks/use-timetable';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { useProgressiveList } from '@/src/utils/useProgressiveList';
 import LessonChangeForm from './lesson-change-form';
 import LessonPicker from './lesson-picker';
 
 function NoTimetable(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <EmptyState
             icon="calendar-clock-outline"
@@ -33,8 +32,7 @@ function NoTimetable(): ReactNode {
 }
 
 function LessonChangeEditor({ timetable }: { timetable: Timetable }): ReactNode {
-    const { t } = useTranslation();
-    const { formatDay } = useFormat();
+    const { t, formatDay } = useI18n();
     const today = useToday();
     const [editedLesson, setEditedLesson] = useState<Lesson | null>(null);
     const upcomingDays = [...new Set(timetable.changes.map(({ date }) => date))]

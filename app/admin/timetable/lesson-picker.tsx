@@ -9,7 +9,6 @@ import {
     type Timetable,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import DateChip from '@/components/forms/DateChip';
 import DateStepper from '@/components/forms/DateStepper';
 import SelectChip from '@/components/forms/SelectChip';
@@ -19,7 +18,7 @@ import SchoolLessonList from '@/components/timetable/SchoolLessonList';
 import EmptyState from '@/components/ui/EmptyState';
 import type { Option } from '@/components/ui/option';
 import { useToday } from '@/hooks/use-clock';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 
 type Props = { timetable: Timetable; onSelect: (lesson: Lesson) => void };
 
@@ -32,8 +31,7 @@ function listFilterOptions(slots: SlotDetails[], kind: 'class' | 'teacher'): Opt
 
 /** One day's lessons of a class or of a teacher. `timetable` must have slots. */
 export default function LessonPicker({ timetable, onSelect }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language, formatDate } = useFormat();
+    const { t, language, formatDate } = useI18n();
     const today = useToday();
     const classOptions = listFilterOptions(timetable.slots, 'class');
     const [date, setDate] = useState(

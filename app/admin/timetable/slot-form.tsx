@@ -12,7 +12,6 @@ import {
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import DateTimeField from '@/components/forms/DateTimeField';
 import FieldPair from '@/components/forms/FieldPair';
 import FormSheet from '@/components/forms/FormSheet';
@@ -27,7 +26,7 @@ import { useToday } from '@/hooks/use-clock';
 import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useStudents } from '@/hooks/use-school';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { timetableSlotsApi } from '@/src/services/timetableApi';
 import { formatTimes } from '@/src/utils/lessonText';
 import SlotSubjectField from './slot-subject-field';
@@ -68,8 +67,7 @@ function buildDefaultValues({
 
 export default function SlotForm(props: Props): ReactNode {
     const { classId, timetable, subjects, slot, onClose } = props;
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const today = useToday();
     const { saveRow, deleteRow } = useRowActions(timetableSlotsApi, slot?.id);
 

@@ -1,10 +1,10 @@
 import type { Subject, TimetableSlot, TimetableSlotInput } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import ChipGroup from '@/components/forms/ChipGroup';
 import FieldFrame from '@/components/forms/FieldFrame';
 import PickerBox from '@/components/forms/PickerBox';
+import { useI18n } from '@/src/i18n/context';
 import { joinDetails } from '@/src/utils/text';
 
 type Props = {
@@ -15,7 +15,7 @@ type Props = {
 
 /** Picking a subject also fills in the room of its other lessons, unless a room was typed. */
 export default function SlotSubjectField({ form, subjects, slots }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { field, fieldState } = useController({ control: form.control, name: 'subjectId' });
     const [isExpanded, setIsExpanded] = useState(!field.value);
 

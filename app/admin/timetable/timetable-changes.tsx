@@ -1,9 +1,9 @@
 import type { DayException } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Page from '@/app/shell/page';
 import Button from '@/components/ui/Button';
 import SegmentedControl from '@/components/ui/SegmentedControl';
+import { useI18n } from '@/src/i18n/context';
 import DayExceptionForm from './day-exception-form';
 import DayExceptionList from './day-exception-list';
 import LessonChanges from './lesson-changes';
@@ -11,7 +11,7 @@ import LessonChanges from './lesson-changes';
 const TABS = ['lessons', 'days'] as const;
 
 export default function TimetableChangesScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [tab, setTab] = useState<(typeof TABS)[number]>('lessons');
     const [form, setForm] = useState<{ exception?: DayException } | null>(null);
     const tabOptions = TABS.map((value) => ({

@@ -1,6 +1,5 @@
 import { SATURDAY, SCHOOL_WEEKDAYS, type SchoolTimetable, type Subject } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Page from '@/app/shell/page';
 import ManagedClassPage, { type ManagedClassProps } from '@/app/teacher/managed-class-page';
 import QueryView from '@/components/layout/QueryView';
@@ -11,6 +10,7 @@ import RoundButton from '@/components/ui/RoundButton';
 import { useSubjects } from '@/hooks/use-school';
 import { useMembership } from '@/hooks/use-session';
 import { useSchoolTimetable } from '@/hooks/use-timetable';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { combineQueries, mapQuery, type QueryState } from '@/src/utils/queryState';
 import ClassWeek from './class-week';
@@ -20,7 +20,7 @@ type Props = ManagedClassProps & {
 };
 
 function ClassEditor({ classId, schoolClass, classPicker, schoolQuery }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [isSaturdayAdded, setIsSaturdayAdded] = useState(false);
     const query = mapQuery(schoolQuery, ({ timetable, subjects }) => ({
         timetable,
@@ -91,7 +91,7 @@ function ClassEditor({ classId, schoolClass, classPicker, schoolQuery }: Props):
 }
 
 export default function TimetableEditorScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const schoolQuery = combineQueries({
         timetable: useSchoolTimetable(),
         subjects: useSubjects({ currentYearOf: useMembership().schoolId }),

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import MenuTile from '@/components/ui/MenuTile';
 import { useToday } from '@/hooks/use-clock';
 import { useBellSchedules, useDayExceptions, useSchoolTimetable } from '@/hooks/use-timetable';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { joinDetails } from '@/src/utils/text';
 
 export function TimetableEditorTile(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const count = useSchoolTimetable().data?.slots.length;
     return (
         <MenuTile
@@ -25,7 +24,7 @@ export function TimetableEditorTile(): ReactNode {
 }
 
 export function BellSchedulesTile(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const schedules = useBellSchedules().data ?? [];
     return (
         <MenuTile
@@ -40,8 +39,7 @@ export function BellSchedulesTile(): ReactNode {
 }
 
 export function TimetableChangesTile(): ReactNode {
-    const { t } = useTranslation();
-    const { formatDate } = useFormat();
+    const { t, formatDate } = useI18n();
     const today = useToday();
     const nextException = useDayExceptions().data?.find(({ endDate }) => endDate >= today);
     return (

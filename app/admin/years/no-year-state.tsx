@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import EmptyState from '@/components/ui/EmptyState';
+import { useI18n } from '@/src/i18n/context';
 import YearForm from './year-form';
 
 /** The empty state of a screen that needs a school year. */
 export default function NoYearState(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [isFormOpen, setIsFormOpen] = useState(false);
     return (
         <>

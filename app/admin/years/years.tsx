@@ -1,6 +1,5 @@
 import { countDaysBetween, formatDateSpan, type SchoolYear } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Column from '@/components/layout/Column';
 import QueryView from '@/components/layout/QueryView';
 import RecordList from '@/components/layout/RecordList';
@@ -14,7 +13,7 @@ import Pill from '@/components/ui/Pill';
 import ProgressMeter from '@/components/ui/ProgressMeter';
 import { useToday } from '@/hooks/use-clock';
 import { useCurrentYear, useYears } from '@/hooks/use-school';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import Page from '../../shell/page';
 import NoYearState from './no-year-state';
 import YearForm from './year-form';
@@ -25,15 +24,14 @@ const DATE_FIELDS = ['startDate', 'termSplit', 'endDate'] as const;
 type YearProps = { year: SchoolYear };
 
 function YearStatusPill({ year }: YearProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const openStatus = useCurrentYear().data?.id === year.id ? 'current' : 'upcoming';
     const status = year.isOpen ? openStatus : 'closed';
     return <Pill tone={STATUS_TONES[status]} label={t(`setup.years.statuses.${status}`)} />;
 }
 
 function CurrentYearCard({ year }: YearProps): ReactNode {
-    const { t } = useTranslation();
-    const { formatDate } = useFormat();
+    const { t, formatDate } = useI18n();
     const dayCount = countDaysBetween(year.startDate, year.endDate);
     const remainingDayCount = Math.min(dayCount, countDaysBetween(useToday(), year.endDate));
     const remainingLabel = t('setup.years.daysLeft', { count: remainingDayCount });
@@ -64,8 +62,7 @@ function CurrentYearCard({ year }: YearProps): ReactNode {
 }
 
 export default function YearsScreen(): ReactNode {
-    const { t } = useTranslation();
-    const { language, formatDate } = useFormat();
+    const { t, language, formatDate } = useI18n();
     const query = useYears();
     const currentYear = useCurrentYear().data;
     const [editor, setEditor] = useState<{ year?: SchoolYear }>();

@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { capitalizeText, findExcuse, type Absence, type Excuse } from '@zvono/contract';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import AbsenceRow from '@/components/absences/AbsenceRow';
 import Sheet from '@/components/layout/Sheet';
 import AppText from '@/components/ui/AppText';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import ExcuseNote from '../../inbox/messages/excuse-note';
 
 type Props = { absence: Absence; excuses: Excuse[]; action: ReactNode; onClose: () => void };
 
 export default function AbsenceSheet({ absence, excuses, action, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { formatDate } = useFormat();
+    const { t, formatDate } = useI18n();
     const excuse = findExcuse(excuses, absence);
 
     // The note links to its conversation, which the sheet would otherwise cover.

@@ -6,7 +6,6 @@ import {
     type SchoolClass,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Page from '@/app/shell/page';
 import DayAgenda from '@/components/calendar/DayAgenda';
 import MonthCard from '@/components/calendar/MonthCard';
@@ -20,7 +19,7 @@ import RoundButton from '@/components/ui/RoundButton';
 import { useCalendarFilter } from '@/hooks/use-calendar';
 import { useToday } from '@/hooks/use-clock';
 import { useMembership } from '@/hooks/use-session';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { downloadCalendar } from '@/src/services/calendarApi';
 import { mapQuery, type QueryState } from '@/src/utils/queryState';
 import { useDateParam } from '../timetable/use-date-param';
@@ -35,8 +34,7 @@ type Props = {
 };
 
 export default function CalendarPage({ query, classes, editableKind }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
 
     const { timeZone, fullName } = useMembership();
     const exportFilter = useCalendarFilter();

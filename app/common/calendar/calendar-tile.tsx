@@ -1,16 +1,14 @@
 import { addDays, getEventSpan, getWeekStart } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import MenuTile from '@/components/ui/MenuTile';
 import { useCalendarEvents } from '@/hooks/use-calendar';
 import { useToday } from '@/hooks/use-clock';
 import { useMembership } from '@/hooks/use-session';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 
 function useCalendarSummary(): string {
-    const { t } = useTranslation();
-    const { formatDate } = useFormat();
+    const { t, formatDate } = useI18n();
     const { timeZone } = useMembership();
     const today = useToday();
     const events = useCalendarEvents().data ?? [];
@@ -25,7 +23,7 @@ function useCalendarSummary(): string {
 }
 
 export default function CalendarTile(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const summary = useCalendarSummary();
     return (
         <MenuTile

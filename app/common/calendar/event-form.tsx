@@ -8,7 +8,6 @@ import {
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import DateTimeField from '@/components/forms/DateTimeField';
 import FieldPair from '@/components/forms/FieldPair';
 import FormSheet from '@/components/forms/FormSheet';
@@ -20,6 +19,7 @@ import type { Option } from '@/components/ui/option';
 import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useAccount, useMembership } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { calendarEventsApi } from '@/src/services/calendarApi';
 import ReminderHint from './reminder-hint';
 
@@ -43,7 +43,7 @@ export default function EventForm({
     onSaved,
     onClose,
 }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const account = useAccount();
     const { schoolId, timeZone } = useMembership();
     const { saveRow, deleteRow } = useRowActions(calendarEventsApi, event?.id);

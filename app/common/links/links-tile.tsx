@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import MenuTile from '@/components/ui/MenuTile';
 import { useLinks } from '@/hooks/use-links';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 
 export default function LinksTile(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const links = useLinks().data;
     const subtitle = links?.length
         ? t('links.linkCount', { count: links.length })

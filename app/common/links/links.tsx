@@ -1,6 +1,6 @@
 import { getSiteName, groupLinks, matchesSearch, type Link } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useI18n } from '@/src/i18n/context';
 import { useProgressiveList } from '@/src/utils/useProgressiveList';
 import Page from '@/app/shell/page';
 import SearchBox from '@/components/forms/SearchBox';
@@ -32,7 +32,7 @@ const EMPTY_STATES = {
 } as const;
 
 export default function LinksScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const colors = useColors();
     const query = useLinks();
     const saveFavourite = useSave(saveLinkFavourite, ['links']);

@@ -1,16 +1,16 @@
 import { getSiteName, type Link } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Sheet from '@/components/layout/Sheet';
 import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
+import { useI18n } from '@/src/i18n/context';
 import { copyUrl, isShareAvailable, shareLink } from '@/src/services/webLinks';
 import { showSuccess } from '@/src/utils/toast';
 
 type Props = { link: Link; onClose: () => void };
 
 export default function ShareLinkSheet({ link, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
 
     async function handleCopy(): Promise<void> {
         await copyUrl(link.url);

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
 import IconWell from '@/components/ui/IconWell';
 import ListCard from '@/components/ui/ListCard';
 import ListRow from '@/components/ui/ListRow';
 import Section from '@/components/ui/Section';
 import { useNews } from '@/hooks/use-news';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import NewsRow from './news-row';
 
 const MAX_ITEM_COUNT = 2;
 
 export default function LatestNewsWidget(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const feed = useNews();
     const empty = (
         <ListCard>

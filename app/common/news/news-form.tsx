@@ -1,7 +1,6 @@
 import { newsSchema, type NewsItem } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import FieldFrame from '@/components/forms/FieldFrame';
 import FormSheet from '@/components/forms/FormSheet';
@@ -13,6 +12,7 @@ import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useManagedClasses } from '@/hooks/use-school';
 import { useActiveStaff } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { newsApi } from '@/src/services/newsApi';
 import { useNewsTimeFormatter } from './use-news-time-formatter';
 
@@ -25,7 +25,7 @@ type Props = {
 };
 
 export default function NewsForm({ item, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { role, schoolId, schoolName, fullName } = useActiveStaff();
     const { saveRow } = useRowActions(newsApi, item?.id);
     const formatTime = useNewsTimeFormatter();

@@ -1,6 +1,5 @@
 import type { NewsItem } from '@zvono/contract';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ConfirmButton from '@/components/forms/ConfirmButton';
 import QueryView from '@/components/layout/QueryView';
@@ -12,6 +11,7 @@ import Card from '@/components/ui/Card';
 import { markNewsItemsRead, useNewsItem } from '@/hooks/use-news';
 import { useSave } from '@/hooks/use-save';
 import { useMembership } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { goBack, useScreenParams } from '@/src/navigation/navigate';
 import { newsApi } from '@/src/services/newsApi';
 import { spacing } from '@/src/theme';
@@ -25,7 +25,7 @@ import { useNewsTimeFormatter } from './use-news-time-formatter';
 type Props = { item: NewsItem };
 
 function NewsArticle({ item }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const formatTime = useNewsTimeFormatter();
     const isOffline = useIsOffline();
 
@@ -50,7 +50,7 @@ function NewsArticle({ item }: Props): ReactNode {
 }
 
 function AuthorActions({ item }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const deleteNews = useSave(newsApi.remove, [newsApi.resource]);
     const [isEditing, setIsEditing] = useState(false);
 
@@ -82,7 +82,7 @@ function AuthorActions({ item }: Props): ReactNode {
 }
 
 export default function NewsItemScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const membership = useMembership();
     const query = useNewsItem(useScreenParams<'NewsItem'>().newsId);
     const canEdit = membership.role === 'admin' || query.data?.createdBy === membership.id;

@@ -1,11 +1,11 @@
 import type { NewsItem } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatAudience, formatExcerpt } from '@/components/news/newsText';
 import AppText from '@/components/ui/AppText';
 import IconWell from '@/components/ui/IconWell';
 import ListRow from '@/components/ui/ListRow';
 import Pill from '@/components/ui/Pill';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { joinDetails } from '@/src/utils/text';
 import { useNewsTimeFormatter } from './use-news-time-formatter';
@@ -13,7 +13,7 @@ import { useNewsTimeFormatter } from './use-news-time-formatter';
 type Props = { item: NewsItem };
 
 export default function NewsRow({ item }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const formatTime = useNewsTimeFormatter();
     return (
         <ListRow

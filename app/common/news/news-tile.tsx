@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import MenuTile from '@/components/ui/MenuTile';
 import { useNews } from '@/hooks/use-news';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 
 export default function NewsTile(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const items = useNews().data;
     const newCount = items?.filter((item) => item.isNew).length;
     const subtitle = newCount ? t('common.newCount', { total: newCount }) : t('news.nothingNew');

@@ -1,6 +1,5 @@
 import { isFamilyMembership, type NewsItem } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
 import VirtualList from '@/components/layout/VirtualList';
 import NewsCard from '@/components/news/NewsCard';
@@ -10,6 +9,7 @@ import Section from '@/components/ui/Section';
 import { markNewsItemsRead, useNews } from '@/hooks/use-news';
 import { useManagedClasses } from '@/hooks/use-school';
 import { useMembership } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { showError } from '@/src/utils/toast';
 import Page from '../../shell/page';
@@ -20,7 +20,7 @@ import { useNewsTimeFormatter } from './use-news-time-formatter';
 type ListProps = { items: NewsItem[]; onEndReached: () => void };
 
 function NewsList({ items, onEndReached }: ListProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const formatTime = useNewsTimeFormatter();
     const [latest, ...earlier] = items;
     const newIds = items.filter((item) => item.isNew).map((item) => item.id);
@@ -57,7 +57,7 @@ function NewsList({ items, onEndReached }: ListProps): ReactNode {
 }
 
 function NewsPage({ footer }: { footer?: ReactNode }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const feed = useNews();
     return (
         <Page title={t('news.title')} scroll={!feed.data?.length} footer={footer}>
@@ -78,7 +78,7 @@ function NewsPage({ footer }: { footer?: ReactNode }): ReactNode {
 }
 
 function StaffNewsPage(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { role } = useMembership();
     const classes = useManagedClasses().data ?? [];
     const [isWriting, setIsWriting] = useState(false);

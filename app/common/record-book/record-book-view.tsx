@@ -1,6 +1,5 @@
 import type { RecordBook, RecordYear } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import IdentityCard from '@/components/record-book/IdentityCard';
 import YearResultRow from '@/components/record-book/YearResultRow';
 import Button from '@/components/ui/Button';
@@ -8,7 +7,7 @@ import DetailRow from '@/components/ui/DetailRow';
 import IconWell from '@/components/ui/IconWell';
 import ListCard from '@/components/ui/ListCard';
 import Section from '@/components/ui/Section';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { downloadRecordBook } from '@/src/services/recordBookApi';
 import { useIsOffline } from '@/src/utils/useIsOffline';
 
@@ -24,8 +23,7 @@ function ClassLevelWell({ year: { records } }: { year: RecordYear }): ReactNode 
 }
 
 export default function RecordBookView({ book, onOpenYear }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { formatDate } = useFormat();
+    const { t, formatDate } = useI18n();
     const isOffline = useIsOffline();
     return (
         <>

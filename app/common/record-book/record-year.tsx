@@ -1,16 +1,16 @@
 import { isFamilyMembership } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Page from '@/app/shell/page';
 import QueryView from '@/components/layout/QueryView';
 import YearRecordsView from '@/components/record-book/YearRecordsView';
 import EmptyState from '@/components/ui/EmptyState';
 import { useStudentRecordBook } from '@/hooks/use-record-book';
 import { useMembership } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { useScreenParams } from '@/src/navigation/navigate';
 
 export default function RecordYearScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const membership = useMembership();
     const isFamily = isFamilyMembership(membership);
     const { yearId, studentId = '' } = useScreenParams<'RecordYear'>();

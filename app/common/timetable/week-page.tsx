@@ -13,7 +13,6 @@ import {
     type Timetable,
 } from '@zvono/contract';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Page from '@/app/shell/page';
 import DateStepper from '@/components/forms/DateStepper';
 import Column from '@/components/layout/Column';
@@ -24,7 +23,7 @@ import DayHeading from '@/components/timetable/DayHeading';
 import DayStatus from '@/components/timetable/DayStatus';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useToday } from '@/hooks/use-clock';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import type { QueryState } from '@/src/utils/queryState';
 import { joinDetails } from '@/src/utils/text';
 import { useDateParam } from './use-date-param';
@@ -53,8 +52,7 @@ function LoadedWeekPage({
     showsAllDays,
     renderDay,
 }: Props & { timetable: Timetable }): ReactNode {
-    const { t } = useTranslation();
-    const { language, formatDate } = useFormat();
+    const { t, language, formatDate } = useI18n();
     const today = useToday();
     const { date: requestedDate, setDate, resetDate } = useDateParam();
     const tabNavigation = useNavigation().getParent();
@@ -128,7 +126,7 @@ function LoadedWeekPage({
 
 /** A week of a timetable, with the controls that select a week and a day. */
 export default function WeekPage(props: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     if (props.query.data) return <LoadedWeekPage {...props} timetable={props.query.data} />;
     return (
         <Page title={t('timetable.title')}>

@@ -1,14 +1,14 @@
 import { countAbsences } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import MenuTile from '@/components/ui/MenuTile';
 import { useStudentAbsences } from '@/hooks/use-absences';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 
 const STATUSES_BY_PRIORITY = ['pending', 'unexcused', 'excused'] as const;
 
 export default function AbsencesTile(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { data: absences } = useStudentAbsences();
     const totals = countAbsences(absences ?? []);
     const status = STATUSES_BY_PRIORITY.find((candidate) => totals[candidate] > 0);

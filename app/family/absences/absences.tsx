@@ -1,6 +1,5 @@
 import { type Absence } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
 import Button from '@/components/ui/Button';
 import Chip from '@/components/ui/Chip';
@@ -9,6 +8,7 @@ import { useExcuses } from '@/hooks/use-excuses';
 import { useYears } from '@/hooks/use-school';
 import { useActiveStudent } from '@/hooks/use-session';
 import { useStudentTimetable } from '@/hooks/use-timetable';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen, useScreenParams, useSetScreenParams } from '@/src/navigation/navigate';
 import { combineQueries } from '@/src/utils/queryState';
 import AbsenceHistory from '../../common/absences/absence-history';
@@ -16,7 +16,7 @@ import Page from '../../shell/page';
 import { listAbsencesWithoutExcuse, openNewExcuse } from './missing-excuses';
 
 export default function AbsencesScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { role, studentId, yearId } = useActiveStudent();
     const params = useScreenParams<'Absences'>();
     const setParams = useSetScreenParams<'Absences'>();

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Page from '@/app/shell/page';
 import QueryView from '@/components/layout/QueryView';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useStudentActivities } from '@/hooks/use-activities';
 import { useStudentTimetable } from '@/hooks/use-timetable';
+import { useI18n } from '@/src/i18n/context';
 import { combineQueries } from '@/src/utils/queryState';
 import ActivityCatalogue from './activity-catalogue';
 import JoinedActivities from './joined-activities';
@@ -12,7 +12,7 @@ import JoinedActivities from './joined-activities';
 const TABS = ['joined', 'catalogue'] as const;
 
 export default function ActivitiesScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [tab, setTab] = useState<(typeof TABS)[number]>('joined');
     const query = combineQueries({
         activities: useStudentActivities(),

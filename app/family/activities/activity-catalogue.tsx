@@ -6,20 +6,20 @@ import {
     type Timetable,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import ActivityCard from '@/components/activities/ActivityCard';
 import MemberStatusPill from '@/components/activities/MemberStatusPill';
 import SearchBox from '@/components/forms/SearchBox';
 import EmptyState from '@/components/ui/EmptyState';
 import NoResultsState from '@/components/ui/NoResultsState';
 import Pill from '@/components/ui/Pill';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { joinDetails } from '@/src/utils/text';
 
 type Props = { activities: StudentActivity[]; timetable: Timetable };
 
 export default function ActivityCatalogue({ activities, timetable }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [search, setSearch] = useState('');
     const catalogue = activities.filter(
         (activity) => !activity.archived && getActivityStatus(activity) !== 'active',

@@ -6,7 +6,6 @@ import {
     type Timetable,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Page from '@/app/shell/page';
 import ActivityOverview from '@/components/activities/ActivityOverview';
 import MemberStatusPill from '@/components/activities/MemberStatusPill';
@@ -23,6 +22,7 @@ import { useStudentActivities } from '@/hooks/use-activities';
 import { useSchoolClock } from '@/hooks/use-clock';
 import { useActiveStudent } from '@/hooks/use-session';
 import { useStudentTimetable } from '@/hooks/use-timetable';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen, useScreenParams } from '@/src/navigation/navigate';
 import { combineQueries, mapQuery } from '@/src/utils/queryState';
 import JoinRequestButton from './join-request-button';
@@ -31,7 +31,7 @@ import RequestBanner from './request-banner';
 type DetailProps = { activity: StudentActivity; timetable: Timetable };
 
 function ActivityDetails({ activity, timetable }: DetailProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { formatClash, formatMemberDates, formatNextMeeting } = useActivityFormat();
     const { studentId, timeZone } = useActiveStudent();
     const clock = useSchoolClock();
@@ -96,7 +96,7 @@ function ActivityDetails({ activity, timetable }: DetailProps): ReactNode {
 }
 
 export default function ActivityDetailScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { activityId } = useScreenParams<'ActivityDetail'>();
     const query = combineQueries({
         activity: mapQuery(

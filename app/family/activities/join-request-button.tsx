@@ -1,11 +1,11 @@
 import type { MeetingClash, StudentActivity } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useActivityFormat } from '@/components/activities/useActivityFormat';
 import ConfirmDialog from '@/components/layout/ConfirmDialog';
 import Button from '@/components/ui/Button';
 import { useSave } from '@/hooks/use-save';
 import { useActiveStudent } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { activityMembersApi } from '@/src/services/activitiesApi';
 import { showSuccess } from '@/src/utils/toast';
 import { useIsOffline } from '@/src/utils/useIsOffline';
@@ -13,7 +13,7 @@ import { useIsOffline } from '@/src/utils/useIsOffline';
 type Props = { activity: StudentActivity; clashes: MeetingClash[] };
 
 export default function JoinRequestButton({ activity, clashes }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { formatClash } = useActivityFormat();
     const { studentId } = useActiveStudent();
     const isOffline = useIsOffline();

@@ -6,7 +6,6 @@ import {
     type Timetable,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import ActivityCard from '@/components/activities/ActivityCard';
 import ActivityHero from '@/components/activities/ActivityHero';
 import { ACTIVITY_STYLES } from '@/components/activities/activityStyles';
@@ -19,7 +18,7 @@ import ListRow from '@/components/ui/ListRow';
 import Pill from '@/components/ui/Pill';
 import Section from '@/components/ui/Section';
 import { useSchoolClock } from '@/hooks/use-clock';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { formatRoom } from '@/src/utils/lessonText';
 import { joinDetails } from '@/src/utils/text';
@@ -62,8 +61,7 @@ export default function JoinedActivities({
     timetable,
     onOpenCatalogue,
 }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { formatDay } = useFormat();
+    const { t, formatDay } = useI18n();
     const { formatNextMeeting } = useActivityFormat();
     const clock = useSchoolClock();
 

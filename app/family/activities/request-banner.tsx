@@ -1,16 +1,16 @@
 import type { ActivityMembership } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import ConfirmButton from '@/components/forms/ConfirmButton';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import { useSave } from '@/hooks/use-save';
+import { useI18n } from '@/src/i18n/context';
 import { activityMembersApi } from '@/src/services/activitiesApi';
 
 type Props = { request: ActivityMembership };
 
 export default function RequestBanner({ request }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const deleteMember = useSave(activityMembersApi.remove, ['activity-members']);
     return request.status === 'declined' ? (
         <Banner tone="danger" message={t('activities.requestDeclined')}>

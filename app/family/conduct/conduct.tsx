@@ -7,7 +7,6 @@ import {
     type Term,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import BehaviourCard from '@/components/conduct/BehaviourCard';
 import BehaviourPill from '@/components/conduct/BehaviourPill';
 import ConductNoteCard from '@/components/conduct/ConductNoteCard';
@@ -20,13 +19,12 @@ import ListCard from '@/components/ui/ListCard';
 import ListRow from '@/components/ui/ListRow';
 import Section from '@/components/ui/Section';
 import { useStudentConduct } from '@/hooks/use-conduct';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { joinDetails } from '@/src/utils/text';
 import Page from '../../shell/page';
 
 function TermRow({ term, entry }: { term: Term; entry?: BehaviourEntry }): ReactNode {
-    const { t } = useTranslation();
-    const { formatDate } = useFormat();
+    const { t, formatDate } = useI18n();
     return (
         <ListRow
             title={t(`conduct.term${term}`)}
@@ -40,7 +38,7 @@ function TermRow({ term, entry }: { term: Term; entry?: BehaviourEntry }): React
 }
 
 function StudentConduct({ entries }: { entries: ConductEntry[] }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const notes = listConductNotes(entries);
     return (
         <>
@@ -60,7 +58,7 @@ function StudentConduct({ entries }: { entries: ConductEntry[] }): ReactNode {
 }
 
 export default function ConductScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const query = useStudentConduct();
     return (
         <Page title={t('conduct.title')}>

@@ -8,7 +8,6 @@ import {
     type SchoolYear,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import GradeWell from '@/components/grades/GradeWell';
 import OverallAverageCard from '@/components/grades/OverallAverageCard';
 import SubjectRow from '@/components/grades/SubjectRow';
@@ -21,7 +20,7 @@ import ListCard from '@/components/ui/ListCard';
 import ListRow from '@/components/ui/ListRow';
 import Section from '@/components/ui/Section';
 import { useStudentGrades, type YearGrades } from '@/hooks/use-grades';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen, useScreenParams } from '@/src/navigation/navigate';
 import { useProgressiveList } from '@/src/utils/useProgressiveList';
 import Page from '../../shell/page';
@@ -35,8 +34,7 @@ function SubjectList({
     grades: YearGrades;
     period: Period;
 }): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const shownSubjects = useProgressiveList(subjects, 4);
     if (subjects.length === 0) {
         return (
@@ -91,7 +89,7 @@ function SubjectList({
 }
 
 function EarlierYears({ years, year }: { years: SchoolYear[]; year: SchoolYear }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const earlierYears = years.filter(({ startDate }) => startDate < year.startDate);
     if (earlierYears.length === 0) return null;
     return (
@@ -112,7 +110,7 @@ function EarlierYears({ years, year }: { years: SchoolYear[]; year: SchoolYear }
 
 /** Serves the Grades tab and, with a `yearId`, the YearGrades screen. */
 export default function GradesScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { yearId } = useScreenParams<'YearGrades'>();
     const query = useStudentGrades(yearId);
     const [period, setPeriod] = useGradePeriod(query.data?.year);

@@ -1,6 +1,5 @@
 import { GRADE_KIND_LABELS, listRecentGrades, localizeText } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import GradeStatusPills from '@/components/grades/GradeStatusPills';
 import GradeWell from '@/components/grades/GradeWell';
 import QueryView from '@/components/layout/QueryView';
@@ -10,7 +9,7 @@ import ListRow from '@/components/ui/ListRow';
 import Section from '@/components/ui/Section';
 import { useToday } from '@/hooks/use-clock';
 import { useStudentGrades } from '@/hooks/use-grades';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { mapQuery } from '@/src/utils/queryState';
 import { joinDetails } from '@/src/utils/text';
@@ -18,8 +17,7 @@ import { joinDetails } from '@/src/utils/text';
 const RECENT_GRADE_COUNT = 5;
 
 export default function RecentGradesWidget(): ReactNode {
-    const { t } = useTranslation();
-    const { language, formatDay } = useFormat();
+    const { t, language, formatDay } = useI18n();
     const today = useToday();
     const query = mapQuery(useStudentGrades(), ({ subjects }) =>
         listRecentGrades(subjects, RECENT_GRADE_COUNT),

@@ -7,7 +7,6 @@ import {
     type Period,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import FinalGradeList from '@/components/grades/FinalGradeList';
 import GradeHistory from '@/components/grades/GradeHistory';
 import GradeRow from '@/components/grades/GradeRow';
@@ -23,6 +22,7 @@ import ListCard from '@/components/ui/ListCard';
 import ListRow from '@/components/ui/ListRow';
 import { useStudentGrades, type YearGrades } from '@/hooks/use-grades';
 import { useMembership } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen, useScreenParams } from '@/src/navigation/navigate';
 import Page from '../../shell/page';
 import SubjectTeacherCard from './subject-teacher-card';
@@ -37,7 +37,7 @@ function SubjectDetails({
     grades: { year, staffNames },
     period,
 }: DetailsProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { timeZone } = useMembership();
     const [openChanges, setOpenChanges] = useState<GradeChange[] | null>(null);
     const summary = summarizePeriod(subject, year, period);
@@ -124,7 +124,7 @@ function SubjectDetails({
 }
 
 export default function SubjectGradesScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { subjectId, yearId } = useScreenParams<'SubjectGrades'>();
     const query = useStudentGrades(yearId);
     const [period, setPeriod] = useGradePeriod(query.data?.year);

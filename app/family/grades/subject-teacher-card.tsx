@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Avatar from '@/components/ui/Avatar';
 import ListCard from '@/components/ui/ListCard';
 import ListRow from '@/components/ui/ListRow';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 
 type Props = { staffId: string; teacherName: string; subjectName: string };
@@ -12,7 +12,7 @@ export default function SubjectTeacherCard({
     teacherName,
     subjectName,
 }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <ListCard>
             <ListRow

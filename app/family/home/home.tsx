@@ -5,14 +5,13 @@ import {
     summarizePeriod,
 } from '@zvono/contract';
 import { useDeferredValue, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import SplitColumns from '@/components/layout/SplitColumns';
 import StaleBanner from '@/components/layout/StaleBanner';
 import StatTile from '@/components/ui/StatTile';
 import { useStudentAbsences } from '@/hooks/use-absences';
 import { useUnreadMessageCount } from '@/hooks/use-conversations';
 import { useStudentGrades } from '@/hooks/use-grades';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { mapQuery } from '@/src/utils/queryState';
 import LatestNewsWidget from '../../common/news/latest-news-widget';
@@ -25,8 +24,7 @@ import TodayWidget from '../timetable/today-widget';
 export { default as Effects } from './family-prefetch';
 
 function AverageTile(): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const { data: average = null } = mapQuery(useStudentGrades(), ({ subjects, year }) =>
         calculateOverallAverage(
             subjects.map((subject) => summarizePeriod(subject, year, 'year').average),
@@ -42,7 +40,7 @@ function AverageTile(): ReactNode {
 }
 
 function UnexcusedTile(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const count = mapQuery(useStudentAbsences(), countAbsences).data?.unexcused;
     return (
         <StatTile
@@ -55,7 +53,7 @@ function UnexcusedTile(): ReactNode {
 }
 
 function UnreadTile(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const count = useUnreadMessageCount();
     return (
         <StatTile

@@ -1,6 +1,5 @@
 import { getReadingProgress, groupBy, type StudentReadingItem } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
 import ReadingProgressCard from '@/components/reading/ReadingProgressCard';
 import ReadingRow from '@/components/reading/ReadingRow';
@@ -10,11 +9,12 @@ import EmptyState from '@/components/ui/EmptyState';
 import ListCard from '@/components/ui/ListCard';
 import { useReadingList, useSetReadingMark } from '@/hooks/use-reading';
 import { useActiveStudent } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { useProgressiveList } from '@/src/utils/useProgressiveList';
 import Page from '../../shell/page';
 
 function ReadingItems({ items }: { items: StudentReadingItem[] }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const isStudent = useActiveStudent().role === 'student';
     const setReadingMark = useSetReadingMark();
     const progress = getReadingProgress(items);
@@ -59,7 +59,7 @@ function ReadingItems({ items }: { items: StudentReadingItem[] }): ReactNode {
 }
 
 export default function ReadingListScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const query = useReadingList();
     const empty = (
         <EmptyState icon="bookshelf" title={t('reading.empty')} message={t('reading.emptyHint')} />

@@ -1,12 +1,12 @@
 import { getReadingProgress } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import MenuTile from '@/components/ui/MenuTile';
 import { useReadingList } from '@/hooks/use-reading';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 
 export default function ReadingTile(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const items = useReadingList().data;
     const subtitle = items?.length
         ? t('reading.progress', getReadingProgress(items))

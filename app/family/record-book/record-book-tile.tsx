@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import MenuTile from '@/components/ui/MenuTile';
 import { useRecordBook } from '@/hooks/use-record-book';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 
 export default function RecordBookTile(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const studentNo = useRecordBook().data?.studentNo;
     return (
         <MenuTile

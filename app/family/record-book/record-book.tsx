@@ -1,11 +1,11 @@
 import type { RecordBook } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Page from '@/app/shell/page';
 import QueryView from '@/components/layout/QueryView';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import { useRecordBook } from '@/hooks/use-record-book';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import RecordBookView from '../../common/record-book/record-book-view';
 
@@ -14,7 +14,7 @@ function ReportMistakeButton({
 }: {
     book: RecordBook;
 }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     if (!classTeacherId) return <Banner tone="neutral" message={t('recordBook.noClassTeacher')} />;
     const messageParams = {
         studentId,
@@ -32,7 +32,7 @@ function ReportMistakeButton({
 }
 
 export default function RecordBookScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const query = useRecordBook();
     return (
         <Page title={t('recordBook.title')}>

@@ -1,6 +1,5 @@
 import { splitTestsByDate } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
 import TestRow from '@/components/tests/TestRow';
 import IconWell from '@/components/ui/IconWell';
@@ -9,6 +8,7 @@ import ListRow from '@/components/ui/ListRow';
 import Section from '@/components/ui/Section';
 import { useToday } from '@/hooks/use-clock';
 import { useStudentTests } from '@/hooks/use-tests';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { mapQuery } from '@/src/utils/queryState';
 
@@ -19,7 +19,7 @@ function openTests(): void {
 }
 
 export default function NextTestsWidget(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const today = useToday();
     const query = mapQuery(useStudentTests(), (tests) =>
         splitTestsByDate(tests, today).upcoming.slice(0, MAX_TEST_COUNT),

@@ -1,15 +1,13 @@
 import { splitTestsByDate } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import MenuTile from '@/components/ui/MenuTile';
 import { useToday } from '@/hooks/use-clock';
 import { useStudentTests } from '@/hooks/use-tests';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 
 export default function TestsTile(): ReactNode {
-    const { t } = useTranslation();
-    const { formatDay } = useFormat();
+    const { t, formatDay } = useI18n();
     const today = useToday();
     const tests = useStudentTests().data;
     const nextTest = splitTestsByDate(tests ?? [], today).upcoming.at(0);

@@ -6,7 +6,6 @@ import {
     type TestSchedule,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
 import NextTestCard from '@/components/tests/NextTestCard';
 import TestSection from '@/components/tests/TestSection';
@@ -15,14 +14,14 @@ import EmptyState from '@/components/ui/EmptyState';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useToday } from '@/hooks/use-clock';
 import { useStudentTests } from '@/hooks/use-tests';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { useProgressiveList } from '@/src/utils/useProgressiveList';
 import Page from '../../shell/page';
 
 type ListProps = { tests: TestAnnouncement[] };
 
 function UpcomingTests({ tests }: ListProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const today = useToday();
     const formatWeek = useWeekFormatter(today);
     const { upcoming } = splitTestsByDate(tests, today);
@@ -51,8 +50,7 @@ function UpcomingTests({ tests }: ListProps): ReactNode {
 }
 
 function PastTests({ tests }: ListProps): ReactNode {
-    const { t } = useTranslation();
-    const { formatDate } = useFormat();
+    const { t, formatDate } = useI18n();
     const today = useToday();
     const { past } = splitTestsByDate(tests, today);
     if (past.length === 0) {
@@ -69,7 +67,7 @@ function PastTests({ tests }: ListProps): ReactNode {
 }
 
 export default function TestsScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const query = useStudentTests();
     const [tab, setTab] = useState<keyof TestSchedule>('upcoming');
     const tabs = [

@@ -13,7 +13,6 @@ import {
     type TestAnnouncement,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ACTIVITY_STYLES } from '@/components/activities/activityStyles';
 import Timeline from '@/components/timetable/Timeline';
 import {
@@ -24,7 +23,7 @@ import {
 import Banner from '@/components/ui/Banner';
 import Section from '@/components/ui/Section';
 import { useSchoolClock } from '@/hooks/use-clock';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { formatRoom } from '@/src/utils/lessonText';
 import { joinDetails } from '@/src/utils/text';
@@ -40,8 +39,7 @@ function listTrailingDates({ timetable, date }: DayProps): IsoDate[] {
 }
 
 export default function StudentDay({ timetable, date, tests, activities }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language, formatDate } = useFormat();
+    const { t, language, formatDate } = useI18n();
     const clock = useSchoolClock();
 
     function listMeetingEntries(day: IsoDate): TimelineEntry[] {

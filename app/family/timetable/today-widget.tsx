@@ -1,6 +1,5 @@
 import { findNextSchoolDay, getLessonsOnDate, type IsoDate, type Timetable } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
 import { describeFreeDay } from '@/components/timetable/dayNotices';
 import DayStatus from '@/components/timetable/DayStatus';
@@ -13,7 +12,7 @@ import Section from '@/components/ui/Section';
 import { useSchoolClock } from '@/hooks/use-clock';
 import { useStudentTests } from '@/hooks/use-tests';
 import { useStudentTimetable } from '@/hooks/use-timetable';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 
 type DaySectionProps = {
@@ -24,8 +23,7 @@ type DaySectionProps = {
 };
 
 function DaySection({ timetable, date, isOver }: DaySectionProps): ReactNode {
-    const { t } = useTranslation();
-    const { language, formatDay } = useFormat();
+    const { t, language, formatDay } = useI18n();
     const clock = useSchoolClock();
     const tests = useStudentTests().data ?? [];
     const lessons = getLessonsOnDate(timetable, date);
@@ -80,7 +78,7 @@ function DaySection({ timetable, date, isOver }: DaySectionProps): ReactNode {
 
 /** Today's lessons and, once none of them is left, those of the next school day. */
 export default function TodayWidget(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const clock = useSchoolClock();
     const query = useStudentTimetable();
     const timetable = query.data;

@@ -1,7 +1,6 @@
 import { isImageMime } from '@zvono/contract';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import Row from '@/components/layout/Row';
 import DocumentSummary from '@/components/messages/DocumentSummary';
@@ -9,6 +8,7 @@ import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import RoundButton from '@/components/ui/RoundButton';
 import type { AttachmentPicker } from '@/hooks/use-attachment-picker';
+import { useI18n } from '@/src/i18n/context';
 import { radii, spacing, useColors } from '@/src/theme';
 
 const SOURCE_ICONS = {
@@ -21,7 +21,7 @@ type Props = { picker: AttachmentPicker; hideSources?: boolean };
 
 /** The sources are inline buttons because iOS cannot open a picker from a sheet that is closing. */
 export default function AttachmentEditor({ picker, hideSources }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const colors = useColors();
     const { attachments, errors, sources } = picker;
     return (

@@ -1,7 +1,6 @@
 import { isImageMime, type Attachment } from '@zvono/contract';
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Row from '@/components/layout/Row';
 import DocumentSummary from '@/components/messages/DocumentSummary';
@@ -9,6 +8,7 @@ import PhotoViewer from '@/components/messages/PhotoViewer';
 import Icon from '@/components/ui/Icon';
 import Touchable from '@/components/ui/Touchable';
 import { usePhotoSource } from '@/hooks/use-photo-source';
+import { useI18n } from '@/src/i18n/context';
 import { downloadAttachment } from '@/src/services/messagesApi';
 import type { QueuedAttachment } from '@/src/state/outbox';
 import { radii, TOUCH_TARGET, useColors } from '@/src/theme';
@@ -19,7 +19,7 @@ import { useIsOffline } from '@/src/utils/useIsOffline';
 type ItemProps<Item> = { attachment: Item; onHero?: boolean };
 
 function PhotoTile({ attachment, onHero }: ItemProps<Attachment | QueuedAttachment>): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const colors = useColors();
     const source = usePhotoSource(attachment);
     const isOffline = useIsOffline();
@@ -63,7 +63,7 @@ function PhotoTile({ attachment, onHero }: ItemProps<Attachment | QueuedAttachme
 }
 
 function DocumentButton({ attachment, onHero }: ItemProps<Attachment>): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { run, isPending } = useAsyncAction(() => downloadAttachment(attachment), showError);
     return (
         <Touchable

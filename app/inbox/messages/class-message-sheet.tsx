@@ -1,6 +1,5 @@
 import type { Conversation } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Column from '@/components/layout/Column';
 import Sheet from '@/components/layout/Sheet';
 import {
@@ -10,13 +9,14 @@ import {
 } from '@/components/messages/conversationText';
 import ListRow from '@/components/ui/ListRow';
 import Pill from '@/components/ui/Pill';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 
 type Props = { copies: Conversation[]; onClose: () => void };
 
 /** Who has read a class message, with a way into each parent's conversation. */
 export default function ClassMessageSheet({ copies, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
 
     function openThread(conversationId: string): void {
         onClose();

@@ -3,7 +3,6 @@ import { Refusal } from '@zvono/contract';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import FieldFrame from '@/components/forms/FieldFrame';
 import FormError from '@/components/forms/FormError';
 import { submitForm } from '@/components/forms/submitForm';
@@ -12,6 +11,7 @@ import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
 import { useAttachmentPicker } from '@/hooks/use-attachment-picker';
 import { useEnqueueMessage } from '@/hooks/use-outbox';
+import { useI18n } from '@/src/i18n/context';
 import type { MessageAddress } from '@/src/state/outbox';
 import Page from '../../shell/page';
 import UnsavedChangesGuard from '../../shell/unsaved-changes-guard';
@@ -35,7 +35,7 @@ export default function ComposePage<Values extends FieldValues, Output extends {
     buildAddress,
     children,
 }: Props<Values, Output>): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const navigation = useNavigation();
     const enqueueMessage = useEnqueueMessage();
     const picker = useAttachmentPicker();

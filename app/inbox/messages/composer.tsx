@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Row from '@/components/layout/Row';
 import MessageBox from '@/components/messages/MessageBox';
@@ -7,6 +6,7 @@ import RoundButton from '@/components/ui/RoundButton';
 import { useAttachmentPicker } from '@/hooks/use-attachment-picker';
 import { useMessageDraft } from '@/hooks/use-message-draft';
 import { useEnqueueMessage } from '@/hooks/use-outbox';
+import { useI18n } from '@/src/i18n/context';
 import type { MessageAddress } from '@/src/state/outbox';
 import UnsavedChangesGuard from '../../shell/unsaved-changes-guard';
 import AttachmentEditor from './attachment-editor';
@@ -14,7 +14,7 @@ import AttachmentEditor from './attachment-editor';
 type Props = { address: MessageAddress };
 
 export default function Composer({ address }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const enqueueMessage = useEnqueueMessage();
     const [body, setBody] = useMessageDraft(address.conversationId);
     const [areSourcesOpen, setAreSourcesOpen] = useState(false);

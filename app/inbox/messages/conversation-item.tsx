@@ -1,6 +1,5 @@
 import { getSchoolClock, type Conversation } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import ConversationRow from '@/components/messages/ConversationRow';
 import {
     formatConversationTitle,
@@ -12,15 +11,14 @@ import Avatar from '@/components/ui/Avatar';
 import IconWell from '@/components/ui/IconWell';
 import { useToday } from '@/hooks/use-clock';
 import { useAccount, useMembership } from '@/hooks/use-session';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import type { ConversationEntry } from './conversation-entries';
 
 type Props = { entry: ConversationEntry; onOpenClassMessage: (conversation: Conversation) => void };
 
 export default function ConversationItem({ entry, onOpenClassMessage }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { formatDay } = useFormat();
+    const { t, formatDay } = useI18n();
     const profileId = useAccount().id;
     const today = useToday();
     const { conversation, copies } = entry;

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import ConfirmButton from '@/components/forms/ConfirmButton';
 import Row from '@/components/layout/Row';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import ProgressMeter from '@/components/ui/ProgressMeter';
 import { useUploadFraction } from '@/hooks/use-outbox';
+import { useI18n } from '@/src/i18n/context';
 import { removeQueuedMessage, retryQueuedMessage, type QueuedMessage } from '@/src/state/outbox';
 
 type Props = { message: QueuedMessage };
 
 /** The upload progress of a queued message, or why it was refused and what can be done about it. */
 export default function DeliveryDetails({ message }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const uploadFraction = useUploadFraction(message.clientId);
     if (!message.failure) {
         return uploadFraction === undefined ? null : (

@@ -1,6 +1,5 @@
 import { getSchoolClock, type Excuse } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Column from '@/components/layout/Column';
 import Row from '@/components/layout/Row';
@@ -8,7 +7,7 @@ import ExcusePill from '@/components/messages/ExcusePill';
 import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
 import { useMembership } from '@/hooks/use-session';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { radii, spacing, useColors } from '@/src/theme';
 import AttachmentList from './attachment-list';
@@ -16,8 +15,7 @@ import AttachmentList from './attachment-list';
 type Props = { excuse: Excuse };
 
 export default function ExcuseNote({ excuse }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { formatDate } = useFormat();
+    const { t, formatDate } = useI18n();
     const colors = useColors();
     const { role, timeZone } = useMembership();
     const { note } = excuse;

@@ -1,7 +1,6 @@
 import type { SchoolYear } from '@zvono/contract';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import DateTimeField from '@/components/forms/DateTimeField';
 import Column from '@/components/layout/Column';
@@ -11,7 +10,7 @@ import LessonNumberPicker from '@/components/messages/LessonNumberPicker';
 import IconWell from '@/components/ui/IconWell';
 import ListRow from '@/components/ui/ListRow';
 import RoundButton from '@/components/ui/RoundButton';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { spacing } from '@/src/theme';
 import type { ExcuseFormValues } from './excuse-form-schema';
 
@@ -25,8 +24,7 @@ type Props = {
 };
 
 export default function ExcusePeriodFields({ form, year, isPrefilled }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const [isExpanded, setIsExpanded] = useState(!isPrefilled);
     const { control, getValues, setValue } = form;
     const [fromDate, toDate, lessonNos] = useWatch({

@@ -6,13 +6,12 @@ import {
     type Participant,
 } from '@zvono/contract';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
 import { useToday } from '@/hooks/use-clock';
 import { useMembership } from '@/hooks/use-session';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import type { QueuedMessage } from '@/src/state/outbox';
 import { spacing } from '@/src/theme';
 import type { PagedQueryState } from '@/src/utils/pagedQuery';
@@ -38,8 +37,7 @@ export default function MessageList({
     query,
     unsentMessages,
 }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { formatDay } = useFormat();
+    const { t, formatDay } = useI18n();
     const { timeZone } = useMembership();
     const today = useToday();
     const listRef = useRef<FlatList<Item>>(null);

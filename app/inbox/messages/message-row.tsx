@@ -1,9 +1,9 @@
 import { getSchoolClock, type Message, type Participant } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import ExcusePill from '@/components/messages/ExcusePill';
 import MessageBubble from '@/components/messages/MessageBubble';
 import { useAccount, useMembership } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import type { QueuedMessage } from '@/src/state/outbox';
 import AttachmentList from './attachment-list';
 import DeliveryDetails from './delivery-details';
@@ -14,7 +14,7 @@ type Props = {
 };
 
 export default function MessageRow({ message, participants = [] }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const profileId = useAccount().id;
     const { timeZone } = useMembership();
 

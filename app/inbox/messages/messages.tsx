@@ -1,6 +1,5 @@
 import type { Conversation } from '@zvono/contract';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import SearchBox from '@/components/forms/SearchBox';
 import ActionBar from '@/components/layout/ActionBar';
 import QueryView from '@/components/layout/QueryView';
@@ -12,6 +11,7 @@ import SegmentedControl from '@/components/ui/SegmentedControl';
 import Skeleton from '@/components/ui/Skeleton';
 import { useConversations, useOfflineMessages } from '@/hooks/use-conversations';
 import { useMembership } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import Page from '../../shell/page';
 import ClassMessageSheet from './class-message-sheet';
@@ -28,7 +28,7 @@ const FILTER_PREDICATES: Record<Filter, (conversation: Conversation) => boolean>
 };
 
 function EmptyList({ filter, search }: { filter: Filter; search: string }): ReactElement {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const isTeacher = useMembership().role === 'teacher';
     if (search) return <NoResultsState />;
     if (filter === 'unread') return <EmptyState icon="check-all" title={t('messages.noUnread')} />;
@@ -44,7 +44,7 @@ function EmptyList({ filter, search }: { filter: Filter; search: string }): Reac
 }
 
 export default function MessagesScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const query = useConversations();
     const [search, setSearch] = useState('');
     const [filter, setFilter] = useState<Filter>('all');

@@ -1,7 +1,6 @@
 import { dateSchema, LESSON_NUMBERS, skipFreeWeekend, type Contact } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import TextField from '@/components/forms/TextField';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
@@ -20,7 +19,7 @@ import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useYears } from '@/hooks/use-school';
 import { useActiveStudent } from '@/hooks/use-session';
 import { useStudentTimetable } from '@/hooks/use-timetable';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { useScreenParams } from '@/src/navigation/navigate';
 import Page from '../../shell/page';
 import ComposePage, { type NewAddress } from './compose-page';
@@ -37,8 +36,7 @@ function parseLessonNos(text = ''): number[] | null {
 }
 
 function NewExcuseForm({ classTeacher }: { classTeacher: Contact }): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const params = useScreenParams<'NewExcuse'>();
     const today = useToday();
     const { yearId } = useActiveStudent();
@@ -115,7 +113,7 @@ function NewExcuseForm({ classTeacher }: { classTeacher: Contact }): ReactNode {
 }
 
 export default function NewExcuseScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const query = useContacts();
     const classTeacher = query.data?.find(({ isClassTeacher }) => isClassTeacher);
 

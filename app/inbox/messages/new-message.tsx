@@ -6,7 +6,6 @@ import {
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import SelectField from '@/components/forms/SelectField';
 import TextField from '@/components/forms/TextField';
@@ -18,6 +17,7 @@ import EmptyState from '@/components/ui/EmptyState';
 import { useContacts } from '@/hooks/use-conversations';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useMembership } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { useScreenParams } from '@/src/navigation/navigate';
 import Page from '../../shell/page';
 import ComposePage, { type NewAddress } from './compose-page';
@@ -43,7 +43,7 @@ function findLinkedContact(
 }
 
 function NewMessageForm({ contacts }: { contacts: Contact[] }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const params = useScreenParams<'NewMessage'>();
     const linkedContact = findLinkedContact(contacts, params);
     const form = useSchemaForm(formSchema, {
@@ -97,7 +97,7 @@ function NewMessageForm({ contacts }: { contacts: Contact[] }): ReactNode {
 }
 
 export default function NewMessageScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { studentId } = useScreenParams<'NewMessage'>();
     const isTeacher = useMembership().role === 'teacher';
     const query = useContacts();

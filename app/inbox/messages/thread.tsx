@@ -1,7 +1,6 @@
 import type { Conversation } from '@zvono/contract';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
 import StaleBanner from '@/components/layout/StaleBanner';
 import {
@@ -16,6 +15,7 @@ import { useConversation } from '@/hooks/use-conversations';
 import { useUnsentMessages } from '@/hooks/use-outbox';
 import { useAccount, useMembership } from '@/hooks/use-session';
 import { useReadReceipt, useThreadMessages } from '@/hooks/use-thread';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen, useScreenParams } from '@/src/navigation/navigate';
 import type { MessageAddress, MessageTarget, QueuedMessage } from '@/src/state/outbox';
 import Page from '../../shell/page';
@@ -50,7 +50,7 @@ function buildFollowUpAddress({
 }
 
 function ThreadNotices({ conversation }: { conversation: Conversation }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const profileId = useAccount().id;
     const { role } = useMembership();
     const { isExcuse, classId, participants } = conversation;
@@ -77,7 +77,7 @@ function ThreadNotices({ conversation }: { conversation: Conversation }): ReactN
 }
 
 function ThreadPage({ conversationId }: { conversationId: string }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const unsentMessages = useUnsentMessages().filter(
         (message) => message.conversationId === conversationId,
     );

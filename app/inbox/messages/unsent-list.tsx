@@ -1,17 +1,17 @@
 import { groupBy } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import IconWell from '@/components/ui/IconWell';
 import ListCard from '@/components/ui/ListCard';
 import ListRow from '@/components/ui/ListRow';
 import Pill from '@/components/ui/Pill';
 import { useUnsentMessages } from '@/hooks/use-outbox';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import type { QueuedMessage } from '@/src/state/outbox';
 import DeliveryDetails from './delivery-details';
 
 function UnsentRow({ message }: { message: QueuedMessage }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { conversationId, failure } = message;
     const tone = failure ? 'danger' : 'warning';
     // A class message has no thread of its own to open.

@@ -1,6 +1,5 @@
 import { ALERT_CATEGORIES, type AlertCategory } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { ALERT_STYLES } from '@/components/notifications/alertStyles';
 import AppText from '@/components/ui/AppText';
@@ -10,10 +9,11 @@ import ListCard from '@/components/ui/ListCard';
 import Section from '@/components/ui/Section';
 import SwitchRow from '@/components/ui/SwitchRow';
 import { useAlertToggle, usePushStatus } from '@/hooks/use-notifications';
+import { useI18n } from '@/src/i18n/context';
 import PermissionBanner from './permission-banner';
 
 function CategoryToggle({ category }: { category: AlertCategory }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { isEnabled, setEnabled } = useAlertToggle(category);
     return (
         <SwitchRow
@@ -27,7 +27,7 @@ function CategoryToggle({ category }: { category: AlertCategory }): ReactNode {
 }
 
 export default function AlertSettings(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const pushStatus = usePushStatus().data;
     // A gateway reaches only phones.
     const mayBeLate = Platform.OS === 'web' || pushStatus?.hasGateway === false;

@@ -5,7 +5,6 @@ import {
     type NotificationItem,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ChipGroup from '@/components/forms/ChipGroup';
 import SelectChip from '@/components/forms/SelectChip';
@@ -25,7 +24,7 @@ import {
     useUnreadAlertCounts,
 } from '@/hooks/use-notifications';
 import { useMembership } from '@/hooks/use-session';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { joinDetails } from '@/src/utils/text';
 import { openNotification, tryMarkRead } from './open-notification';
 import PermissionBanner from './permission-banner';
@@ -36,8 +35,7 @@ function openItem(item: NotificationItem): void {
 }
 
 export default function InboxList(): ReactNode {
-    const { t } = useTranslation();
-    const { formatDay } = useFormat();
+    const { t, formatDay } = useI18n();
     const { timeZone } = useMembership();
     const today = useToday();
     const [filter, setFilter] = useState<NotificationFilter>({});

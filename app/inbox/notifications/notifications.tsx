@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useAccount } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { useScreenParams, useSetScreenParams } from '@/src/navigation/navigate';
 import Page from '../../shell/page';
 import AlertSettings from './alert-settings';
 import InboxList from './inbox-list';
 
 export default function NotificationsScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     // The inbox covers every membership, so the header names the login.
     const { fullName } = useAccount();
     const tab = useScreenParams<'Notifications'>().tab === 'settings' ? 'settings' : 'inbox';

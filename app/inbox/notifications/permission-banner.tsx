@@ -1,16 +1,16 @@
 import { openSettings } from 'expo-linking';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState, Platform } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
+import { useI18n } from '@/src/i18n/context';
 import { reportError } from '@/src/services/crashReports';
 import { getPushPermission, requestPushPermission } from '@/src/services/push/permission';
 import type { PushPermission } from '@/src/services/push/types';
 
 export default function PermissionBanner(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [permission, setPermission] = useState<PushPermission>();
 
     useEffect(() => {

@@ -1,13 +1,13 @@
 import { sumPendingCounts } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import MenuTile from '@/components/ui/MenuTile';
 import { usePendingAbsenceCounts } from '@/hooks/use-absences';
 import { useActiveStaff } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 
 export default function ClassAbsencesTile(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const isAdmin = useActiveStaff().role === 'admin';
     const pendingCounts = usePendingAbsenceCounts().data ?? [];
     if (!isAdmin && pendingCounts.length === 0) return null;

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Column from '@/components/layout/Column';
 import Row from '@/components/layout/Row';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useActiveStaff } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { useScreenParams } from '@/src/navigation/navigate';
 import Page from '../../shell/page';
 import ManagedClassPage, { type ManagedClassProps } from '../managed-class-page';
@@ -11,7 +11,7 @@ import ClassTotals from './class-totals';
 import PendingAbsences from './pending-absences';
 
 function ClassAbsencesPage({ classId, schoolClass, classPicker }: ManagedClassProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const isAdmin = useActiveStaff().role === 'admin';
     const { studentId } = useScreenParams<'ClassAbsences'>();
     const [tab, setTab] = useState<'pending' | 'students'>(isAdmin ? 'students' : 'pending');
@@ -46,7 +46,7 @@ function ClassAbsencesPage({ classId, schoolClass, classPicker }: ManagedClassPr
 }
 
 export default function ClassAbsencesScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <ManagedClassPage title={t('absences.title')}>
             {(props) => <ClassAbsencesPage {...props} />}

@@ -1,11 +1,11 @@
 import type { Absence } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ConfirmButton from '@/components/forms/ConfirmButton';
 import Row from '@/components/layout/Row';
 import Button from '@/components/ui/Button';
 import { useDecideAbsences } from '@/hooks/use-absences';
+import { useI18n } from '@/src/i18n/context';
 import { spacing } from '@/src/theme';
 import { joinDetails } from '@/src/utils/text';
 import { showSuccess } from '@/src/utils/toast';
@@ -15,7 +15,7 @@ import { useIsOffline } from '@/src/utils/useIsOffline';
 type Props = { studentName: string; absences: Absence[]; isSelection: boolean };
 
 export default function DecisionButtons({ studentName, absences, isSelection }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const decideAbsences = useDecideAbsences();
     const isOffline = useIsOffline();
     const count = absences.length;

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import CardGrid from '@/components/layout/CardGrid';
 import QueryView from '@/components/layout/QueryView';
 import Banner from '@/components/ui/Banner';
 import EmptyState from '@/components/ui/EmptyState';
 import { useAbsences, useAbsenceTotals } from '@/hooks/use-absences';
 import { useExcuses } from '@/hooks/use-excuses';
+import { useI18n } from '@/src/i18n/context';
 import { combineQueries, mapQuery } from '@/src/utils/queryState';
 import PendingStudentCard from './pending-student-card';
 
 type Props = { classId: string; firstStudentId?: string; canDecide: boolean };
 
 export default function PendingAbsences({ classId, firstStudentId, canDecide }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const query = combineQueries({
         students: useAbsenceTotals({ classId }),
         absences: useAbsences({ classId, status: 'pending' }),

@@ -8,7 +8,6 @@ import {
     type PersonName,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import PendingDay from '@/components/absences/PendingDay';
 import Column from '@/components/layout/Column';
@@ -16,6 +15,7 @@ import Avatar from '@/components/ui/Avatar';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
 import ListRow from '@/components/ui/ListRow';
+import { useI18n } from '@/src/i18n/context';
 import { spacing } from '@/src/theme';
 import { joinDetails } from '@/src/utils/text';
 import ExcuseNote from '../../inbox/messages/excuse-note';
@@ -29,7 +29,7 @@ export default function PendingStudentCard({
     excuses,
     canDecide,
 }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [selectedIds, setSelectedIds] = useState<string[]>([]);
     const [isExpanded, setIsExpanded] = useState(false);
     const selectedAbsences = absences.filter(({ id }) => selectedIds.includes(id));

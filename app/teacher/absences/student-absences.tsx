@@ -1,12 +1,12 @@
 import type { Absence, AbsenceStatus } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import ConfirmButton from '@/components/forms/ConfirmButton';
 import QueryView from '@/components/layout/QueryView';
 import { useAbsences, useAbsenceTotals, useDecideAbsences } from '@/hooks/use-absences';
 import { useExcuses } from '@/hooks/use-excuses';
 import { useCurrentYear } from '@/hooks/use-school';
 import { useActiveStaff } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { useScreenParams } from '@/src/navigation/navigate';
 import { combineQueries } from '@/src/utils/queryState';
 import { showSuccess } from '@/src/utils/toast';
@@ -16,7 +16,7 @@ import Page from '../../shell/page';
 import DecisionButtons from './decision-buttons';
 
 function RevertButton({ absences }: { absences: Absence[] }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const decideAbsences = useDecideAbsences();
     const isOffline = useIsOffline();
 
@@ -41,7 +41,7 @@ function RevertButton({ absences }: { absences: Absence[] }): ReactNode {
 }
 
 export default function StudentAbsencesScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const isAdmin = useActiveStaff().role === 'admin';
     const { classId, studentId } = useScreenParams<'StudentAbsences'>();
     const query = combineQueries({

@@ -7,7 +7,6 @@ import {
     type StaffMembership,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import FormSheet from '@/components/forms/FormSheet';
 import SelectField from '@/components/forms/SelectField';
 import SwitchField from '@/components/forms/SwitchField';
@@ -16,6 +15,7 @@ import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useStaff } from '@/hooks/use-school';
 import { useActiveStaff } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { goBack } from '@/src/navigation/navigate';
 import { activitiesApi } from '@/src/services/activitiesApi';
 import MeetingFields from './meeting-fields';
@@ -45,7 +45,7 @@ function clearDerivedSchedule(values: ActivityInput): ActivityInput {
 }
 
 export default function ActivityForm({ activity, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const membership = useActiveStaff();
     const { saveRow, deleteRow } = useRowActions(activitiesApi, activity?.id);
     const form = useSchemaForm(activitySchema, buildDefaultValues(membership, activity));

@@ -1,6 +1,5 @@
 import { ACTIVITY_NOTE_KINDS, activityNoteSchema, type ActivityNote } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import NoteCard from '@/components/activities/NoteCard';
 import ChoiceField from '@/components/forms/ChoiceField';
 import FormSheet from '@/components/forms/FormSheet';
@@ -11,13 +10,14 @@ import RoundButton from '@/components/ui/RoundButton';
 import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useMembership } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { activityNotesApi } from '@/src/services/activitiesApi';
 
 type Props = { activityId: string; notes: ActivityNote[] };
 type FormProps = { activityId: string; note?: ActivityNote; onClose: () => void };
 
 function NoteForm({ activityId, note, onClose }: FormProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { saveRow, deleteRow } = useRowActions(activityNotesApi, note?.id);
     const form = useSchemaForm(
         activityNoteSchema,
@@ -55,7 +55,7 @@ function NoteForm({ activityId, note, onClose }: FormProps): ReactNode {
 }
 
 export function AddNoteButton({ activityId }: { activityId: string }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [isFormOpen, setIsFormOpen] = useState(false);
     return (
         <>
@@ -72,7 +72,7 @@ export function AddNoteButton({ activityId }: { activityId: string }): ReactNode
 }
 
 export default function ActivityNotes({ activityId, notes }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { timeZone } = useMembership();
     const [editedNote, setEditedNote] = useState<ActivityNote | null>(null);
     return (

@@ -1,10 +1,10 @@
 import { groupBy, type Activity, type ActivityRosterEntry } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import ListCard from '@/components/ui/ListCard';
 import Section from '@/components/ui/Section';
+import { useI18n } from '@/src/i18n/context';
 import AddMembersForm from './add-members-form';
 import MemberSection from './member-section';
 import RequestRow from './request-row';
@@ -21,7 +21,7 @@ function listFormerMembers(roster: ActivityRosterEntry[]): ActivityRosterEntry[]
 }
 
 export function AddMembersButton({ activity, roster }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [isFormOpen, setIsFormOpen] = useState(false);
     return (
         <>
@@ -42,7 +42,7 @@ export function AddMembersButton({ activity, roster }: Props): ReactNode {
 }
 
 export default function ActivityRoster({ activity, roster }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const entriesByStatus = groupBy(roster, ({ status }) => status);
     const requests = entriesByStatus.get('requested');
     const members = entriesByStatus.get('active') ?? [];

@@ -1,19 +1,19 @@
 import { activityMemberBatchSchema, type Activity } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import CandidatePicker from '@/components/activities/CandidatePicker';
 import FormSheet from '@/components/forms/FormSheet';
 import QueryView from '@/components/layout/QueryView';
 import { useActivityCandidates } from '@/hooks/use-activities';
 import { useSave } from '@/hooks/use-save';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useI18n } from '@/src/i18n/context';
 import { addActivityMembers } from '@/src/services/activitiesApi';
 
 type Props = { activity: Activity; formerStudentIds: string[]; onClose: () => void };
 
 export default function AddMembersForm({ activity, formerStudentIds, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const query = useActivityCandidates(activity.id);
     const saveMembers = useSave(addActivityMembers, ['activity-members']);
     const form = useSchemaForm(activityMemberBatchSchema, {

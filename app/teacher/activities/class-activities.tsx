@@ -1,6 +1,5 @@
 import { groupBy, type Activity, type ActivityMember, type Student } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Page from '@/app/shell/page';
 import CardGrid from '@/components/layout/CardGrid';
 import QueryView from '@/components/layout/QueryView';
@@ -10,6 +9,7 @@ import EmptyState from '@/components/ui/EmptyState';
 import StatTile from '@/components/ui/StatTile';
 import { useClassActivityMembers, useSchoolActivities } from '@/hooks/use-activities';
 import { useClasses, useStudents } from '@/hooks/use-school';
+import { useI18n } from '@/src/i18n/context';
 import { useScreenParams } from '@/src/navigation/navigate';
 import { combineQueries } from '@/src/utils/queryState';
 import ClassMemberForm from './class-member-form';
@@ -18,7 +18,7 @@ import MemberSection from './member-section';
 type ClassData = { students: Student[]; activities: Activity[]; members: ActivityMember[] };
 
 function ClassMemberships({ students, activities, members }: ClassData): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const entries = students.flatMap(({ id, fullName, className }) =>
         members
             .filter(({ studentId, status }) => studentId === id && status === 'active')
@@ -62,7 +62,7 @@ function ClassMemberships({ students, activities, members }: ClassData): ReactNo
 }
 
 export default function ClassActivitiesScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { classId } = useScreenParams<'ClassActivities'>();
     const className = useClasses().data?.find(({ id }) => id === classId)?.name;
     const [isFormOpen, setIsFormOpen] = useState(false);

@@ -1,12 +1,12 @@
 import { sumBy } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import MenuTile from '@/components/ui/MenuTile';
 import { useSchoolActivities } from '@/hooks/use-activities';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 
 export default function ManageActivitiesTile(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { data } = useSchoolActivities();
     const activities = (data ?? []).filter(({ archived }) => !archived);
     const requestCount = sumBy(activities, (activity) => activity.requestCount ?? 0);

@@ -1,6 +1,5 @@
 import { groupBy, type ActivitySummary } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Page from '@/app/shell/page';
 import { ACTIVITY_STYLES } from '@/components/activities/activityStyles';
@@ -17,6 +16,7 @@ import Pill from '@/components/ui/Pill';
 import Section from '@/components/ui/Section';
 import { useSchoolActivities } from '@/hooks/use-activities';
 import { useActiveStaff } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { spacing } from '@/src/theme';
 import { joinDetails } from '@/src/utils/text';
@@ -25,7 +25,7 @@ import ActivityForm from './activity-form';
 const GROUP_NAMES = ['led', 'other', 'archived'] as const;
 
 function useActivityView(): RecordView<ActivitySummary> {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { formatSchedule } = useActivityFormat();
 
     function renderRequestPill({ requestCount }: ActivitySummary): ReactNode {
@@ -90,7 +90,7 @@ function useActivityView(): RecordView<ActivitySummary> {
 }
 
 export default function ManageActivitiesScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { staffId } = useActiveStaff();
     const view = useActivityView();
     const query = useSchoolActivities();

@@ -1,6 +1,5 @@
 import type { ActivitySummary } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Page from '@/app/shell/page';
 import ActivityOverview from '@/components/activities/ActivityOverview';
 import ConfirmButton from '@/components/forms/ConfirmButton';
@@ -13,6 +12,7 @@ import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useActivityNotes, useActivityRoster, useSchoolActivities } from '@/hooks/use-activities';
 import { useSave } from '@/hooks/use-save';
 import { useActiveStaff } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { useScreenParams } from '@/src/navigation/navigate';
 import { activitiesApi } from '@/src/services/activitiesApi';
 import { combineQueries } from '@/src/utils/queryState';
@@ -21,7 +21,7 @@ import ActivityNotes, { AddNoteButton } from './activity-notes';
 import ActivityRoster, { AddMembersButton } from './activity-roster';
 
 function ArchiveButton({ activity: { id, archived } }: { activity: ActivitySummary }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const updateActivity = useSave(activitiesApi.update, ['activities']);
     return archived ? (
         <Button
@@ -42,7 +42,7 @@ function ArchiveButton({ activity: { id, archived } }: { activity: ActivitySumma
 }
 
 export default function ManageActivityScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { role, staffId } = useActiveStaff();
     const { activityId } = useScreenParams<'ManageActivity'>();
     const [tab, setTab] = useState<'members' | 'notes'>('members');

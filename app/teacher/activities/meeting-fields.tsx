@@ -6,7 +6,6 @@ import {
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useFieldArray, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import DateTimeField from '@/components/forms/DateTimeField';
 import { listWeekdayOptions } from '@/components/forms/options';
@@ -18,15 +17,14 @@ import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
 import RoundButton from '@/components/ui/RoundButton';
 import Section from '@/components/ui/Section';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 
 const NEW_MEETING = { weekday: 1, start: '14:00', end: '15:00', room: '' };
 
 type Props = { control: Control<ActivityFormValues, unknown, ActivityInput> };
 
 export default function MeetingFields({ control }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const { fields, append, remove } = useFieldArray({ control, name: 'meetings' });
     const weekdayOptions = listWeekdayOptions(WEEKDAYS, language);
     return (

@@ -1,12 +1,12 @@
 import type { Activity, ActivityRosterEntry } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useActivityFormat } from '@/components/activities/useActivityFormat';
 import Avatar from '@/components/ui/Avatar';
 import Button from '@/components/ui/Button';
 import ListCard from '@/components/ui/ListCard';
 import ListRow from '@/components/ui/ListRow';
 import Section from '@/components/ui/Section';
+import { useI18n } from '@/src/i18n/context';
 import { joinDetails } from '@/src/utils/text';
 import MemberSheet from './member-sheet';
 
@@ -15,7 +15,7 @@ const COLLAPSED_ROW_COUNT = 40;
 type Props = { title: string; activity: Activity; members: ActivityRosterEntry[] };
 
 export default function MemberSection({ title, activity, members }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { formatMemberDates } = useActivityFormat();
     const [isExpanded, setIsExpanded] = useState(false);
     const [selectedId, setSelectedId] = useState<string | null>(null);

@@ -1,6 +1,5 @@
 import type { Activity, ActivityRosterEntry } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import MemberStatusPill from '@/components/activities/MemberStatusPill';
 import { useActivityFormat } from '@/components/activities/useActivityFormat';
 import ConfirmButton from '@/components/forms/ConfirmButton';
@@ -9,6 +8,7 @@ import Button from '@/components/ui/Button';
 import ListRow from '@/components/ui/ListRow';
 import { useSave } from '@/hooks/use-save';
 import { useActiveStaff } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { activityMembersApi } from '@/src/services/activitiesApi';
 import { joinDetails } from '@/src/utils/text';
@@ -17,7 +17,7 @@ import { useIsOffline } from '@/src/utils/useIsOffline';
 type Props = { activity: Activity; member: ActivityRosterEntry; onClose: () => void };
 
 export default function MemberSheet({ activity, member, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { formatMemberDates } = useActivityFormat();
     const { role } = useActiveStaff();
     const isOffline = useIsOffline();

@@ -1,19 +1,19 @@
 import type { ActivityRosterEntry } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import ConfirmDialog from '@/components/layout/ConfirmDialog';
 import Row from '@/components/layout/Row';
 import Avatar from '@/components/ui/Avatar';
 import ListRow from '@/components/ui/ListRow';
 import RoundButton from '@/components/ui/RoundButton';
 import { useSave } from '@/hooks/use-save';
+import { useI18n } from '@/src/i18n/context';
 import { activityMembersApi } from '@/src/services/activitiesApi';
 import { useIsOffline } from '@/src/utils/useIsOffline';
 
 type Props = { request: ActivityRosterEntry };
 
 export default function RequestRow({ request: { id, fullName, className } }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const isOffline = useIsOffline();
     const updateMember = useSave(activityMembersApi.update, ['activity-members']);
     const [isDeclineOpen, setIsDeclineOpen] = useState(false);

@@ -1,6 +1,5 @@
 import { findCurrentYear, findNextLesson, type SchoolClass, type Subject } from '@zvono/contract';
 import { Fragment, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import ChipGroup from '@/components/forms/ChipGroup';
 import { listNameOptions } from '@/components/forms/options';
 import TaughtSubjectCard from '@/components/grades/TaughtSubjectCard';
@@ -14,7 +13,7 @@ import { useSchoolClock } from '@/hooks/use-clock';
 import { useClasses, useSubjects, useYears } from '@/hooks/use-school';
 import { useActiveStaff } from '@/hooks/use-session';
 import { useTeacherTimetable } from '@/hooks/use-timetable';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { combineQueries, type QueryState } from '@/src/utils/queryState';
 import { joinDetails } from '@/src/utils/text';
@@ -32,7 +31,7 @@ type ClassesProps = {
 type ClassSubjectsProps = { schoolClass: SchoolClass; query: QueryState<Subject[]> };
 
 function ClassSubjects({ schoolClass, query }: ClassSubjectsProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <Section title={t('classBook.classSubjects', { name: schoolClass.name })}>
             <QueryView hideStaleBanner query={query}>
@@ -47,7 +46,7 @@ function ClassSubjects({ schoolClass, query }: ClassSubjectsProps): ReactNode {
 }
 
 function AdminClasses({ classes, classSubjectsQuery }: ClassesProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [classId, setClassId] = useState<string>();
     const schoolClass = classes.find(({ id }) => id === classId) ?? classes.at(0);
     if (!schoolClass) return <NoClassesState />;
@@ -67,9 +66,8 @@ function AdminClasses({ classes, classSubjectsQuery }: ClassesProps): ReactNode 
 type TeacherClassesProps = ClassesProps & { subjects: Subject[] };
 
 function TeacherClasses({ classes, classSubjectsQuery, subjects }: TeacherClassesProps): ReactNode {
-    const { t } = useTranslation();
+    const { t, formatDay } = useI18n();
     const { staffId } = useActiveStaff();
-    const { formatDay } = useFormat();
     const clock = useSchoolClock();
     const timetable = useTeacherTimetable().data;
     const ownClasses = classes.filter(({ classTeacherId }) => classTeacherId === staffId);
@@ -105,7 +103,7 @@ function TeacherClasses({ classes, classSubjectsQuery, subjects }: TeacherClasse
 }
 
 export default function ClassBookScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { role, staffId, schoolId } = useActiveStaff();
     const [chosenYearId, setChosenYearId] = useState<string>();
     const query = combineQueries({

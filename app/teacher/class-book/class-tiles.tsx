@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import TileGrid from '@/components/layout/TileGrid';
 import MenuTile from '@/components/ui/MenuTile';
 import { useManagedClasses } from '@/hooks/use-school';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 
 const TEACHER_TILES = [
@@ -21,7 +21,7 @@ type Props = { classId: string };
 
 /** The screens of a class that the active staff member may open. */
 export default function ClassTiles({ classId }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const isManaged = useManagedClasses().data?.some(({ id }) => id === classId);
     return (
         <TileGrid>

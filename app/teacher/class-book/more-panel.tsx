@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import TileGrid from '@/components/layout/TileGrid';
 import MenuTile from '@/components/ui/MenuTile';
 import Section from '@/components/ui/Section';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import Page from '../../shell/page';
 import ClassTiles from './class-tiles';
 import type { ClassBookPanelProps } from './panel-props';
 
 export default function MorePanel({ subject, frame }: ClassBookPanelProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const params = { subjectId: subject.id };
     return (
         <Page {...frame}>

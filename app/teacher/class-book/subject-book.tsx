@@ -1,10 +1,10 @@
 import { Fragment, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import DiscardDialog from '@/components/layout/DiscardDialog';
 import QueryView from '@/components/layout/QueryView';
 import StaleBanner from '@/components/layout/StaleBanner';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useSubjectBook } from '@/hooks/use-grades';
+import { useI18n } from '@/src/i18n/context';
 import { useScreenParams, useSetScreenParams } from '@/src/navigation/navigate';
 import { joinDetails } from '@/src/utils/text';
 import Page from '../../shell/page';
@@ -19,7 +19,7 @@ const TABS = ['roll-call', 'grades', 'tests', 'more'] as const;
 type Tab = (typeof TABS)[number];
 
 export default function SubjectBookScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const params = useScreenParams<'SubjectBook'>();
     const setParams = useSetScreenParams<'SubjectBook'>();
     const query = useSubjectBook(params.subjectId);

@@ -1,17 +1,17 @@
 import type { Subject } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import NoSubjectsState from '@/components/school/NoSubjectsState';
 import IconWell from '@/components/ui/IconWell';
 import ListRow from '@/components/ui/ListRow';
 import SplitListCard from '@/components/ui/SplitListCard';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { joinDetails } from '@/src/utils/text';
 
 type Props = { subjects: Subject[] };
 
 export default function SubjectList({ subjects }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     if (subjects.length === 0) return <NoSubjectsState />;
     return (
         <SplitListCard>

@@ -8,7 +8,6 @@ import {
     type Term,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import ConductNoteCard from '@/components/conduct/ConductNoteCard';
 import ChoiceField from '@/components/forms/ChoiceField';
 import FormSheet from '@/components/forms/FormSheet';
@@ -18,7 +17,7 @@ import Section from '@/components/ui/Section';
 import { useToday } from '@/hooks/use-clock';
 import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { conductApi } from '@/src/services/conductApi';
 
 type Props = {
@@ -30,8 +29,7 @@ type Props = {
 };
 
 export default function BehaviourForm({ student, term, entries, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const today = useToday();
     const entry = findBehaviourEntry(entries, term);
     const { saveRow, deleteRow } = useRowActions(conductApi, entry?.id);

@@ -11,7 +11,6 @@ import {
     type Student,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import BehaviourPill from '@/components/conduct/BehaviourPill';
 import ChipGroup from '@/components/forms/ChipGroup';
 import ConfirmButton from '@/components/forms/ConfirmButton';
@@ -24,6 +23,7 @@ import ProgressMeter from '@/components/ui/ProgressMeter';
 import { useToday } from '@/hooks/use-clock';
 import { useSave } from '@/hooks/use-save';
 import { useActiveStaff } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { conductApi, createBehaviourGrades } from '@/src/services/conductApi';
 import BehaviourForm from './behaviour-form';
 
@@ -35,7 +35,7 @@ type Props = {
 };
 
 export default function BehaviourList({ schoolClass, year, students, entries }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { role, staffId } = useActiveStaff();
     const gradeStudents = useSave(createBehaviourGrades, [conductApi.resource]);
     const currentTerm = getTerm(year, useToday());

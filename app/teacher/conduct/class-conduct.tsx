@@ -1,6 +1,5 @@
 import { listConductNotes, type ConductNote, type Student } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import ConductNoteCard from '@/components/conduct/ConductNoteCard';
 import ConductTotals from '@/components/conduct/ConductTotals';
 import NoConductNotes from '@/components/conduct/NoConductNotes';
@@ -13,6 +12,7 @@ import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useClassConduct } from '@/hooks/use-conduct';
 import { useClasses, useStudents, useYears } from '@/hooks/use-school';
 import { useActiveStaff } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { useScreenParams } from '@/src/navigation/navigate';
 import { useIsWide } from '@/src/theme';
 import { combineQueries } from '@/src/utils/queryState';
@@ -49,7 +49,7 @@ function NoteList({ notes, students, onEdit }: NoteListProps): ReactNode {
 }
 
 export default function ClassConductScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const isWide = useIsWide();
     const { classId } = useScreenParams<'ClassConduct'>();
     const query = combineQueries({

@@ -9,7 +9,6 @@ import {
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import ChipGroup from '@/components/forms/ChipGroup';
 import DateTimeField from '@/components/forms/DateTimeField';
 import FieldFrame from '@/components/forms/FieldFrame';
@@ -22,7 +21,7 @@ import Chip from '@/components/ui/Chip';
 import { useToday } from '@/hooks/use-clock';
 import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { conductApi } from '@/src/services/conductApi';
 
 const NOTE_KINDS = ['commendation', 'measure'] as const;
@@ -43,8 +42,7 @@ type Props = {
 };
 
 export default function ConductNoteForm({ note, students, year, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const today = useToday();
     const { saveRow, deleteRow } = useRowActions(conductApi, note?.id);
     const form = useSchemaForm(

@@ -5,7 +5,6 @@ import {
     type SchoolYear,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import DateChip from '@/components/forms/DateChip';
 import FieldFrame from '@/components/forms/FieldFrame';
 import { listLabelOptions } from '@/components/forms/options';
@@ -14,7 +13,7 @@ import TextBox from '@/components/forms/TextBox';
 import Row from '@/components/layout/Row';
 import Chip from '@/components/ui/Chip';
 import { useToday } from '@/hooks/use-clock';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 
 /** What the grades of one pass through the class have in common. */
 export type Assessment = Omit<GradeDetails, 'value'>;
@@ -26,9 +25,9 @@ type Props = {
 };
 
 export default function AssessmentChips({ year, value, onChange }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const today = useToday();
-    const kindOptions = listLabelOptions(GRADE_KIND_LABELS, useFormat().language);
+    const kindOptions = listLabelOptions(GRADE_KIND_LABELS, useI18n().language);
     const [isNoteShown, setIsNoteShown] = useState(false);
     return (
         <>

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import MenuTile from '@/components/ui/MenuTile';
 import { useManagedClasses } from '@/hooks/use-school';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 
 export default function ClassOverviewTile(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const classes = useManagedClasses().data ?? [];
     if (classes.length === 0) return null;
     return (

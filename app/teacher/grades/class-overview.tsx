@@ -1,6 +1,5 @@
 import { buildClassOverview, getFinalPeriod, type ClassGrades } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import OverviewMatrix from '@/components/grades/OverviewMatrix';
 import Column from '@/components/layout/Column';
 import QueryView from '@/components/layout/QueryView';
@@ -10,6 +9,7 @@ import Pill from '@/components/ui/Pill';
 import RoundButton from '@/components/ui/RoundButton';
 import { useClassGrades } from '@/hooks/use-grades';
 import { useCurrentYear } from '@/hooks/use-school';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { downloadClassOverview } from '@/src/services/exportsApi';
 import { joinDetails } from '@/src/utils/text';
@@ -18,7 +18,7 @@ import ManagedClassPage, { type ManagedClassProps } from '../managed-class-page'
 import { useFinalPeriod } from './use-final-period';
 
 function ClassResults({ classGrades }: { classGrades: ClassGrades }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const rows = buildClassOverview(classGrades);
     if (rows.length === 0) return <NoStudentsState />;
     const failingCount = rows.filter((row) => row.failingSubjectNames.length > 0).length;
@@ -45,7 +45,7 @@ function ClassResults({ classGrades }: { classGrades: ClassGrades }): ReactNode 
 }
 
 function OverviewPage({ classId, schoolClass, classPicker }: ManagedClassProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { period, periodControl } = useFinalPeriod(useCurrentYear().data);
     const params = { classId, period: getFinalPeriod(period) };
     // The first period shown depends on the year, which the grades must not wait for.
@@ -82,7 +82,7 @@ function OverviewPage({ classId, schoolClass, classPicker }: ManagedClassProps):
 }
 
 export default function ClassOverviewScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <ManagedClassPage title={t('classBook.links.overview')}>
             {(props) => <OverviewPage {...props} />}

@@ -6,7 +6,6 @@ import {
     type RosterStudent,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import SaveButton from '@/components/forms/SaveButton';
 import FinalGradeRow from '@/components/grades/FinalGradeRow';
 import QueryView from '@/components/layout/QueryView';
@@ -19,6 +18,7 @@ import Card from '@/components/ui/Card';
 import ListCard from '@/components/ui/ListCard';
 import ProgressMeter from '@/components/ui/ProgressMeter';
 import { useSaveFinalGrades, useSubjectBook, type SubjectBook } from '@/hooks/use-grades';
+import { useI18n } from '@/src/i18n/context';
 import { useScreenParams } from '@/src/navigation/navigate';
 import { joinDetails } from '@/src/utils/text';
 import { showSuccess } from '@/src/utils/toast';
@@ -38,7 +38,7 @@ function FinalGradesForm({
     book: SubjectBook;
     staleBanner: ReactNode;
 }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { subject, year, students, canGrade } = book;
     const saveFinalGrades = useSaveFinalGrades();
     const { period, periodControl } = useFinalPeriod(year);
@@ -155,7 +155,7 @@ function FinalGradesForm({
 }
 
 export default function FinalGradesScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const query = useSubjectBook(useScreenParams<'FinalGrades'>().subjectId);
     return query.data ? (
         <FinalGradesForm book={query.data} staleBanner={<StaleBanner query={query} />} />

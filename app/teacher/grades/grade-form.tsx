@@ -7,7 +7,6 @@ import {
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import ChoiceField from '@/components/forms/ChoiceField';
 import DateTimeField from '@/components/forms/DateTimeField';
 import FormSheet from '@/components/forms/FormSheet';
@@ -20,7 +19,7 @@ import { useToday } from '@/hooks/use-clock';
 import type { SubjectBook } from '@/hooks/use-grades';
 import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { gradesApi } from '@/src/services/gradesApi';
 
 /** Without `grade`, the sheet adds one. */
@@ -37,9 +36,9 @@ export default function GradeForm({
     grade,
     onClose,
 }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const today = useToday();
-    const kindOptions = listLabelOptions(GRADE_KIND_LABELS, useFormat().language);
+    const kindOptions = listLabelOptions(GRADE_KIND_LABELS, useI18n().language);
     const { saveRow, deleteRow } = useRowActions(gradesApi, grade?.id);
     const form = useSchemaForm(
         gradeFormSchema.extend({ date: createGradeDateSchema(year, today) }),

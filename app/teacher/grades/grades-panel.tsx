@@ -1,6 +1,5 @@
 import { getTerm } from '@zvono/contract';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import SaveButton from '@/components/forms/SaveButton';
 import RosterList from '@/components/grades/RosterList';
 import RosterSummary from '@/components/grades/RosterSummary';
@@ -10,6 +9,7 @@ import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
 import { useToday } from '@/hooks/use-clock';
 import type { SubjectBook } from '@/hooks/use-grades';
+import { useI18n } from '@/src/i18n/context';
 import { useIsWide } from '@/src/theme';
 import Page from '../../shell/page';
 import type { ClassBookPanelProps } from '../class-book/panel-props';
@@ -21,7 +21,7 @@ import { useClassGrading } from './use-class-grading';
 type Props = ClassBookPanelProps & { book: SubjectBook; staleBanner: ReactNode };
 
 export default function GradesPanel({ book, staleBanner, frame, onDirtyChange }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const isWide = useIsWide();
     const today = useToday();
     const grading = useClassGrading(book);

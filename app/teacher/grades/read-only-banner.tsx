@@ -1,13 +1,13 @@
 import type { SchoolYear } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Banner from '@/components/ui/Banner';
+import { useI18n } from '@/src/i18n/context';
 
 type Props = { year: SchoolYear };
 
 /** Says why the reader cannot enter grades. */
 export default function ReadOnlyBanner({ year }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <Banner
             tone="info"

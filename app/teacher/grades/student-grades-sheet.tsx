@@ -5,7 +5,6 @@ import {
     type SubjectGrade,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import FinalGradeList from '@/components/grades/FinalGradeList';
 import GradeHistory from '@/components/grades/GradeHistory';
 import GradeRow from '@/components/grades/GradeRow';
@@ -20,14 +19,13 @@ import Section from '@/components/ui/Section';
 import StatTile from '@/components/ui/StatTile';
 import type { SubjectBook } from '@/hooks/use-grades';
 import { useActiveStaff } from '@/hooks/use-session';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import GradeForm from './grade-form';
 
 type Props = { book: SubjectBook; student: RosterStudent; onClose: () => void };
 
 export default function StudentGradesSheet({ book, student, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language } = useFormat();
+    const { t, language } = useI18n();
     const { role, staffId, timeZone } = useActiveStaff();
     const [editor, setEditor] = useState<{ grade?: SubjectGrade } | null>(null);
     const { subject, year, staffNames, canGrade } = book;

@@ -1,9 +1,9 @@
 import { createGradeDateSchema, parseInput, typedGradeSchema } from '@zvono/contract';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { GradeDraft } from '@/components/grades/rosterProps';
 import { useToday } from '@/hooks/use-clock';
 import { useCreateGradeBatch, type SubjectBook } from '@/hooks/use-grades';
+import { useI18n } from '@/src/i18n/context';
 import { convertToApiError } from '@/src/services/apiError';
 import { showSuccess } from '@/src/utils/toast';
 import type { Assessment } from './assessment-chips';
@@ -22,7 +22,7 @@ type ClassGrading = {
 
 /** The unsaved state of one pass through a class. A refused save keeps all of it. */
 export function useClassGrading({ subject, year, students }: SubjectBook): ClassGrading {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const today = useToday();
     const createGradeBatch = useCreateGradeBatch();
     const [chosen, setChosen] = useState<Partial<Assessment>>({});

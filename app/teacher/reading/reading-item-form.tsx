@@ -1,11 +1,11 @@
 import { readingItemSchema, type ReadingItem } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import ChoiceField from '@/components/forms/ChoiceField';
 import FormSheet from '@/components/forms/FormSheet';
 import TextField from '@/components/forms/TextField';
 import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useI18n } from '@/src/i18n/context';
 import { readingItemsApi } from '@/src/services/readingApi';
 
 type Props = {
@@ -16,7 +16,7 @@ type Props = {
 };
 
 export default function ReadingItemForm({ subjectId, item, onClose }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { saveRow, deleteRow } = useRowActions(readingItemsApi, item?.id);
     const form = useSchemaForm(
         readingItemSchema,

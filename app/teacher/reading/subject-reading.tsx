@@ -6,7 +6,6 @@ import {
     type Student,
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import CardGrid from '@/components/layout/CardGrid';
 import QueryView from '@/components/layout/QueryView';
 import ReadersSheet from '@/components/reading/ReadersSheet';
@@ -17,6 +16,7 @@ import EmptyState from '@/components/ui/EmptyState';
 import { useSubjectBook } from '@/hooks/use-grades';
 import { useReadingItems, useReadingMarks } from '@/hooks/use-reading';
 import { useStudents } from '@/hooks/use-school';
+import { useI18n } from '@/src/i18n/context';
 import { useScreenParams } from '@/src/navigation/navigate';
 import { combineQueries } from '@/src/utils/queryState';
 import { joinDetails } from '@/src/utils/text';
@@ -32,7 +32,7 @@ type ListProps = {
 };
 
 function SubjectItems({ items, marks, roster, onEdit }: ListProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const [selectedId, setSelectedId] = useState<string | null>(null);
     if (items.length === 0) {
         const message = t(onEdit ? 'reading.teacherEmptyHint' : 'reading.emptyHint');
@@ -75,7 +75,7 @@ function SubjectItems({ items, marks, roster, onEdit }: ListProps): ReactNode {
 }
 
 export default function SubjectReadingScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { subjectId } = useScreenParams<'SubjectReading'>();
     const query = combineQueries({
         book: useSubjectBook(subjectId),

@@ -1,6 +1,5 @@
 import { formatSurnameFirst, sumAbsenceTotals, type RecordYear } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Page from '@/app/shell/page';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
@@ -12,13 +11,14 @@ import Button from '@/components/ui/Button';
 import Section from '@/components/ui/Section';
 import SplitListCard from '@/components/ui/SplitListCard';
 import { useClassRecordBooks } from '@/hooks/use-record-book';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { downloadClassRecordBooks } from '@/src/services/recordBookApi';
 import { useIsOffline } from '@/src/utils/useIsOffline';
 import ManagedClassPage, { type ManagedClassProps } from '../managed-class-page';
 
 function ClassRecordBooks({ classId, schoolClass, classPicker }: ManagedClassProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const isOffline = useIsOffline();
     const query = useClassRecordBooks(classId);
 
@@ -78,7 +78,7 @@ function ClassRecordBooks({ classId, schoolClass, classPicker }: ManagedClassPro
 }
 
 export default function ClassRecordBooksScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     return (
         <ManagedClassPage title={t('recordBook.classTitle')}>
             {(props) => <ClassRecordBooks {...props} />}

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import Page from '@/app/shell/page';
 import QueryView from '@/components/layout/QueryView';
 import { useStudentRecordBook } from '@/hooks/use-record-book';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen, useScreenParams } from '@/src/navigation/navigate';
 import RecordBookView from '../../common/record-book/record-book-view';
 
 export default function StudentRecordBookScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { studentId } = useScreenParams<'StudentRecordBook'>();
     const query = useStudentRecordBook(studentId);
     return (

@@ -1,7 +1,6 @@
 import type { RollLesson, RollStudent } from '@zvono/contract';
 import { selectionAsync } from 'expo-haptics';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import RollRow from '@/components/absences/RollRow';
 import SaveButton from '@/components/forms/SaveButton';
 import Column from '@/components/layout/Column';
@@ -12,6 +11,7 @@ import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
 import SplitListCard from '@/components/ui/SplitListCard';
 import { useRollSheet, useSaveRollCall } from '@/hooks/use-roll-calls';
+import { useI18n } from '@/src/i18n/context';
 import { showSuccess } from '@/src/utils/toast';
 import Page from '../../shell/page';
 import type { ClassBookPanelProps } from '../class-book/panel-props';
@@ -20,7 +20,7 @@ type Props = Omit<ClassBookPanelProps, 'subject'> & { lesson: RollLesson; onSave
 
 /** The page of one lesson's roll. Give it a new `key` when `lesson` changes. */
 export default function RollCallForm({ lesson, frame, onDirtyChange, onSaved }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
 
     const query = useRollSheet(lesson);
     const saveRollCall = useSaveRollCall();

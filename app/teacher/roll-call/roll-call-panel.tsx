@@ -7,7 +7,6 @@ import {
     type RollLesson,
 } from '@zvono/contract';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import RollLessonChip, { type LessonChoice } from '@/components/absences/RollLessonChip';
 import ChipGroup from '@/components/forms/ChipGroup';
 import DateChip from '@/components/forms/DateChip';
@@ -20,6 +19,7 @@ import Card from '@/components/ui/Card';
 import { useSchoolClock } from '@/hooks/use-clock';
 import { useActiveStaff } from '@/hooks/use-session';
 import { useClassTimetable, useTeacherTimetable } from '@/hooks/use-timetable';
+import { useI18n } from '@/src/i18n/context';
 import { mapQuery, type QueryState } from '@/src/utils/queryState';
 import Page from '../../shell/page';
 import type { ClassBookPanelProps } from '../class-book/panel-props';
@@ -48,7 +48,7 @@ export default function RollCallPanel({
     frame,
     onDirtyChange,
 }: ClassBookPanelProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const clock = useSchoolClock();
     // Fixed at mount, so that the bell does not switch the lesson under a half-taken roll.
     const [openedAt] = useState(clock);

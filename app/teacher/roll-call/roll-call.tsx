@@ -1,10 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import AppText from '@/components/ui/AppText';
 import { useToday } from '@/hooks/use-clock';
 import { useRollSheet } from '@/hooks/use-roll-calls';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { goBack, useScreenParams } from '@/src/navigation/navigate';
 import { joinDetails } from '@/src/utils/text';
 import UnsavedChangesGuard from '../../shell/unsaved-changes-guard';
@@ -12,8 +11,7 @@ import RollCallForm from './roll-call-form';
 
 /** Reads nothing but the roll sheet, so it also serves a substitute. */
 export default function RollCallScreen(): ReactNode {
-    const { t } = useTranslation();
-    const { formatDay } = useFormat();
+    const { t, formatDay } = useI18n();
     const today = useToday();
     const { subjectId, date, lessonNo, studentId } = useScreenParams<'RollCall'>();
     const lesson = { subjectId, date, lessonNo: Number(lessonNo), studentId };

@@ -9,7 +9,6 @@ import {
 } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import ChoiceField from '@/components/forms/ChoiceField';
 import ConfirmButton from '@/components/forms/ConfirmButton';
 import FormSheet from '@/components/forms/FormSheet';
@@ -23,7 +22,7 @@ import Button from '@/components/ui/Button';
 import { useToday } from '@/hooks/use-clock';
 import { useRowActions } from '@/hooks/use-row-actions';
 import { useSchemaForm } from '@/hooks/use-schema-form';
-import { useFormat } from '@/src/i18n/useFormat';
+import { useI18n } from '@/src/i18n/context';
 import { convertToApiError } from '@/src/services/apiError';
 import { testsApi } from '@/src/services/testsApi';
 import { joinDetails } from '@/src/utils/text';
@@ -45,8 +44,7 @@ export default function TestForm({
     timetable,
     onClose,
 }: Props): ReactNode {
-    const { t } = useTranslation();
-    const { language, formatDate } = useFormat();
+    const { t, language, formatDate } = useI18n();
     const today = useToday();
     const { saveRow, deleteRow } = useRowActions(testsApi, test?.id);
     const [offeredDate, setOfferedDate] = useState<IsoDate>();

@@ -1,6 +1,5 @@
 import { splitTestsByDate, type Subject, type TestAnnouncement } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
 import SplitColumns from '@/components/layout/SplitColumns';
 import ClassLoadCard from '@/components/tests/ClassLoadCard';
@@ -11,6 +10,7 @@ import { useToday } from '@/hooks/use-clock';
 import { useSubjectBook } from '@/hooks/use-grades';
 import { useTests } from '@/hooks/use-tests';
 import { useClassTimetable } from '@/hooks/use-timetable';
+import { useI18n } from '@/src/i18n/context';
 import { combineQueries } from '@/src/utils/queryState';
 import Page from '../../shell/page';
 import type { ClassBookPanelProps } from '../class-book/panel-props';
@@ -24,7 +24,7 @@ type ListProps = {
 };
 
 function ClassTests({ subject, tests, onEdit }: ListProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const today = useToday();
 
     const own = splitTestsByDate(
@@ -73,7 +73,7 @@ function ClassTests({ subject, tests, onEdit }: ListProps): ReactNode {
 }
 
 export default function TestsPanel({ subject, frame }: ClassBookPanelProps): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const query = combineQueries({
         tests: useTests({ classId: subject.classId }),
         timetable: useClassTimetable(subject.classId),

@@ -1,13 +1,13 @@
 import { getLessonsOnDate, type Lesson, type SchoolClock } from '@zvono/contract';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import Timeline from '@/components/timetable/Timeline';
 import { buildLessonEntry, type TimelineEntry } from '@/components/timetable/timelineEntries';
 import { useSchoolClock } from '@/hooks/use-clock';
 import { useActiveStaff } from '@/hooks/use-session';
 import { useTeacherTimetable } from '@/hooks/use-timetable';
+import { useI18n } from '@/src/i18n/context';
 import { useFontScale } from '@/src/theme';
 import { formatRoom } from '@/src/utils/lessonText';
 import { joinDetails } from '@/src/utils/text';
@@ -53,7 +53,7 @@ function buildTeacherEntry(
 }
 
 function TeacherDay({ timetable, date, compact }: DayProps & { compact: boolean }): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { staffId } = useActiveStaff();
     const clock = useSchoolClock();
     const lessons = getLessonsOnDate(timetable, date);

@@ -7,7 +7,6 @@ import {
     type Timetable,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import CurrentLessonCard from '@/components/today/CurrentLessonCard';
 import { isHeldBy, type DayLessonProps } from '@/components/today/dayLesson';
 import DayLessonRow from '@/components/today/DayLessonRow';
@@ -18,13 +17,14 @@ import Section from '@/components/ui/Section';
 import { useSchoolClock } from '@/hooks/use-clock';
 import { usePrefetchRollSheet } from '@/hooks/use-roll-calls';
 import { useActiveStaff } from '@/hooks/use-session';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { openRollCall } from '../roll-call/open-roll-call';
 
 type Props = { timetable: Timetable; rollCalls: RollCall[] };
 
 export default function DayLessons({ timetable, rollCalls }: Props): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { staffId } = useActiveStaff();
     const clock = useSchoolClock();
     const lessons = getLessonsOnDate(timetable, clock.date);

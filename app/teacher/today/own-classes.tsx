@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import IconWell from '@/components/ui/IconWell';
 import ListCard from '@/components/ui/ListCard';
 import ListRow from '@/components/ui/ListRow';
 import Section from '@/components/ui/Section';
 import { usePendingAbsenceCounts } from '@/hooks/use-absences';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 
 /** A class teacher's classes with their pending absences. */
 export default function OwnClasses(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const pendingCounts = usePendingAbsenceCounts().data ?? [];
     if (pendingCounts.length === 0) return null;
     return (

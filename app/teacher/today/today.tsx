@@ -1,6 +1,5 @@
 import { findRollCall, getLessonsOnDate, sumPendingCounts } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import QueryView from '@/components/layout/QueryView';
 import SplitColumns from '@/components/layout/SplitColumns';
 import { isHeldBy } from '@/components/today/dayLesson';
@@ -11,6 +10,7 @@ import { useUnreadMessageCount } from '@/hooks/use-conversations';
 import { useRollCalls } from '@/hooks/use-roll-calls';
 import { useActiveStaff } from '@/hooks/use-session';
 import { useTeacherTimetable } from '@/hooks/use-timetable';
+import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { combineQueries, mapQuery } from '@/src/utils/queryState';
 import LatestNewsWidget from '../../common/news/latest-news-widget';
@@ -19,7 +19,7 @@ import DayLessons from './day-lessons';
 import OwnClasses from './own-classes';
 
 export default function TodayScreen(): ReactNode {
-    const { t } = useTranslation();
+    const { t } = useI18n();
     const { staffId } = useActiveStaff();
     const today = useToday();
     const query = combineQueries({

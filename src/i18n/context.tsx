@@ -6,10 +6,13 @@ import {
     type IsoDate,
     type Language,
 } from '@zvono/contract';
-import { useSyncExternalStore } from 'react';
-import { getLanguage, i18n } from '.';
+import type { TFunction } from 'i18next';
+import { createContext, use, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { i18n } from '.';
 
-type Formatters = {
+type I18nValue = {
+    t: TFunction;
     language: Language;
     formatDate: (date: IsoDate, style?: DateStyle) => string;
     /** "Today", "Yesterday", "Tomorrow", or the date with a capital first letter. */
@@ -18,9 +21,10 @@ type Formatters = {
     formatUnreadLabel: (label: string, unreadCount: number) => string;
 };
 
-function createFormatters(language: Language): Formatters {
+function createI18nValue(language: Language): I18nValue {
     const t = i18n.getFixedT(language);
     return {
+        t,
         language,
         formatDate: (date, style) => formatDate(date, language, style),
         formatDay(date, today, style = 'shortWithWeekday') {
@@ -35,12 +39,14 @@ function createFormatters(language: Language): Formatters {
     };
 }
 
-function subscribeToLanguage(onChange: () => void): () => void {
-    i18n.on('languageChanged', onChange);
-    return () => i18n.off('languageChanged', onChange);
+const I18nContext = createContext(createI18nValue('en'));
+
+/** The only caller of useTranslation, which copies the i18next instance each time it mounts. */
+export function I18nProvider({ children }: { children: ReactNode }): ReactNode {
+    const language = useTranslation().i18n.language as Language;
+    return <I18nContext value={createI18nValue(language)}>{children}</I18nContext>;
 }
 
-/** Avoids useTranslation, which copies the i18next instance for every component that calls it. */
-export function useFormat(): Formatters {
-    return createFormatters(useSyncExternalStore(subscribeToLanguage, getLanguage));
+export function useI18n(): I18nValue {
+    return use(I18nContext);
 }
