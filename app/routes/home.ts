@@ -7,5 +7,10 @@ declare global {
 }
 
 export const homeScreens = {
-    Home: { path: 'home', audiences: FAMILY, load: () => import('../family/home/home') },
+    Home: {
+        path: 'home',
+        audiences: FAMILY,
+        load: () => import('../family/home/home'),
+        isStateless: true,
+    },
 } satisfies ScreenTable;

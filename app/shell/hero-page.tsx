@@ -33,23 +33,27 @@ function getDayPart(time: ClockTime): 'morning' | 'afternoon' | 'evening' {
     return time < '18:00' ? 'afternoon' : 'evening';
 }
 
+function StatusBarArea(): ReactNode {
+    const colors = useColors();
+    const insets = useSafeAreaInsets();
+    const isFocused = useIsFocused();
+    return (
+        <View style={{ height: insets.top, backgroundColor: colors.heroEnd }}>
+            {isFocused ? <StatusBar style="light" /> : null}
+        </View>
+    );
+}
+
 /** The frame of each role's first screen: the navy header with the date and a greeting. */
 export default function HeroPage({ stats, children, wide }: Props): ReactNode {
     const { t, formatDate } = useI18n();
     const colors = useColors();
-    const insets = useSafeAreaInsets();
-    const isFocused = useIsFocused();
     const isWide = useIsWide();
     const { date, time } = useSchoolClock();
     const name = getFirstName(useAccount().fullName);
     // A browser has no pull-to-refresh, and only the side rail has its own button.
     const needsRefreshButton = Platform.OS === 'web' && !isWide;
 
-    const statusBarArea = (
-        <View style={{ height: insets.top, backgroundColor: colors.heroEnd }}>
-            {isFocused ? <StatusBar style="light" /> : null}
-        </View>
-    );
     const hero = (
         <View style={[styles.hero, { backgroundColor: colors.heroEnd }]}>
             <HeroBackground />
@@ -85,7 +89,7 @@ export default function HeroPage({ stats, children, wide }: Props): ReactNode {
         </View>
     );
     return (
-        <ScreenLayout header={statusBarArea} scrollingHeader={hero} wide={wide}>
+        <ScreenLayout header={<StatusBarArea />} scrollingHeader={hero} wide={wide}>
             <Row wrap fill>
                 {stats}
             </Row>

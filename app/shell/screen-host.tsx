@@ -23,6 +23,7 @@ function ScreenEffects({ screen }: { screen: ScreenName }): ReactNode {
 /** Renders the current route's screen. Switching membership remounts it, which resets its state. */
 export default function ScreenHost(): ReactNode {
     const screen = useRoute().name as ScreenName;
+    const { hidesTabBar, isStateless } = SCREENS[screen];
     const session = useRouteSessionValue();
     const { membership } = session;
     const isWide = useIsWide();
@@ -37,12 +38,13 @@ export default function ScreenHost(): ReactNode {
     // Null keeps it empty after a switch back to the membership that it last showed.
     if (!isCurrent && !isFocused && mountedMembershipId !== null) setMountedMembershipId(null);
     return (
-        <AboveTabBarContext
-            value={membership !== undefined && !isWide && !SCREENS[screen].hidesTabBar}
-        >
+        <AboveTabBarContext value={membership !== undefined && !isWide && !hidesTabBar}>
             <CrashBoundary onError={reportError}>
                 {isCurrent ? (
-                    <CrashBoundary key={membership?.id} onError={reportError}>
+                    <CrashBoundary
+                        key={isStateless ? screen : membership?.id}
+                        onError={reportError}
+                    >
                         <SessionContext value={session}>
                             <ScreenContent screen={screen} />
                         </SessionContext>

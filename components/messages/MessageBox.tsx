@@ -21,7 +21,9 @@ export default function MessageBox({ value, onChange }: Props): ReactNode {
     const { t } = useI18n();
     const colors = useColors();
     const [contentHeight, setContentHeight] = useState(0);
-    const height = NEEDS_HEIGHT && value ? contentHeight + 2 * BORDER_WIDTH : undefined;
+    // Measuring forces a layout, which an empty box does not need.
+    const isMeasured = NEEDS_HEIGHT && value !== '';
+    const height = isMeasured ? contentHeight + 2 * BORDER_WIDTH : undefined;
     return (
         <TextInput
             multiline
@@ -33,7 +35,11 @@ export default function MessageBox({ value, onChange }: Props): ReactNode {
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             value={value}
             onChangeText={onChange}
-            onContentSizeChange={(event) => setContentHeight(event.nativeEvent.contentSize.height)}
+            onContentSizeChange={
+                isMeasured
+                    ? (event) => setContentHeight(event.nativeEvent.contentSize.height)
+                    : undefined
+            }
             style={scaleTextStyle(
                 [styles.input, { height, color: colors.text, borderColor: colors.inputBorder }],
                 MAX_FONT_SCALE,

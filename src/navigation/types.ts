@@ -25,6 +25,8 @@ export type ScreenDefinition = {
     /** The screen's entry in the menus of audienceNavigation.ts. */
     tile?: ComponentType;
     hidesTabBar?: boolean;
+    /** Holds no state about a membership, so a switch renders it again instead of remounting it. */
+    isStateless?: boolean;
 };
 
 export type ScreenTable = Partial<Record<ScreenName, ScreenDefinition>>;

@@ -14,7 +14,7 @@ import { useSignOutNotice } from './signOutNotice';
 
 const STORAGE_KEY = 'session';
 
-type SessionState = { account: Account | null; membershipId: string | null };
+export type SessionState = { account: Account | null; membershipId: string | null };
 type CleanupHandler = () => unknown;
 
 export const useSession = create<SessionState>(() => ({ account: null, membershipId: null }));

@@ -1,12 +1,11 @@
 import { createContext, use } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
-import { WIDE_LAYOUT_MIN_WIDTH } from './spacing';
 
-export const DarkModeContext = createContext(false);
+/** One provider subscribes to the window, instead of each row that reads these values. */
+export const ThemeContext = createContext({ isDark: false, isWide: false, fontScale: 1 });
 
 export function useIsDark(): boolean {
-    return use(DarkModeContext);
+    return use(ThemeContext).isDark;
 }
 
 export function useColors(): Colors {
@@ -14,5 +13,10 @@ export function useColors(): Colors {
 }
 
 export function useIsWide(): boolean {
-    return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+    return use(ThemeContext).isWide;
+}
+
+/** The reader's text size setting; 1 is the default size. */
+export function useFontScale(): number {
+    return use(ThemeContext).fontScale;
 }

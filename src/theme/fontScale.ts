@@ -1,7 +1,6 @@
 import { useWindowDimensions, type StyleProp, type TextStyle } from 'react-native';
 
-/** The reader's text size setting; 1 is the default size. */
-export function useFontScale(): number {
+export function useSystemFontScale(): number {
     return useWindowDimensions().fontScale;
 }
 

@@ -6,7 +6,7 @@ const DEFAULT_ROOT_FONT_SIZE = 16;
 const fontScale =
     parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_ROOT_FONT_SIZE;
 
-export function useFontScale(): number {
+export function useSystemFontScale(): number {
     return fontScale;
 }
 

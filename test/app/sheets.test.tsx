@@ -6,7 +6,6 @@ import FormSheet from '@/components/forms/FormSheet';
 import TextField from '@/components/forms/TextField';
 import ToastHost from '@/components/layout/ToastHost';
 import Button from '@/components/ui/Button';
-import '@/src/i18n';
 import { showSuccess } from '@/src/utils/toast';
 
 function NoteEditor() {

@@ -12,6 +12,8 @@ export function useDateParam(): DateParam {
     return {
         date: dateSchema.safeParse(params.date).data ?? today,
         setDate: (date) => setParams({ date }),
-        resetDate: () => setParams({ date: undefined }),
+        resetDate() {
+            if (params.date !== undefined) setParams({ date: undefined });
+        },
     };
 }

@@ -11,6 +11,7 @@ import StatTile from '@/components/ui/StatTile';
 import { useStudentAbsences } from '@/hooks/use-absences';
 import { useUnreadMessageCount } from '@/hooks/use-conversations';
 import { useStudentGrades } from '@/hooks/use-grades';
+import { useActiveStudent } from '@/hooks/use-session';
 import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
 import { mapQuery } from '@/src/utils/queryState';
@@ -67,8 +68,9 @@ function UnreadTile(): ReactNode {
 
 export default function HomeScreen(): ReactNode {
     const gradesQuery = useStudentGrades();
-    // The widgets below the fold wait for the second frame.
-    const isFirstFrame = useDeferredValue(false, true);
+    const { studentId } = useActiveStudent();
+    // The widgets below the fold wait for a student's second frame.
+    const isFirstFrame = useDeferredValue<string | null>(studentId, null) !== studentId;
     const stats = (
         <>
             <AverageTile />

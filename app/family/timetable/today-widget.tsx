@@ -62,9 +62,10 @@ function DaySection({ timetable, date, isOver }: DaySectionProps): ReactNode {
                         onPress={openTimetable}
                     />
                 ) : (
-                    lessons.map((lesson) => (
+                    // Keyed by index, so that a switch of student reuses the rows.
+                    lessons.map((lesson, index) => (
                         <LessonRow
-                            key={lesson.slotId}
+                            key={index}
                             lesson={lesson}
                             marks={buildStudentLessonEntry(t, lesson, clock, tests).marks}
                             onPress={openTimetable}

@@ -7,7 +7,8 @@ export const SATURDAY = 6;
 
 /** Monday to Friday of the week of `date`, and its Saturday if that has lessons. */
 export function listWeekDates(timetable: Timetable, date: IsoDate): IsoDate[] {
-    return SCHOOL_WEEKDAYS.map((weekday) => addDays(getWeekStart(date), weekday - 1)).filter(
+    const monday = getWeekStart(date);
+    return SCHOOL_WEEKDAYS.map((weekday) => addDays(monday, weekday - 1)).filter(
         (day) => getWeekday(day) < SATURDAY || getLessonsOnDate(timetable, day).length > 0,
     );
 }
