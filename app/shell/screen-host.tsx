@@ -1,5 +1,5 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import CrashBoundary from '@/components/layout/CrashBoundary';
 import { AboveTabBarContext } from '@/components/layout/ScreenLayout';
 import { SessionContext } from '@/hooks/use-session';
@@ -32,11 +32,14 @@ export default function ScreenHost(): ReactNode {
         membership?.id,
     );
 
-    // After a switch, a hidden screen stays empty until it is opened, so the visible one is drawn sooner.
+    // After a switch, a hidden screen is emptied, and is mounted again once the visible one is complete.
     const isCurrent = mountedMembershipId === membership?.id;
     if (!isCurrent && isFocused) setMountedMembershipId(membership?.id);
     // Null keeps it empty after a switch back to the membership that it last showed.
     if (!isCurrent && !isFocused && mountedMembershipId !== null) setMountedMembershipId(null);
+    useEffect(() => {
+        if (!isCurrent) startTransition(() => setMountedMembershipId(membership?.id));
+    }, [isCurrent, membership?.id]);
     return (
         <AboveTabBarContext value={membership !== undefined && !isWide && !hidesTabBar}>
             <CrashBoundary onError={reportError}>

@@ -1,5 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+    Fragment,
+    startTransition,
+    useEffect,
+    useState,
+    type ReactElement,
+    type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { createThemedStyles, radii, spacing } from '@/src/theme';
@@ -9,8 +16,8 @@ import RefreshArea from './RefreshArea';
 
 // FlashList's default on a phone; in a browser it is twice as much.
 const DRAW_DISTANCE = 250;
-// By default the first frame is rendered and measured two rows at a time.
-const FIRST_FRAME_PROPS = { initialDrawBatchSize: ROWS_PER_SCREEN };
+// By default the first rows are rendered and measured two at a time.
+const BATCH_PROPS = { initialDrawBatchSize: ROWS_PER_SCREEN };
 
 type Props<Item> = {
     items: readonly Item[];
@@ -22,51 +29,77 @@ type Props<Item> = {
     firstRow?: ReactNode;
     empty?: ReactElement;
     onEndReached?: () => void;
+    /** How many rows the first frame draws; lower it for tall rows. */
+    initialRowCount?: number;
 };
 
-/** Looks like a ListCard but mounts only the visible rows. Its screen needs `scroll={false}`. */
-export default function VirtualList<Item extends { id: string }>({
+function CardList<Item extends { id: string }>({
     items,
     renderRow,
     header,
     firstRow,
     empty,
     onEndReached,
+    initialRowCount = ROWS_PER_SCREEN,
 }: Props<Item>): ReactNode {
     const styles = useStyles();
     const [isFirstFrameDrawn, setIsFirstFrameDrawn] = useState(false);
+    useEffect(() => startTransition(() => setIsFirstFrameDrawn(true)), []);
+
+    // FlashList needs several layout passes to mount a row, so the first frame's rows are in its header.
+    // The last item never is, because a FlashList without data does not call onEndReached.
+    const headerItems = items.slice(0, Math.min(initialRowCount, items.length - 1));
+
+    function renderCardRow(item: Item, index: number): ReactElement {
+        return (
+            <View
+                style={[
+                    styles.row,
+                    index === 0 && styles.first,
+                    index === items.length - 1 && styles.last,
+                ]}
+            >
+                {index === 0 ? firstRow : null}
+                {index > 0 || firstRow ? <Divider bold /> : null}
+                {renderRow(item, index)}
+            </View>
+        );
+    }
+
+    const listHeader = (
+        <>
+            {header ? <View style={styles.header}>{header}</View> : null}
+            {headerItems.map((item, index) => (
+                <Fragment key={item.id}>{renderCardRow(item, index)}</Fragment>
+            ))}
+        </>
+    );
+    return (
+        <FlashList
+            // Lets a keyboard scroll a list whose rows have no controls.
+            tabIndex={0}
+            data={isFirstFrameDrawn ? items.slice(headerItems.length) : []}
+            drawDistance={DRAW_DISTANCE}
+            overrideProps={BATCH_PROPS}
+            keyExtractor={(item) => item.id}
+            renderItem={({ item, index }) => renderCardRow(item, headerItems.length + index)}
+            ListHeaderComponent={listHeader}
+            ListFooterComponent={<View style={styles.footer} />}
+            ListEmptyComponent={items.length === 0 ? empty : null}
+            onEndReached={onEndReached}
+            // By default a row inserted at the top would stay hidden above the viewport.
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={<RefreshArea />}
+        />
+    );
+}
+
+/** Looks like a ListCard but mounts only the rows near the view. Its screen needs `scroll={false}`. */
+export default function VirtualList<Item extends { id: string }>(props: Props<Item>): ReactNode {
     return (
         <MeasuredContent>
-            <FlashList
-                // Lets a keyboard scroll a list whose rows have no controls.
-                tabIndex={0}
-                data={items}
-                drawDistance={isFirstFrameDrawn ? DRAW_DISTANCE : 0}
-                overrideProps={FIRST_FRAME_PROPS}
-                onLoad={() => setIsFirstFrameDrawn(true)}
-                keyExtractor={(item) => item.id}
-                renderItem={({ item, index }) => (
-                    <View
-                        style={[
-                            styles.row,
-                            index === 0 && styles.first,
-                            index === items.length - 1 && styles.last,
-                        ]}
-                    >
-                        {index === 0 ? firstRow : null}
-                        {index > 0 || firstRow ? <Divider bold /> : null}
-                        {renderRow(item, index)}
-                    </View>
-                )}
-                ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-                ListFooterComponent={<View style={styles.footer} />}
-                ListEmptyComponent={empty}
-                onEndReached={onEndReached}
-                // By default a row inserted at the top would stay hidden above the viewport.
-                maintainVisibleContentPosition={{ disabled: true }}
-                keyboardShouldPersistTaps="handled"
-                refreshControl={<RefreshArea />}
-            />
+            <CardList {...props} />
         </MeasuredContent>
     );
 }

@@ -49,6 +49,7 @@ function NewsList({ items, onEndReached }: ListProps): ReactNode {
     return (
         <VirtualList
             items={earlier}
+            initialRowCount={4}
             header={header}
             renderRow={(item) => <NewsRow item={item} />}
             onEndReached={onEndReached}

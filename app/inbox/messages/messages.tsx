@@ -110,6 +110,7 @@ export default function MessagesScreen(): ReactNode {
                 {() => (
                     <VirtualList
                         items={entries}
+                        initialRowCount={5}
                         header={header}
                         renderRow={(entry) => (
                             <ConversationItem

@@ -115,6 +115,7 @@ export default function InboxList(): ReactNode {
     return (
         <VirtualList
             items={query.data ?? []}
+            initialRowCount={6}
             renderRow={renderRow}
             header={header}
             empty={
