@@ -24,12 +24,12 @@ function loadPlotModule(): Promise<PlotModule | null> {
     return import('./GradePlot').catch(() => null);
 }
 
-/** The chart library is large, so it loads on first use. Null when a browser cannot fetch it. */
-function usePlotModule(): PlotModule | null | undefined {
+/** The chart library is large, so it loads after the first layout. Null when a browser cannot fetch it. */
+function usePlotModule(isLaidOut: boolean): PlotModule | null | undefined {
     const [plotModule, setPlotModule] = useState<PlotModule | null>();
     useEffect(() => {
-        void loadPlotModule().then(setPlotModule);
-    }, []);
+        if (isLaidOut) void loadPlotModule().then(setPlotModule);
+    }, [isLaidOut]);
     return plotModule;
 }
 
@@ -37,7 +37,7 @@ export default function GradeChart({ grades }: Props): ReactNode {
     const { t, formatDate } = useI18n();
     const colors = useColors();
     const [width, setWidth] = useState(0);
-    const plotModule = usePlotModule();
+    const plotModule = usePlotModule(width > 0);
     const values = listGradeValues(grades);
     if (plotModule === null) return null;
     return (

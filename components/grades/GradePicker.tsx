@@ -1,10 +1,9 @@
 import { GRADE_VALUES } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Touchable from '@/components/ui/Touchable';
-import { getGradeTone, radii, TOUCH_TARGET, useColors } from '@/src/theme';
+import { createThemedStyles, getGradeTone, radii, TOUCH_TARGET, useColors } from '@/src/theme';
 
 type Props = {
     label: string;
@@ -22,6 +21,7 @@ export default function GradePicker({
     skipsKeyboardFocus,
 }: Props): ReactNode {
     const colors = useColors();
+    const styles = useStyles();
     const isChoice = value !== undefined;
     return (
         <Row role={isChoice ? 'radiogroup' : 'group'} aria-label={label} style={styles.row}>
@@ -38,10 +38,7 @@ export default function GradePicker({
                         onPress={() => onSelect(option)}
                         style={[
                             styles.button,
-                            {
-                                borderColor: colors.border,
-                                backgroundColor: tone && toneColors.background,
-                            },
+                            tone && { backgroundColor: toneColors.background },
                             isSelected && { borderColor: toneColors.text, borderWidth: 2 },
                         ]}
                     >
@@ -55,7 +52,7 @@ export default function GradePicker({
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
     row: { gap: 6 },
     button: {
         flexGrow: 1,
@@ -64,7 +61,8 @@ const styles = StyleSheet.create({
         minHeight: TOUCH_TARGET,
         borderRadius: radii.well,
         borderWidth: 1,
+        borderColor: colors.border,
         alignItems: 'center',
         justifyContent: 'center',
     },
-});
+}));

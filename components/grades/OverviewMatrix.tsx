@@ -21,6 +21,7 @@ const ROW_HEIGHT = 48;
 const CELL_WIDTH = 52;
 const HEADER_HEIGHT = 104;
 const NAME_LINE_COUNT = 2;
+const COLUMNS_PER_SCREEN = 4;
 
 /** `rows` is not empty. */
 type Props = { rows: ClassOverviewRow[]; onOpenStudent: (studentId: string) => void };
@@ -53,14 +54,12 @@ function StudentLabel({ row, lineCount }: { row: ClassOverviewRow; lineCount: nu
 export default function OverviewMatrix({ rows, onOpenStudent }: Props): ReactNode {
     const { t } = useI18n();
     const colors = useColors();
+    const isWide = useIsWide();
     const headerScroll = useRef<ScrollView>(null);
     const scale = Math.min(Math.max(useFontScale(), 1), MAX_FONT_SCALE);
     const cellWidth = CELL_WIDTH * scale;
     const headerHeight = HEADER_HEIGHT * scale;
-    const nameColumn = [
-        useIsWide() ? styles.wideNames : styles.names,
-        { borderColor: colors.border },
-    ];
+    const nameColumn = [isWide ? styles.wideNames : styles.names, { borderColor: colors.border }];
     const rowStyle = [styles.row, { height: ROW_HEIGHT * scale, borderColor: colors.border }];
     const shownRows = useProgressiveList(rows, ROWS_PER_SCREEN);
     const hasSuccessColumn = rows.some(({ success }) => success !== null);
@@ -75,6 +74,10 @@ export default function OverviewMatrix({ rows, onOpenStudent }: Props): ReactNod
         });
     }
 
+    const shownColumns = useProgressiveList(
+        listCells(rows[0]),
+        isWide ? Infinity : COLUMNS_PER_SCREEN,
+    );
     return (
         <Card style={styles.card}>
             <View style={[styles.columns, { backgroundColor: colors.well }]}>
@@ -93,7 +96,7 @@ export default function OverviewMatrix({ rows, onOpenStudent }: Props): ReactNod
                     showsHorizontalScrollIndicator={false}
                     contentContainerStyle={styles.grow}
                 >
-                    {listCells(rows[0]).map(({ subjectName }) => (
+                    {shownColumns.map(({ subjectName }) => (
                         <View
                             key={subjectName}
                             style={[
@@ -142,14 +145,16 @@ export default function OverviewMatrix({ rows, onOpenStudent }: Props): ReactNod
                     <View style={styles.grow}>
                         {shownRows.map((row) => (
                             <View key={row.id} style={rowStyle}>
-                                {listCells(row).map((cell) => (
-                                    <OverviewCell
-                                        key={cell.subjectName}
-                                        cell={cell}
-                                        studentName={row.fullName}
-                                        width={cellWidth}
-                                    />
-                                ))}
+                                {listCells(row)
+                                    .slice(0, shownColumns.length)
+                                    .map((cell) => (
+                                        <OverviewCell
+                                            key={cell.subjectName}
+                                            cell={cell}
+                                            studentName={row.fullName}
+                                            width={cellWidth}
+                                        />
+                                    ))}
                             </View>
                         ))}
                     </View>

@@ -20,6 +20,7 @@ export default function RecordList<Item extends { id: string }>({
     return (
         <VirtualList
             {...list}
+            initialRowCount={9}
             firstRow={isWide ? <TableHeader columns={view.columns} /> : null}
             renderRow={(item) => <RecordRow view={view} item={item} />}
         />

@@ -29,8 +29,8 @@ type Props<Item> = {
     firstRow?: ReactNode;
     empty?: ReactElement;
     onEndReached?: () => void;
-    /** How many rows the first frame draws; lower it for tall rows. */
-    initialRowCount?: number;
+    /** As many rows as a phone shows at once. The first frame draws them, and they stay mounted. */
+    initialRowCount: number;
 };
 
 function CardList<Item extends { id: string }>({
@@ -40,7 +40,7 @@ function CardList<Item extends { id: string }>({
     firstRow,
     empty,
     onEndReached,
-    initialRowCount = ROWS_PER_SCREEN,
+    initialRowCount,
 }: Props<Item>): ReactNode {
     const styles = useStyles();
     const [isFirstFrameDrawn, setIsFirstFrameDrawn] = useState(false);

@@ -66,7 +66,7 @@ export default function InviteeList({ person }: Props): ReactNode {
 
     return (
         <>
-            <ListCard>
+            <ListCard initialRowCount={7}>
                 {person.invitees.map((invitee) => (
                     <InviteeRow
                         key={invitee.id}

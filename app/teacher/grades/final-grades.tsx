@@ -72,9 +72,11 @@ function FinalGradesForm({
         // A final grade from the student's earlier class can be replaced here, but not removed.
         const isUnchanged =
             value === null ? saved?.subjectId !== subject.id : saved?.value === value;
-        updateDraft(({ [student.id]: _previous, ...others }) =>
-            isUnchanged ? others : { ...others, [student.id]: value },
-        );
+        updateDraft((current) => {
+            const next = { ...current, [student.id]: value };
+            if (isUnchanged) delete next[student.id];
+            return next;
+        });
     }
 
     function applySuggestions(): void {
