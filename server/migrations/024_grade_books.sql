@@ -1,5 +1,12 @@
--- The subjects of a class and of the classes that its students came from in the same year. Security
--- definer because a teacher reads those students' grades but not the other classes' subjects.
+-- A class, and the classes that its students came from in the same year.
+create function get_source_class_ids(target_class_id uuid) returns uuid[] language plpgsql stable as $$
+begin
+    return target_class_id || array(select class_id from list_class_transfers(target_class_id));
+end $$;
+revoke execute on function get_source_class_ids from public;
+
+-- The subjects of those classes. Security definer because a teacher reads the transferred students'
+-- grades but not the other classes' subjects.
 create function list_class_subject_keys(target_class_id uuid)
 returns table (id uuid, name text, key text) rows 20
 language plpgsql stable security definer set search_path = zvono, pg_temp as $$
@@ -7,7 +14,7 @@ begin
     return query
     select s.id, s.name::text, s.key
     from classes c
-    join subjects s on s.class_id = any(c.id || array(select class_id from list_class_transfers(c.id)))
+    join subjects s on s.class_id = any((select get_source_class_ids(c.id))::uuid[])
     where c.id = target_class_id and (
         c.id = any((select get_taught_class_ids())::uuid[])
         or c.school_id = any((select get_admin_school_ids())::uuid[])
@@ -31,7 +38,7 @@ begin
         roster.items, roster.ids,
         array(
             select id from subjects
-            where key = s.key and class_id = any(c.id || array(select class_id from list_class_transfers(c.id)))
+            where key = s.key and class_id = any((select get_source_class_ids(c.id))::uuid[])
         )
     from subjects s
     join classes c on c.id = s.class_id
