@@ -60,7 +60,7 @@ create table sessions (
     created_at timestamptz not null default now(),
     expires_at timestamptz not null
 );
-create index on sessions (profile_id);
+create index on sessions (profile_id) include (id);
 alter table sessions enable row level security;
 
 -- Sets the caller's identity for the current transaction.

@@ -9,10 +9,11 @@ create table conversations (
     class_name text,
     message_count integer not null default 0,
     last_message_at timestamptz not null default now(),
-    unique (id, student_id),
+    -- The contract's LastMessage, stored here so that a list of conversations reads no messages.
+    last_message json,
+    unique (student_id, id),
     foreign key (school_id, student_id) references students (school_id, id)
 );
-create index on conversations (student_id);
 create index on conversations (class_message_id) where class_message_id is not null;
 create trigger copy_school_id before insert on conversations
     for each row execute function copy_school_id('students', 'student_id');

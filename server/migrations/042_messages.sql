@@ -19,15 +19,22 @@ create policy select_as_participant on messages for select using (
     conversation_id = any((select get_conversation_ids())::uuid[])
 );
 
-create function assign_sequence_no() returns trigger language plpgsql as $$
+create function build_last_message(message messages, sequence_no integer) returns json language sql stable
+return json_build_object(
+    'sequenceNo', sequence_no, 'senderId', message.sender_id, 'preview', left(message.body, 140),
+    'attachmentCount', jsonb_array_length(message.attachments)
+);
+
+create function append_to_conversation() returns trigger language plpgsql as $$
 begin
-    update zvono.conversations set message_count = message_count + 1, last_message_at = new.sent_at
+    update zvono.conversations set message_count = message_count + 1, last_message_at = new.sent_at,
+        last_message = zvono.build_last_message(new, message_count + 1)
     where id = new.conversation_id
     returning message_count into new.sequence_no;
     return new;
 end $$;
-create trigger assign_sequence_no before insert on messages
-    for each row execute function assign_sequence_no();
+create trigger append_to_conversation before insert on messages
+    for each row execute function append_to_conversation();
 
 create function publish_to_participants(target_conversation_id uuid, event jsonb) returns void
 language plpgsql as $$
@@ -65,16 +72,19 @@ end $$;
 create trigger announce_messages after insert on messages
     referencing new table as new_messages for each statement execute function announce_messages();
 
--- Message alerts quote the sender's name, which must not outlive their account.
-create function delete_sender_alerts() returns trigger
+-- Alerts quote a sender's name and last_message holds their id. Neither may outlive the account.
+create function delete_sender_references() returns trigger
 language plpgsql security definer set search_path = zvono, pg_temp as $$
+declare
+    conversation_ids constant uuid[] := array(select distinct conversation_id from messages where sender_id = old.id);
 begin
-    delete from notifications
-    where target_id = any(array(select distinct conversation_id from messages where sender_id = old.id));
+    update conversations set last_message = last_message::jsonb || '{"senderId": null}'
+    where id = any(conversation_ids) and last_message ->> 'senderId' = old.id::text;
+    delete from notifications where target_id = any(conversation_ids);
     return old;
 end $$;
-create trigger delete_sender_alerts before delete on profiles
-    for each row execute function delete_sender_alerts();
+create trigger delete_sender_references before delete on profiles
+    for each row execute function delete_sender_references();
 
 -- Locks the conversation and returns the caller's participant ids, or refuses with not_found.
 create function lock_conversation(target_conversation_id uuid) returns uuid[] language plpgsql as $$

@@ -17,9 +17,8 @@ create table excuses (
     foreign key (school_id, class_id) references classes (school_id, id),
     foreign key (class_id, year_id) references classes (id, year_id)
 );
-create index on excuses (student_id);
+create index on excuses (student_id, conversation_id);
 create index on excuses (class_id);
-create index on excuses (conversation_id);
 create trigger copy_school_id before insert on excuses
     for each row execute function copy_school_id('classes', 'class_id');
 call track_changes('excuses', 'excuses', 'student');

@@ -20,7 +20,7 @@ begin
                 where m.conversation_id = c.id and m.sequence_no > p.last_read_no
                     and m.sender_id is distinct from caller_id
             ) end as unread_count
-        from active_participants p join conversations c on c.id = p.conversation_id
+        from active_participants p join conversations c on (c.student_id, c.id) = (p.student_id, p.conversation_id)
         where p.profile_id = caller_id
             and p.conversation_id = coalesce(filter_id, p.conversation_id)
             and p.school_id = coalesce(filter_school_id, p.school_id)
@@ -39,15 +39,11 @@ begin
             'subject', c.subject, 'role', c.role,
             'participantIds', state.participant_ids, 'participants', state.participants,
             'classMessageId', c.class_message_id, 'unreadCount', c.unread_count,
-            'isExcuse', (select true from excuses x where x.conversation_id = c.id limit 1) is true,
+            'isExcuse', (
+                select true from excuses x where (x.student_id, x.conversation_id) = (c.student_id, c.id) limit 1
+            ) is true,
             'isClosed', not state.is_open, 'lastMessageAt', c.last_message_at,
-            'lastMessage', (
-                select json_build_object(
-                    'sequenceNo', m.sequence_no, 'senderId', m.sender_id, 'preview', left(m.body, 140),
-                    'attachmentCount', jsonb_array_length(m.attachments)
-                )
-                from messages m where m.conversation_id = c.id and m.sequence_no = c.message_count
-            )
+            'lastMessage', c.last_message
         ) order by c.last_message_at desc, student.sort_key, c.id), '[]'),
         nullif(min(c.last_message_at), (select min(last_message_at) from own)),
         (select coalesce(sum(unread_count), 0)::integer from own)

@@ -22,7 +22,7 @@ create table activity_members (
 create unique index activity_members_current_key on activity_members (activity_id, student_id)
     where status <> 'finished';
 create index on activity_members (activity_id);
-create index on activity_members (student_id);
+create index on activity_members (student_id) include (activity_id, status);
 create index on activity_members (class_id);
 
 alter table activity_members enable row level security;

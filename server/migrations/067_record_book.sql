@@ -96,9 +96,11 @@ begin
         history.years
     from students s
     join schools school on school.id = s.school_id
+    -- OFFSET keeps the planner from repeating the expression at each use.
     cross join lateral (
         select s.id = any((select get_family_student_ids())::uuid[])
             or s.school_id = any((select get_admin_school_ids())::uuid[]) as has_every_year
+        offset 0
     ) access
     cross join lateral (
         select

@@ -1,4 +1,4 @@
--- Each student's class teacher (with a null topic), subject teachers and activity leaders.
+-- Each student's class teacher (with a null topic), subject teachers and activity leaders, in that order.
 -- For the security definer functions of 040_conversations.sql, which precedes the activity tables.
 create view student_teachers with (security_invoker) as
 select e.student_id, c.class_teacher_id as staff_id, null::text collate serbian as topic

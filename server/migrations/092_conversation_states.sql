@@ -9,10 +9,11 @@ select conversation_id,
         'isClassTeacher', is_class_teacher is true, 'isActive', (is_active_teacher or is_active_family) is true
     )) as participants
 from (
-    -- is_class_teacher is null for someone who does not teach the student.
+    -- is_class_teacher is null for someone who does not teach the student. The first link decides,
+    -- since student_teachers lists the class teacher first.
     select p.*, case when p.staff_id is not null then (
-        select bool_or(link.topic is null) from student_teachers link
-        where link.student_id = p.student_id and link.staff_id = p.staff_id
+        select link.topic is null from student_teachers link
+        where link.student_id = p.student_id and link.staff_id = p.staff_id limit 1
     ) end as is_class_teacher
     from named_participants p order by p.conversation_id, p.sort_key, p.id
 ) participant

@@ -78,6 +78,27 @@ test("acceptance check 9: after a switch, every screen shows the second child's 
     });
 });
 
+test("no frame of Home mixes the two children's data during a switch", async ({
+    backend,
+    openApp,
+}) => {
+    const page = await openApp((await createParentOfTwo(backend)).parent);
+    await expect(findTextPart(page, ANA_MARKER)).toBeVisible();
+    await waitForNetworkIdle(page);
+    await pressButton(page, /^Switch student/);
+
+    const firstFrameText = await page
+        .getByRole('radio', { name: 'Vuk Kovač' })
+        .evaluate(async (option) => {
+            option.click();
+            await new Promise(requestAnimationFrame);
+            return document.body.innerText;
+        });
+
+    expect(firstFrameText).toContain('Vuk · II-3');
+    expect(firstFrameText).not.toContain(ANA_MARKER);
+});
+
 test("the first child's late reply never shows under the second child", async ({
     backend,
     openApp,

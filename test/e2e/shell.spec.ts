@@ -1,5 +1,12 @@
 import { addGuardianship, createSchool, createStudent } from '../support/school';
-import { findButton, findText, pressBack, pressButton, switchMembership } from './support/actions';
+import {
+    findButton,
+    findText,
+    openTab,
+    pressBack,
+    pressButton,
+    switchMembership,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 import { waitForNetworkIdle } from './support/network';
 
@@ -13,6 +20,33 @@ test('the chosen child stays active after a reload', async ({ backend, openApp }
     await page.reload();
 
     await expect(findText(page, 'Vuk · II-4')).toBeVisible();
+});
+
+test('a switch of child closes a screen that was left open in another tab', async ({
+    backend,
+    openApp,
+}) => {
+    const { parent, otherClassId } = await createSchool(backend);
+    await addGuardianship(backend, parent, await createStudent(backend, otherClassId, 'Vuk Kovač'));
+    const page = await openApp(parent, '/more/absences');
+    await openTab(page, 'Home');
+
+    await switchMembership(page, 'Vuk Kovač');
+    await openTab(page, 'More');
+
+    await expect(page.getByRole('heading', { name: 'More' })).toBeVisible();
+});
+
+test('a long list shows each row once and in order', async ({ backend, openApp }) => {
+    const { admin, otherClassId } = await createSchool(backend);
+    const firstNames = Array.from({ length: 14 }, (_, index) => `Student${10 + index}`);
+    for (const name of firstNames) await createStudent(backend, otherClassId, `${name} Aleksić`);
+
+    const page = await openApp(admin, '/people');
+
+    await expect(page.getByText(/^Aleksić/)).toHaveText(
+        firstNames.map((name) => `Aleksić ${name}`),
+    );
 });
 
 test('a revoked session leaves no account data in the browser', async ({ backend, openApp }) => {
@@ -49,7 +83,7 @@ test('a list that lost rows while it was covered shows the remaining ones', asyn
     openApp,
 }) => {
     const { admin, otherClassId } = await createSchool(backend);
-    for (let index = 0; index < 5; index += 1)
+    for (let index = 0; index < 20; index += 1)
         await createStudent(backend, otherClassId, `Student${index} Zec`);
     const page = await openApp(admin, '/people');
     await pressButton(page, /^Kovač Ana/);
