@@ -13,8 +13,8 @@ export type FileStore = {
     close: () => Promise<void>;
 };
 
-// pg reads a chunk as hex text. Below 128 KB that string stays out of V8's large-object space.
-const CHUNK_BYTES = 48 * 1024;
+// pg reads a chunk as hex text. At this size it fits in one 64 KB socket read, which lowers peak memory.
+const CHUNK_BYTES = 30 * 1024;
 // Transfers have their own pool so that they never keep other requests waiting for a connection.
 const POOL_SIZE = 3;
 

@@ -1,4 +1,5 @@
 import type { Server } from 'node:http';
+import type { Socket } from 'node:net';
 import {
     Refusal,
     resolveLanguage,
@@ -45,7 +46,14 @@ function parseFrame(data: RawData): SocketFrame {
     }
 }
 
-function serveSocket(socket: WebSocket, dependencies: Dependencies): void {
+/** The frames of one event loop iteration, such as those of one transaction, share a system call. */
+function batchWrites(tcpSocket: Socket): void {
+    if (tcpSocket.writableCorked > 0) return;
+    tcpSocket.cork();
+    setImmediate(() => tcpSocket.uncork());
+}
+
+function serveSocket(socket: WebSocket, tcpSocket: Socket, dependencies: Dependencies): void {
     const { hub, requestPool, logger, countFrame } = dependencies;
     const authenticationTimer = setTimeout(() => socket.terminate(), AUTHENTICATION_TIMEOUT_MS);
     let connection: Connection | undefined;
@@ -54,8 +62,9 @@ function serveSocket(socket: WebSocket, dependencies: Dependencies): void {
     let pendingFrameCount = 0;
 
     function sendFrame(frame: SocketFrame): void {
-        if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
-        else socket.send(JSON.stringify(frame));
+        if (socket.bufferedAmount > MAX_BUFFERED_BYTES) return socket.terminate();
+        batchWrites(tcpSocket);
+        socket.send(JSON.stringify(frame));
     }
 
     async function authenticateSocket(frame: SocketFrame): Promise<void> {
@@ -131,9 +140,9 @@ export function startSocketServer(httpServer: Server, dependencies: Dependencies
     server.on('error', (error) =>
         dependencies.logger.error({ err: error }, 'socket server failed'),
     );
-    server.on('connection', (socket) => {
+    server.on('connection', (socket, request) => {
         socket.on('pong', () => socketsAwaitingPong.delete(socket));
-        serveSocket(socket, dependencies);
+        serveSocket(socket, request.socket, dependencies);
     });
 
     const heartbeatTimer = setInterval(() => {
