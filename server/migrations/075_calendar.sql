@@ -15,7 +15,7 @@ create table calendar_events (
     constraint calendar_events_span_check check (end_at - start_at <= interval '366 days'),
     foreign key (school_id, class_id) references classes (school_id, id)
 );
-create index on calendar_events (school_id) where owner_profile_id is null;
+create index on calendar_events (school_id, class_id) where owner_profile_id is null;
 create index on calendar_events (class_id) where class_id is not null;
 create index on calendar_events (owner_profile_id) where owner_profile_id is not null;
 

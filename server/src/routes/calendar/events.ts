@@ -24,11 +24,10 @@ const EVENTS = { table: 'calendar_events', selectById: `${SELECT_EVENTS} where i
 // Families store this list on the device, so it leaves out school events older than a year.
 const STUDENT_CONDITION = `(
     owner_profile_id = (select get_profile_id())
-    or (
-        owner_profile_id is null
-        and school_id = (select school_id from enrolments where student_id = ? limit 1)
-        and (class_id is null or class_id = any(array(select class_id from class_members where student_id = ?)))
-        and coalesce(end_at, start_at) > now() - interval '1 year'
+    or coalesce(end_at, start_at) > now() - interval '1 year' and (
+        class_id = any(array(select class_id from class_members where student_id = ?))
+        or owner_profile_id is null and class_id is null
+            and school_id = (select school_id from enrolments where student_id = ? limit 1)
     )
 )`;
 

@@ -13,6 +13,7 @@ import type { Transaction } from '../../db/transaction';
 import { sendJson } from '../../http/response';
 
 // The earliest year that still has enrolled students, so undecided students come before a new run.
+// The join is FULL because an inner one is planned as an index look-up for each student.
 const SELECT_SOURCE = `
     select y.id as "yearId", y.closed_at is not null as "isClosed", array(
         select json_build_object(
@@ -22,8 +23,9 @@ const SELECT_SOURCE = `
                 where school_id = $1 and year_id = y.id and period = 'year' and value = 1
             )
         )
-        from enrolments e join students s on s.id = e.student_id
-        where e.school_id = $1 and e.year_id = y.id and e.end_date is null
+        from (select * from enrolments where school_id = $1 and year_id = y.id and end_date is null) e
+        full join (select * from students where school_id = $1) s on s.id = e.student_id
+        where num_nulls(e.student_id, s.id) = 0
         order by s.sort_key
     ) as students
     from school_years y

@@ -1,5 +1,15 @@
 import type { Transaction } from '../../db/transaction';
 
+/**
+ * The subject_rosters of a group subject `s`, as an array. The view looks up each member of the class,
+ * which is slow for every group of a school.
+ */
+export const GROUP_STUDENT_IDS = `array(
+    select student_id from subject_students where subject_id = s.id
+    intersect
+    select student_id from class_members where class_id = s.class_id
+)`;
+
 type Roster = { subjectId: string; studentIds: string[] };
 
 const ROSTERS = 'json_to_recordset($1) roster ("subjectId" uuid, "studentIds" uuid[])';

@@ -14,15 +14,13 @@ import { getIdParam } from '../../http/request';
 import { sendJson } from '../../http/response';
 import { createDeleteHandler } from '../../http/rowHandlers';
 import { requireSchoolAdmin } from './permissions';
-import { replaceRosters } from './rosters';
+import { GROUP_STUDENT_IDS, replaceRosters } from './rosters';
 
 export const SELECT_SUBJECTS = `
     select s.id, s.school_id as "schoolId", c.year_id as "yearId", s.class_id as "classId",
         c.name as "className", s.name, s.teacher_id as "teacherId", t.full_name as "teacherName",
         s.whole_class as "wholeClass",
-        case when s.whole_class then '{}'
-            else array(select student_id from subject_rosters where subject_id = s.id)
-        end as "studentIds"
+        case when s.whole_class then '{}' else ${GROUP_STUDENT_IDS} end as "studentIds"
     from subjects s
     join classes c on c.id = s.class_id
     left join staff t on t.id = s.teacher_id`;

@@ -2,23 +2,19 @@ import { parseInput, Refusal, timetableFilterSchema, type TimetableFilter } from
 import type { Router } from 'express';
 import type { ServerContext } from '../../context';
 import { sendJson } from '../../http/response';
+import { GROUP_STUDENT_IDS } from '../school/rosters';
 
 function selectSchoolTimetable(yearIdSql: string): string {
-    const classIds = `array(select id from classes where year_id = ${yearIdSql})`;
-    // IS TRUE makes the class lists a hashed filter instead of one index look-up per student.
     return `
         select *, (select coalesce(json_agg(member), '[]') from (
-            select subject.id as "subjectId", s.id as "studentId", s.full_name as "studentName"
-            from subjects subject, lateral (
+            select s.id as "subjectId", student.id as "studentId", student.full_name as "studentName"
+            from subjects s, lateral (
                 select id, full_name, sort_key from students
-                where id = any(array(select student_id from subject_students where subject_id = subject.id))
-                order by id
-            ) s
-            where subject.class_id = any(${classIds}) and not subject.whole_class
-                and (subject.class_id, s.id) in (
-                    select class_id, student_id from class_members where class_id = any(${classIds})
-                ) is true
-            order by s.sort_key
+                where school_id = s.school_id and id = any(${GROUP_STUDENT_IDS}) order by id
+            ) student
+            where s.class_id = any(array(select id from classes where year_id = ${yearIdSql}))
+                and not s.whole_class
+            order by student.sort_key
         ) member) as "groupMembers"
         from get_school_timetable(${yearIdSql})`;
 }
