@@ -34,15 +34,14 @@ export default function WeekGrid({
     function renderCell(cell: GridCell): ReactNode {
         const cellSlots = listCellSlots(slots, cell);
         return (
-            <Column key={cell.weekday} grow>
-                <WeekGridCell
-                    label={formatCell(t, language, cell)}
-                    slots={cellSlots}
-                    subjectNames={subjectNames}
-                    hasClash={cellSlots.some(({ id }) => clashingSlotIds.includes(id))}
-                    onPress={() => onSelect(cell)}
-                />
-            </Column>
+            <WeekGridCell
+                key={cell.weekday}
+                label={formatCell(t, language, cell)}
+                slots={cellSlots}
+                subjectNames={subjectNames}
+                hasClash={cellSlots.some(({ id }) => clashingSlotIds.includes(id))}
+                onPress={() => onSelect(cell)}
+            />
         );
     }
 

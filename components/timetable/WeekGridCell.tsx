@@ -37,7 +37,12 @@ export default function WeekGridCell({
             <Touchable
                 aria-label={label}
                 onPress={onPress}
-                style={[styles.cell, styles.empty, { borderColor: colors.border }]}
+                style={[
+                    styles.cell,
+                    isWide && styles.widePadding,
+                    styles.empty,
+                    { borderColor: colors.border },
+                ]}
             >
                 <Icon name="plus" size={16} color="inputBorder" />
             </Touchable>
@@ -54,7 +59,11 @@ export default function WeekGridCell({
         <Touchable
             aria-label={`${label}: ${content}`}
             onPress={onPress}
-            style={[styles.cell, isWide && styles.wide, { backgroundColor }]}
+            style={[
+                styles.cell,
+                isWide && [styles.widePadding, styles.wideContent],
+                { backgroundColor, borderColor: backgroundColor },
+            ]}
         >
             {hasClash ? <Icon name="alert" size={14} tone="caution" /> : null}
             {slots.map((slot) =>
@@ -85,19 +94,17 @@ export default function WeekGridCell({
 }
 
 const styles = StyleSheet.create({
+    // Empty and filled cells need the same border and padding to get the same width.
     cell: {
-        flexGrow: 1,
+        flex: 1,
+        borderWidth: 1,
         minHeight: CONTROL_HEIGHT,
         paddingVertical: spacing.xxs,
         borderRadius: radii.well,
         alignItems: 'center',
         justifyContent: 'center',
     },
-    wide: {
-        alignItems: 'stretch',
-        gap: spacing.xxs,
-        paddingHorizontal: 10,
-        paddingVertical: spacing.xs,
-    },
-    empty: { borderWidth: 1, borderStyle: 'dashed' },
+    widePadding: { paddingHorizontal: 9, paddingVertical: spacing.xs },
+    wideContent: { alignItems: 'stretch', gap: spacing.xxs },
+    empty: { borderStyle: 'dashed' },
 });

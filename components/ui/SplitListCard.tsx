@@ -3,12 +3,13 @@ import SplitColumns from '@/components/layout/SplitColumns';
 import { useIsWide } from '@/src/theme';
 import ListCard from './ListCard';
 
-type Props = { children: ReactElement[] };
+type Props = { children: ReactElement[]; initialRowCount?: number };
 
 /** A ListCard whose second half stands beside the first on a wide screen. */
-export default function SplitListCard({ children }: Props): ReactNode {
+export default function SplitListCard({ children, initialRowCount }: Props): ReactNode {
     const isWide = useIsWide();
-    if (!isWide || children.length < 2) return <ListCard>{children}</ListCard>;
+    if (!isWide || children.length < 2)
+        return <ListCard initialRowCount={initialRowCount}>{children}</ListCard>;
     const splitIndex = Math.ceil(children.length / 2);
     return (
         <SplitColumns

@@ -53,7 +53,7 @@ function ClassRecordBooks({ classId, schoolClass, classPicker }: ManagedClassPro
                             message={t('recordBook.printClassHint')}
                         />
                         <Section title={t('common.studentCount', { count: books.length })}>
-                            <SplitListCard>
+                            <SplitListCard initialRowCount={8}>
                                 {books.map((book) => (
                                     <YearResultRow
                                         key={book.studentId}

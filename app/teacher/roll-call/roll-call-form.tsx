@@ -95,7 +95,7 @@ export default function RollCallForm({ lesson, frame, onDirtyChange, onSaved }: 
                                     message={t('absences.roll.hint')}
                                 />
                             )}
-                            <SplitListCard>
+                            <SplitListCard initialRowCount={9}>
                                 {students.map((student, index) => (
                                     <RollRow
                                         key={student.id}
