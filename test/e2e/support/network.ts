@@ -23,7 +23,7 @@ export async function trackRequests(page: Page) {
     );
     devTools.on('Network.webSocketFrameReceived', removeRequest);
     devTools.on('Network.webSocketClosed', removeRequest);
-    // A document sends requests until the next one replaces it, and those never report an end.
+    // A socket that a document opens while it is being replaced never reports its close.
     // Playwright's own "framenavigated" event also fires for history.pushState.
     devTools.on('Page.frameNavigated', () => pendingUrls.clear());
     await devTools.send('Network.enable');
