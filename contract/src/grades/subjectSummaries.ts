@@ -59,11 +59,16 @@ function compareTimestamps(first: Timestamp, second: Timestamp): number {
     return first < second ? -1 : 1;
 }
 
+function compareGradesByAge(first: GradeEntry, second: GradeEntry): number {
+    if (first.date === second.date) return compareTimestamps(first.createdAt, second.createdAt);
+    return first.date < second.date ? -1 : 1;
+}
+
 function mergeSubjectGroup(subjects: GradedSubject[], records: StudentGrades): MergedSubject {
     const subjectIds = subjects.map(({ id }) => id);
     const isInGroup = ({ subjectId }: { subjectId: string }): boolean =>
         subjectIds.includes(subjectId);
-    const grades = records.grades.filter(isInGroup);
+    const grades = records.grades.filter(isInGroup).sort(compareGradesByAge);
     const changes = records.changes.filter(isInGroup);
 
     const entries = [

@@ -60,9 +60,9 @@ export type GradedSubject = {
     isTaken: boolean;
 };
 
-/** One student's school year. */
+/** One student's school year. Its grades are unordered until `mergeSubjects` sorts them. */
 export type StudentGrades = GradeRecords & {
-    /** Every year in which the student was enrolled. */
+    /** The year of each of the student's enrolments. */
     yearIds: string[];
     subjects: GradedSubject[];
     staffNames: StaffNames;

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { addGrade, buildFinalGradesBody } from '../../support/grades';
+import { addGrade, buildFinalGradesBody, getStudentGrades } from '../../support/grades';
 import { createSchool } from '../../support/school';
 import { startTestServer } from '../../support/server';
 import { describeTableAccess } from '../../support/tableAccess';
@@ -47,6 +47,11 @@ const school = await createSchool(backend);
 await addGrade(school);
 const { studentId, yearId, subjectId, classId } = school;
 const OUTSIDERS = ['otherParent', 'otherTeacher', 'formerTeacher', 'foreignAdmin'];
+
+test.each(READERS)("%s reads the student's grades with their author's name", async (actor) => {
+    const { grades, staffNames } = await getStudentGrades(school, school[actor]);
+    expect(staffNames).toHaveProperty(grades[0].createdBy);
+});
 
 test.each(OUTSIDERS)("%s cannot read the student's grades", async (actor) => {
     const response = await school[actor].get(

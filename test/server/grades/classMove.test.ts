@@ -1,4 +1,4 @@
-import { buildClassOverview, listGradeValues, mergeSubjects } from '@zvono/contract';
+import { addDays, buildClassOverview, listGradeValues, mergeSubjects } from '@zvono/contract';
 import { beforeEach, expect, test } from 'vitest';
 import {
     addGrade,
@@ -73,6 +73,21 @@ test('the former teacher reads nothing entered later', async () => {
     const { body } = await school.teacher.get(`/grades?studentId=${school.studentId}`);
 
     expect(listGradeValues(body.items)).toEqual([5, 1]);
+});
+
+test("the former teacher sees none of the new class's subjects among the student's grades", async () => {
+    const { subjects } = await getStudentGrades(school, school.teacher);
+
+    expect(subjects.map(({ name }) => name).sort()).toEqual(['Art', 'Latin', 'Mathematics']);
+});
+
+test("a merged subject's grades are in date order", async () => {
+    const date = addDays(school.today, -1);
+    await addGrade(school, { value: 2, subjectId: newSubjectId, date }, school.otherTeacher);
+
+    const [, mathematics] = mergeSubjects(await getStudentGrades(school));
+
+    expect(listGradeValues(mathematics.grades)).toEqual([2, 5, 4]);
 });
 
 test("the new teacher's final grade replaces the earlier one", async () => {

@@ -7,21 +7,27 @@ const GRADE_COLUMNS_BY_FIELD = {
     createdBy: 'created_by',
 };
 
-/**
- * The FROM items grade_columns, final_list and change_list, of one row each. `condition` may use the
- * columns that the three tables share. `extraColumnsByField` are added to grade_columns.
- */
-export function buildRecordSources(
-    condition: string,
-    extraColumnsByField: Record<string, string>,
-): string {
+type RecordSourceOptions = {
+    /** May use the columns that grades, final_grades and grade_changes share. */
+    condition: string;
+    /** Added to grade_columns. */
+    extraColumnsByField: Record<string, string>;
+    gradeOrderClause?: string;
+};
+
+/** The FROM items grade_columns, final_list and change_list, of one row each. */
+export function buildRecordSources({
+    condition,
+    extraColumnsByField,
+    gradeOrderClause = '',
+}: RecordSourceOptions): string {
     const gradeArrays = Object.entries({ ...GRADE_COLUMNS_BY_FIELD, ...extraColumnsByField }).map(
         ([field, column]) => `coalesce(array_agg(${column}), '{}') as "${field}"`,
     );
     return `
     lateral (
         select ${gradeArrays.join(', ')}
-        from (select * from grades where ${condition} order by date, created_at) grade
+        from (select * from grades where ${condition} ${gradeOrderClause}) grade
     ) grade_columns,
     lateral (
         select coalesce(json_agg(item), '[]') as items from (
@@ -42,11 +48,5 @@ export function buildRecordSources(
 export const RECORD_COLUMNS = `
     to_json(grade_columns) as grades, final_list.items as "finalGrades", change_list.items as changes`;
 
-/** The StaffNames of the records' authors and of the staff ids in the array `extraIdsSql`. */
-export function buildStaffNamesSql(extraIdsSql = 'null'): string {
-    return `(
-        select coalesce(json_object_agg(id, full_name), '{}') from staff where id = any(array(
-            select distinct unnest(grade_columns."createdBy" || change_list.author_ids || ${extraIdsSql})
-        ))
-    )`;
-}
+/** An array of the Staff ids that entered or changed those records, with duplicates. */
+export const RECORD_AUTHOR_IDS = 'grade_columns."createdBy" || change_list.author_ids';
