@@ -2,6 +2,7 @@ create table activities (
     id uuid primary key default gen_random_uuid(),
     school_id uuid not null default get_default_school_id() references schools,
     name text collate serbian not null,
+    sort_key text collate serbian not null generated always as (build_sort_key(name)) stored,
     leader_id uuid,
     category text not null default 'other' check (category in (
         'music', 'drama', 'art', 'sport', 'science', 'technology', 'language', 'community', 'other'

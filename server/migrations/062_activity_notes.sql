@@ -14,20 +14,27 @@ create trigger copy_school_id before insert on activity_notes
 create trigger enforce_row_limit after insert on activity_notes
     for each row execute function enforce_row_limit('activity_id', 500);
 
+-- Notes can name students, so only members read them, and former members only up to their last day.
+-- Maps the id of each activity that the caller's family has joined to the time when that access ends.
+create function get_activity_note_cutoffs() returns jsonb
+language plpgsql stable security definer set search_path = zvono, pg_temp as $$
+begin
+    return (select jsonb_object_agg(activity_id, cutoff) from (
+        select activity_id, max(case when status = 'active' then 'infinity' else (
+            select (m.end_date + 1)::timestamp at time zone time_zone from schools where id = m.school_id
+        ) end) as cutoff
+        from activity_members m
+        where student_id = any((select get_family_student_ids())::uuid[]) and start_date is not null
+        group by activity_id
+    ) cutoffs);
+end $$;
+
 alter table activity_notes enable row level security;
 grant select, delete, insert (activity_id, kind, title, body), update (kind, title, body)
     on activity_notes to public;
--- Notes can name students, so only members read them, and former members only up to their last day.
-create policy select_as_family on activity_notes for select using ((
-    select true from activity_members m
-    where m.activity_id = activity_notes.activity_id
-        and m.student_id = any((select get_family_student_ids())::uuid[])
-        and (m.status = 'active' or m.end_date >= (
-            select (activity_notes.created_at at time zone time_zone)::date
-            from schools where id = m.school_id
-        ))
-    limit 1
-));
+create policy select_as_family on activity_notes for select using (
+    created_at < ((select get_activity_note_cutoffs()) ->> activity_id::text)::timestamptz
+);
 create policy manage_as_leader_or_admin on activity_notes
     using (activity_id = any((select get_managed_activity_ids())::uuid[]));
 call track_changes('activity_notes', 'activity-notes', 'staff');

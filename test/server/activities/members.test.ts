@@ -223,6 +223,17 @@ describe.each(['/activity-roster', '/activity-candidates'])('%s', (path) => {
 });
 
 describe('a note', () => {
+    function insertFinishedMembership(endDate: string) {
+        const startDate = addDays(endDate, -15);
+        return insertRow('activity_members', {
+            activityId,
+            studentId,
+            status: 'finished',
+            startDate,
+            endDate,
+        });
+    }
+
     test('alerts the families of members only', async () => {
         await insertRow('activity_members', { activityId, studentId });
         await leader.post('/activity-notes', { activityId, title: 'Concert' });
@@ -237,13 +248,7 @@ describe('a note', () => {
     });
 
     test('is hidden from a former member when it was posted later', async () => {
-        const dates = { startDate: addDays(today, -20), endDate: addDays(today, -5) };
-        await insertRow('activity_members', {
-            activityId,
-            studentId,
-            status: 'finished',
-            ...dates,
-        });
+        await insertFinishedMembership(addDays(today, -5));
         await insertRow('activity_notes', {
             activityId,
             title: 'Earlier',
@@ -251,5 +256,24 @@ describe('a note', () => {
         });
         await insertRow('activity_notes', { activityId, title: 'Later' });
         expect((await readFamilyActivity()).notes).toMatchObject([{ title: 'Earlier' }]);
+    });
+
+    test("is shown to a former member until the school's midnight after their last day", async () => {
+        const endDate = addDays(today, -5);
+        await insertFinishedMembership(endDate);
+        await backend.database.queryRows(
+            `insert into activity_notes (activity_id, title, created_at)
+             select $1, clock_time, ($2::date + clock_time::interval) at time zone 'Europe/Sarajevo'
+             from unnest(array['23:59:59', '24:00:00']) clock_time`,
+            [activityId, endDate],
+        );
+        expect((await readFamilyActivity()).notes).toMatchObject([{ title: '23:59:59' }]);
+    });
+
+    test('is shown to a former member who has joined again', async () => {
+        await insertFinishedMembership(addDays(today, -5));
+        await insertRow('activity_members', { activityId, studentId });
+        await insertRow('activity_notes', { activityId, title: 'Concert' });
+        expect((await readFamilyActivity()).notes).toMatchObject([{ title: 'Concert' }]);
     });
 });

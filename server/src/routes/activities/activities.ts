@@ -25,8 +25,6 @@ const ACTIVITY_COLUMNS = `
     a.schedule, a.meetings, a.accepts_requests as "acceptsRequests", a.archived,
     (select full_name from staff where id = a.leader_id and retired_at is null) as "leaderName"`;
 
-const ORDER_BY_NAME = 'order by build_sort_key(a.name) collate serbian';
-
 // HAVING leaves the counts null for a caller who can read only some of the members.
 const SELECT_ACTIVITIES = `
     select ${ACTIVITY_COLUMNS}, counts.* from activities a
@@ -57,7 +55,7 @@ const SELECT_STUDENT_ACTIVITIES = `
     from activities a left join own on own.activity_id = a.id
     where a.school_id = (select school_id from students where id = $1)
         and (not a.archived or own.activity_id is not null)
-    ${ORDER_BY_NAME}`;
+    order by a.sort_key`;
 
 /** Structured meetings supply the `schedule` text unless the request has its own. */
 function convertToRow({ meetings, ...values }: ActivityPatch, language: Language): RowValues {
@@ -78,7 +76,7 @@ export function registerActivityRoutes(router: Router, { db }: ServerContext): v
             'a.id in (select activity_id from activity_members where student_id = ? and start_date is not null)':
                 query.studentId,
         });
-        const sql = `${SELECT_ACTIVITIES} where ${filter.condition} ${ORDER_BY_NAME}`;
+        const sql = `${SELECT_ACTIVITIES} where ${filter.condition} order by a.sort_key`;
         sendJson(response, await db.readList(request, sql, filter.params));
     });
 
