@@ -44,7 +44,7 @@ begin
 end $$;
 
 create table staff (
-    id uuid primary key default gen_random_uuid(),
+    id uuid not null default gen_random_uuid(),
     school_id uuid not null default get_default_school_id() references schools,
     profile_id uuid references profiles on delete set null,
     full_name text not null,
@@ -53,7 +53,8 @@ create table staff (
     ) stored,
     role text not null check (role in ('teacher', 'admin')),
     retired_at timestamptz,
-    unique (school_id, id),
+    primary key (id) include (school_id, profile_id, full_name, retired_at),
+    unique (school_id, id) include (full_name),
     unique (profile_id, school_id, role)
 );
 
@@ -141,7 +142,7 @@ create table subjects (
     -- When false, the roster is the rows of subject_students.
     whole_class boolean not null default true,
     unique (school_id, id),
-    unique (class_id, id),
+    unique (class_id, id) include (school_id, name, key, teacher_id, whole_class),
     foreign key (school_id, class_id) references classes (school_id, id),
     foreign key (school_id, teacher_id) references staff (school_id, id)
 );

@@ -121,8 +121,15 @@ end $$;
 -- Schools where the caller has any role.
 create function get_member_school_ids() returns uuid[]
 language plpgsql stable security definer set search_path = zvono, pg_temp as $$
+declare
+    cached_ids constant uuid[] := get_cached_ids('member_school_ids');
 begin
-    return array(select school_id from caller_students union all select school_id from caller_staff);
+    if cached_ids is not null then
+        return cached_ids;
+    end if;
+    return cache_ids('member_school_ids', array(
+        select school_id from caller_students union all select school_id from caller_staff
+    ));
 end $$;
 
 -- Classes whose class teacher is the caller.

@@ -8,6 +8,7 @@ create table bell_schedules (
     unique (school_id, id),
     constraint bell_schedules_name_key unique (school_id, name)
 );
+create index on bell_schedules (school_id, created_at, id);
 alter table bell_schedules enable row level security;
 grant select, delete, insert (school_id, name, periods), update (name, periods)
     on bell_schedules to public;

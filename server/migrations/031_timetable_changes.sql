@@ -34,7 +34,7 @@ create table day_exceptions (
         follows_weekday is null or (start_date = end_date and extract(isodow from start_date) < 7)
     )
 );
-create index on day_exceptions (school_id, end_date);
+create index on day_exceptions (school_id, start_date, end_date) include (id, name, follows_weekday);
 alter table day_exceptions enable row level security;
 grant select, delete, insert (school_id, name, start_date, end_date, follows_weekday),
     update (name, start_date, end_date, follows_weekday) on day_exceptions to public;

@@ -71,7 +71,6 @@ begin
         -- IS TRUE makes the slots a hashed filter instead of one index look-up each.
         where x.class_id = any(class_ids) and x.slot_id in (select id from unnest(slots)) is true
             and (x.slot_id <> all(substituted_slot_ids) or x.substitute_id = target_teacher_id)
-        order by x.date
     ) item);
     return result;
 end $$;

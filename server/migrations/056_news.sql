@@ -13,7 +13,8 @@ create table news (
     foreign key (school_id, created_by) references staff (school_id, id)
 );
 create index on news (school_id, created_at desc, id desc);
-create index on news (class_id);
+-- Partial, so that no plan looks for a school's news among the null entries of every school.
+create index on news (class_id) where class_id is not null;
 create index on news (created_by);
 
 alter table news enable row level security;

@@ -37,6 +37,7 @@ function LessonChangeEditor({ timetable }: { timetable: Timetable }): ReactNode 
     const [editedLesson, setEditedLesson] = useState<Lesson | null>(null);
     const upcomingDays = [...new Set(timetable.changes.map(({ date }) => date))]
         .filter((date) => date >= today)
+        .sort()
         .map((date) => ({
             date,
             lessons: getLessonsOnDate(timetable, date).filter(({ change }) => change),

@@ -21,13 +21,13 @@ const PAGE_SIZE = 20;
 
 const SELECT_NEWS = `
     select n.id, n.class_id as "classId", (select name from classes where id = n.class_id) as "className",
-        n.title, n.body, n.created_by as "createdBy",
-        (select full_name from staff where id = n.created_by) as "authorName",
+        n.title, n.body, n.created_by as "createdBy", author.full_name as "authorName",
         n.created_at as "createdAt", n.edited_at is not null as edited,
         n.created_at > now() - interval '14 days'
-            and (select true from news_reads where profile_id = get_profile_id() and news_id = n.id) is null
-            and n.created_by <> all((select get_staff_ids())::uuid[]) as "isNew"
-    from news n`;
+            and (select true from news_reads where news_id = n.id) is null
+            and author.profile_id is distinct from (select get_profile_id()) as "isNew"
+    from news n
+    left join lateral (select full_name, profile_id from staff where id = n.created_by limit 1) author on true`;
 
 // Reading an item also reads its alert.
 const MARK_READ = `
@@ -36,9 +36,10 @@ const MARK_READ = `
     )
     insert into news_reads (news_id) select id from news where id = any($1) on conflict do nothing`;
 
+// Unlike IN, this comparison with an array runs before the policies, so they see no other class's news.
 const FOR_STUDENT = `
     n.school_id = (select school_id from students where id = ?)
-    and (n.class_id is null or n.class_id in (select class_id from class_members where student_id = ?))`;
+    and (n.class_id is null or n.class_id = any(array(select class_id from class_members where student_id = ?)))`;
 
 const NEWS: RowResource = { table: 'news', selectById: `${SELECT_NEWS} where n.id = $1` };
 
