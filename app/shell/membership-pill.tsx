@@ -25,7 +25,7 @@ export default function MembershipPill(): ReactNode {
     ];
     const content = (
         <>
-            <Avatar name={membership.fullName} size={34} variant="gold" />
+            <Avatar name={membership.fullName} size="small" variant="gold" />
             <AppText
                 variant="strong"
                 color="heroText"

@@ -8,7 +8,7 @@ import {
 } from '@zvono/contract';
 import { Fragment, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
+import Divider from '@/components/ui/Divider';
 import { useI18n } from '@/src/i18n/context';
 import { spacing } from '@/src/theme';
 import { useProgressiveList } from '@/src/utils/useProgressiveList';
@@ -51,7 +51,7 @@ export default function AbsenceDays({
                         <Card style={styles.card}>
                             {day.absences.map((absence, index) => (
                                 <Fragment key={absence.id}>
-                                    {index > 0 ? <Divider bold /> : null}
+                                    {index > 0 ? <Divider /> : null}
                                     <AbsenceRow
                                         absence={absence}
                                         timetable={timetable}

@@ -1,7 +1,7 @@
 import { capitalizeText, type AbsenceGroup } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Divider } from 'react-native-paper';
+import Divider from '@/components/ui/Divider';
 import { useI18n } from '@/src/i18n/context';
 import { joinDetails } from '@/src/utils/text';
 import Row from '../layout/Row';
@@ -43,7 +43,7 @@ export default function PendingDay({
     if (!onSelectionChange) return <ListRow title={title} subtitle={lessonSummary} />;
     return (
         <View>
-            <Divider bold />
+            <Divider />
             <CheckRow
                 title={title}
                 subtitle={hasLessonToggles ? undefined : lessonSummary}

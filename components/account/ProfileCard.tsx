@@ -16,7 +16,7 @@ export default function ProfileCard({ account }: Props): ReactNode {
     return (
         <HeroCard>
             <Row gap="md">
-                <Avatar name={account.fullName} size={60} variant="gold" />
+                <Avatar name={account.fullName} size="large" variant="gold" />
                 <Column grow>
                     {roleLabels.size > 0 ? (
                         <AppText variant="label" color="gold">

@@ -1,22 +1,25 @@
 import { formatAverage, type ClassOverviewCell } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { TextStyle } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import { useI18n } from '@/src/i18n/context';
-import { radii, useColors } from '@/src/theme';
+import { createThemedStyles, radii } from '@/src/theme';
 import { joinDetails } from '@/src/utils/text';
 
-type Props = { cell: ClassOverviewCell; studentName: string; width: number };
+type Props = { cell: ClassOverviewCell; studentName: string; widthStyle: TextStyle };
 
-/** The average, below the final grade once there is one. A failing cell has an outline as well as a colour. */
-export default function OverviewCell({ cell, studentName, width }: Props): ReactNode {
+/**
+ * The average, below the final grade once there is one. A failing cell has an outline as well as a colour.
+ * It is a text without a view around it, because a class has hundreds of cells.
+ */
+export default function OverviewCell({ cell, studentName, widthStyle }: Props): ReactNode {
     const { t, language } = useI18n();
-    const { danger } = useColors().tones;
+    const styles = useStyles();
     const { subjectName, finalValue, isFailing } = cell;
     const average = formatAverage(cell.average, language);
     const tone = isFailing ? 'danger' : undefined;
     return (
-        <View
+        <AppText
             accessible
             role="img"
             aria-label={joinDetails(
@@ -26,38 +29,38 @@ export default function OverviewCell({ cell, studentName, width }: Props): React
                 finalValue !== null && t('grades.finalValue', { value: finalValue }),
                 isFailing && t('classBook.overview.failing'),
             )}
+            variant={finalValue ? 'caption' : 'captionStrong'}
+            color={finalValue ? 'muted' : 'text'}
+            tone={tone}
+            align="center"
             style={[
                 styles.cell,
-                { width },
-                isFailing && {
-                    backgroundColor: danger.background,
-                    borderColor: danger.text,
-                    borderWidth: 1,
-                },
+                finalValue ? styles.twoLines : styles.oneLine,
+                isFailing && styles.failing,
+                widthStyle,
             ]}
         >
             {finalValue ? (
-                <AppText variant="strong" tone={tone}>
-                    {finalValue}
+                <AppText variant="captionStrong" tone={tone} style={styles.finalValue}>
+                    {`${finalValue}\n`}
                 </AppText>
             ) : null}
-            <AppText
-                variant={finalValue ? 'caption' : 'captionStrong'}
-                color={finalValue ? 'muted' : 'text'}
-                tone={tone}
-            >
-                {average}
-            </AppText>
-        </View>
+            {average}
+        </AppText>
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ tones, transparent }) => ({
     cell: {
         flexGrow: 1,
-        marginVertical: 2,
+        flexShrink: 0,
+        alignSelf: 'center',
         borderRadius: radii.well,
-        alignItems: 'center',
-        justifyContent: 'center',
+        borderWidth: 1,
+        borderColor: transparent,
     },
-});
+    oneLine: { paddingVertical: 12 },
+    twoLines: { paddingVertical: 3 },
+    failing: { backgroundColor: tones.danger.background, borderColor: tones.danger.text },
+    finalValue: { fontSize: 15 },
+}));

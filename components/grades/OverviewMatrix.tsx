@@ -6,13 +6,13 @@ import {
     type ClassOverviewRow,
 } from '@zvono/contract';
 import { useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import Icon from '@/components/ui/Icon';
 import Touchable from '@/components/ui/Touchable';
 import { useI18n } from '@/src/i18n/context';
-import { MAX_FONT_SCALE, spacing, useColors, useFontScale, useIsWide } from '@/src/theme';
+import { createThemedStyles, MAX_FONT_SCALE, spacing, useFontScale, useIsWide } from '@/src/theme';
 import { ROWS_PER_SCREEN, useProgressiveList } from '@/src/utils/useProgressiveList';
 import OverviewCell from './OverviewCell';
 
@@ -28,6 +28,7 @@ type Props = { rows: ClassOverviewRow[]; onOpenStudent: (studentId: string) => v
 
 function StudentLabel({ row, lineCount }: { row: ClassOverviewRow; lineCount: number }): ReactNode {
     const { language } = useI18n();
+    const styles = useStyles();
     const tone = row.failingSubjectNames.length > 0 ? 'danger' : undefined;
     return (
         <>
@@ -53,14 +54,14 @@ function StudentLabel({ row, lineCount }: { row: ClassOverviewRow; lineCount: nu
 /** Subjects by students, with the subject names and the student names fixed. Fills its parent. */
 export default function OverviewMatrix({ rows, onOpenStudent }: Props): ReactNode {
     const { t } = useI18n();
-    const colors = useColors();
+    const styles = useStyles();
     const isWide = useIsWide();
     const headerScroll = useRef<ScrollView>(null);
     const scale = Math.min(Math.max(useFontScale(), 1), MAX_FONT_SCALE);
-    const cellWidth = CELL_WIDTH * scale;
+    const widthStyle = scale === 1 ? styles.cellWidth : { width: CELL_WIDTH * scale };
     const headerHeight = HEADER_HEIGHT * scale;
-    const nameColumn = [isWide ? styles.wideNames : styles.names, { borderColor: colors.border }];
-    const rowStyle = [styles.row, { height: ROW_HEIGHT * scale, borderColor: colors.border }];
+    const nameColumn = [styles.names, isWide && styles.wideNames];
+    const rowStyle = [styles.row, scale > 1 && { height: ROW_HEIGHT * scale }];
     const shownRows = useProgressiveList(rows, ROWS_PER_SCREEN);
     const hasSuccessColumn = rows.some(({ success }) => success !== null);
 
@@ -80,7 +81,7 @@ export default function OverviewMatrix({ rows, onOpenStudent }: Props): ReactNod
     );
     return (
         <Card style={styles.card}>
-            <View style={[styles.columns, { backgroundColor: colors.well }]}>
+            <View style={[styles.columns, styles.header]}>
                 <View style={[nameColumn, styles.corner]}>
                     <AppText variant="label" color="accent">
                         {t('common.student')}
@@ -102,7 +103,8 @@ export default function OverviewMatrix({ rows, onOpenStudent }: Props): ReactNod
                             style={[
                                 styles.centered,
                                 styles.grow,
-                                { width: cellWidth, height: headerHeight },
+                                widthStyle,
+                                { height: headerHeight },
                             ]}
                         >
                             <View style={[styles.rotated, { width: headerHeight - spacing.lg }]}>
@@ -152,7 +154,7 @@ export default function OverviewMatrix({ rows, onOpenStudent }: Props): ReactNod
                                             key={cell.subjectName}
                                             cell={cell}
                                             studentName={row.fullName}
-                                            width={cellWidth}
+                                            widthStyle={widthStyle}
                                         />
                                     ))}
                             </View>
@@ -164,16 +166,23 @@ export default function OverviewMatrix({ rows, onOpenStudent }: Props): ReactNod
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
     card: { flexShrink: 1, gap: 0, padding: 0, marginBottom: spacing.sm, overflow: 'hidden' },
     grow: { flexGrow: 1 },
     centered: { alignItems: 'center', justifyContent: 'center' },
     rotated: { transform: [{ rotate: '-90deg' }] },
     columns: { flexDirection: 'row' },
-    names: { width: '47%', borderRightWidth: 1 },
-    wideNames: { width: 240, borderRightWidth: 1 },
+    header: { backgroundColor: colors.well },
+    names: { width: '47%', borderRightWidth: 1, borderColor: colors.border },
+    wideNames: { width: 240 },
+    cellWidth: { width: CELL_WIDTH },
     corner: { justifyContent: 'flex-end', padding: spacing.sm },
-    row: { flexDirection: 'row', borderTopWidth: 1 },
+    row: {
+        flexDirection: 'row',
+        height: ROW_HEIGHT,
+        borderTopWidth: 1,
+        borderColor: colors.border,
+    },
     studentLabel: { alignItems: 'center', paddingLeft: spacing.sm, paddingRight: spacing.xs },
     name: { flex: 1, marginRight: spacing.xxs },
-});
+}));

@@ -4,16 +4,17 @@ import ListCard from '../ui/ListCard';
 import { TableHeader } from '../ui/Table';
 import RecordRow, { type RecordView } from './RecordRow';
 
-type Props<Item> = { view: RecordView<NoInfer<Item>>; items: Item[] };
+type Props<Item> = { view: RecordView<NoInfer<Item>>; items: Item[]; initialRowCount?: number };
 
 /** A RecordList for a short list, inside a screen that scrolls. */
 export default function RecordCard<Item extends { id: string }>({
     view,
     items,
+    initialRowCount,
 }: Props<Item>): ReactNode {
     const isWide = useIsWide();
     return (
-        <ListCard>
+        <ListCard initialRowCount={initialRowCount}>
             {isWide ? <TableHeader columns={view.columns} /> : null}
             {items.map((item) => (
                 <RecordRow key={item.id} view={view} item={item} />

@@ -9,18 +9,21 @@ type Props<Item> = {
     items: Item[];
     header?: ReactNode;
     empty?: ReactElement;
+    /** Lower it below a tall header. */
+    initialRowCount?: number;
 };
 
 /** Its screen needs `scroll={false}`. */
 export default function RecordList<Item extends { id: string }>({
     view,
+    initialRowCount = 9,
     ...list
 }: Props<Item>): ReactNode {
     const isWide = useIsWide();
     return (
         <VirtualList
             {...list}
-            initialRowCount={9}
+            initialRowCount={initialRowCount}
             firstRow={isWide ? <TableHeader columns={view.columns} /> : null}
             renderRow={(item) => <RecordRow view={view} item={item} />}
         />

@@ -8,7 +8,7 @@ import {
     type ReactNode,
 } from 'react';
 import { View } from 'react-native';
-import { Divider } from 'react-native-paper';
+import Divider from '@/components/ui/Divider';
 import { createThemedStyles, radii, spacing } from '@/src/theme';
 import { ROWS_PER_SCREEN } from '@/src/utils/useProgressiveList';
 import MeasuredContent from './MeasuredContent';
@@ -60,7 +60,7 @@ function CardList<Item extends { id: string }>({
                 ]}
             >
                 {index === 0 ? firstRow : null}
-                {index > 0 || firstRow ? <Divider bold /> : null}
+                {index > 0 || firstRow ? <Divider /> : null}
                 {renderRow(item, index)}
             </View>
         );

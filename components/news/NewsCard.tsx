@@ -41,7 +41,7 @@ export default function NewsCard({ item, timeLabel, excerpt, isNew, onPress }: P
                 ) : null}
             </Column>
             <Row gap="sm">
-                <Avatar name={item.authorName} size={36} variant="gold" />
+                <Avatar name={item.authorName} size="small" variant="gold" />
                 <Column grow>
                     <AppText variant="captionStrong" color="heroText">
                         {item.authorName}

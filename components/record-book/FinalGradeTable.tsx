@@ -36,7 +36,7 @@ export default function FinalGradeTable({ subjects }: Props): ReactNode {
     const { t, language } = useI18n();
     const nameStyle = { flexGrow: 1, flexBasis: MIN_NAME_WIDTH * useFontScale() };
     return (
-        <ListCard>
+        <ListCard initialRowCount={7}>
             <Row gap="xxs" style={styles.header}>
                 <Column grow>
                     <AppText variant="small" color="accent">

@@ -28,7 +28,7 @@ export default function IdentityCard({ book }: Props): ReactNode {
                 {book.schoolName}
             </AppText>
             <Row gap="sm">
-                <Avatar name={book.fullName} size={64} variant="gold" />
+                <Avatar name={book.fullName} size="large" variant="gold" />
                 <Column grow>
                     <AppText variant={nameVariant} color="heroText" maxFontSizeMultiplier={1.3}>
                         {book.fullName}

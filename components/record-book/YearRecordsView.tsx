@@ -11,6 +11,7 @@ import type { ReactNode } from 'react';
 import { useI18n } from '@/src/i18n/context';
 import TotalsTiles from '../absences/TotalsTiles';
 import { ACTIVITY_STYLES } from '../activities/activityStyles';
+import BelowFold from '../layout/BelowFold';
 import AppText from '../ui/AppText';
 import DetailRow from '../ui/DetailRow';
 import IconWell from '../ui/IconWell';
@@ -49,50 +50,52 @@ export default function YearRecordsView({ records, isInProgress }: Props): React
             <Section title={t('classBook.finals.title')}>
                 <FinalGradeTable subjects={summary.subjects} />
             </Section>
-            <Section title={t('absences.title')}>
-                <TotalsTiles totals={absences} />
-            </Section>
-            <Section title={t('conduct.behaviour')}>
-                <ListCard>
-                    {TERMS.map((term) => (
-                        <DetailRow
-                            key={term}
-                            label={t(`common.periods.${term}`)}
-                            value={formatRecordBehaviour(behaviourByTerm[term], language)}
-                        />
-                    ))}
-                </ListCard>
-            </Section>
-            {commendations.length > 0 ? (
-                <Section title={t('conduct.commendations')}>
-                    <ListCard>
-                        {commendations.map(({ id, value, reason, date }) => (
-                            <ListRow
-                                key={id}
-                                leading={<IconWell icon="medal-outline" tone="success" />}
-                                title={value}
-                                subtitle={formatDate(date, 'long')}
-                            >
-                                <AppText variant="caption">{reason}</AppText>
-                            </ListRow>
-                        ))}
-                    </ListCard>
+            <BelowFold>
+                <Section title={t('absences.title')}>
+                    <TotalsTiles totals={absences} />
                 </Section>
-            ) : null}
-            {activities.length > 0 ? (
-                <Section title={t('activities.title')}>
+                <Section title={t('conduct.behaviour')}>
                     <ListCard>
-                        {activities.map((activity) => (
-                            <ListRow
-                                key={activity.id}
-                                leading={<IconWell {...ACTIVITY_STYLES[activity.category]} />}
-                                title={activity.name}
-                                subtitle={formatMemberDates(activity, language)}
+                        {TERMS.map((term) => (
+                            <DetailRow
+                                key={term}
+                                label={t(`common.periods.${term}`)}
+                                value={formatRecordBehaviour(behaviourByTerm[term], language)}
                             />
                         ))}
                     </ListCard>
                 </Section>
-            ) : null}
+                {commendations.length > 0 ? (
+                    <Section title={t('conduct.commendations')}>
+                        <ListCard>
+                            {commendations.map(({ id, value, reason, date }) => (
+                                <ListRow
+                                    key={id}
+                                    leading={<IconWell icon="medal-outline" tone="success" />}
+                                    title={value}
+                                    subtitle={formatDate(date, 'long')}
+                                >
+                                    <AppText variant="caption">{reason}</AppText>
+                                </ListRow>
+                            ))}
+                        </ListCard>
+                    </Section>
+                ) : null}
+                {activities.length > 0 ? (
+                    <Section title={t('activities.title')}>
+                        <ListCard>
+                            {activities.map((activity) => (
+                                <ListRow
+                                    key={activity.id}
+                                    leading={<IconWell {...ACTIVITY_STYLES[activity.category]} />}
+                                    title={activity.name}
+                                    subtitle={formatMemberDates(activity, language)}
+                                />
+                            ))}
+                        </ListCard>
+                    </Section>
+                ) : null}
+            </BelowFold>
         </>
     );
 }

@@ -49,5 +49,5 @@ export default function PlannedClassList({ classes, showsDecisions, onSelect }: 
         }),
         onPress: onSelect,
     };
-    return <RecordCard view={view} items={classes} />;
+    return <RecordCard view={view} items={classes} initialRowCount={7} />;
 }

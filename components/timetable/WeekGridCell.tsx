@@ -1,11 +1,18 @@
 import { isForWholeClass, type SlotDetails } from '@zvono/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '@/components/ui/AppText';
 import Icon from '@/components/ui/Icon';
 import Touchable from '@/components/ui/Touchable';
 import { useI18n } from '@/src/i18n/context';
-import { CONTROL_HEIGHT, radii, spacing, useColors, useIsWide } from '@/src/theme';
+import {
+    CONTROL_HEIGHT,
+    createThemedStyles,
+    radii,
+    spacing,
+    useIsWide,
+    useToneBackgroundStyle,
+} from '@/src/theme';
 import { formatRoom } from '@/src/utils/lessonText';
 import { joinDetails } from '@/src/utils/text';
 import { abbreviateSubject } from './gridCells';
@@ -29,28 +36,23 @@ export default function WeekGridCell({
     onPress,
 }: Props): ReactNode {
     const { t } = useI18n();
-    const colors = useColors();
+    const styles = useStyles();
     const isWide = useIsWide();
+    const regularTone = slots.every(isForWholeClass) ? 'gold' : 'info';
+    const backgroundStyle = useToneBackgroundStyle(hasClash ? 'caution' : regularTone);
 
     if (slots.length === 0) {
         return (
             <Touchable
                 aria-label={label}
                 onPress={onPress}
-                style={[
-                    styles.cell,
-                    isWide && styles.widePadding,
-                    styles.empty,
-                    { borderColor: colors.border },
-                ]}
+                style={[styles.cell, isWide && styles.widePadding, styles.empty]}
             >
                 <Icon name="plus" size={16} color="inputBorder" />
             </Touchable>
         );
     }
 
-    const regularTone = slots.every(isForWholeClass) ? 'gold' : 'info';
-    const backgroundColor = colors.tones[hasClash ? 'caution' : regularTone].background;
     const content = joinDetails(
         ...slots.map((slot) => slot.subjectName),
         hasClash && t('timetableSetup.editor.clashes'),
@@ -62,7 +64,7 @@ export default function WeekGridCell({
             style={[
                 styles.cell,
                 isWide && [styles.widePadding, styles.wideContent],
-                { backgroundColor, borderColor: backgroundColor },
+                backgroundStyle,
             ]}
         >
             {hasClash ? <Icon name="alert" size={14} tone="caution" /> : null}
@@ -93,11 +95,12 @@ export default function WeekGridCell({
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
     // Empty and filled cells need the same border and padding to get the same width.
     cell: {
         flex: 1,
         borderWidth: 1,
+        borderColor: colors.transparent,
         minHeight: CONTROL_HEIGHT,
         paddingVertical: spacing.xxs,
         borderRadius: radii.well,
@@ -106,5 +109,5 @@ const styles = StyleSheet.create({
     },
     widePadding: { paddingHorizontal: 9, paddingVertical: spacing.xs },
     wideContent: { alignItems: 'stretch', gap: spacing.xxs },
-    empty: { borderStyle: 'dashed' },
-});
+    empty: { borderStyle: 'dashed', borderColor: colors.border },
+}));

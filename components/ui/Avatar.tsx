@@ -1,23 +1,22 @@
 import { getInitials } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, useColors } from '@/src/theme';
+import { createThemedStyles, mapStyles, radii } from '@/src/theme';
 import AppText from './AppText';
 
-type Props = { name: string; size?: number; variant?: 'gold' | 'well' };
+const SIZES = { small: 34, regular: 40, large: 60 };
 
-export default function Avatar({ name, size = 40, variant = 'well' }: Props): ReactNode {
-    const colors = useColors();
+type Props = { name: string; size?: keyof typeof SIZES; variant?: 'gold' | 'well' };
+
+export default function Avatar({ name, size = 'regular', variant = 'well' }: Props): ReactNode {
+    const styles = useStyles();
     return (
-        <View
-            aria-hidden
-            style={[styles.avatar, { width: size, height: size, backgroundColor: colors[variant] }]}
-        >
+        <View aria-hidden style={[styles.avatar, styles[variant], boxStyles[size]]}>
             <AppText
                 variant="small"
                 color={variant === 'gold' ? 'onGold' : 'accent'}
                 maxFontSizeMultiplier={1}
-                style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
+                style={textStyles[size]}
             >
                 {getInitials(name)}
             </AppText>
@@ -25,6 +24,13 @@ export default function Avatar({ name, size = 40, variant = 'well' }: Props): Re
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
     avatar: { borderRadius: radii.card, alignItems: 'center', justifyContent: 'center' },
-});
+    gold: { backgroundColor: colors.gold },
+    well: { backgroundColor: colors.well },
+}));
+
+const boxStyles = StyleSheet.create(mapStyles(SIZES, (size) => ({ width: size, height: size })));
+const textStyles = StyleSheet.create(
+    mapStyles(SIZES, (size) => ({ fontSize: size * 0.36, lineHeight: size * 0.5 })),
+);

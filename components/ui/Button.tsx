@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import {
     CONTROL_HEIGHT,
+    createThemedStyles,
     fonts,
     radii,
     spacing,
@@ -37,13 +38,8 @@ export default function Button({
     style,
 }: ButtonProps): ReactNode {
     const colors = useColors();
+    const styles = useStyles();
     const { run, isPending } = useAsyncAction(onPress, showError);
-    const backgroundColor = {
-        primary: colors.gold,
-        secondary: colors.well,
-        text: undefined,
-        danger: colors.tones.danger.background,
-    }[variant];
     const color = variant === 'primary' ? 'onGold' : 'accent';
     const tone = variant === 'danger' ? 'danger' : undefined;
     return (
@@ -54,7 +50,7 @@ export default function Button({
             style={[
                 styles.button,
                 (compact || variant === 'text') && styles.compact,
-                { backgroundColor },
+                styles[variant],
                 style,
             ]}
         >
@@ -67,7 +63,7 @@ export default function Button({
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
     button: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -80,5 +76,9 @@ const styles = StyleSheet.create({
         borderRadius: radii.control,
     },
     compact: { minHeight: TOUCH_TARGET, paddingHorizontal: spacing.md },
+    primary: { backgroundColor: colors.gold },
+    secondary: { backgroundColor: colors.well },
+    text: { backgroundColor: colors.transparent },
+    danger: { backgroundColor: colors.tones.danger.background },
     label: { fontFamily: fonts.heavy },
-});
+}));

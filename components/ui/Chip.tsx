@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { radii, spacing, TOUCH_TARGET, useColors, type IconName } from '@/src/theme';
+import { createThemedStyles, radii, spacing, TOUCH_TARGET, type IconName } from '@/src/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -23,7 +22,7 @@ export default function Chip({
     opensPicker,
     accessibilityLabel,
 }: Props): ReactNode {
-    const colors = useColors();
+    const styles = useStyles();
     const color = selected ? 'onSelected' : 'accent';
     return (
         <Touchable
@@ -31,7 +30,7 @@ export default function Chip({
             aria-checked={selected}
             aria-label={accessibilityLabel}
             onPress={onPress}
-            style={[styles.chip, { backgroundColor: selected ? colors.selected : colors.well }]}
+            style={[styles.chip, selected && styles.selected]}
         >
             {icon ? <Icon name={icon} size={16} color={color} /> : null}
             <AppText variant="strong" color={color} style={styles.label}>
@@ -42,7 +41,7 @@ export default function Chip({
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
     chip: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -53,6 +52,8 @@ const styles = StyleSheet.create({
         maxWidth: '100%',
         paddingHorizontal: spacing.sm,
         borderRadius: radii.card,
+        backgroundColor: colors.well,
     },
+    selected: { backgroundColor: colors.selected },
     label: { fontSize: 14 },
-});
+}));

@@ -3,17 +3,19 @@ import { StyleSheet, Text } from 'react-native';
 import { useTextColorStyle, type ColorName, type IconName, type Tone } from '@/src/theme';
 import { getIconGlyph, ICON_FONT_FAMILY } from '@/src/theme/icons';
 
-type Props = { name: IconName; size?: number; color?: ColorName; tone?: Tone };
+const ICON_SIZES = [11, 12, 14, 15, 16, 18, 20, 22, 24, 28, 30, 32, 36, 40] as const;
+
+type Props = { name: IconName; size?: (typeof ICON_SIZES)[number]; color?: ColorName; tone?: Tone };
 
 /** Decorative: the control around it carries the accessible name. */
-export default function Icon({ name, size, color = 'text', tone }: Props): ReactNode {
+export default function Icon({ name, size = 20, color = 'text', tone }: Props): ReactNode {
     const colorStyle = useTextColorStyle(color, tone);
     return (
         <Text
             aria-hidden
             selectable={false}
             allowFontScaling={false}
-            style={[styles.icon, colorStyle, size !== undefined && { fontSize: size }]}
+            style={[styles.icon, colorStyle, sizeStyles[size]]}
         >
             {getIconGlyph(name)}
         </Text>
@@ -21,5 +23,9 @@ export default function Icon({ name, size, color = 'text', tone }: Props): React
 }
 
 const styles = StyleSheet.create({
-    icon: { fontFamily: ICON_FONT_FAMILY, fontSize: 20 },
+    icon: { fontFamily: ICON_FONT_FAMILY },
 });
+
+const sizeStyles = StyleSheet.create(
+    Object.fromEntries(ICON_SIZES.map((fontSize) => [fontSize, { fontSize }])),
+);

@@ -1,8 +1,8 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Divider } from 'react-native-paper';
 import { ROWS_PER_SCREEN, useProgressiveList } from '@/src/utils/useProgressiveList';
 import Card from './Card';
+import Divider from './Divider';
 
 type Props = {
     children: ReactNode;
@@ -23,7 +23,7 @@ export default function ListCard({
         <Card style={styles.card}>
             {rows.map((row, index) => (
                 <Fragment key={row.key}>
-                    {index > 0 ? <Divider bold /> : null}
+                    {index > 0 ? <Divider /> : null}
                     {row}
                 </Fragment>
             ))}

@@ -30,12 +30,10 @@ export default function ListRow({
     onPress,
 }: Props): ReactNode {
     const fontScale = useFontScale();
+    const minWidthStyle =
+        fontScale === 1 ? styles.minWidth : { flexBasis: MIN_TEXT_WIDTH * fontScale };
     const texts = (
-        <View
-            style={
-                trailing ? [styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }] : styles.texts
-            }
-        >
+        <View style={[styles.texts, trailing ? minWidthStyle : null]}>
             <AppText variant="strong">{title}</AppText>
             {subtitle ? (
                 <AppText variant="caption" color="muted">
@@ -97,4 +95,5 @@ const styles = StyleSheet.create({
         rowGap: spacing.xxs,
     },
     texts: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 1 },
+    minWidth: { flexBasis: MIN_TEXT_WIDTH },
 });

@@ -12,7 +12,7 @@ export default function PersonCard({ label, name, facts }: Props): ReactNode {
     return (
         <HeroCard>
             <Row gap="sm">
-                <Avatar name={name} size={60} variant="gold" />
+                <Avatar name={name} size="large" variant="gold" />
                 <Column grow>
                     <AppText variant="label" color="gold">
                         {label}

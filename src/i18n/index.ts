@@ -40,6 +40,8 @@ void i18n.use(initReactI18next).init({
     fallbackLng: 'en',
     resources: { en: { translation: buildTexts('en') } },
     initAsync: false,
+    // There is one namespace, so no key needs to be searched for its name.
+    nsSeparator: false,
     // React renders values as text, so escaping would show entities.
     interpolation: { escapeValue: false },
 });

@@ -15,6 +15,8 @@ import { useStudentView } from '../people/use-student-view';
 import CopySubjectsForm from './copy-subjects-form';
 import SubjectForm from './subject-form';
 
+const INITIAL_ROW_COUNT = 5;
+
 type ClassPanelProps = {
     schoolClass: SchoolClass;
     subjects: Subject[];
@@ -69,6 +71,7 @@ export function ClassSubjectsPanel({
             <RecordList
                 view={view}
                 items={subjects}
+                initialRowCount={INITIAL_ROW_COUNT}
                 header={header}
                 empty={
                     <EmptyState
@@ -139,6 +142,7 @@ export function ClassStudentsPanel({ students, isEditable, header }: ClassPanelP
         <RecordList
             view={view}
             items={students}
+            initialRowCount={INITIAL_ROW_COUNT}
             header={header}
             empty={
                 <EmptyState

@@ -88,6 +88,7 @@ export default function InviteRoster({ group, people }: Props): ReactNode {
             <RecordList
                 view={view}
                 items={rows}
+                initialRowCount={6}
                 header={
                     <>
                         <JoinProgressCard

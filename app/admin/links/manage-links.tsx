@@ -91,7 +91,7 @@ export default function ManageLinksScreen(): ReactNode {
                 }
             >
                 {(groups) => (
-                    <CardGrid>
+                    <CardGrid initialCardCount={3}>
                         {groups.map(({ name, links }) => (
                             <ListCard key={name}>
                                 <LinkGroupTitle name={name} />

@@ -109,7 +109,7 @@ export default function ClassShifts({ timetableQuery }: Props): ReactNode {
         <Section title={t('timetableSetup.bells.shifts')}>
             <QueryView query={query} hideStaleBanner>
                 {({ timetable, classes }) => (
-                    <ListCard>
+                    <ListCard initialRowCount={3}>
                         {classes.map((schoolClass) => (
                             <ClassShiftRow
                                 key={schoolClass.id}

@@ -1,5 +1,6 @@
-import { getLessonsOnDate, type Lesson, type Timetable } from '@zvono/contract';
+import { getLessonsOnDate, type IsoDate, type Lesson, type Timetable } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
+import BelowFold from '@/components/layout/BelowFold';
 import QueryView from '@/components/layout/QueryView';
 import SplitColumns from '@/components/layout/SplitColumns';
 import SchoolLessonList from '@/components/timetable/SchoolLessonList';
@@ -12,7 +13,6 @@ import { useCurrentYear } from '@/hooks/use-school';
 import { useSchoolTimetable } from '@/hooks/use-timetable';
 import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
-import { useProgressiveList } from '@/src/utils/useProgressiveList';
 import LessonChangeForm from './lesson-change-form';
 import LessonPicker from './lesson-picker';
 
@@ -31,36 +31,56 @@ function NoTimetable(): ReactNode {
     );
 }
 
-function LessonChangeEditor({ timetable }: { timetable: Timetable }): ReactNode {
+type UpcomingChangesProps = {
+    timetable: Timetable;
+    dates: IsoDate[];
+    onSelect: (lesson: Lesson) => void;
+};
+
+function UpcomingChanges({ timetable, dates, onSelect }: UpcomingChangesProps): ReactNode {
     const { t, formatDay } = useI18n();
     const today = useToday();
-    const [editedLesson, setEditedLesson] = useState<Lesson | null>(null);
-    const upcomingDays = [...new Set(timetable.changes.map(({ date }) => date))]
-        .filter((date) => date >= today)
-        .sort()
+    const days = dates
         .map((date) => ({
             date,
             lessons: getLessonsOnDate(timetable, date).filter(({ change }) => change),
         }))
         .filter(({ lessons }) => lessons.length > 0);
-    const shownDays = useProgressiveList(upcomingDays, 2);
-    const upcomingChanges = (
+    if (days.length === 0) return null;
+    return (
         <Section title={t('timetableSetup.changes.upcoming')}>
-            {shownDays.map(({ date, lessons }) => (
+            {days.map(({ date, lessons }) => (
                 <Column key={date} gap="xs">
                     <AppText variant="label" color="accent">
                         {formatDay(date, today, 'longWithWeekday')}
                     </AppText>
-                    <SchoolLessonList lessons={lessons} onSelect={setEditedLesson} />
+                    <SchoolLessonList lessons={lessons} onSelect={onSelect} />
                 </Column>
             ))}
         </Section>
+    );
+}
+
+function LessonChangeEditor({ timetable }: { timetable: Timetable }): ReactNode {
+    const today = useToday();
+    const [editedLesson, setEditedLesson] = useState<Lesson | null>(null);
+    const upcomingDates = [...new Set(timetable.changes.map(({ date }) => date))]
+        .filter((date) => date >= today)
+        .sort();
+    const upcomingChanges = (
+        <BelowFold>
+            <UpcomingChanges
+                timetable={timetable}
+                dates={upcomingDates}
+                onSelect={setEditedLesson}
+            />
+        </BelowFold>
     );
     return (
         <>
             <SplitColumns
                 first={<LessonPicker timetable={timetable} onSelect={setEditedLesson} />}
-                second={upcomingDays.length > 0 ? upcomingChanges : null}
+                second={upcomingDates.length > 0 ? upcomingChanges : null}
             />
             {editedLesson ? (
                 <LessonChangeForm

@@ -32,7 +32,7 @@ export default function ClassTotals({ classId }: Props): ReactNode {
                         pending: sumBy(students, ({ pending }) => pending),
                     }}
                 />
-                <SplitListCard>
+                <SplitListCard initialRowCount={6}>
                     {students.map((student) => (
                         <TotalsRow
                             key={student.id}

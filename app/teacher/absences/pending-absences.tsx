@@ -7,7 +7,6 @@ import { useAbsences, useAbsenceTotals } from '@/hooks/use-absences';
 import { useExcuses } from '@/hooks/use-excuses';
 import { useI18n } from '@/src/i18n/context';
 import { combineQueries, mapQuery } from '@/src/utils/queryState';
-import { useProgressiveList } from '@/src/utils/useProgressiveList';
 import PendingStudentCard from './pending-student-card';
 
 type Props = { classId: string; firstStudentId?: string; canDecide: boolean };
@@ -32,7 +31,6 @@ export default function PendingAbsences({ classId, firstStudentId, canDecide }: 
             }))
             .filter((card) => card.absences.length > 0),
     );
-    const shownCards = useProgressiveList(cardsQuery.data ?? [], 2);
     return (
         <QueryView
             query={cardsQuery}
@@ -44,13 +42,13 @@ export default function PendingAbsences({ classId, firstStudentId, canDecide }: 
                 />
             }
         >
-            {() => (
+            {(cards) => (
                 <>
                     {canDecide ? null : (
                         <Banner tone="info" message={t('absences.review.adminHint')} />
                     )}
-                    <CardGrid>
-                        {shownCards.map((card) => (
+                    <CardGrid initialCardCount={2}>
+                        {cards.map((card) => (
                             <PendingStudentCard
                                 key={card.student.id}
                                 {...card}

@@ -1,5 +1,6 @@
 import { groupBy, type Activity, type ActivityRosterEntry } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
+import BelowFold from '@/components/layout/BelowFold';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import ListCard from '@/components/ui/ListCard';
@@ -70,11 +71,13 @@ export default function ActivityRoster({ activity, roster }: Props): ReactNode {
                 activity={activity}
                 members={members}
             />
-            <MemberSection
-                title={t('activities.formerMembers')}
-                activity={activity}
-                members={listFormerMembers(roster)}
-            />
+            <BelowFold>
+                <MemberSection
+                    title={t('activities.formerMembers')}
+                    activity={activity}
+                    members={listFormerMembers(roster)}
+                />
+            </BelowFold>
         </>
     );
 }

@@ -45,7 +45,7 @@ function ClassMemberships({ students, activities, members }: ClassData): ReactNo
                     value={students.length - memberCount}
                 />
             </Row>
-            <CardGrid>
+            <CardGrid initialCardCount={3}>
                 {activities
                     .filter(({ id }) => entriesByActivityId.has(id))
                     .map((activity) => (

@@ -25,7 +25,7 @@ export default function MemberSection({ title, activity, members }: Props): Reac
     const selectedMember = members.find(({ id }) => id === selectedId);
     return (
         <Section title={title}>
-            <ListCard>
+            <ListCard initialRowCount={7}>
                 {visibleMembers.map((member) => (
                     <ListRow
                         key={member.id}

@@ -130,7 +130,7 @@ function FinalGradesForm({
                         </Row>
                         <ProgressMeter label={progressLabel} value={savedCount} max={rows.length} />
                     </Card>
-                    <ListCard initialRowCount={canGrade ? 6 : undefined}>
+                    <ListCard initialRowCount={canGrade ? 4 : 7}>
                         {rows.map((row) => (
                             <FinalGradeRow
                                 key={row.student.id}

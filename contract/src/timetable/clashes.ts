@@ -72,9 +72,12 @@ export function findSlotClashes(timetable: SchoolTimetable, draft: SlotDraft): T
     const sameDaySlots = timetable.slots.filter(
         (slot) => slot.weekday === draft.weekday && slot.id !== draft.id,
     );
+    const draftWeeks = WEEK_ROTATIONS.map((rotation) => ({
+        rotation,
+        draftTimes: findSlotTimes(timetable, draft, rotation),
+    }));
     return sameDaySlots.flatMap((other) => {
-        const isSimultaneous = WEEK_ROTATIONS.some((rotation) => {
-            const draftTimes = findSlotTimes(timetable, draft, rotation);
+        const isSimultaneous = draftWeeks.some(({ rotation, draftTimes }) => {
             const otherTimes = findSlotTimes(timetable, other, rotation);
             return draftTimes && otherTimes && hasTimeOverlap(draftTimes, otherTimes);
         });
