@@ -2,6 +2,7 @@ import {
     filterEntriesByDate,
     listEntryKinds,
     type CalendarEntry,
+    type CalendarEntryKind,
     type IsoDate,
 } from '@zvono/contract';
 import { createContext, use, type ReactNode } from 'react';
@@ -10,7 +11,7 @@ import type { DateData } from 'react-native-calendars';
 import AppText from '@/components/ui/AppText';
 import Touchable from '@/components/ui/Touchable';
 import { useI18n } from '@/src/i18n/context';
-import { createThemedStyles, radii } from '@/src/theme';
+import { createThemedStyles, radii, typography, useFontScale } from '@/src/theme';
 import EntryDot from './EntryDot';
 
 /** Seven columns share a phone's width, so the grid's text cannot grow further. */
@@ -26,14 +27,22 @@ export type MonthState = {
     onSelect: (date: IsoDate) => void;
 };
 
+type MonthContextValue = MonthState & { labelsByKind: Map<CalendarEntryKind, string> };
+
 /** react-native-calendars passes a day component only its own props, so the rest comes by context. */
-export const MonthContext = createContext<MonthState | null>(null);
+export const MonthContext = createContext<MonthContextValue | null>(null);
 
 type Props = { date?: DateData };
+
+/** The offset that centres the day's number on the circle. */
+function getNumberTop(fontScale: number): number {
+    return (CIRCLE_SIZE - typography.strong.lineHeight * fontScale) / 2;
+}
 
 export default function CalendarDay({ date }: Props): ReactNode {
     const { t, formatDate } = useI18n();
     const styles = useStyles();
+    const fontScale = Math.min(useFontScale(), MAX_CALENDAR_FONT_SCALE);
     const month = use(MonthContext);
     if (!date || !month) return null;
 
@@ -44,7 +53,7 @@ export default function CalendarDay({ date }: Props): ReactNode {
     const label = [
         formatDate(dateString, 'longWithWeekday'),
         ...(isToday ? [t('common.today')] : []),
-        ...kinds.map((kind) => t(`calendar.kinds.${kind}`)),
+        ...kinds.map((kind) => month.labelsByKind.get(kind)),
     ].join(', ');
     return (
         <Touchable
@@ -63,29 +72,30 @@ export default function CalendarDay({ date }: Props): ReactNode {
                 variant="strong"
                 color={isSelected ? 'onSelected' : 'text'}
                 maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
+                align="center"
+                style={[styles.number, fontScale !== 1 && { top: getNumberTop(fontScale) }]}
             >
                 {day}
             </AppText>
-            {kinds.length > 0 ? (
-                <View style={styles.dots}>
-                    {kinds.map((kind) => (
-                        <EntryDot key={kind} kind={kind} />
-                    ))}
-                </View>
-            ) : null}
+            {kinds.map((kind) => (
+                <EntryDot key={kind} kind={kind} />
+            ))}
         </Touchable>
     );
 }
 
-// The circle and the dots are outside the flow, so that a plain day needs no view for either.
+// Only the dots are in the flow, so that they need no view around them.
 const useStyles = createThemedStyles((colors) => ({
     day: {
         alignSelf: 'stretch',
-        alignItems: 'center',
+        flexDirection: 'row',
+        alignItems: 'flex-end',
         justifyContent: 'center',
+        gap: 3,
         height: CIRCLE_SIZE + DOTS_HEIGHT,
-        paddingBottom: DOTS_HEIGHT,
+        paddingBottom: 1,
     },
+    number: { position: 'absolute', top: getNumberTop(1), left: 0, right: 0 },
     circle: {
         position: 'absolute',
         top: 0,
@@ -95,5 +105,4 @@ const useStyles = createThemedStyles((colors) => ({
     },
     today: { borderWidth: 2, borderColor: colors.chartLine },
     selected: { backgroundColor: colors.selected },
-    dots: { position: 'absolute', top: CIRCLE_SIZE + 2, flexDirection: 'row', gap: 3 },
 }));

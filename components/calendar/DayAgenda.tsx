@@ -38,7 +38,7 @@ export default function DayAgenda({
     const laterEntries = entries
         .filter(({ startDate }) => startDate > date)
         .slice(0, MAX_LATER_ENTRIES);
-    const shownLaterEntries = useProgressiveList(laterEntries, 1);
+    const shownLaterEntries = useProgressiveList(laterEntries, dayEntries.length > 1 ? 0 : 1);
 
     function renderEntry(entry: CalendarEntry): ReactNode {
         return (
@@ -55,7 +55,7 @@ export default function DayAgenda({
     return (
         <>
             <Section title={capitalizeText(formatDate(date, 'longWithWeekday'))}>
-                <ListCard>
+                <ListCard initialRowCount={3}>
                     {dayEntries.length > 0 ? (
                         dayEntries.map(renderEntry)
                     ) : (

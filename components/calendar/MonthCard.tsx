@@ -58,6 +58,7 @@ export default function MonthCard({
         monthStart.endOf('month').format(ISO_DATE_FORMAT),
     );
     const kinds = listEntryKinds(monthEntries);
+    const labelsByKind = new Map(kinds.map((kind) => [kind, t(`calendar.kinds.${kind}`)]));
     const title = capitalizeText(formatDate(selectedDate, 'monthWithYear'));
 
     function stepMonth(direction: number): void {
@@ -74,7 +75,9 @@ export default function MonthCard({
                 onReset={monthStart.isSame(today, 'month') ? undefined : () => onSelect(today)}
             />
             <View role="radiogroup" aria-label={title} style={styles.grid}>
-                <MonthContext value={{ selectedDate, today, entries: monthEntries, onSelect }}>
+                <MonthContext
+                    value={{ selectedDate, today, entries: monthEntries, labelsByKind, onSelect }}
+                >
                     {/* Remounted by key, because the library announces a change of month in English. */}
                     <Calendar
                         key={firstDate}
@@ -93,7 +96,7 @@ export default function MonthCard({
                         <Row key={kind} gap="xxs">
                             <EntryDot kind={kind} />
                             <AppText variant="caption" color="muted">
-                                {t(`calendar.kinds.${kind}`)}
+                                {labelsByKind.get(kind)}
                             </AppText>
                         </Row>
                     ))}

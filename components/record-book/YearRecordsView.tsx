@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 import { useI18n } from '@/src/i18n/context';
 import TotalsTiles from '../absences/TotalsTiles';
 import { ACTIVITY_STYLES } from '../activities/activityStyles';
-import BelowFold from '../layout/BelowFold';
+import AfterFirstFrame from '../layout/AfterFirstFrame';
 import AppText from '../ui/AppText';
 import DetailRow from '../ui/DetailRow';
 import IconWell from '../ui/IconWell';
@@ -50,7 +50,7 @@ export default function YearRecordsView({ records, isInProgress }: Props): React
             <Section title={t('classBook.finals.title')}>
                 <FinalGradeTable subjects={summary.subjects} />
             </Section>
-            <BelowFold>
+            <AfterFirstFrame>
                 <Section title={t('absences.title')}>
                     <TotalsTiles totals={absences} />
                 </Section>
@@ -95,7 +95,7 @@ export default function YearRecordsView({ records, isInProgress }: Props): React
                         </ListCard>
                     </Section>
                 ) : null}
-            </BelowFold>
+            </AfterFirstFrame>
         </>
     );
 }

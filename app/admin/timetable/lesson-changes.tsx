@@ -1,6 +1,6 @@
 import { getLessonsOnDate, type IsoDate, type Lesson, type Timetable } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import BelowFold from '@/components/layout/BelowFold';
+import AfterFirstFrame from '@/components/layout/AfterFirstFrame';
 import QueryView from '@/components/layout/QueryView';
 import SplitColumns from '@/components/layout/SplitColumns';
 import SchoolLessonList from '@/components/timetable/SchoolLessonList';
@@ -68,13 +68,13 @@ function LessonChangeEditor({ timetable }: { timetable: Timetable }): ReactNode 
         .filter((date) => date >= today)
         .sort();
     const upcomingChanges = (
-        <BelowFold>
+        <AfterFirstFrame>
             <UpcomingChanges
                 timetable={timetable}
                 dates={upcomingDates}
                 onSelect={setEditedLesson}
             />
-        </BelowFold>
+        </AfterFirstFrame>
     );
     return (
         <>

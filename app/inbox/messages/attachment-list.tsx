@@ -2,6 +2,7 @@ import { isImageMime, type Attachment } from '@zvono/contract';
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import AfterFirstFrame from '@/components/layout/AfterFirstFrame';
 import Row from '@/components/layout/Row';
 import DocumentSummary from '@/components/messages/DocumentSummary';
 import PhotoViewer from '@/components/messages/PhotoViewer';
@@ -38,12 +39,14 @@ function PhotoTile({ attachment, onHero }: ItemProps<Attachment | QueuedAttachme
                 <Icon name="image-outline" size={36} color={onHero ? 'heroText' : 'accent'} />
                 {/* A photo that failed offline is mounted again, and so retried, once back online. */}
                 {hasFailed && isOffline ? null : (
-                    <Image
-                        source={source}
-                        accessibilityLabel={attachment.name}
-                        onError={() => setHasFailed(true)}
-                        style={StyleSheet.absoluteFill}
-                    />
+                    <AfterFirstFrame>
+                        <Image
+                            source={source}
+                            accessibilityLabel={attachment.name}
+                            onError={() => setHasFailed(true)}
+                            style={StyleSheet.absoluteFill}
+                        />
+                    </AfterFirstFrame>
                 )}
             </Touchable>
             {isOpen && source ? (

@@ -1,6 +1,6 @@
 import { groupBy, type Activity, type ActivityRosterEntry } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
-import BelowFold from '@/components/layout/BelowFold';
+import AfterFirstFrame from '@/components/layout/AfterFirstFrame';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import ListCard from '@/components/ui/ListCard';
@@ -51,7 +51,7 @@ export default function ActivityRoster({ activity, roster }: Props): ReactNode {
         <>
             {requests ? (
                 <Section title={t('activities.requests')}>
-                    <ListCard>
+                    <ListCard initialRowCount={3}>
                         {requests.map((request) => (
                             <RequestRow key={request.id} request={request} />
                         ))}
@@ -71,13 +71,13 @@ export default function ActivityRoster({ activity, roster }: Props): ReactNode {
                 activity={activity}
                 members={members}
             />
-            <BelowFold>
+            <AfterFirstFrame>
                 <MemberSection
                     title={t('activities.formerMembers')}
                     activity={activity}
                     members={listFormerMembers(roster)}
                 />
-            </BelowFold>
+            </AfterFirstFrame>
         </>
     );
 }

@@ -2,8 +2,8 @@ import { useDeferredValue, type ReactNode } from 'react';
 
 type Props = { children: ReactNode };
 
-/** Renders `children` after the first frame. For content that a phone shows only after scrolling. */
-export default function BelowFold({ children }: Props): ReactNode {
+/** For content that a screen's first frame would not show, such as what is below the fold on a phone. */
+export default function AfterFirstFrame({ children }: Props): ReactNode {
     const isFirstFrameDrawn = useDeferredValue(true, false);
     return isFirstFrameDrawn ? children : null;
 }
