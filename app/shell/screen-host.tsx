@@ -6,13 +6,23 @@ import { SessionContext } from '@/hooks/use-session';
 import type { ScreenName } from '@/src/navigation/types';
 import { reportError } from '@/src/services/crashReports';
 import { useIsWide } from '@/src/theme';
+import { PremountedScreenContext } from '@/src/utils/useIsFirstFrame';
 import { SCREENS } from '../routes';
 import { useScreenModule } from './screen-loader';
 import { useRouteSessionValue } from './session-value';
 
 function ScreenContent({ screen }: { screen: ScreenName }): ReactNode {
     const module = useScreenModule(screen);
-    return module ? <module.default /> : null;
+    const isFocused = useIsFocused();
+    const [isPremounted, setIsPremounted] = useState(!isFocused);
+    useEffect(() => {
+        if (isFocused) startTransition(() => setIsPremounted(false));
+    }, [isFocused]);
+    return (
+        <PremountedScreenContext value={isPremounted}>
+            {module ? <module.default /> : null}
+        </PremountedScreenContext>
+    );
 }
 
 function ScreenEffects({ screen }: { screen: ScreenName }): ReactNode {

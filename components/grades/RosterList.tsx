@@ -62,7 +62,7 @@ function RosterRow({
 /** The grade book on a phone: one tap per student. */
 export default function RosterList({ students, draft, ...row }: RosterProps): ReactNode {
     return (
-        <ListCard initialRowCount={row.onDraftChange ? 6 : undefined}>
+        <ListCard initialRowCount={row.onDraftChange ? 5 : undefined}>
             {students.map((student) => (
                 <RosterRow
                     key={student.id}

@@ -1,6 +1,6 @@
 import {
+    createClashFinder,
     findBellSchedule,
-    findSlotClashes,
     getWeekRotation,
     isForWholeClass,
     type SchoolTimetable,
@@ -43,8 +43,9 @@ export default function ClassWeek({ classId, timetable, subjects, weekdays }: Pr
     const editSlot = (slot: SlotDetails): void => setSheet({ kind: 'form', cell: slot, slot });
 
     const slots = timetable.slots.filter((slot) => slot.classId === classId);
+    const findClashes = createClashFinder(timetable);
     const clashingSlots = slots
-        .map((slot) => ({ slot, clashes: findSlotClashes(timetable, slot) }))
+        .map((slot) => ({ slot, clashes: findClashes(slot) }))
         .filter(({ clashes }) => clashes.length > 0);
 
     function selectCell(cell: GridCell): void {

@@ -87,6 +87,7 @@ export default function MessageList({
             ListFooterComponent={listStart}
             onEndReached={query.loadNextPage}
             onEndReachedThreshold={0.5}
+            initialNumToRender={8}
             windowSize={5}
             // Clipping, Android's default, can drop content under transforms such as this inversion.
             removeClippedSubviews={false}

@@ -1,5 +1,6 @@
 import { splitTestsByDate, type Subject, type TestAnnouncement } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
+import AfterFirstFrame from '@/components/layout/AfterFirstFrame';
 import QueryView from '@/components/layout/QueryView';
 import SplitColumns from '@/components/layout/SplitColumns';
 import ClassLoadCard from '@/components/tests/ClassLoadCard';
@@ -12,9 +13,12 @@ import { useTests } from '@/hooks/use-tests';
 import { useClassTimetable } from '@/hooks/use-timetable';
 import { useI18n } from '@/src/i18n/context';
 import { combineQueries } from '@/src/utils/queryState';
+import { useProgressiveList } from '@/src/utils/useProgressiveList';
 import Page from '../../shell/page';
 import type { ClassBookPanelProps } from '../class-book/panel-props';
 import TestForm from './test-form';
+
+const TESTS_PER_SCREEN = 3;
 
 type ListProps = {
     subject: Subject;
@@ -35,6 +39,11 @@ function ClassTests({ subject, tests, onEdit }: ListProps): ReactNode {
         tests.filter(({ subjectId }) => subjectId !== subject.id),
         today,
     );
+    const upcomingTests = useProgressiveList(own.upcoming, TESTS_PER_SCREEN);
+    const pastTests = useProgressiveList(
+        own.past,
+        Math.max(0, TESTS_PER_SCREEN - own.upcoming.length),
+    );
     const ownTests = (
         <>
             <ClassLoadCard
@@ -51,22 +60,29 @@ function ClassTests({ subject, tests, onEdit }: ListProps): ReactNode {
             ) : null}
             <TestSection
                 title={t('tests.upcoming')}
-                tests={own.upcoming}
+                tests={upcomingTests}
                 today={today}
                 onSelect={onEdit}
             />
-            <TestSection title={t('tests.past')} tests={own.past} today={today} onSelect={onEdit} />
+            <TestSection
+                title={t('tests.past')}
+                tests={pastTests}
+                today={today}
+                onSelect={onEdit}
+            />
         </>
     );
     return (
         <SplitColumns
             first={ownTests}
             second={
-                <TestSection
-                    title={t('tests.otherSubjects')}
-                    tests={others.upcoming}
-                    today={today}
-                />
+                <AfterFirstFrame>
+                    <TestSection
+                        title={t('tests.otherSubjects')}
+                        tests={others.upcoming}
+                        today={today}
+                    />
+                </AfterFirstFrame>
             }
         />
     );

@@ -1,4 +1,4 @@
-import { formatSurnameFirst } from '../core';
+import { formatSurnameFirst, groupBy } from '../core';
 import type { GradeBook, GradeRecords, SubjectGrade } from './types';
 
 /** One student of a grade book. `listName` is numbered, as in "5. Kovač Ana". */
@@ -9,16 +9,15 @@ export type RosterStudent = GradeRecords<SubjectGrade> & {
 };
 
 export function listRosterStudents(book: GradeBook): RosterStudent[] {
-    return book.students.map((student, index) => {
-        const isOfStudent = ({ studentId }: { studentId: string }): boolean =>
-            studentId === student.id;
-        return {
-            id: student.id,
-            fullName: student.fullName,
-            listName: `${index + 1}. ${formatSurnameFirst(student)}`,
-            grades: book.grades.filter(isOfStudent),
-            finalGrades: book.finalGrades.filter(isOfStudent),
-            changes: book.changes.filter(isOfStudent),
-        };
-    });
+    const gradesByStudentId = groupBy(book.grades, ({ studentId }) => studentId);
+    const finalGradesByStudentId = groupBy(book.finalGrades, ({ studentId }) => studentId);
+    const changesByStudentId = groupBy(book.changes, ({ studentId }) => studentId);
+    return book.students.map((student, index) => ({
+        id: student.id,
+        fullName: student.fullName,
+        listName: `${index + 1}. ${formatSurnameFirst(student)}`,
+        grades: gradesByStudentId.get(student.id) ?? [],
+        finalGrades: finalGradesByStudentId.get(student.id) ?? [],
+        changes: changesByStudentId.get(student.id) ?? [],
+    }));
 }

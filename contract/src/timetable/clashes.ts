@@ -1,4 +1,4 @@
-import { normalizeForSearch } from '../core';
+import { groupBy, normalizeForSearch } from '../core';
 import { getLessonsOnDate } from './lessons';
 import { findSlotTimes, WEEK_ROTATIONS } from './shifts';
 import type {
@@ -32,12 +32,13 @@ export function hasTimeOverlap(first: LessonTimes, second: LessonTimes): boolean
 function findTeacherAndRoomClashes(
     booking: Pick<SlotDetails, 'teacherId' | 'room'>,
     other: SlotDetails | Lesson,
+    normalizeRoom: (room: string) => string = normalizeForSearch,
 ): TimetableClash[] {
     const clashes: TimetableClash[] = [];
     if (other.teacherName && other.teacherId === booking.teacherId) {
         clashes.push({ kind: 'teacher', name: other.teacherName, other });
     }
-    if (other.room && normalizeForSearch(other.room) === normalizeForSearch(booking.room.trim())) {
+    if (other.room && normalizeRoom(other.room) === normalizeRoom(booking.room.trim())) {
         clashes.push({ kind: 'room', name: other.room, other });
     }
     return clashes;
@@ -67,28 +68,49 @@ function listSharedAttendees(
         .map((member) => member.studentName);
 }
 
-/** What `draft` would book twice, in either week of the shift rotation. */
-export function findSlotClashes(timetable: SchoolTimetable, draft: SlotDraft): TimetableClash[] {
-    const sameDaySlots = timetable.slots.filter(
-        (slot) => slot.weekday === draft.weekday && slot.id !== draft.id,
+/** The slot's times in each week of the shift rotation. */
+function listWeekTimes(timetable: Timetable, slot: SlotDraft): (LessonTimes | undefined)[] {
+    return WEEK_ROTATIONS.map((rotation) => findSlotTimes(timetable, slot, rotation));
+}
+
+/** Returns `findSlotClashes` for many drafts: each slot's times and room are resolved only once. */
+export function createClashFinder(
+    timetable: SchoolTimetable,
+): (draft: SlotDraft) => TimetableClash[] {
+    const bookingsByWeekday = groupBy(
+        timetable.slots.map((slot) => ({ slot, weekTimes: listWeekTimes(timetable, slot) })),
+        ({ slot }) => slot.weekday,
     );
-    const draftWeeks = WEEK_ROTATIONS.map((rotation) => ({
-        rotation,
-        draftTimes: findSlotTimes(timetable, draft, rotation),
-    }));
-    return sameDaySlots.flatMap((other) => {
-        const isSimultaneous = draftWeeks.some(({ rotation, draftTimes }) => {
-            const otherTimes = findSlotTimes(timetable, other, rotation);
-            return draftTimes && otherTimes && hasTimeOverlap(draftTimes, otherTimes);
-        });
-        const clashes = isSimultaneous ? findTeacherAndRoomClashes(draft, other) : [];
-        // Absences are kept by lesson number, so a student cannot have one number twice a day.
-        if (isSimultaneous || other.lessonNo === draft.lessonNo) {
-            const names = listSharedAttendees(timetable, draft, other);
-            if (names.length > 0) clashes.push({ kind: 'student', name: names.join(', '), other });
+    const rooms = new Set(timetable.slots.map(({ room }) => room));
+    const normalizedRooms = new Map([...rooms].map((room) => [room, normalizeForSearch(room)]));
+    const normalizeRoom = (room: string): string =>
+        normalizedRooms.get(room) ?? normalizeForSearch(room);
+
+    return (draft) => {
+        const draftWeekTimes = listWeekTimes(timetable, draft);
+        const clashes: TimetableClash[] = [];
+        for (const { slot: other, weekTimes } of bookingsByWeekday.get(draft.weekday) ?? []) {
+            if (other.id === draft.id) continue;
+            const isSimultaneous = weekTimes.some((otherTimes, weekIndex) => {
+                const draftTimes = draftWeekTimes[weekIndex];
+                return draftTimes && otherTimes && hasTimeOverlap(draftTimes, otherTimes);
+            });
+            if (isSimultaneous)
+                clashes.push(...findTeacherAndRoomClashes(draft, other, normalizeRoom));
+            // Absences are kept by lesson number, so a student cannot have one number twice a day.
+            if (isSimultaneous || other.lessonNo === draft.lessonNo) {
+                const names = listSharedAttendees(timetable, draft, other);
+                if (names.length > 0)
+                    clashes.push({ kind: 'student', name: names.join(', '), other });
+            }
         }
         return clashes;
-    });
+    };
+}
+
+/** What `draft` would book twice, in either week of the shift rotation. */
+export function findSlotClashes(timetable: SchoolTimetable, draft: SlotDraft): TimetableClash[] {
+    return createClashFinder(timetable)(draft);
 }
 
 /** What giving `lesson` the teacher or the room of `booking` would book twice on its date. */
