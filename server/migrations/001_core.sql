@@ -37,7 +37,7 @@ language sql stable parallel safe
 return nullif(current_setting('zvono.profile_id', true), '')::uuid;
 
 create table profiles (
-    id uuid primary key default gen_random_uuid(),
+    id uuid not null default gen_random_uuid(),
     full_name text not null,
     email text not null unique check (email = lower(email)),
     email_confirmed_at timestamptz,
@@ -45,7 +45,8 @@ create table profiles (
     language text not null default 'en' check (language in ('en', 'sr-Cyrl', 'sr-Latn')),
     push_enabled jsonb not null default
         '{"grades": true, "absences": true, "messages": true, "tests": true, "news": true}',
-    created_at timestamptz not null default now()
+    created_at timestamptz not null default now(),
+    primary key (id) include (full_name)
 );
 alter table profiles enable row level security;
 grant select (id, full_name, language, push_enabled), update (full_name, language, push_enabled)

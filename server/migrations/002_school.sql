@@ -53,7 +53,7 @@ create table staff (
     ) stored,
     role text not null check (role in ('teacher', 'admin')),
     retired_at timestamptz,
-    primary key (id) include (school_id, profile_id, full_name, retired_at),
+    primary key (id) include (school_id, profile_id, full_name, role, retired_at),
     unique (school_id, id) include (full_name),
     unique (profile_id, school_id, role)
 );
@@ -162,7 +162,7 @@ create table students (
     birth_date date not null,
     student_no text not null,
     programme text not null default '',
-    unique (school_id, id),
+    unique (school_id, id) include (profile_id, full_name, sort_key),
     constraint students_student_no_key unique (school_id, student_no)
 );
 create index on students (profile_id) include (id, school_id);
@@ -185,7 +185,8 @@ create table enrolments (
     foreign key (school_id, class_id) references classes (school_id, id),
     foreign key (class_id, year_id) references classes (id, year_id)
 );
-create unique index enrolments_current_key on enrolments (student_id) where end_date is null;
+create unique index enrolments_current_key on enrolments (student_id) include (class_id, end_reason)
+    where end_date is null;
 create index enrolments_student_idx on enrolments (student_id)
     include (class_id, year_id, school_id, start_date, end_date, end_reason);
 create index enrolments_class_idx on enrolments (class_id)

@@ -79,7 +79,7 @@ begin
         from unnest(alerts) a
     ),
     deliveries as (
-        select distinct on (a.target_id, recipient.profile_id)
+        select distinct on (recipient.profile_id, a.target_id)
             recipient.profile_id, recipient.membership_id, a.school_id, a.student_id,
             a.category, a.kind, a.target_type, a.target_id, a.params
         from named_alerts a
@@ -88,7 +88,7 @@ begin
             where a.profile_id is null and r.student_id = a.student_id
             union all (
                 select r.profile_id, r.membership_id from alert_recipients r
-                where r.profile_id = a.profile_id and r.school_id = a.school_id
+                where a.profile_id is not null and r.profile_id = a.profile_id and r.school_id = a.school_id
                     and (r.student_id = a.student_id or r.student_id is null or a.student_id is null)
                 order by r.role = a.params ->> 'role' desc,
                     r.student_id is not distinct from a.student_id desc, r.role = 'admin'
@@ -99,7 +99,7 @@ begin
             select (push_enabled -> a.category)::boolean from muting_profiles where id = recipient.profile_id
         ) is not false
         -- A login gets one alert for a target: as staff if it can, or else for one of its children.
-        order by a.target_id, recipient.profile_id, a.student_id nulls first
+        order by recipient.profile_id, a.target_id, a.student_id nulls first
     ),
     collapsed as (
         update notifications n

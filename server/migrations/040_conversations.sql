@@ -173,7 +173,7 @@ begin
     select s.school_id, s.id, s.full_name, c.id, c.name collate "default", person.*
     from list_student_teachers(student_ids, only_staff_ids) link
     join staff t on t.id = link.staff_id
-    join students s on s.id = link.student_id
+    join students s on s.school_id = t.school_id and s.id = link.student_id
     left join enrolments e on e.student_id = s.id and e.end_date is null
     left join classes c on c.id = e.class_id
     cross join lateral (

@@ -53,7 +53,7 @@ begin
         from students s
         left join enrolments e on e.student_id = s.id and e.end_date is null
         left join classes k on k.id = e.class_id
-        where s.id = c.student_id limit 1
+        where s.school_id = c.school_id and s.id = c.student_id limit 1
     ) student
     cross join lateral (select * from conversation_states where conversation_id = c.id limit 1) state;
 end $$;

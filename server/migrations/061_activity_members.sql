@@ -189,14 +189,17 @@ declare
         select a.school_id from activities a
         where a.id = target_activity_id and a.id = any((select get_managed_activity_ids())::uuid[])
     );
+    -- A join would look the class up again for each student.
+    class_names_by_id constant jsonb := (
+        select jsonb_object_agg(c.id, c.name) from classes c where c.school_id = managed_school_id
+    );
 begin
     return query
-    select s.id, s.full_name, c.name, s.sort_key
+    select s.id, s.full_name, class_names_by_id ->> e.class_id::text, s.sort_key
     from (
         select * from students o where o.school_id = managed_school_id and student_ids is null
         union all
         select * from students o where o.school_id = managed_school_id and o.id = any(student_ids)
     ) s
-    join enrolments e on e.school_id = managed_school_id and e.student_id = s.id and e.end_date is null
-    join classes c on c.school_id = managed_school_id and c.id = e.class_id;
+    join enrolments e on e.school_id = managed_school_id and e.student_id = s.id and e.end_date is null;
 end $$;

@@ -52,11 +52,12 @@ export function registerNewsRoutes(router: Router, { db }: ServerContext): void 
             [FOR_STUDENT]: query.studentId,
             '(n.created_at, n.id) < (select created_at, id from news where id = ?)': query.cursor,
         });
+        // With a constant limit, the planner would sort all of the school's news instead of using the index.
         const sql = `
             select coalesce(json_agg(page), '[]') as items, (array_agg(page.id))[${PAGE_SIZE}] as next
             from (
                 ${SELECT_NEWS} where ${filter.condition}
-                order by n.created_at desc, n.id desc limit ${PAGE_SIZE}
+                order by n.created_at desc, n.id desc limit (select ${PAGE_SIZE})
             ) page`;
         sendJson(response, await db.readRow(request, sql, filter.params));
     });
