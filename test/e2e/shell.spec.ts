@@ -1,3 +1,4 @@
+import { addSubject } from '../support/grades';
 import { addGuardianship, createSchool, createStudent } from '../support/school';
 import {
     findButton,
@@ -95,4 +96,19 @@ test('a list that lost rows while it was covered shows the remaining ones', asyn
     await pressBack(page);
 
     await expect(page.getByRole('button', { name: /General programme/ })).toHaveCount(2);
+});
+
+test('a tab that was mounted ahead of use shows its whole list once opened', async ({
+    backend,
+    openApp,
+}) => {
+    const school = await createSchool(backend);
+    for (const name of ['Art', 'Biology', 'Chemistry', 'Drama', 'Zoology'])
+        await addSubject(backend, school, name);
+    const page = await openApp(school.parent);
+    await page.getByText('Biology').waitFor({ state: 'attached' });
+
+    await openTab(page, 'Grades');
+
+    await expect(findButton(page, /^Zoology/)).toBeVisible();
 });
