@@ -14,7 +14,7 @@ import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
 import { useI18n } from '@/src/i18n/context';
-import { spacing, useColors } from '@/src/theme';
+import { spacing } from '@/src/theme';
 import DateStepper from '../forms/DateStepper';
 import CalendarDay, { MAX_CALENDAR_FONT_SCALE, MonthContext, type MonthState } from './CalendarDay';
 import EntryDot from './EntryDot';
@@ -49,7 +49,6 @@ export default function MonthCard({
     onSelect,
 }: MonthState): ReactNode {
     const { t, formatDate } = useI18n();
-    const colors = useColors();
     const monthStart = dayjs(selectedDate).startOf('month');
     const firstDate = monthStart.format(ISO_DATE_FORMAT);
     const monthEntries = filterEntriesByDate(
@@ -86,7 +85,7 @@ export default function MonthCard({
                         hideExtraDays
                         customHeader={WeekdayHeader}
                         dayComponent={CalendarDay}
-                        theme={{ calendarBackground: colors.transparent, weekVerticalMargin: 1 }}
+                        theme={calendarTheme}
                     />
                 </MonthContext>
             </View>
@@ -105,6 +104,15 @@ export default function MonthCard({
         </Card>
     );
 }
+
+// The library registers its styles when it mounts, and a new one makes a browser restyle the page.
+const calendarTheme = {
+    calendarBackground: 'transparent',
+    'stylesheet.calendar.main': StyleSheet.create({
+        container: { paddingHorizontal: 5 },
+        week: { flexDirection: 'row', marginVertical: 1 },
+    }),
+};
 
 const styles = StyleSheet.create({
     // The grid takes the card's padding, which keeps each day 44 wide on a 360 wide phone.
