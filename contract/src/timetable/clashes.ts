@@ -110,7 +110,8 @@ export function createClashFinder(
 
 /** What `draft` would book twice, in either week of the shift rotation. */
 export function findSlotClashes(timetable: SchoolTimetable, draft: SlotDraft): TimetableClash[] {
-    return createClashFinder(timetable)(draft);
+    const slots = timetable.slots.filter(({ weekday }) => weekday === draft.weekday);
+    return createClashFinder({ ...timetable, slots })(draft);
 }
 
 /** What giving `lesson` the teacher or the room of `booking` would book twice on its date. */
