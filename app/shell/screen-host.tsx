@@ -6,7 +6,7 @@ import { SessionContext } from '@/hooks/use-session';
 import type { ScreenName } from '@/src/navigation/types';
 import { reportError } from '@/src/services/crashReports';
 import { useIsWide } from '@/src/theme';
-import { PremountedScreenContext } from '@/src/utils/useIsFirstFrame';
+import { PremountedScreenContext } from '@/src/utils/useProgressiveList';
 import { SCREENS } from '../routes';
 import { useScreenModule } from './screen-loader';
 import { useRouteSessionValue } from './session-value';
