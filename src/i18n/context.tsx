@@ -22,7 +22,8 @@ type I18nValue = {
 };
 
 function createI18nValue(language: Language): I18nValue {
-    const t = i18n.getFixedT(language);
+    // Not getFixedT, which copies all of i18next's options on every call.
+    const t = i18n.t.bind(i18n);
     return {
         t,
         language,

@@ -42,6 +42,8 @@ void i18n.use(initReactI18next).init({
     initAsync: false,
     // There is one namespace, so no key needs to be searched for its name.
     nsSeparator: false,
+    // Without an explicit separator, i18next checks whether each key is a sentence.
+    keySeparator: '.',
     // React renders values as text, so escaping would show entities.
     interpolation: { escapeValue: false },
 });
