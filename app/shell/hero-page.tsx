@@ -7,7 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Column from '@/components/layout/Column';
 import ContentColumn from '@/components/layout/ContentColumn';
 import Row from '@/components/layout/Row';
-import ScreenLayout from '@/components/layout/ScreenLayout';
+import ScreenBody from '@/components/layout/ScreenBody';
+import ScreenContainer from '@/components/layout/ScreenContainer';
 import AppText from '@/components/ui/AppText';
 import HeroBackground from '@/components/ui/HeroBackground';
 import RoundButton from '@/components/ui/RoundButton';
@@ -89,12 +90,15 @@ export default function HeroPage({ stats, children, wide }: Props): ReactNode {
         </View>
     );
     return (
-        <ScreenLayout header={<StatusBarArea />} scrollingHeader={hero} wide={wide}>
-            <Row wrap fill>
-                {stats}
-            </Row>
-            {children}
-        </ScreenLayout>
+        <ScreenContainer>
+            <StatusBarArea />
+            <ScreenBody scrollingHeader={hero} wide={wide}>
+                <Row wrap fill>
+                    {stats}
+                </Row>
+                {children}
+            </ScreenBody>
+        </ScreenContainer>
     );
 }
 

@@ -1,7 +1,7 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
 import { startTransition, useEffect, useState, type ReactNode } from 'react';
+import { AboveTabBarContext } from '@/components/layout/bottomInset';
 import CrashBoundary from '@/components/layout/CrashBoundary';
-import { AboveTabBarContext } from '@/components/layout/ScreenLayout';
 import { SessionContext } from '@/hooks/use-session';
 import type { ScreenName } from '@/src/navigation/types';
 import { reportError } from '@/src/services/crashReports';

@@ -8,13 +8,18 @@ type Props = ViewProps & { wide?: boolean };
 /** Centres content within the page gutters and limits its width. */
 export default function ContentColumn({ wide, style, ...props }: Props): ReactNode {
     const insets = useSafeAreaInsets();
-    const bounds = {
-        maxWidth: wide ? contentWidths.wide : contentWidths.regular,
-        paddingHorizontal: Math.max(spacing.md, insets.left, insets.right),
-    };
-    return <View {...props} style={[styles.column, bounds, style]} />;
+    const sideInset = Math.max(insets.left, insets.right);
+    const insetStyle = sideInset > spacing.md ? { paddingHorizontal: sideInset } : null;
+    return <View {...props} style={[styles.column, wide && styles.wide, insetStyle, style]} />;
 }
 
 const styles = StyleSheet.create({
-    column: { width: '100%', alignSelf: 'center', gap: spacing.sm },
+    column: {
+        width: '100%',
+        maxWidth: contentWidths.regular,
+        alignSelf: 'center',
+        gap: spacing.sm,
+        paddingHorizontal: spacing.md,
+    },
+    wide: { maxWidth: contentWidths.wide },
 });

@@ -16,6 +16,18 @@ test('Space operates a tab, a checkbox and a radio', async ({ backend, openApp }
     await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
+test('a tab of the Class book keeps the focus when it is selected', async ({
+    backend,
+    openApp,
+}) => {
+    const { teacher, subjectId } = await createSchool(backend);
+    const page = await openApp(teacher, `/class-book/subject-book/${subjectId}`);
+
+    await page.getByRole('tab', { name: 'Roll call' }).press('Space');
+
+    await expect(page.getByRole('tab', { name: 'Roll call', selected: true })).toBeFocused();
+});
+
 test('Escape closes a sheet and returns the focus to its button', async ({ backend, openApp }) => {
     const page = await openApp((await createSchool(backend)).parent, '/more/settings');
     await findButton(page, 'Change password').press('Enter');

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
+import ScreenBody from '@/components/layout/ScreenBody';
 import TileGrid from '@/components/layout/TileGrid';
 import MenuTile from '@/components/ui/MenuTile';
 import Section from '@/components/ui/Section';
 import { useI18n } from '@/src/i18n/context';
 import { openScreen } from '@/src/navigation/navigate';
-import Page from '../../shell/page';
 import ClassTiles from './class-tiles';
 import type { ClassBookPanelProps } from './panel-props';
 
-export default function MorePanel({ subject, frame }: ClassBookPanelProps): ReactNode {
+export default function MorePanel({ subject }: ClassBookPanelProps): ReactNode {
     const { t } = useI18n();
     const params = { subjectId: subject.id };
     return (
-        <Page {...frame}>
+        <ScreenBody wide>
             <Section title={subject.name}>
                 <TileGrid>
                     <MenuTile
@@ -32,6 +32,6 @@ export default function MorePanel({ subject, frame }: ClassBookPanelProps): Reac
             <Section title={t('classBook.classSection', { name: subject.className })}>
                 <ClassTiles classId={subject.classId} />
             </Section>
-        </Page>
+        </ScreenBody>
     );
 }

@@ -1,4 +1,4 @@
-import { Fragment, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import DiscardDialog from '@/components/layout/DiscardDialog';
 import QueryView from '@/components/layout/QueryView';
 import StaleBanner from '@/components/layout/StaleBanner';
@@ -8,6 +8,7 @@ import { useI18n } from '@/src/i18n/context';
 import { useScreenParams, useSetScreenParams } from '@/src/navigation/navigate';
 import { joinDetails } from '@/src/utils/text';
 import Page from '../../shell/page';
+import PageFrame from '../../shell/page-frame';
 import UnsavedChangesGuard from '../../shell/unsaved-changes-guard';
 import GradesPanel from '../grades/grades-panel';
 import RollCallPanel from '../roll-call/roll-call-panel';
@@ -49,18 +50,15 @@ export default function SubjectBookScreen(): ReactNode {
     }
 
     const tabOptions = tabs.map((name) => ({ value: name, label: t(`classBook.tabs.${name}`) }));
-    const panel: ClassBookPanelProps = {
-        subject: book.subject,
-        onDirtyChange: setIsDirty,
-        frame: {
-            wide: true,
-            title: t('classBook.title'),
-            eyebrow: joinDetails(book.subject.className, book.subject.name),
-            toolbar: <SegmentedControl options={tabOptions} value={tab} onChange={requestTab} />,
-        },
-    };
+    const panel: ClassBookPanelProps = { subject: book.subject, onDirtyChange: setIsDirty };
     return (
-        <Fragment key={book.subject.id}>
+        <PageFrame
+            key={book.subject.id}
+            wide
+            title={t('classBook.title')}
+            eyebrow={joinDetails(book.subject.className, book.subject.name)}
+            toolbar={<SegmentedControl options={tabOptions} value={tab} onChange={requestTab} />}
+        >
             {tab === 'roll-call' ? <RollCallPanel {...panel} /> : null}
             {tab === 'grades' ? (
                 <GradesPanel {...panel} book={book} staleBanner={<StaleBanner query={query} />} />
@@ -74,6 +72,6 @@ export default function SubjectBookScreen(): ReactNode {
                     onClose={() => setBlockedTab(null)}
                 />
             ) : null}
-        </Fragment>
+        </PageFrame>
     );
 }

@@ -4,6 +4,7 @@ import SaveButton from '@/components/forms/SaveButton';
 import RosterList from '@/components/grades/RosterList';
 import RosterSummary from '@/components/grades/RosterSummary';
 import RosterTable from '@/components/grades/RosterTable';
+import ScreenBody from '@/components/layout/ScreenBody';
 import NoStudentsState from '@/components/school/NoStudentsState';
 import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
@@ -11,7 +12,6 @@ import { useToday } from '@/hooks/use-clock';
 import type { SubjectBook } from '@/hooks/use-grades';
 import { useI18n } from '@/src/i18n/context';
 import { useIsWide } from '@/src/theme';
-import Page from '../../shell/page';
 import type { ClassBookPanelProps } from '../class-book/panel-props';
 import AssessmentChips from './assessment-chips';
 import ReadOnlyBanner from './read-only-banner';
@@ -20,7 +20,7 @@ import { useClassGrading } from './use-class-grading';
 
 type Props = ClassBookPanelProps & { book: SubjectBook; staleBanner: ReactNode };
 
-export default function GradesPanel({ book, staleBanner, frame, onDirtyChange }: Props): ReactNode {
+export default function GradesPanel({ book, staleBanner, onDirtyChange }: Props): ReactNode {
     const { t } = useI18n();
     const isWide = useIsWide();
     const today = useToday();
@@ -32,10 +32,10 @@ export default function GradesPanel({ book, staleBanner, frame, onDirtyChange }:
     const { year, students, canGrade } = book;
     if (students.length === 0) {
         return (
-            <Page {...frame}>
+            <ScreenBody wide>
                 {staleBanner}
                 <NoStudentsState />
-            </Page>
+            </ScreenBody>
         );
     }
 
@@ -59,7 +59,7 @@ export default function GradesPanel({ book, staleBanner, frame, onDirtyChange }:
         </>
     );
     return (
-        <Page {...frame} footer={canGrade ? footer : null}>
+        <ScreenBody wide footer={canGrade ? footer : null}>
             {staleBanner}
             {canGrade ? (
                 <AssessmentChips
@@ -89,6 +89,6 @@ export default function GradesPanel({ book, staleBanner, frame, onDirtyChange }:
                     onClose={() => setOpenStudentId(null)}
                 />
             ) : null}
-        </Page>
+        </ScreenBody>
     );
 }

@@ -6,6 +6,7 @@ import SaveButton from '@/components/forms/SaveButton';
 import Column from '@/components/layout/Column';
 import QueryView from '@/components/layout/QueryView';
 import Row from '@/components/layout/Row';
+import ScreenBody from '@/components/layout/ScreenBody';
 import NoStudentsState from '@/components/school/NoStudentsState';
 import AppText from '@/components/ui/AppText';
 import Banner from '@/components/ui/Banner';
@@ -13,13 +14,12 @@ import SplitListCard from '@/components/ui/SplitListCard';
 import { useRollSheet, useSaveRollCall } from '@/hooks/use-roll-calls';
 import { useI18n } from '@/src/i18n/context';
 import { showSuccess } from '@/src/utils/toast';
-import Page from '../../shell/page';
 import type { ClassBookPanelProps } from '../class-book/panel-props';
 
 type Props = Omit<ClassBookPanelProps, 'subject'> & { lesson: RollLesson; onSaved?: () => void };
 
-/** The page of one lesson's roll. Give it a new `key` when `lesson` changes. */
-export default function RollCallForm({ lesson, frame, onDirtyChange, onSaved }: Props): ReactNode {
+/** The ScreenBody of one lesson's roll. Give it a new `key` when `lesson` changes. */
+export default function RollCallForm({ lesson, onDirtyChange, onSaved }: Props): ReactNode {
     const { t } = useI18n();
 
     const query = useRollSheet(lesson);
@@ -75,7 +75,7 @@ export default function RollCallForm({ lesson, frame, onDirtyChange, onSaved }: 
         </Column>
     );
     return (
-        <Page {...frame} footer={students.length > 0 ? footer : null}>
+        <ScreenBody wide footer={students.length > 0 ? footer : null}>
             <QueryView query={query}>
                 {({ isTaken }) =>
                     students.length === 0 ? (
@@ -110,6 +110,6 @@ export default function RollCallForm({ lesson, frame, onDirtyChange, onSaved }: 
                     )
                 }
             </QueryView>
-        </Page>
+        </ScreenBody>
     );
 }

@@ -6,6 +6,7 @@ import { useRollSheet } from '@/hooks/use-roll-calls';
 import { useI18n } from '@/src/i18n/context';
 import { goBack, useScreenParams } from '@/src/navigation/navigate';
 import { joinDetails } from '@/src/utils/text';
+import PageFrame from '../../shell/page-frame';
 import UnsavedChangesGuard from '../../shell/unsaved-changes-guard';
 import RollCallForm from './roll-call-form';
 
@@ -34,20 +35,19 @@ export default function RollCallScreen(): ReactNode {
         </AppText>
     );
     return (
-        <>
+        <PageFrame
+            wide
+            title={t('absences.roll.title')}
+            eyebrow={sheet && joinDetails(sheet.className, sheet.subjectName)}
+            toolbar={toolbar}
+        >
             <UnsavedChangesGuard hasChanges={isDirty} />
             <RollCallForm
                 key={JSON.stringify(lesson)}
                 lesson={lesson}
-                frame={{
-                    wide: true,
-                    title: t('absences.roll.title'),
-                    eyebrow: sheet && joinDetails(sheet.className, sheet.subjectName),
-                    toolbar,
-                }}
                 onDirtyChange={setIsDirty}
                 onSaved={() => setIsSaved(true)}
             />
-        </>
+        </PageFrame>
     );
 }

@@ -2,6 +2,7 @@ import { splitTestsByDate, type Subject, type TestAnnouncement } from '@zvono/co
 import { useState, type ReactNode } from 'react';
 import AfterFirstFrame from '@/components/layout/AfterFirstFrame';
 import QueryView from '@/components/layout/QueryView';
+import ScreenBody from '@/components/layout/ScreenBody';
 import SplitColumns from '@/components/layout/SplitColumns';
 import ClassLoadCard from '@/components/tests/ClassLoadCard';
 import TestSection from '@/components/tests/TestSection';
@@ -14,7 +15,6 @@ import { useClassTimetable } from '@/hooks/use-timetable';
 import { useI18n } from '@/src/i18n/context';
 import { combineQueries } from '@/src/utils/queryState';
 import { useProgressiveList } from '@/src/utils/useProgressiveList';
-import Page from '../../shell/page';
 import type { ClassBookPanelProps } from '../class-book/panel-props';
 import TestForm from './test-form';
 
@@ -88,7 +88,7 @@ function ClassTests({ subject, tests, onEdit }: ListProps): ReactNode {
     );
 }
 
-export default function TestsPanel({ subject, frame }: ClassBookPanelProps): ReactNode {
+export default function TestsPanel({ subject }: ClassBookPanelProps): ReactNode {
     const { t } = useI18n();
     const query = combineQueries({
         tests: useTests({ classId: subject.classId }),
@@ -106,7 +106,7 @@ export default function TestsPanel({ subject, frame }: ClassBookPanelProps): Rea
         />
     ) : null;
     return (
-        <Page {...frame} footer={footer}>
+        <ScreenBody wide footer={footer}>
             <QueryView query={query}>
                 {({ tests, timetable }) => (
                     <>
@@ -127,6 +127,6 @@ export default function TestsPanel({ subject, frame }: ClassBookPanelProps): Rea
                     </>
                 )}
             </QueryView>
-        </Page>
+        </ScreenBody>
     );
 }
