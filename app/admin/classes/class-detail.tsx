@@ -82,28 +82,13 @@ export default function ClassDetailScreen(): ReactNode {
     const year = query.data?.years.find(({ id }) => id === summary?.yearId);
     const isCurrentYear = year === findCurrentYear(query.data?.years ?? []);
     const isEditable = year?.isOpen ?? false;
+    const tabOptions = TABS.map((value) => ({ value, label: t(`setup.${value}.title`) }));
     const Panel = tab === 'subjects' ? ClassSubjectsPanel : ClassStudentsPanel;
     const Actions = tab === 'subjects' ? ClassSubjectActions : ClassStudentActions;
-
-    const header = (
-        <>
-            {summary ? <ClassCard summary={summary} /> : null}
-            {isCurrentYear ? <ClassLinks classId={classId} /> : null}
-            {isEditable ? null : (
-                <Banner tone="neutral" icon="lock-outline" message={t('setup.years.closedHint')} />
-            )}
-            <SegmentedControl
-                options={TABS.map((value) => ({ value, label: t(`setup.${value}.title`) }))}
-                value={tab}
-                onChange={setTab}
-            />
-        </>
-    );
 
     return (
         <Page
             wide
-            scroll={false}
             eyebrow={joinDetails(t('common.class'), year?.label)}
             title={summary?.name ?? t('common.class')}
             footer={
@@ -124,13 +109,24 @@ export default function ClassDetailScreen(): ReactNode {
             <QueryView query={query}>
                 {({ subjects, students }) =>
                     summary ? (
-                        <Panel
-                            schoolClass={summary}
-                            subjects={subjects}
-                            students={students}
-                            isEditable={isEditable}
-                            header={header}
-                        />
+                        <>
+                            <ClassCard summary={summary} />
+                            {isCurrentYear ? <ClassLinks classId={classId} /> : null}
+                            {isEditable ? null : (
+                                <Banner
+                                    tone="neutral"
+                                    icon="lock-outline"
+                                    message={t('setup.years.closedHint')}
+                                />
+                            )}
+                            <SegmentedControl options={tabOptions} value={tab} onChange={setTab} />
+                            <Panel
+                                schoolClass={summary}
+                                subjects={subjects}
+                                students={students}
+                                isEditable={isEditable}
+                            />
+                        </>
                     ) : (
                         <EmptyState icon="human-male-board" title={t('setup.classes.missing')} />
                     )

@@ -1,7 +1,7 @@
 import type { SchoolClass, Student, Subject } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import ButtonRow from '@/components/layout/ButtonRow';
-import RecordList from '@/components/layout/RecordList';
+import RecordCard from '@/components/layout/RecordCard';
 import type { RecordView } from '@/components/layout/RecordRow';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
@@ -22,8 +22,6 @@ type ClassPanelProps = {
     subjects: Subject[];
     students: Student[];
     isEditable: boolean;
-    /** The class's card and tabs. */
-    header: ReactNode;
 };
 type ActionsProps = Pick<ClassPanelProps, 'schoolClass' | 'students'>;
 
@@ -32,7 +30,6 @@ export function ClassSubjectsPanel({
     subjects,
     students,
     isEditable,
-    header,
 }: ClassPanelProps): ReactNode {
     const { t } = useI18n();
     const [editedSubject, setEditedSubject] = useState<Subject>();
@@ -68,11 +65,10 @@ export function ClassSubjectsPanel({
 
     return (
         <>
-            <RecordList
+            <RecordCard
                 view={view}
                 items={subjects}
                 initialRowCount={INITIAL_ROW_COUNT}
-                header={header}
                 empty={
                     <EmptyState
                         icon="book-open-variant"
@@ -134,16 +130,15 @@ export function ClassStudentActions({ schoolClass }: ActionsProps): ReactNode {
     );
 }
 
-export function ClassStudentsPanel({ students, isEditable, header }: ClassPanelProps): ReactNode {
+export function ClassStudentsPanel({ students, isEditable }: ClassPanelProps): ReactNode {
     const { t } = useI18n();
     const view = useStudentView();
 
     return (
-        <RecordList
+        <RecordCard
             view={view}
             items={students}
             initialRowCount={INITIAL_ROW_COUNT}
-            header={header}
             empty={
                 <EmptyState
                     icon="account-school-outline"

@@ -2,7 +2,7 @@ import { findCurrentYear, type ClassSummary } from '@zvono/contract';
 import { useState, type ReactNode } from 'react';
 import ButtonRow from '@/components/layout/ButtonRow';
 import QueryView from '@/components/layout/QueryView';
-import RecordList from '@/components/layout/RecordList';
+import RecordCard from '@/components/layout/RecordCard';
 import type { RecordView } from '@/components/layout/RecordRow';
 import Row from '@/components/layout/Row';
 import YearChip from '@/components/school/YearChip';
@@ -107,36 +107,42 @@ export default function ClassesScreen(): ReactNode {
             }
         />
     ) : null;
-    const header = year ? (
-        <>
-            {years.length > 1 ? (
-                <Row>
-                    <YearChip years={years} yearId={year.id} onChange={setSelectedYearId} />
-                </Row>
-            ) : null}
-            {year.isOpen ? null : (
-                <Banner tone="neutral" icon="lock-outline" message={t('setup.years.closedHint')} />
-            )}
-        </>
-    ) : null;
 
     return (
-        <Page wide scroll={false} title={t('setup.classes.title')} footer={footer}>
+        <Page wide title={t('setup.classes.title')} footer={footer}>
             <QueryView query={query}>
                 {() =>
                     year ? (
-                        <RecordList
-                            view={view}
-                            items={classes}
-                            header={header}
-                            empty={
-                                <EmptyState
-                                    icon="human-male-board"
-                                    title={t('common.noClasses')}
-                                    message={t('setup.classes.emptyHint')}
+                        <>
+                            {years.length > 1 ? (
+                                <Row>
+                                    <YearChip
+                                        years={years}
+                                        yearId={year.id}
+                                        onChange={setSelectedYearId}
+                                    />
+                                </Row>
+                            ) : null}
+                            {year.isOpen ? null : (
+                                <Banner
+                                    tone="neutral"
+                                    icon="lock-outline"
+                                    message={t('setup.years.closedHint')}
                                 />
-                            }
-                        />
+                            )}
+                            <RecordCard
+                                view={view}
+                                items={classes}
+                                initialRowCount={9}
+                                empty={
+                                    <EmptyState
+                                        icon="human-male-board"
+                                        title={t('common.noClasses')}
+                                        message={t('setup.classes.emptyHint')}
+                                    />
+                                }
+                            />
+                        </>
                     ) : (
                         <NoYearState />
                     )

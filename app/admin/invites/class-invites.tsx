@@ -48,7 +48,6 @@ function InvitesPage({ title, toolbar, group, filter, className }: Props): React
     return (
         <Page
             wide
-            scroll={false}
             title={title}
             eyebrow={className}
             toolbar={toolbar}

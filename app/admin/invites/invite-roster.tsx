@@ -2,7 +2,7 @@ import { formatSurnameFirst, getCombinedStatus, type PersonInvitees } from '@zvo
 import { useState, type ReactNode } from 'react';
 import InviteStatusPill from '@/components/invites/InviteStatusPill';
 import JoinProgressCard from '@/components/invites/JoinProgressCard';
-import RecordList from '@/components/layout/RecordList';
+import RecordCard from '@/components/layout/RecordCard';
 import type { RecordView } from '@/components/layout/RecordRow';
 import Sheet from '@/components/layout/Sheet';
 import Avatar from '@/components/ui/Avatar';
@@ -85,30 +85,17 @@ export default function InviteRoster({ group, people }: Props): ReactNode {
 
     return (
         <>
-            <RecordList
-                view={view}
-                items={rows}
-                initialRowCount={6}
-                header={
-                    <>
-                        <JoinProgressCard
-                            label={t(`invites.joinedLabels.${group}`)}
-                            statuses={statuses}
-                        />
-                        {isAdmin && undeliveredNames.length > 0 ? (
-                            <Banner
-                                tone="danger"
-                                message={t('invites.undeliveredList', {
-                                    names: undeliveredNames.join(', '),
-                                })}
-                            />
-                        ) : null}
-                        {showsTeacherHint ? (
-                            <Banner tone="gold" message={t('invites.teacherHint')} />
-                        ) : null}
-                    </>
-                }
-            />
+            <JoinProgressCard label={t(`invites.joinedLabels.${group}`)} statuses={statuses} />
+            {isAdmin && undeliveredNames.length > 0 ? (
+                <Banner
+                    tone="danger"
+                    message={t('invites.undeliveredList', {
+                        names: undeliveredNames.join(', '),
+                    })}
+                />
+            ) : null}
+            {showsTeacherHint ? <Banner tone="gold" message={t('invites.teacherHint')} /> : null}
+            <RecordCard view={view} items={rows} initialRowCount={6} />
             {selectedPerson ? (
                 <Sheet
                     title={selectedPerson.fullName}

@@ -59,7 +59,6 @@ export default function StaffDirectory({ search, noResults }: Props): ReactNode 
                     items={staff
                         .filter(({ fullName }) => matchesSearch(fullName, search))
                         .sort((first, second) => Number(first.retired) - Number(second.retired))}
-
                     empty={noResults}
                 />
             )}

@@ -2,7 +2,7 @@ import { countDaysBetween, formatDateSpan, type SchoolYear } from '@zvono/contra
 import { useState, type ReactNode } from 'react';
 import Column from '@/components/layout/Column';
 import QueryView from '@/components/layout/QueryView';
-import RecordList from '@/components/layout/RecordList';
+import RecordCard from '@/components/layout/RecordCard';
 import type { RecordView } from '@/components/layout/RecordRow';
 import AppText from '@/components/ui/AppText';
 import Button from '@/components/ui/Button';
@@ -87,16 +87,18 @@ export default function YearsScreen(): ReactNode {
         }),
         onPress: (year) => setEditor({ year }),
     };
-    const header = currentYear?.isOpen ? <CurrentYearCard year={currentYear} /> : null;
     const footer = currentYear ? (
         <Button icon="plus" label={t('setup.years.add')} onPress={() => setEditor({})} />
     ) : null;
 
     return (
-        <Page wide scroll={false} title={t('setup.years.title')} footer={footer}>
-            <QueryView query={query}>
+        <Page wide title={t('setup.years.title')} footer={footer}>
+            <QueryView query={query} empty={<NoYearState />}>
                 {(years) => (
-                    <RecordList view={view} items={years} header={header} empty={<NoYearState />} />
+                    <>
+                        {currentYear?.isOpen ? <CurrentYearCard year={currentYear} /> : null}
+                        <RecordCard view={view} items={years} />
+                    </>
                 )}
             </QueryView>
             {editor ? <YearForm year={editor.year} onClose={() => setEditor(undefined)} /> : null}
