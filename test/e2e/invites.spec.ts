@@ -29,6 +29,19 @@ test("an admin mails a class's invites and prints slips for the rest", async ({
     await expect(findText(page, 'Invited: 2')).toBeVisible();
 });
 
+test('the progress bar shows the percentage of families that have joined', async ({
+    backend,
+    openApp,
+}) => {
+    const { admin, classId } = await createSchool(backend);
+    await createStudent(backend, classId, 'Vuk Erić');
+
+    const page = await openApp(admin, `/setup/invites?classId=${classId}`);
+
+    const progressBar = page.getByRole('progressbar', { name: 'Families joined' });
+    await expect(progressBar).toHaveAttribute('aria-valuenow', '67');
+});
+
 test('staff can be invited before the first class exists', async ({ backend, openApp }) => {
     const { admin } = await createEmptySchool(backend);
     await admin.post('/staff', { fullName: 'Jelena Ilić', role: 'teacher' });
