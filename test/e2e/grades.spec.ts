@@ -151,6 +151,20 @@ test("an admin's correction reaches the parent with its history", async ({ backe
     await expect(parentPage.getByRole('dialog')).toContainText(/Gordana Simić.*3→4/);
 });
 
+test("an admin's Class book lists the subjects of the selected class", async ({
+    backend,
+    openApp,
+}) => {
+    const school = await createSchool(backend);
+    await addSubject(backend, school, 'Physics', { classId: school.otherClassId });
+    const page = await openApp(school.admin, '/more/class-book');
+
+    await selectOption(page, 'Class', 'II-4');
+
+    await expect(findButton(page, /^Physics/)).toBeVisible();
+    await expect(findButton(page, /^Mathematics/)).toHaveCount(0);
+});
+
 test('offline, saving is blocked and the entered grades stay', async ({ backend, openApp }) => {
     const school = await createSchool(backend);
     const page = await openApp(school.teacher, getBookPath(school));

@@ -1,7 +1,7 @@
 import { findCurrentYear, findNextLesson, type SchoolClass, type Subject } from '@zvono/contract';
 import { Fragment, useState, type ReactNode } from 'react';
-import ChipGroup from '@/components/forms/ChipGroup';
 import { listNameOptions } from '@/components/forms/options';
+import SelectChip from '@/components/forms/SelectChip';
 import TaughtSubjectCard from '@/components/grades/TaughtSubjectCard';
 import CardGrid from '@/components/layout/CardGrid';
 import QueryView from '@/components/layout/QueryView';
@@ -45,20 +45,30 @@ function ClassSubjects({ schoolClass, query }: ClassSubjectsProps): ReactNode {
     );
 }
 
-function AdminClasses({ classes, classSubjectsQuery }: ClassesProps): ReactNode {
+type AdminClassesProps = ClassesProps & { yearPicker: ReactNode };
+
+function AdminClasses({ classes, classSubjectsQuery, yearPicker }: AdminClassesProps): ReactNode {
     const { t } = useI18n();
     const [classId, setClassId] = useState<string>();
     const schoolClass = classes.find(({ id }) => id === classId) ?? classes.at(0);
-    if (!schoolClass) return <NoClassesState />;
     return (
         <>
-            <ChipGroup
-                label={t('common.class')}
-                options={listNameOptions(classes)}
-                value={schoolClass.id}
-                onChange={setClassId}
-            />
-            <ClassSubjects schoolClass={schoolClass} query={classSubjectsQuery} />
+            <Row wrap>
+                {schoolClass ? (
+                    <SelectChip
+                        label={t('common.class')}
+                        options={listNameOptions(classes)}
+                        value={schoolClass.id}
+                        onChange={setClassId}
+                    />
+                ) : null}
+                {yearPicker}
+            </Row>
+            {schoolClass ? (
+                <ClassSubjects schoolClass={schoolClass} query={classSubjectsQuery} />
+            ) : (
+                <NoClassesState />
+            )}
         </>
     );
 }
@@ -121,34 +131,29 @@ export default function ClassBookScreen(): ReactNode {
                 {({ years, classes, subjects }) => {
                     const yearId = chosenYearId ?? findCurrentYear(years)?.id;
                     const isInYear = (row: { yearId: string }): boolean => row.yearId === yearId;
+                    const yearPicker = (
+                        <YearChip years={years} yearId={yearId} onChange={setChosenYearId} />
+                    );
+                    if (role === 'admin') {
+                        return (
+                            <AdminClasses
+                                classes={classes.filter(isInYear)}
+                                classSubjectsQuery={classSubjectsQuery}
+                                yearPicker={yearPicker}
+                            />
+                        );
+                    }
                     return (
                         <>
                             <Row spread wrap>
-                                <Section
-                                    title={t(
-                                        role === 'admin'
-                                            ? 'classBook.classes'
-                                            : 'classBook.mySubjects',
-                                    )}
-                                />
-                                <YearChip
-                                    years={years}
-                                    yearId={yearId}
-                                    onChange={setChosenYearId}
-                                />
+                                <Section title={t('classBook.mySubjects')} />
+                                {yearPicker}
                             </Row>
-                            {role === 'admin' ? (
-                                <AdminClasses
-                                    classes={classes.filter(isInYear)}
-                                    classSubjectsQuery={classSubjectsQuery}
-                                />
-                            ) : (
-                                <TeacherClasses
-                                    classes={classes.filter(isInYear)}
-                                    classSubjectsQuery={classSubjectsQuery}
-                                    subjects={subjects.filter(isInYear)}
-                                />
-                            )}
+                            <TeacherClasses
+                                classes={classes.filter(isInYear)}
+                                classSubjectsQuery={classSubjectsQuery}
+                                subjects={subjects.filter(isInYear)}
+                            />
                         </>
                     );
                 }}

@@ -14,7 +14,7 @@ export default function SubjectList({ subjects }: Props): ReactNode {
     const { t } = useI18n();
     if (subjects.length === 0) return <NoSubjectsState />;
     return (
-        <SplitListCard initialRowCount={6}>
+        <SplitListCard initialRowCount={9}>
             {subjects.map(({ id, name, teacherName, wholeClass }) => (
                 <ListRow
                     key={id}
