@@ -1,7 +1,6 @@
 import { formatWeekday, LESSON_NUMBERS, type LessonTimes, type SlotDetails } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Column from '@/components/layout/Column';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
@@ -50,16 +49,16 @@ export default function WeekGrid({
             <Row gap="xxs" style={styles.header}>
                 <View style={numberColumnStyle} />
                 {weekdays.map((weekday) => (
-                    <Column key={weekday} grow>
-                        <AppText
-                            variant="label"
-                            color="accent"
-                            align="center"
-                            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-                        >
-                            {formatWeekday(weekday, language, isWide ? 'weekday' : 'weekdayShort')}
-                        </AppText>
-                    </Column>
+                    <AppText
+                        key={weekday}
+                        variant="label"
+                        color="accent"
+                        align="center"
+                        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+                        style={styles.weekday}
+                    >
+                        {formatWeekday(weekday, language, isWide ? 'weekday' : 'weekdayShort')}
+                    </AppText>
                 ))}
             </Row>
             {LESSON_NUMBERS.map((lessonNo) => (
@@ -95,6 +94,7 @@ const styles = StyleSheet.create({
     card: { gap: spacing.xxs },
     narrowCard: { padding: spacing.xs },
     header: { paddingVertical: spacing.xxs },
+    weekday: { flex: 1 },
     numberColumn: { width: 18, justifyContent: 'center' },
     wideNumberColumn: { width: 52, justifyContent: 'center' },
 });

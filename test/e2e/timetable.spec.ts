@@ -1,4 +1,5 @@
 import { convertClockToTimestamp } from '@zvono/contract';
+import { addSubject } from '../support/grades';
 import { createSchool } from '../support/school';
 import {
     createAsAdmin,
@@ -134,6 +135,21 @@ test('a teacher’s clash is named before an individual lesson is saved', async 
 
     await expect(findText(page, /Marko Savić teaches Piano in II-3 at this time/)).toBeVisible();
     await expect(findButton(page, 'Save anyway')).toBeVisible();
+});
+
+test('the editor marks a lesson that clashes with one of another class', async ({
+    backend,
+    openApp,
+}) => {
+    const school = await createSchool(backend);
+    const classId = school.otherClassId;
+    const subjectId = await addSubject(backend, school, 'Physics', { classId });
+    await createSlot(school);
+    await createSlot(school, { classId, subjectId });
+
+    const page = await openApp(school.admin, '/more/timetable-editor');
+
+    await expect(findButton(page, 'Monday, lesson 1: Mathematics · Clashes')).toBeVisible();
 });
 
 test('a class that alternates shifts has afternoon times next week', async ({

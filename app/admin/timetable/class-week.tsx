@@ -6,8 +6,9 @@ import {
     type SchoolTimetable,
     type SlotDetails,
     type Subject,
+    type TimetableClash,
 } from '@zvono/contract';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import Sheet from '@/components/layout/Sheet';
 import { formatClashes } from '@/components/timetable/ClashList';
 import { formatCell, listCellSlots, type GridCell } from '@/components/timetable/gridCells';
@@ -35,6 +36,16 @@ type Props = {
 /** The list of a cell's parallel lessons, or the form for one slot; a new one without `slot`. */
 type OpenSheet = { kind: 'list' | 'form'; cell: GridCell; slot?: SlotDetails };
 
+type ClashingSlot = { slot: SlotDetails; clashes: TimetableClash[] };
+
+function listClashingSlots(timetable: SchoolTimetable, classId: string): ClashingSlot[] {
+    const findClashes = createClashFinder(timetable);
+    return timetable.slots
+        .filter((slot) => slot.classId === classId)
+        .map((slot) => ({ slot, clashes: findClashes(slot) }))
+        .filter(({ clashes }) => clashes.length > 0);
+}
+
 export default function ClassWeek({ classId, timetable, subjects, weekdays }: Props): ReactNode {
     const { t, language } = useI18n();
     const today = useToday();
@@ -43,10 +54,9 @@ export default function ClassWeek({ classId, timetable, subjects, weekdays }: Pr
     const editSlot = (slot: SlotDetails): void => setSheet({ kind: 'form', cell: slot, slot });
 
     const slots = timetable.slots.filter((slot) => slot.classId === classId);
-    const findClashes = createClashFinder(timetable);
-    const clashingSlots = slots
-        .map((slot) => ({ slot, clashes: findClashes(slot) }))
-        .filter(({ clashes }) => clashes.length > 0);
+    // The search for clashes reads the whole school's week, so the grid is drawn before it.
+    const deferredTimetable = useDeferredValue<SchoolTimetable | null>(timetable, null);
+    const clashingSlots = deferredTimetable ? listClashingSlots(deferredTimetable, classId) : [];
 
     function selectCell(cell: GridCell): void {
         const cellSlots = listCellSlots(slots, cell);
