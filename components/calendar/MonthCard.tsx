@@ -9,7 +9,7 @@ import {
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Calendar } from 'react-native-calendars';
+import { Calendar, LocaleConfig } from 'react-native-calendars';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
@@ -20,6 +20,9 @@ import CalendarDay, { MAX_CALENDAR_FONT_SCALE, MonthContext, type MonthState } f
 import EntryDot from './EntryDot';
 
 const MONDAY = 1;
+
+// The library formats a label for every day. CalendarDay has its own, so this is the cheapest format.
+LocaleConfig.locales[LocaleConfig.defaultLocale].formatAccessibilityLabel = 'd';
 
 function WeekdayHeader(): ReactNode {
     const { language } = useI18n();

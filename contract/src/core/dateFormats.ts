@@ -54,7 +54,8 @@ export function formatWeekday(
     language: Language,
     style: 'weekday' | 'weekdayShort' = 'weekday',
 ): string {
-    return capitalizeText(formatDate(dayjs(0).day(weekday).toDate(), language, style));
+    // 1 January 2024 was a Monday.
+    return capitalizeText(formatDate(new Date(2024, 0, weekday), language, style));
 }
 
 /** "Mon 4 Jan – Fri 8 Jan", or one date when the two are equal. */
