@@ -1,3 +1,4 @@
+import { groupBy } from '../core';
 import type { SchoolClass } from '../school';
 import { findClassLevel, isFinalClass, suggestNextClassName } from './classNames';
 import type { NextYear, RolloverInput, RolloverSource, RolloverStudent } from './schemas';
@@ -38,15 +39,13 @@ export function planRollover(
     classes: SourceClass[],
     choices: RolloverChoices,
 ): PlannedClass[] {
+    const studentsByClassId = groupBy(source.students, ({ classId }) => classId);
     return classes.map(({ id, name }) => {
         const decision = choices[id] ?? suggestClassDecision(name);
-        const students = source.students
-            .filter(({ classId }) => classId === id)
-            .map((student) => {
-                const suggestion =
-                    source.isClosed || student.hasFailingGrade ? UNDECIDED : decision;
-                return { ...student, decision: choices[student.id] ?? suggestion };
-            });
+        const students = (studentsByClassId.get(id) ?? []).map((student) => {
+            const suggestion = source.isClosed || student.hasFailingGrade ? UNDECIDED : decision;
+            return { ...student, decision: choices[student.id] ?? suggestion };
+        });
         return { id, name, decision, students };
     });
 }
