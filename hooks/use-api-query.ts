@@ -18,6 +18,10 @@ export function defineQuery<Params, Data>(
     return { name, fetch, resources };
 }
 
+function waitForNextTask(): Promise<void> {
+    return new Promise((resolve) => setTimeout(resolve));
+}
+
 export function buildQueryOptions<Params, Data>(
     profileId: string,
     query: ApiQuery<Params, Data>,
@@ -25,7 +29,11 @@ export function buildQueryOptions<Params, Data>(
 ): UseQueryOptions<Data> {
     return {
         queryKey: [profileId, query.name, params],
-        queryFn: ({ signal }) => query.fetch(params as Params, { signal }),
+        async queryFn({ client, queryKey, signal }) {
+            // A refetch starts while its screen mounts. The cached data is drawn before it is sent.
+            if (client.getQueryData(queryKey) !== undefined) await waitForNextTask();
+            return query.fetch(params as Params, { signal });
+        },
         enabled: params !== null,
         meta: { resources: query.resources },
     };
