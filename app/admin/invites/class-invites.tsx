@@ -13,7 +13,7 @@ import { joinDetails } from '@/src/utils/text';
 import Page from '../../shell/page';
 import ManagedClassPage from '../../teacher/managed-class-page';
 import BatchSheet from './batch-sheet';
-import InviteRoster, { selectGroupInvitees, type InviteGroup } from './invite-roster';
+import InviteRoster, { isLongGroup, selectGroupInvitees, type InviteGroup } from './invite-roster';
 
 const GROUPS_BY_ROLE: Record<'admin' | 'teacher', InviteGroup[]> = {
     admin: ['parents', 'students', 'staff'],
@@ -48,6 +48,7 @@ function InvitesPage({ title, toolbar, group, filter, className }: Props): React
     return (
         <Page
             wide
+            scroll={!isLongGroup(group)}
             title={title}
             eyebrow={className}
             toolbar={toolbar}

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import InviteStatusPill from '@/components/invites/InviteStatusPill';
 import JoinProgressCard from '@/components/invites/JoinProgressCard';
 import RecordCard from '@/components/layout/RecordCard';
+import RecordList from '@/components/layout/RecordList';
 import type { RecordView } from '@/components/layout/RecordRow';
 import Sheet from '@/components/layout/Sheet';
 import Avatar from '@/components/ui/Avatar';
@@ -13,6 +14,11 @@ import { joinDetails } from '@/src/utils/text';
 import InviteeList from './invitee-list';
 
 export type InviteGroup = 'parents' | 'students' | 'staff';
+
+/** The staff is that of the whole school, so its list is virtualised and scrolls by itself. */
+export function isLongGroup(group: InviteGroup): boolean {
+    return group === 'staff';
+}
 
 export function selectGroupInvitees(person: PersonInvitees, group: InviteGroup): PersonInvitees {
     const invitees = person.invitees.filter(({ role }) =>
@@ -83,7 +89,7 @@ export default function InviteRoster({ group, people }: Props): ReactNode {
     // A family's combined status hides a failed e-mail once another guardian has joined.
     const undeliveredNames = rows.filter(hasUndeliveredInvite).map(formatName);
 
-    return (
+    const header = (
         <>
             <JoinProgressCard label={t(`invites.joinedLabels.${group}`)} statuses={statuses} />
             {isAdmin && undeliveredNames.length > 0 ? (
@@ -95,7 +101,19 @@ export default function InviteRoster({ group, people }: Props): ReactNode {
                 />
             ) : null}
             {showsTeacherHint ? <Banner tone="gold" message={t('invites.teacherHint')} /> : null}
-            <RecordCard view={view} items={rows} initialRowCount={6} />
+        </>
+    );
+    const listProps = { view, items: rows, initialRowCount: 6 };
+    return (
+        <>
+            {isLongGroup(group) ? (
+                <RecordList {...listProps} header={header} />
+            ) : (
+                <>
+                    {header}
+                    <RecordCard {...listProps} />
+                </>
+            )}
             {selectedPerson ? (
                 <Sheet
                     title={selectedPerson.fullName}
