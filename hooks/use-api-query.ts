@@ -30,7 +30,7 @@ export function buildQueryOptions<Params, Data>(
     return {
         queryKey: [profileId, query.name, params],
         async queryFn({ client, queryKey, signal }) {
-            // A refetch starts while its screen mounts. The cached data is drawn before it is sent.
+            // A refetch waits for one task, so that a mounting screen draws its cached data first.
             if (client.getQueryData(queryKey) !== undefined) await waitForNextTask();
             return query.fetch(params as Params, { signal });
         },

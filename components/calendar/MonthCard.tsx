@@ -21,7 +21,7 @@ import EntryDot from './EntryDot';
 
 const MONDAY = 1;
 
-// The library formats a label for every day. CalendarDay has its own, so this is the cheapest format.
+// CalendarDay ignores the library's `accessibilityLabel`, so it gets the format that is fastest to apply.
 LocaleConfig.locales[LocaleConfig.defaultLocale].formatAccessibilityLabel = 'd';
 
 function WeekdayHeader(): ReactNode {

@@ -5,7 +5,7 @@ import KeyboardArea from './KeyboardArea';
 
 type Props = { children: ReactNode };
 
-/** The root view of a screen. Its last child is a ScreenBody. */
+/** The root view of a screen. It must contain a ScreenBody, which renders the bottom inset. */
 export default function ScreenContainer({ children }: Props): ReactNode {
     const styles = useStyles();
     const bottomInset = useBottomInset();

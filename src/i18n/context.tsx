@@ -22,7 +22,8 @@ type I18nValue = {
 };
 
 function createI18nValue(language: Language): I18nValue {
-    // Not getFixedT, which copies all of i18next's options on every call.
+    // A new function for each `language` invalidates memoised texts. getFixedT would too, but it
+    // copies all of i18next's options on every call.
     const t = i18n.t.bind(i18n);
     return {
         t,

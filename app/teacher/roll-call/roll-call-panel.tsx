@@ -65,7 +65,6 @@ function LessonNumberCard({ onSelect }: { onSelect: (lessonNo: number) => void }
 }
 
 export default function RollCallPanel({ subject, onDirtyChange }: ClassBookPanelProps): ReactNode {
-    const { t } = useI18n();
     const clock = useSchoolClock();
     // Fixed at mount, so that the bell does not switch the lesson under a half-taken roll.
     const [openedAt] = useState(clock);
