@@ -1,5 +1,7 @@
-import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import type { RequestOptions } from '@/src/services/http';
+import type { QueryState } from '@/src/utils/queryState';
 import { useAccount } from './use-session';
 
 /** A cached read. `name` and the parameters form its cache key. */
@@ -43,6 +45,12 @@ export function buildQueryOptions<Params, Data>(
 export function useApiQuery<Params, Data>(
     query: ApiQuery<Params, Data>,
     params: NoInfer<Params> | null,
-): UseQueryResult<Data> {
-    return useQuery(buildQueryOptions(useAccount().id, query, params));
+): QueryState<Data> {
+    const options = buildQueryOptions(useAccount().id, query, params);
+    // useQuery returns a new object on every render, which would invalidate all that is derived from it.
+    const { data, error, dataUpdatedAt, refetch } = useQuery(options);
+    return useMemo(
+        () => ({ data, error, dataUpdatedAt, refetch }),
+        [data, error, dataUpdatedAt, refetch],
+    );
 }

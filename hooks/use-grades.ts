@@ -87,10 +87,8 @@ export function useStudentGrades(yearId?: string): QueryState<YearGrades> {
 export function useSubjectBook(subjectId: string): QueryState<SubjectBook> {
     const { role, staffId } = useActiveStaff();
     const bookQuery = useApiQuery(gradeBookQuery, { subjectId });
-    const query = combineQueries({
-        book: bookQuery,
-        year: useYear(bookQuery.data?.subject.yearId),
-    });
+    const yearQuery = useYear(bookQuery.data?.subject.yearId);
+    const query = combineQueries({ book: bookQuery, year: yearQuery });
     return mapQuery(query, ({ book, year }) => ({
         subject: book.subject,
         year,

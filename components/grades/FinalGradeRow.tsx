@@ -2,9 +2,10 @@ import {
     formatAverage,
     listGradeValues,
     suggestFinalGrade,
-    type PeriodSummary,
+    summarizePeriod,
+    type Period,
     type RosterStudent,
-    type SubjectGrade,
+    type SchoolYear,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,20 +20,23 @@ import GradeWellRow from './GradeWellRow';
 
 type Props = {
     student: RosterStudent;
-    summary: PeriodSummary<SubjectGrade>;
+    year: SchoolYear;
+    period: Period;
     value: number | null;
-    /** Undefined for a reader who cannot set final grades. */
-    onSelect?: (value: number) => void;
+    /** Gets null for a second tap on the picked grade. Undefined for a reader who cannot set grades. */
+    onChange?: (student: RosterStudent, value: number | null) => void;
 };
 
 export default function FinalGradeRow({
     student,
-    summary: { grades, average },
+    year,
+    period,
     value,
-    onSelect,
+    onChange,
 }: Props): ReactNode {
     const { t, language } = useI18n();
     const isWide = useIsWide();
+    const { grades, average } = summarizePeriod(student, year, period);
     const suggestion =
         average === null ? null : (
             <Column>
@@ -49,11 +53,11 @@ export default function FinalGradeRow({
             </Column>
         );
     return (
-        <View style={isWide ? styles.wideRow : onSelect && styles.withPicker}>
+        <View style={isWide ? styles.wideRow : onChange && styles.withPicker}>
             <Column grow={isWide}>
                 <ListRow
                     leading={
-                        onSelect ? null : (
+                        onChange ? null : (
                             <IconWell
                                 text={value ?? '–'}
                                 tone={value ? getGradeTone(value) : 'neutral'}
@@ -67,11 +71,11 @@ export default function FinalGradeRow({
                     <GradeWellRow values={listGradeValues(grades)} />
                 </ListRow>
             </Column>
-            {onSelect ? (
+            {onChange ? (
                 <GradePicker
                     label={t('classBook.finals.gradeFor', { name: student.fullName })}
                     value={value}
-                    onSelect={onSelect}
+                    onSelect={(selected) => onChange(student, selected === value ? null : selected)}
                 />
             ) : null}
         </View>

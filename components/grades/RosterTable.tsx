@@ -8,7 +8,7 @@ import {
     type RosterStudent,
     type Term,
 } from '@zvono/contract';
-import { useRef, type ReactNode, type RefCallback } from 'react';
+import { useRef, type ReactNode, type RefCallback, type RefObject } from 'react';
 import { StyleSheet, View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { selectInputText } from '@/components/forms/selectInputText';
 import TextBox from '@/components/forms/TextBox';
@@ -22,7 +22,7 @@ import { useI18n } from '@/src/i18n/context';
 import { spacing, TOUCH_TARGET } from '@/src/theme';
 import DraftGradePicker from './DraftGradePicker';
 import GradeWellRow from './GradeWellRow';
-import { parseDraftGrade, type RosterProps } from './rosterProps';
+import { parseDraftGrade, type RosterProps, type RosterRowProps } from './rosterProps';
 
 const ROW_OFFSET_BY_KEY: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
 
@@ -112,23 +112,64 @@ function useColumns({
     ];
 }
 
+type StudentRowProps = Omit<RosterRowProps, 'year' | 'term'> & {
+    index: number;
+    columns: TableColumn<RosterStudent>[];
+    /** The text boxes of all rows, by row index. */
+    inputsRef: RefObject<(TextInput | null)[]>;
+};
+
+function StudentRow({
+    student,
+    index,
+    columns,
+    text,
+    inputsRef,
+    onDraftChange,
+    onOpenStudent,
+}: StudentRowProps): ReactNode {
+    function selectDraftText(): void {
+        const input = inputsRef.current[index];
+        if (input && text) selectInputText(input, text);
+    }
+
+    return (
+        <Row gap="md">
+            <Column grow>
+                <TableRow
+                    columns={columns}
+                    item={student}
+                    onPress={() => onOpenStudent(student.id)}
+                />
+            </Column>
+            {onDraftChange ? (
+                <EntryCell
+                    studentName={student.fullName}
+                    text={text}
+                    inputRef={(input) => {
+                        inputsRef.current[index] = input;
+                    }}
+                    onChange={(newText) => onDraftChange(student.id, newText)}
+                    onFocus={selectDraftText}
+                    onMoveFocus={(rowOffset) => inputsRef.current[index + rowOffset]?.focus()}
+                />
+            ) : null}
+        </Row>
+    );
+}
+
 /** The grade book on a wide screen. Enter and the arrow keys move between the students' boxes. */
 export default function RosterTable({
     students,
     draft,
     onDraftChange,
     onOpenStudent,
-    ...period
+    year,
+    term,
 }: RosterProps): ReactNode {
     const { t } = useI18n();
-    const columns = useColumns(period);
-    const inputs = useRef<(TextInput | null)[]>([]);
-
-    function selectDraftText(index: number): void {
-        const input = inputs.current[index];
-        const text = draft[students[index].id];
-        if (input && text) selectInputText(input, text);
-    }
+    const columns = useColumns({ year, term });
+    const inputsRef = useRef<(TextInput | null)[]>([]);
 
     return (
         <ListCard>
@@ -145,27 +186,16 @@ export default function RosterTable({
                 ) : null}
             </Row>
             {students.map((student, index) => (
-                <Row key={student.id} gap="md">
-                    <Column grow>
-                        <TableRow
-                            columns={columns}
-                            item={student}
-                            onPress={() => onOpenStudent(student.id)}
-                        />
-                    </Column>
-                    {onDraftChange ? (
-                        <EntryCell
-                            studentName={student.fullName}
-                            text={draft[student.id] ?? ''}
-                            inputRef={(input) => {
-                                inputs.current[index] = input;
-                            }}
-                            onChange={(text) => onDraftChange(student.id, text)}
-                            onFocus={() => selectDraftText(index)}
-                            onMoveFocus={(rowOffset) => inputs.current[index + rowOffset]?.focus()}
-                        />
-                    ) : null}
-                </Row>
+                <StudentRow
+                    key={student.id}
+                    student={student}
+                    index={index}
+                    columns={columns}
+                    text={draft[student.id] ?? ''}
+                    inputsRef={inputsRef}
+                    onDraftChange={onDraftChange}
+                    onOpenStudent={onOpenStudent}
+                />
             ))}
         </ListCard>
     );

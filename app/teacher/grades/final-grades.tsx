@@ -131,19 +131,14 @@ function FinalGradesForm({
                         <ProgressMeter label={progressLabel} value={savedCount} max={rows.length} />
                     </Card>
                     <ListCard initialRowCount={canGrade ? 4 : 7}>
-                        {rows.map((row) => (
+                        {rows.map(({ student, value }) => (
                             <FinalGradeRow
-                                key={row.student.id}
-                                {...row}
-                                onSelect={
-                                    canGrade
-                                        ? (value) =>
-                                              setValue(
-                                                  row.student,
-                                                  value === row.value ? null : value,
-                                              )
-                                        : undefined
-                                }
+                                key={student.id}
+                                student={student}
+                                year={year}
+                                period={period}
+                                value={value}
+                                onChange={canGrade ? setValue : undefined}
                             />
                         ))}
                     </ListCard>

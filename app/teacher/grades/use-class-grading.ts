@@ -34,6 +34,11 @@ export function useClassGrading({ subject, year, students }: SubjectBook): Class
     const assessment: Assessment = { kind: 'oral', date: today, note: '', ...chosen };
     const gradedStudents = students.filter(({ id }) => draft[id]);
 
+    function updateDraft(studentId: string, text: string): void {
+        setErrorMessage(null);
+        setDraft((current) => ({ ...current, [studentId]: text }));
+    }
+
     async function sendDraft(): Promise<void> {
         parseInput(createGradeDateSchema(year, today), assessment.date);
         const entries = gradedStudents.map(({ id }) => ({
@@ -56,10 +61,7 @@ export function useClassGrading({ subject, year, students }: SubjectBook): Class
             setErrorMessage(null);
             setChosen((current) => ({ ...current, ...changes }));
         },
-        updateDraft(studentId, text) {
-            setErrorMessage(null);
-            setDraft((current) => ({ ...current, [studentId]: text }));
-        },
+        updateDraft,
         saveDraft() {
             setErrorMessage(null);
             return sendDraft().catch((error: unknown) =>
