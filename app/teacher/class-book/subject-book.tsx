@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import DiscardDialog from '@/components/layout/DiscardDialog';
 import QueryView from '@/components/layout/QueryView';
 import StaleBanner from '@/components/layout/StaleBanner';
+import TabPanels from '@/components/layout/TabPanels';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 import { useSubjectBook } from '@/hooks/use-grades';
 import { useI18n } from '@/src/i18n/context';
@@ -26,18 +27,21 @@ export default function SubjectBookScreen(): ReactNode {
     const query = useSubjectBook(params.subjectId);
     const [isDirty, setIsDirty] = useState(false);
     const [blockedTab, setBlockedTab] = useState<Tab | null>(null);
+    // The key of TabPanels, which would otherwise keep a discarded panel until its deferred render.
+    const [discardCount, setDiscardCount] = useState(0);
     const tabs = TABS.filter((name) => name !== 'roll-call' || query.data?.year.isOpen);
     const tab = tabs.find((name) => name === params.tab) ?? 'grades';
 
-    function openTab(newTab: Tab): void {
+    function discardAndOpenTab(newTab: Tab): void {
         setIsDirty(false);
+        setDiscardCount(discardCount + 1);
         setParams({ tab: newTab });
     }
 
     function requestTab(newTab: Tab): void {
         if (newTab === tab) return;
         if (isDirty) setBlockedTab(newTab);
-        else openTab(newTab);
+        else setParams({ tab: newTab });
     }
 
     const book = query.data;
@@ -50,7 +54,15 @@ export default function SubjectBookScreen(): ReactNode {
     }
 
     const tabOptions = tabs.map((name) => ({ value: name, label: t(`classBook.tabs.${name}`) }));
-    const panel: ClassBookPanelProps = { subject: book.subject, onDirtyChange: setIsDirty };
+    const panelProps: ClassBookPanelProps = { subject: book.subject, onDirtyChange: setIsDirty };
+    const panels = {
+        'roll-call': <RollCallPanel {...panelProps} />,
+        grades: (
+            <GradesPanel {...panelProps} book={book} staleBanner={<StaleBanner query={query} />} />
+        ),
+        tests: <TestsPanel {...panelProps} />,
+        more: <MorePanel {...panelProps} />,
+    };
     return (
         <PageFrame
             key={book.subject.id}
@@ -59,16 +71,11 @@ export default function SubjectBookScreen(): ReactNode {
             eyebrow={joinDetails(book.subject.className, book.subject.name)}
             toolbar={<SegmentedControl options={tabOptions} value={tab} onChange={requestTab} />}
         >
-            {tab === 'roll-call' ? <RollCallPanel {...panel} /> : null}
-            {tab === 'grades' ? (
-                <GradesPanel {...panel} book={book} staleBanner={<StaleBanner query={query} />} />
-            ) : null}
-            {tab === 'tests' ? <TestsPanel {...panel} /> : null}
-            {tab === 'more' ? <MorePanel {...panel} /> : null}
+            <TabPanels key={discardCount} selectedTab={tab} panels={panels} />
             <UnsavedChangesGuard hasChanges={isDirty} />
             {blockedTab ? (
                 <DiscardDialog
-                    onDiscard={() => openTab(blockedTab)}
+                    onDiscard={() => discardAndOpenTab(blockedTab)}
                     onClose={() => setBlockedTab(null)}
                 />
             ) : null}
