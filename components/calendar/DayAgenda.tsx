@@ -7,12 +7,12 @@ import {
     type SchoolClass,
 } from '@zvono/contract';
 import type { ReactNode } from 'react';
+import AfterFirstFrame from '@/components/layout/AfterFirstFrame';
 import IconWell from '@/components/ui/IconWell';
 import ListCard from '@/components/ui/ListCard';
 import ListRow from '@/components/ui/ListRow';
 import Section from '@/components/ui/Section';
 import { useI18n } from '@/src/i18n/context';
-import { useProgressiveList } from '@/src/utils/useProgressiveList';
 import EntryRow from './EntryRow';
 
 const MAX_LATER_ENTRIES = 5;
@@ -38,7 +38,6 @@ export default function DayAgenda({
     const laterEntries = entries
         .filter(({ startDate }) => startDate > date)
         .slice(0, MAX_LATER_ENTRIES);
-    const shownLaterEntries = useProgressiveList(laterEntries, dayEntries.length > 1 ? 0 : 1);
 
     function renderEntry(entry: CalendarEntry): ReactNode {
         return (
@@ -69,7 +68,9 @@ export default function DayAgenda({
             </Section>
             {laterEntries.length > 0 ? (
                 <Section title={t('calendar.later')}>
-                    <ListCard>{shownLaterEntries.map(renderEntry)}</ListCard>
+                    <AfterFirstFrame>
+                        <ListCard>{laterEntries.map(renderEntry)}</ListCard>
+                    </AfterFirstFrame>
                 </Section>
             ) : null}
         </>
