@@ -1,31 +1,31 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useIsWide } from '@/src/theme';
 import ListCard from '../ui/ListCard';
 import { TableHeader } from '../ui/Table';
-import RecordRow, { type RecordView } from './RecordRow';
-
-type Props<Item> = {
-    view: RecordView<NoInfer<Item>>;
-    items: Item[];
-    empty?: ReactElement;
-    initialRowCount?: number;
-};
+import type { RecordListProps } from './RecordList';
+import RecordRow from './RecordRow';
 
 /** A RecordList for a short list, inside a screen that scrolls. */
 export default function RecordCard<Item extends { id: string }>({
     view,
     items,
+    header,
     empty,
     initialRowCount,
-}: Props<Item>): ReactNode {
+}: RecordListProps<Item>): ReactNode {
     const isWide = useIsWide();
-    if (empty && items.length === 0) return empty;
-    return (
+    const card = (
         <ListCard initialRowCount={initialRowCount}>
             {isWide ? <TableHeader columns={view.columns} /> : null}
             {items.map((item) => (
                 <RecordRow key={item.id} view={view} item={item} />
             ))}
         </ListCard>
+    );
+    return (
+        <>
+            {header}
+            {empty && items.length === 0 ? empty : card}
+        </>
     );
 }

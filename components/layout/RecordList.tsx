@@ -4,7 +4,7 @@ import { TableHeader } from '../ui/Table';
 import RecordRow, { type RecordView } from './RecordRow';
 import VirtualList from './VirtualList';
 
-type Props<Item> = {
+export type RecordListProps<Item> = {
     view: RecordView<NoInfer<Item>>;
     items: Item[];
     header?: ReactNode;
@@ -18,7 +18,7 @@ export default function RecordList<Item extends { id: string }>({
     view,
     initialRowCount = 9,
     ...list
-}: Props<Item>): ReactNode {
+}: RecordListProps<Item>): ReactNode {
     const isWide = useIsWide();
     return (
         <VirtualList

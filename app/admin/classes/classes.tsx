@@ -107,42 +107,37 @@ export default function ClassesScreen(): ReactNode {
             }
         />
     ) : null;
+    const header = year ? (
+        <>
+            {years.length > 1 ? (
+                <Row>
+                    <YearChip years={years} yearId={year.id} onChange={setSelectedYearId} />
+                </Row>
+            ) : null}
+            {year.isOpen ? null : (
+                <Banner tone="neutral" icon="lock-outline" message={t('setup.years.closedHint')} />
+            )}
+        </>
+    ) : null;
 
     return (
         <Page wide title={t('setup.classes.title')} footer={footer}>
             <QueryView query={query}>
                 {() =>
                     year ? (
-                        <>
-                            {years.length > 1 ? (
-                                <Row>
-                                    <YearChip
-                                        years={years}
-                                        yearId={year.id}
-                                        onChange={setSelectedYearId}
-                                    />
-                                </Row>
-                            ) : null}
-                            {year.isOpen ? null : (
-                                <Banner
-                                    tone="neutral"
-                                    icon="lock-outline"
-                                    message={t('setup.years.closedHint')}
+                        <RecordCard
+                            view={view}
+                            items={classes}
+                            initialRowCount={9}
+                            header={header}
+                            empty={
+                                <EmptyState
+                                    icon="human-male-board"
+                                    title={t('common.noClasses')}
+                                    message={t('setup.classes.emptyHint')}
                                 />
-                            )}
-                            <RecordCard
-                                view={view}
-                                items={classes}
-                                initialRowCount={9}
-                                empty={
-                                    <EmptyState
-                                        icon="human-male-board"
-                                        title={t('common.noClasses')}
-                                        message={t('setup.classes.emptyHint')}
-                                    />
-                                }
-                            />
-                        </>
+                            }
+                        />
                     ) : (
                         <NoYearState />
                     )

@@ -88,32 +88,34 @@ export default function InviteRoster({ group, people }: Props): ReactNode {
     const showsTeacherHint = !isAdmin && statuses.some((status) => status !== 'joined');
     // A family's combined status hides a failed e-mail once another guardian has joined.
     const undeliveredNames = rows.filter(hasUndeliveredInvite).map(formatName);
+    const List = isLongGroup(group) ? RecordList : RecordCard;
 
-    const header = (
-        <>
-            <JoinProgressCard label={t(`invites.joinedLabels.${group}`)} statuses={statuses} />
-            {isAdmin && undeliveredNames.length > 0 ? (
-                <Banner
-                    tone="danger"
-                    message={t('invites.undeliveredList', {
-                        names: undeliveredNames.join(', '),
-                    })}
-                />
-            ) : null}
-            {showsTeacherHint ? <Banner tone="gold" message={t('invites.teacherHint')} /> : null}
-        </>
-    );
-    const listProps = { view, items: rows, initialRowCount: 6 };
     return (
         <>
-            {isLongGroup(group) ? (
-                <RecordList {...listProps} header={header} />
-            ) : (
-                <>
-                    {header}
-                    <RecordCard {...listProps} />
-                </>
-            )}
+            <List
+                view={view}
+                items={rows}
+                initialRowCount={6}
+                header={
+                    <>
+                        <JoinProgressCard
+                            label={t(`invites.joinedLabels.${group}`)}
+                            statuses={statuses}
+                        />
+                        {isAdmin && undeliveredNames.length > 0 ? (
+                            <Banner
+                                tone="danger"
+                                message={t('invites.undeliveredList', {
+                                    names: undeliveredNames.join(', '),
+                                })}
+                            />
+                        ) : null}
+                        {showsTeacherHint ? (
+                            <Banner tone="gold" message={t('invites.teacherHint')} />
+                        ) : null}
+                    </>
+                }
+            />
             {selectedPerson ? (
                 <Sheet
                     title={selectedPerson.fullName}

@@ -87,18 +87,16 @@ export default function YearsScreen(): ReactNode {
         }),
         onPress: (year) => setEditor({ year }),
     };
+    const header = currentYear?.isOpen ? <CurrentYearCard year={currentYear} /> : null;
     const footer = currentYear ? (
         <Button icon="plus" label={t('setup.years.add')} onPress={() => setEditor({})} />
     ) : null;
 
     return (
         <Page wide title={t('setup.years.title')} footer={footer}>
-            <QueryView query={query} empty={<NoYearState />}>
+            <QueryView query={query}>
                 {(years) => (
-                    <>
-                        {currentYear?.isOpen ? <CurrentYearCard year={currentYear} /> : null}
-                        <RecordCard view={view} items={years} />
-                    </>
+                    <RecordCard view={view} items={years} header={header} empty={<NoYearState />} />
                 )}
             </QueryView>
             {editor ? <YearForm year={editor.year} onClose={() => setEditor(undefined)} /> : null}
