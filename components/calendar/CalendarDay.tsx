@@ -11,11 +11,15 @@ import type { DateData } from 'react-native-calendars';
 import AppText from '@/components/ui/AppText';
 import Touchable from '@/components/ui/Touchable';
 import { useI18n } from '@/src/i18n/context';
-import { createThemedStyles, radii, typography, useFontScale } from '@/src/theme';
+import {
+    createThemedStyles,
+    MAX_GRID_FONT_SCALE,
+    radii,
+    typography,
+    useFontScale,
+} from '@/src/theme';
 import EntryDot from './EntryDot';
 
-/** Seven columns share a phone's width, so the grid's text cannot grow further. */
-export const MAX_CALENDAR_FONT_SCALE = 1.3;
 const CIRCLE_SIZE = 36;
 const DOTS_HEIGHT = 10;
 
@@ -42,7 +46,7 @@ function getNumberTop(fontScale: number): number {
 export default function CalendarDay({ date }: Props): ReactNode {
     const { t, formatDate } = useI18n();
     const styles = useStyles();
-    const fontScale = Math.min(useFontScale(), MAX_CALENDAR_FONT_SCALE);
+    const fontScale = Math.min(useFontScale(), MAX_GRID_FONT_SCALE);
     const month = use(MonthContext);
     if (!date || !month) return null;
 
@@ -71,7 +75,7 @@ export default function CalendarDay({ date }: Props): ReactNode {
             <AppText
                 variant="strong"
                 color={isSelected ? 'onSelected' : 'text'}
-                maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
                 align="center"
                 style={[styles.number, fontScale !== 1 && { top: getNumberTop(fontScale) }]}
             >

@@ -1,7 +1,6 @@
 import {
     capitalizeText,
     filterEntriesByDate,
-    formatWeekday,
     ISO_DATE_FORMAT,
     listEntryKinds,
     WEEKDAYS,
@@ -13,10 +12,11 @@ import { Calendar, LocaleConfig } from 'react-native-calendars';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
+import WeekdayHeading from '@/components/ui/WeekdayHeading';
 import { useI18n } from '@/src/i18n/context';
 import { spacing } from '@/src/theme';
 import DateStepper from '../forms/DateStepper';
-import CalendarDay, { MAX_CALENDAR_FONT_SCALE, MonthContext, type MonthState } from './CalendarDay';
+import CalendarDay, { MonthContext, type MonthState } from './CalendarDay';
 import EntryDot from './EntryDot';
 
 const MONDAY = 1;
@@ -25,20 +25,10 @@ const MONDAY = 1;
 LocaleConfig.locales[LocaleConfig.defaultLocale].formatAccessibilityLabel = 'd';
 
 function WeekdayHeader(): ReactNode {
-    const { language } = useI18n();
     return (
         <View aria-hidden style={styles.weekdays}>
             {WEEKDAYS.map((weekday) => (
-                <AppText
-                    key={weekday}
-                    variant="label"
-                    color="accent"
-                    align="center"
-                    maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
-                    style={styles.weekday}
-                >
-                    {formatWeekday(weekday, language, 'weekdayShort')}
-                </AppText>
+                <WeekdayHeading key={weekday} weekday={weekday} abbreviated />
             ))}
         </View>
     );
@@ -121,7 +111,6 @@ const styles = StyleSheet.create({
     // The grid takes the card's padding, which keeps each day 44 wide on a 360 wide phone.
     grid: { marginHorizontal: -spacing.sm },
     weekdays: { flexDirection: 'row', paddingBottom: spacing.xxs },
-    weekday: { flex: 1 },
     legend: {
         flexDirection: 'row',
         flexWrap: 'wrap',

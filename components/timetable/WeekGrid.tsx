@@ -1,13 +1,14 @@
-import { formatWeekday, LESSON_NUMBERS, type LessonTimes, type SlotDetails } from '@zvono/contract';
+import { LESSON_NUMBERS, type LessonTimes, type SlotDetails } from '@zvono/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Row from '@/components/layout/Row';
 import AppText from '@/components/ui/AppText';
 import Card from '@/components/ui/Card';
+import WeekdayHeading from '@/components/ui/WeekdayHeading';
 import { useI18n } from '@/src/i18n/context';
-import { spacing, useIsWide } from '@/src/theme';
+import { MAX_GRID_FONT_SCALE, spacing, useIsWide } from '@/src/theme';
 import { formatCell, listCellSlots, type GridCell } from './gridCells';
-import WeekGridCell, { MAX_GRID_FONT_SCALE } from './WeekGridCell';
+import WeekGridCell from './WeekGridCell';
 
 type Props = {
     weekdays: number[];
@@ -49,16 +50,7 @@ export default function WeekGrid({
             <Row gap="xxs" style={styles.header}>
                 <View style={numberColumnStyle} />
                 {weekdays.map((weekday) => (
-                    <AppText
-                        key={weekday}
-                        variant="label"
-                        color="accent"
-                        align="center"
-                        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-                        style={styles.weekday}
-                    >
-                        {formatWeekday(weekday, language, isWide ? 'weekday' : 'weekdayShort')}
-                    </AppText>
+                    <WeekdayHeading key={weekday} weekday={weekday} abbreviated={!isWide} />
                 ))}
             </Row>
             {LESSON_NUMBERS.map((lessonNo) => (
@@ -94,7 +86,6 @@ const styles = StyleSheet.create({
     card: { gap: spacing.xxs },
     narrowCard: { padding: spacing.xs },
     header: { paddingVertical: spacing.xxs },
-    weekday: { flex: 1 },
     numberColumn: { width: 18, justifyContent: 'center' },
     wideNumberColumn: { width: 52, justifyContent: 'center' },
 });

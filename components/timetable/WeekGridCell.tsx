@@ -8,6 +8,7 @@ import { useI18n } from '@/src/i18n/context';
 import {
     CONTROL_HEIGHT,
     createThemedStyles,
+    MAX_GRID_FONT_SCALE,
     radii,
     spacing,
     useIsWide,
@@ -16,9 +17,6 @@ import {
 import { formatRoom } from '@/src/utils/lessonText';
 import { joinDetails } from '@/src/utils/text';
 import { abbreviateSubject } from './gridCells';
-
-/** Six columns share a phone's width, so the grid's text cannot grow further. */
-export const MAX_GRID_FONT_SCALE = 1.3;
 
 type Props = {
     label: string;

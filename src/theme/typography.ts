@@ -7,6 +7,8 @@ export const fonts = {
 };
 
 export const MAX_FONT_SCALE = 2;
+/** For a grid in which the days of a week share a phone's width. */
+export const MAX_GRID_FONT_SCALE = 1.3;
 
 export const typography = {
     figure: { fontFamily: fonts.heavy, fontSize: 40, lineHeight: 48, letterSpacing: -1 },
